@@ -1,0 +1,74 @@
+import type { Concern } from './publishing';
+import type { FieldProblem } from './problems';
+
+/** Every refusal, with its HTTP status. The app translates by code. */
+export const ERROR_STATUS = {
+  invalid_input: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+
+  code_invalid: 400,
+  mail_unavailable: 503,
+  record_changed: 409,
+
+  confirmation_needed: 409,
+  file_unreadable: 400,
+  column_unclear: 400,
+  dates_unclear: 400,
+  numbers_unclear: 400,
+
+  alarm_limit: 409,
+  alarm_twin: 409,
+  alarm_list_full: 409,
+
+  image_unreadable: 400,
+  stock_held: 409,
+
+  address_limit: 409,
+  prices_delayed: 409,
+  payments_off: 409,
+  product_unavailable: 409,
+  size_required: 400,
+  size_unavailable: 409,
+  out_of_stock: 409,
+  quote_expired: 410,
+  unpaid_order_limit: 429,
+  earlier_order_paid: 409,
+  bank_unavailable: 503,
+  callback_invalid: 400,
+  step_not_allowed: 409,
+  review_needed: 409,
+} as const;
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+export interface ErrorDetails {
+  /** `invalid_input`: each refused field. */
+  fields?: FieldProblem[];
+  /** `confirmation_needed`: what looks wrong. */
+  concerns?: Concern[];
+  /** `record_changed`: the record as it now stands. */
+  current?: unknown;
+  /** `alarm_twin`: the alarm that exists. `earlier_order_paid`: that order. */
+  existingId?: string;
+  /** Order refusals: the index into the request's `lines`, the product's name and how many can be had. */
+  line?: number;
+  name?: string;
+  available?: number;
+  /** `stock_held`: the pending orders that hold the pieces. */
+  orderNumbers?: number[];
+  /** `column_unclear`: the columns to choose from. */
+  columns?: string[];
+  /** History import refusals: where in the file, and what stands there. */
+  fileLine?: number;
+  value?: string;
+}
+
+export interface ErrorReply extends ErrorDetails {
+  code: ErrorCode;
+  message: string;
+}

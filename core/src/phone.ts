@@ -1,0 +1,15 @@
+import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min';
+
+function parse(typed: string): PhoneNumber | undefined {
+  return parsePhoneNumberFromString(typed, { defaultCountry: 'TR', extract: false });
+}
+
+/** "0 (532) 000 00 00" and its other spellings as +905320000000; undefined if it is no Turkish number. */
+export function normalisePhone(typed: string): string | undefined {
+  const phone = parse(typed);
+  return phone?.countryCallingCode === '90' && phone.isValid() ? phone.number : undefined;
+}
+
+export function displayPhone(stored: string): string {
+  return parse(stored)?.formatNational() ?? stored;
+}

@@ -1,0 +1,45 @@
+import { fitsPlaces } from './decimal';
+import { DECIMAL_MARK, type Language } from './language';
+
+export type NumberReading =
+  | { value: number; problem?: undefined }
+  | { value?: undefined; problem: 'required' | 'not_a_number' | 'whole_number' | 'too_many_decimals' }
+  | { value?: undefined; problem: 'ambiguous'; asDecimal: number; asGrouped: number };
+
+const UNIT = /^(?:₺|\$|€|%|tl|try|usd|eur)\s*|\s*(?:₺|\$|€|%|tl|try|usd|eur)$/gi;
+// Whole digits, plain or in groups of three with one kind of separator, then an optional fraction.
+const SHAPE = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2\d)[.,](\d*))?$/;
+const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
+const ONE_MARK_THREE_DIGITS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
+const MAX_DIGITS = 15;
+
+/** Reads a number as people type or paste it, for a field that takes `places` decimals. */
+export function readTypedNumber(text: string, places: number, language: Language): NumberReading {
+  const trimmed = text.trim().replace(/\s/g, ' ');
+  if (trimmed === '') return { problem: 'required' };
+
+  // The sign may stand on either side of the unit: "-%0,5" or "₺-12".
+  const [, signMark, unsigned = ''] = /^([+\-−–])?\s*(.*)$/.exec(trimmed.replace(UNIT, '')) ?? [];
+  const body = unsigned.replace(UNIT, '');
+  const sign = signMark === undefined || signMark === '+' ? 1 : -1;
+  const join = (whole: string, fraction = ''): number => sign * Number(`0${whole}.${fraction}0`) + 0;
+
+  const doubtful = ONE_MARK_THREE_DIGITS.exec(body);
+  if (doubtful) {
+    const [, whole = '', mark, tail = ''] = doubtful;
+    if (places <= 2) return { value: join(whole + tail) };
+    if (mark === DECIMAL_MARK[language]) return { value: join(whole, tail) };
+    return { problem: 'ambiguous', asDecimal: join(whole, tail), asGrouped: join(whole + tail) };
+  }
+
+  const plain = PLAIN.exec(body);
+  const grouped = plain ? null : SHAPE.exec(body);
+  const whole = (plain ?? grouped)?.[1]?.replace(/\D/g, '') ?? '';
+  const fraction = (plain ? plain[2] : grouped?.[3]) ?? '';
+  const digits = whole.length + fraction.length;
+  if (digits === 0 || digits > MAX_DIGITS) return { problem: 'not_a_number' };
+
+  const value = join(whole, fraction);
+  if (fitsPlaces(value, places)) return { value };
+  return { problem: places === 0 ? 'whole_number' : 'too_many_decimals' };
+}
