@@ -1,0 +1,16 @@
+import { openDatabase } from '../db/open';
+import { readSettings } from '../settings';
+import { createShop } from '../shop';
+import { closeOnSignal } from './lifecycle';
+
+export async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const database = await openDatabase(settings);
+  const shop = await createShop(settings, database);
+  await shop.listen();
+  closeOnSignal(async () => {
+    await shop.close();
+    await database.close();
+  });
+  if (!settings.gateway) shop.app.log.warn('Online payment is off: the GATEWAY_* settings are not set.');
+}

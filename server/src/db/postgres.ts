@@ -1,0 +1,85 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { MIGRATIONS_DIR } from '../paths';
+import { StartupError } from '../runtime/startupError';
+import type { ChangeListener, Database } from './database';
+
+const HEARTBEAT_MS = 250;
+const CONNECT_TIMEOUT_MS = 5000;
+
+// A broken connection also fails the query that uses it, which is where it is reported.
+const ignore = (): void => {};
+
+async function migrateOnce(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect().catch((cause: Error) => {
+    throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message}`, { cause });
+  });
+  try {
+    // Servers that start together take turns; the lock ends with the connection.
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+  } finally {
+    client.release(true);
+  }
+}
+
+async function keepListening(
+  url: string,
+  channel: string,
+  listener: ChangeListener,
+  stop: AbortSignal,
+): Promise<void> {
+  while (!stop.aborted) {
+    const client = new pg.Client({
+      connectionString: url,
+      connectionTimeoutMillis: 2000,
+      query_timeout: 2000,
+    });
+    client.on('error', ignore).on('notification', ({ payload = '' }) => listener.onNotice(payload));
+    try {
+      await client.connect();
+      await client.query(`listen ${client.escapeIdentifier(channel)}`);
+      listener.onGap();
+      for (;;) {
+        await sleep(HEARTBEAT_MS, undefined, { signal: stop });
+        await client.query('select 1');
+      }
+    } catch {
+      await client.end().catch(ignore);
+      await sleep(HEARTBEAT_MS, undefined, { signal: stop }).catch(ignore);
+    }
+  }
+}
+
+export async function openPostgres(url: string): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    options: '-c jit=off',
+  });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  await migrateOnce(pool);
+
+  const closing = new AbortController();
+  const listeners: Promise<void>[] = [];
+  return {
+    db: drizzle({ client: pool, casing: 'snake_case' }),
+    listen: (channel, listener) =>
+      new Promise((listening) => {
+        const onGap = (): void => {
+          listener.onGap();
+          listening();
+        };
+        listeners.push(keepListening(url, channel, { ...listener, onGap }, closing.signal));
+      }),
+    async close() {
+      closing.abort();
+      await Promise.all(listeners);
+      await pool.end();
+    },
+  };
+}

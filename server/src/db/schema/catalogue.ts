@@ -1,0 +1,45 @@
+import type { Category } from '@gold-shop/core/catalogue';
+import { sql } from 'drizzle-orm';
+import { boolean, check, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { decimal, instant } from '../columns';
+
+/** A bracelet's stock and held stay 0 here; its sizes carry them. */
+export const products = pgTable(
+  'products',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    category: text().$type<Category>().notNull(),
+    name: text().notNull(),
+    images: jsonb().$type<string[]>().notNull().default([]),
+    grams: decimal().notNull(),
+    purityMilli: integer().notNull(),
+    laborFeeTry: decimal().notNull(),
+    stock: integer().notNull().default(0),
+    held: integer().notNull().default(0),
+    visible: boolean().notNull(),
+    /** Rises with every edit, and every sale or return of the product or one of its sizes. */
+    version: integer().notNull().default(1),
+    createdAt: instant().notNull(),
+  },
+  (table) => [check('products_held_within_stock', sql`${table.held} between 0 and ${table.stock}`)],
+);
+
+/** Whoever changes a size first locks its product's row. */
+export const productSizes = pgTable(
+  'product_sizes',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+    innerDiameterMm: decimal().notNull(),
+    grams: decimal(),
+    stock: integer().notNull(),
+    held: integer().notNull().default(0),
+    retired: boolean().notNull().default(false),
+  },
+  (table) => [
+    uniqueIndex().on(table.productId, table.innerDiameterMm),
+    check('product_sizes_held_within_stock', sql`${table.held} between 0 and ${table.stock}`),
+  ],
+);

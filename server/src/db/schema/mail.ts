@@ -1,0 +1,18 @@
+import { bigserial, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../columns';
+import { users } from './accounts';
+
+/** Mail waiting to be sent, to a user or to a plain address. A row is deleted once sent. */
+export const outbox = pgTable(
+  'outbox',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    kind: text().notNull(),
+    payload: jsonb().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    address: text(),
+    attempts: integer().notNull().default(0),
+    dueAt: instant().notNull(),
+  },
+  (table) => [index().on(table.dueAt), index().on(table.userId)],
+);

@@ -1,0 +1,44 @@
+import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
+import Fastify, { LogController } from 'fastify';
+import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { loggerOptions } from '../runtime/logging';
+import type { Settings } from '../settings';
+import type { Api } from './api';
+import { sendError } from './errors';
+import { invalidBySchema, Refusal } from './refusal';
+
+const JSON_BODY_LIMIT = 512 * 1024;
+
+/** Fastify with the shop's validation, error shape and headers, and no routes yet. */
+export function createHttpServer(settings: Settings, now: () => Date): Api {
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel),
+    // Request lines carry addresses and search terms.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustedProxies.length > 0 && [...settings.trustedProxies],
+    bodyLimit: JSON_BODY_LIMIT,
+    requestTimeout: 120_000,
+    forceCloseConnections: 'idle',
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    const result = schema.safeParse(input);
+    return result.success ? { value: result.data } : { error: invalidBySchema(result.error) };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'No such route.');
+  });
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply
+      .header(SERVER_TIME_HEADER, now().getTime())
+      .header('cache-control', 'no-store')
+      .header('x-content-type-options', 'nosniff');
+    done();
+  });
+  return app;
+}

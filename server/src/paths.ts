@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url';
+
+// This file runs from server/src in a checkout, and from dist once bundled.
+const bundled = !import.meta.url.endsWith('.ts');
+const beside = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+export const MIGRATIONS_DIR = beside(bundled ? 'migrations' : '../migrations');
+export const WEB_APP_DIR = beside(bundled ? 'web' : '../../dist/web');

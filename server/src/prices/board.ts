@@ -1,0 +1,78 @@
+import type { PriceBoard, PriceFigures, PriceItem } from '@gold-shop/core/api/prices';
+import type { StoreInfo } from '@gold-shop/core/api/store';
+import { percentChange } from '@gold-shop/core/decimal';
+import { istanbulDay } from '@gold-shop/core/istanbul';
+import { ITEM_IDS, ITEMS, type Currency, type ItemId } from '@gold-shop/core/items';
+import { noticeText } from '@gold-shop/core/notice';
+import { inForeignCurrency } from '@gold-shop/core/pricing';
+import type { Context } from '../context';
+import { prices } from '../db/schema/prices';
+import { createSnapshot, type Snapshot } from '../runtime/snapshot';
+
+type PriceRow = typeof prices.$inferSelect;
+
+function figuresOn(today: string, row: PriceRow): PriceFigures {
+  // Past midnight with no publish yet, the last sell is the previous close.
+  const { prevClose, dayLow, dayHigh } =
+    row.day >= today ? row : { prevClose: row.sell, dayLow: null, dayHigh: null };
+  return {
+    buy: row.buy,
+    sell: row.sell,
+    prevClose,
+    changePct: percentChange(row.sell, prevClose),
+    dayLow,
+    dayHigh,
+  };
+}
+
+function toItems(rows: PriceRow[], today: string): PriceItem[] {
+  const rowOf = (id: ItemId, currency: Currency): PriceRow | undefined =>
+    rows.find((row) => row.itemId === id && row.currency === currency);
+  return ITEM_IDS.flatMap((id) => {
+    const [lira, dollar] = [rowOf(id, 'TRY'), rowOf(id, 'USD')];
+    if (!lira) return [];
+    const { name, group, unitGrams, purityMilli } = ITEMS[id];
+    return {
+      id,
+      name: name.tr,
+      group,
+      unitGrams,
+      purityMilli,
+      ...figuresOn(today, lira),
+      updatedAt: lira.updatedAt.toISOString(),
+      source: lira.source,
+      ...(dollar && { usd: figuresOn(today, dollar) }),
+    };
+  });
+}
+
+export function itemOn(board: Pick<PriceBoard, 'items'>, id: ItemId): PriceItem | undefined {
+  return board.items.find((item) => item.id === id);
+}
+
+/** The reply of GET /prices, rebuilt after a publish, a store edit or Istanbul's midnight. */
+export function watchPriceBoard(ctx: Context, store: Snapshot<StoreInfo>): Snapshot<PriceBoard> {
+  let builtFor = '';
+  const snapshot = createSnapshot<PriceBoard>(async () => {
+    builtFor = istanbulDay(ctx.now());
+    const items = toItems(await ctx.db.select().from(prices), builtFor);
+    const { name, disclaimer, disclaimerEn } = await store.get();
+    const gramIn = (id: ItemId): number | null => {
+      const [gram, currency] = [itemOn({ items }, 'gram'), itemOn({ items }, id)];
+      return gram && currency ? inForeignCurrency(gram.sell, currency.sell) : null;
+    };
+    return {
+      items,
+      gramUsd: gramIn('usd'),
+      gramEur: gramIn('eur'),
+      notice: { tr: noticeText(disclaimer, 'tr'), en: noticeText(disclaimerEn, 'en') },
+      shop: { name, demo: ctx.settings.demo, onlinePayment: ctx.settings.gateway !== undefined },
+    };
+  });
+  ctx.onChange('prices', snapshot.invalidate);
+  ctx.onChange('store', snapshot.invalidate);
+  ctx.jobs.every('midnight', 1000, async () => {
+    if (builtFor !== istanbulDay(ctx.now())) snapshot.invalidate();
+  });
+  return snapshot;
+}

@@ -1,0 +1,131 @@
+import { resolve } from 'node:path';
+import { emailField } from '@gold-shop/core/api/accounts';
+import { z } from 'zod';
+import { StartupError } from './runtime/startupError';
+
+export interface GatewaySettings {
+  url: string;
+  clientId: string;
+  storeKey: string;
+  apiUser: string;
+  apiPassword: string;
+}
+
+export interface Settings {
+  demo: boolean;
+  host: string;
+  port: number;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  databaseUrl?: string;
+  dataDir: string;
+  staffEmails: readonly string[];
+  smtpUrl: string;
+  mailFrom: string;
+  publishKey?: string;
+  /** Absent: online payment is off. */
+  gateway?: GatewaySettings;
+  maxMovePct: number;
+  /** Addresses whose X-Forwarded-For is believed. */
+  trustedProxies: readonly string[];
+  logLevel: string;
+}
+
+export function isLoopback(hostname: string): boolean {
+  return ['localhost', '[::1]', '::1'].includes(hostname) || /^127(\.\d+){3}$/.test(hostname);
+}
+
+const urlOf = (...protocols: string[]): z.ZodString =>
+  z.string().refine((text) => URL.canParse(text) && protocols.includes(new URL(text).protocol), {
+    error: `must be an address starting with ${protocols.map((protocol) => `${protocol}//`).join(' or ')}`,
+    abort: true,
+  });
+
+const origin = urlOf('https:', 'http:')
+  .refine(
+    (text) => text.startsWith('https:') || isLoopback(new URL(text).hostname),
+    'must use https unless it is loopback',
+  )
+  .refine((text) => new URL(text).href === `${new URL(text).origin}/`, 'must be an origin, with no path')
+  .transform((text) => new URL(text).origin);
+
+const commaList = z.string().transform((text) =>
+  text
+    .split(',')
+    .map((part) => part.trim())
+    .filter(Boolean),
+);
+
+const environment = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
+  PUBLIC_URL: origin,
+  DATABASE_URL: urlOf('postgres:', 'postgresql:').optional(),
+  DATA_DIR: z.string().default('data'),
+  STAFF_EMAILS: commaList.refine(
+    (emails) => emails.length > 0 && emails.every((email) => emailField.safeParse(email).success),
+    'must be e-mail addresses separated by commas',
+  ),
+  SMTP_URL: urlOf('smtp:', 'smtps:'),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address'),
+  PUBLISH_KEY: z.string().min(16, 'must have at least 16 characters').optional(),
+  MAX_MOVE_PCT: z.coerce.number('must be a number').positive('must be above zero').default(5),
+  TRUSTED_PROXIES: commaList
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges')))
+    .default([]),
+  LOG_LEVEL: z
+    .enum(['error', 'warn', 'info', 'silent'], 'must be error, warn, info or silent')
+    .default('info'),
+});
+
+const gatewayEnvironment = z.object({
+  GATEWAY_URL: origin,
+  GATEWAY_CLIENT_ID: z.string(),
+  GATEWAY_STORE_KEY: z.string(),
+  GATEWAY_API_USER: z.string(),
+  GATEWAY_API_PASSWORD: z.string(),
+});
+
+type Environment = Record<string, string | undefined>;
+
+function parse<Schema extends z.ZodType>(schema: Schema, env: Environment): z.output<Schema> {
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const issue = result.error.issues[0];
+  const name = String(issue?.path[0]);
+  throw new StartupError(name in given ? `${name} ${issue?.message}.` : `${name} is not set.`);
+}
+
+function readGateway(env: Environment): GatewaySettings | undefined {
+  if (Object.keys(gatewayEnvironment.shape).every((name) => !env[name]?.trim())) return undefined;
+  const values = parse(gatewayEnvironment, env);
+  return {
+    url: values.GATEWAY_URL,
+    clientId: values.GATEWAY_CLIENT_ID,
+    storeKey: values.GATEWAY_STORE_KEY,
+    apiUser: values.GATEWAY_API_USER,
+    apiPassword: values.GATEWAY_API_PASSWORD,
+  };
+}
+
+/** A real shop's settings. The first missing or wrong one is named in a StartupError. */
+export function readSettings(env: Environment): Settings {
+  const values = parse(environment, env);
+  return {
+    demo: false,
+    host: values.HOST,
+    port: values.PORT,
+    publicUrl: values.PUBLIC_URL,
+    databaseUrl: values.DATABASE_URL,
+    dataDir: resolve(values.DATA_DIR),
+    staffEmails: values.STAFF_EMAILS.map((email) => emailField.parse(email)),
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM,
+    publishKey: values.PUBLISH_KEY,
+    gateway: readGateway(env),
+    maxMovePct: values.MAX_MOVE_PCT,
+    trustedProxies: values.TRUSTED_PROXIES,
+    logLevel: values.LOG_LEVEL,
+  };
+}
