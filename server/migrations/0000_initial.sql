@@ -46,6 +46,14 @@ CREATE TABLE "device_tokens" (
 	"updated_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "inbox" (
+	"token_hash" text NOT NULL,
+	"message_id" uuid NOT NULL,
+	"message" jsonb NOT NULL,
+	"fired_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "inbox_token_hash_message_id_pk" PRIMARY KEY("token_hash","message_id")
+);
+--> statement-breakpoint
 CREATE TABLE "product_sizes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -171,6 +179,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox" ADD CONSTRAINT "inbox_token_hash_device_tokens_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."device_tokens"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD CONSTRAINT "product_sizes_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "outbox" ADD CONSTRAINT "outbox_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -185,6 +194,7 @@ CREATE UNIQUE INDEX "alarms_twin" ON "alarms" USING btree ("user_id","item_id","
 CREATE INDEX "alarms_waiting" ON "alarms" USING btree ("item_id","currency","side","direction","target") WHERE "alarms"."active";--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "device_tokens_session_hash_index" ON "device_tokens" USING btree ("session_hash");--> statement-breakpoint
+CREATE INDEX "inbox_fired_at_index" ON "inbox" USING btree ("fired_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "product_sizes_product_id_inner_diameter_mm_index" ON "product_sizes" USING btree ("product_id","inner_diameter_mm");--> statement-breakpoint
 CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint

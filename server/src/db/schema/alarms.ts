@@ -1,7 +1,7 @@
-import type { DeviceTokenInput, Direction } from '@gold-shop/core/api/alarms';
+import type { AlarmMessage, DeviceTokenInput, Direction } from '@gold-shop/core/api/alarms';
 import type { Currency, ItemId, Side } from '@gold-shop/core/items';
 import { sql } from 'drizzle-orm';
-import { boolean, index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../columns';
 import { sessions, users } from './accounts';
 
@@ -45,4 +45,18 @@ export const deviceTokens = pgTable(
     updatedAt: instant().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.sessionHash)],
+);
+
+/** A fired alarm's message, once for each of the user's devices, until that device acknowledges it. */
+export const inbox = pgTable(
+  'inbox',
+  {
+    tokenHash: text()
+      .notNull()
+      .references(() => deviceTokens.tokenHash, { onDelete: 'cascade' }),
+    messageId: uuid().notNull(),
+    message: jsonb().$type<AlarmMessage>().notNull(),
+    firedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tokenHash, table.messageId] }), index().on(table.firedAt)],
 );
