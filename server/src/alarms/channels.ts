@@ -1,0 +1,35 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+/**
+ * The server's side of the app's PushChannel. A channel stores messages inside the publish and delivers
+ * them afterwards, so a push vendor would be one more entry that queues rows for a job of its own.
+ */
+export interface PushChannel {
+  name: string;
+  /** A statement that stores the rows of `messages`: (user_id, id, message), the last an AlarmMessage. */
+  send(messages: SQL, at: SQL): SQL;
+}
+
+export const ALARM_MAIL = 'alarm';
+
+const deviceInbox: PushChannel = {
+  name: 'inbox',
+  // Only a device that is being unbound is locked. Writing to it would fail the whole publish.
+  send: (messages, at) => sql`
+    insert into inbox (token_hash, message_id, message, fired_at)
+    select device.token_hash, fired.id, fired.message, ${at}
+    from ${messages} fired, lateral (
+      select token_hash from device_tokens where user_id = fired.user_id for key share skip locked
+    ) device`,
+};
+
+const email: PushChannel = {
+  name: 'email',
+  send: (messages, at) => sql`
+    insert into outbox (kind, payload, user_id, due_at)
+    select ${ALARM_MAIL}, fired.message, fired.user_id, ${at}
+    from ${messages} fired
+    where (select alarm_emails from users where id = fired.user_id)`,
+};
+
+export const PUSH_CHANNELS: readonly PushChannel[] = [deviceInbox, email];
