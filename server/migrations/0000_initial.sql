@@ -130,6 +130,14 @@ CREATE TABLE "quotes" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "price_desk" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"references" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"margins" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"overrides" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"feed_refusal" jsonb
+);
+--> statement-breakpoint
 CREATE TABLE "price_history" (
 	"item_id" text NOT NULL,
 	"currency" text NOT NULL,
@@ -138,12 +146,6 @@ CREATE TABLE "price_history" (
 	"sell" numeric NOT NULL,
 	"origin" text NOT NULL,
 	CONSTRAINT "price_history_item_id_currency_date_pk" PRIMARY KEY("item_id","currency","date")
-);
---> statement-breakpoint
-CREATE TABLE "price_references" (
-	"series" text PRIMARY KEY NOT NULL,
-	"value" numeric NOT NULL,
-	"as_of" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "prices" (
@@ -158,6 +160,21 @@ CREATE TABLE "prices" (
 	"source" text NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "prices_item_id_currency_pk" PRIMARY KEY("item_id","currency")
+);
+--> statement-breakpoint
+CREATE TABLE "publishes" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "publishes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"by_feed" boolean NOT NULL,
+	"user_id" uuid,
+	"request" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reference_history" (
+	"date" date NOT NULL,
+	"series" text NOT NULL,
+	"value" numeric NOT NULL,
+	CONSTRAINT "reference_history_date_series_pk" PRIMARY KEY("date","series")
 );
 --> statement-breakpoint
 CREATE TABLE "store_info" (
@@ -187,6 +204,7 @@ ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk"
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_size_id_product_sizes_id_fk" FOREIGN KEY ("size_id") REFERENCES "public"."product_sizes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "publishes" ADD CONSTRAINT "publishes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_created_at_index" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_requester_created_at_index" ON "sign_in_codes" USING btree ("requester","created_at");--> statement-breakpoint
@@ -201,4 +219,6 @@ CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> stat
 CREATE INDEX "order_lines_size_id_index" ON "order_lines" USING btree ("size_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "orders_status_number_index" ON "orders" USING btree ("status","number");--> statement-breakpoint
-CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");
+CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "publishes_user_id_index" ON "publishes" USING btree ("user_id") WHERE user_id is not null;--> statement-breakpoint
+CREATE INDEX "publishes_at_index" ON "publishes" USING btree ("at") WHERE by_feed;

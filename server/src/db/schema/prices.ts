@@ -1,13 +1,49 @@
+import type { PriceDesk, PublishRequest } from '@gold-shop/core/api/publishing';
 import type { Currency, ItemId } from '@gold-shop/core/items';
 import type { Series } from '@gold-shop/core/pricing';
-import { date, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../columns';
+import { users } from './accounts';
 
-export const priceReferences = pgTable('price_references', {
-  series: text().$type<Series>().primaryKey(),
-  value: decimal().notNull(),
-  asOf: instant().notNull(),
+/** One row, since every publish reads and writes all of it. */
+export const priceDesk = pgTable('price_desk', {
+  id: integer().primaryKey(),
+  references: jsonb().$type<PriceDesk['references']>().notNull().default({}),
+  margins: jsonb().$type<Partial<PriceDesk['margins']>>().notNull().default({}),
+  overrides: jsonb().$type<PriceDesk['overrides']>().notNull().default({}),
+  feedRefusal: jsonb().$type<PriceDesk['feedRefusal']>(),
 });
+
+export const publishes = pgTable(
+  'publishes',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    at: instant().notNull(),
+    byFeed: boolean().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    request: jsonb().$type<PublishRequest>().notNull(),
+  },
+  (table) => [
+    index()
+      .on(table.userId)
+      .where(sql`user_id is not null`),
+    index()
+      .on(table.at)
+      .where(sql`by_feed`),
+  ],
+);
 
 /** The current quote of each published item; the ounce has a second row in USD. */
 export const prices = pgTable(
@@ -39,4 +75,15 @@ export const priceHistory = pgTable(
     origin: text().$type<'published' | 'imported'>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.itemId, table.currency, table.date] })],
+);
+
+/** Imported daily references, kept so that files for different series can come in any order. */
+export const referenceHistory = pgTable(
+  'reference_history',
+  {
+    date: date().notNull(),
+    series: text().$type<Series>().notNull(),
+    value: decimal().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.date, table.series] })],
 );
