@@ -2,6 +2,7 @@ export const CATEGORIES = ['bracelet', 'adornment', 'packaged_gram', 'jewellery'
 export type Category = (typeof CATEGORIES)[number];
 
 export const DIAMETER_MM = { min: 40, max: 90 } as const;
+export const MAX_SIZES = 60;
 export const MAX_IMAGES = 8;
 export const IMAGE_MAX_BYTES = 10 * 1024 * 1024;
 export const MAX_CART_LINES = 50;

@@ -38,6 +38,19 @@ export function listPrice(
   };
 }
 
+/**
+ * What the shop would pay to buy this piece's gold back, when that is more than it sells for; else null.
+ * Gram gold is itself 995 fine, so the pure gold in a piece is valued at the buy price of pure gold.
+ */
+export function buyBackAbovePrice(
+  prices: { gramSell: number; pureGoldBuy: number },
+  piece: Piece,
+  size?: SizeWeight | null,
+): number | null {
+  const buyBack = roundTo(goldValue(prices.pureGoldBuy, gramsOf(piece, size), piece.purityMilli), 0);
+  return buyBack > unitPrice(prices.gramSell, piece, size) ? buyBack : null;
+}
+
 export function totalOfLines(lines: readonly { unitPrice: number; qty: number }[]): number {
   return roundTo(sumOf(lines.map((line) => new Big(line.unitPrice).times(line.qty))), 0);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CATEGORIES, DIAMETER_MM, MAX_IMAGES } from '../catalogue';
+import { CATEGORIES, DIAMETER_MM, MAX_IMAGES, MAX_SIZES } from '../catalogue';
 import { decimalField, idField, lineField } from './fields';
 import { failsAs } from './problems';
 
@@ -71,7 +71,7 @@ const productFields = z.object({
   images: z.array(z.string().max(100)).max(MAX_IMAGES).optional().describe('Paths from POST /staff/images'),
   sizes: z
     .array(z.object({ innerDiameterMm: diameterField, stock, grams: grams.nullish() }))
-    .max(60)
+    .max(MAX_SIZES)
     .optional()
     .describe('Every size on offer; one left out is removed, or retired if it was ever ordered'),
 });

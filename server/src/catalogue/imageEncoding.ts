@@ -1,0 +1,55 @@
+import { Refusal } from '../http/refusal';
+
+export interface EncodedImage {
+  large: Buffer;
+  thumb: Buffer;
+}
+
+export const IMAGE_TYPE = 'image/webp';
+
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'heif', 'gif'];
+/** Above a 64-megapixel phone camera. A small file can claim far more and exhaust the memory. */
+const MAX_PIXELS = 70_000_000;
+const LARGE_SIDE = 1600;
+const THUMB_SIDE = 480;
+
+const unreadable = (): Refusal =>
+  new Refusal('image_unreadable', 'Send a whole JPEG, PNG, WebP or AVIF image.');
+
+const refuseUnreadable = (): never => {
+  throw unreadable();
+};
+
+async function encode(upload: Buffer): Promise<EncodedImage> {
+  // Loaded on the first upload: most servers never need its memory.
+  const { default: sharp } = await import('sharp');
+  sharp.cache(false);
+
+  const { format, width, height } = await sharp(upload, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseUnreadable);
+  if (!PHOTO_FORMATS.includes(format)) throw unreadable();
+  if (width * height > MAX_PIXELS) {
+    throw new Refusal('too_large', `The image has more than ${MAX_PIXELS / 1_000_000} megapixels.`);
+  }
+
+  // sharp writes no metadata unless asked, so the camera's position and serial number are left behind.
+  const within = (side: number, source: Buffer): Promise<Buffer> =>
+    sharp(source, { autoOrient: true, failOn: 'error' })
+      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+      .webp({ quality: 85, effort: 2 })
+      .toBuffer()
+      .catch(refuseUnreadable);
+  const large = await within(LARGE_SIDE, upload);
+  return { large, thumb: await within(THUMB_SIDE, large) };
+}
+
+let previous: Promise<unknown> = Promise.resolve();
+
+/** Upright, without metadata, in two sizes. Uploads take turns, so only one photo is ever unpacked. */
+export function encodeImage(upload: Buffer): Promise<EncodedImage> {
+  if (upload.length === 0) return Promise.reject(unreadable());
+  const result = previous.then(() => encode(upload));
+  previous = result.catch(() => undefined);
+  return result;
+}

@@ -1,0 +1,52 @@
+import { idField } from '@gold-shop/core/api/fields';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { images, products } from '../db/schema/catalogue';
+import { found, invalidInput } from '../http/refusal';
+import type { EncodedImage } from './imageEncoding';
+
+const PATH_PREFIX = '/images/';
+/** Long enough for a product form left open overnight. */
+const UNATTACHED_LIFETIME_MS = 24 * 60 * 60_000;
+
+/** Returns the image's path. */
+export async function storeImage(db: Queryable, image: EncodedImage, now: Date): Promise<string> {
+  const [row] = await db
+    .insert(images)
+    .values({ ...image, touchedAt: now })
+    .returning({ id: images.id });
+  return PATH_PREFIX + found(row, 'image').id;
+}
+
+export async function readImage(db: Queryable, id: string, copy: keyof EncodedImage): Promise<Buffer> {
+  const [row] = await db.select({ bytes: images[copy] }).from(images).where(eq(images.id, id));
+  return found(row, 'image').bytes;
+}
+
+/** Refuses a path that is no uploaded image. Touching the rest keeps a sweep under way from taking them. */
+export async function claimImages(tx: Queryable, paths: readonly string[], now: Date): Promise<void> {
+  if (paths.length === 0) return;
+  const ids = paths
+    .map((path) => path.slice(PATH_PREFIX.length))
+    .filter((id) => idField.safeParse(id).success);
+  const rows = await tx
+    .update(images)
+    .set({ touchedAt: now })
+    .where(inArray(images.id, ids))
+    .returning({ id: images.id });
+  const stored = new Set(rows.map(({ id }) => PATH_PREFIX + id));
+  const missing = paths.findIndex((path) => !stored.has(path));
+  if (missing >= 0) throw invalidInput({ field: `images.${missing}`, problem: 'unknown' });
+}
+
+export async function sweepImages(db: Queryable, now: Date): Promise<void> {
+  const attached = sql`select jsonb_array_elements_text(${products.images}) from ${products}`;
+  await db
+    .delete(images)
+    .where(
+      and(
+        lt(images.touchedAt, new Date(now.getTime() - UNATTACHED_LIFETIME_MS)),
+        sql`${PATH_PREFIX}::text || ${images.id} not in (${attached})`,
+      ),
+    );
+}

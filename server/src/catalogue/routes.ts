@@ -1,0 +1,80 @@
+import { idParams, listOf } from '@gold-shop/core/api/fields';
+import {
+  productPageSchema,
+  productQuerySchema,
+  productSchema,
+  type Product,
+  type ProductPage,
+} from '@gold-shop/core/api/products';
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { found } from '../http/refusal';
+import type { Services } from '../services';
+import { registerFavourites } from './favouriteRoutes';
+import { registerImages } from './imageRoutes';
+import { watchShowcase, type OpenShowcase } from './showcase';
+import { registerProductEditing } from './staffRoutes';
+
+const config = { access: 'public' } as const;
+const written = new WeakMap<Product, string>();
+
+function productJson(product: Product): string {
+  let json = written.get(product);
+  if (!json) written.set(product, (json = JSON.stringify(product)));
+  return json;
+}
+
+/** Joins JSON written once per product and price, where the default would validate and write it anew. */
+function pageJson({ items, total }: ProductPage): string {
+  return `{"items":[${items.map(productJson).join()}],"total":${total}}`;
+}
+
+function registerBrowsing(app: Api, openShowcase: OpenShowcase): void {
+  app.get(
+    '/products',
+    {
+      config,
+      schema: {
+        summary: 'Browse or search the catalogue, newest first',
+        querystring: productQuerySchema,
+        response: { 200: productPageSchema },
+      },
+      serializerCompiler: () => pageJson,
+    },
+    async ({ query }) => {
+      const { listing, priced } = await openShowcase();
+      const { records, total } = listing.page('customer', query);
+      return { items: records.map(priced), total };
+    },
+  );
+
+  app.get(
+    '/products/:id',
+    {
+      config,
+      schema: { summary: 'A product', params: idParams, response: { 200: productSchema } },
+      serializerCompiler: () => productJson,
+    },
+    async ({ params }) => {
+      const { listing, priced } = await openShowcase();
+      return priced(found(listing.visibleProduct(params.id), 'product'));
+    },
+  );
+
+  app.get(
+    '/product-sizes',
+    {
+      config,
+      schema: { summary: 'Bracelet diameters in stock, in mm', response: { 200: listOf(z.number()) } },
+    },
+    async () => ({ items: (await openShowcase()).listing.diametersOnOffer() }),
+  );
+}
+
+export async function registerCatalogue(app: Api, services: Services): Promise<void> {
+  const openShowcase = watchShowcase(services);
+  registerBrowsing(app, openShowcase);
+  registerProductEditing(app, services, openShowcase);
+  registerFavourites(app, services, openShowcase);
+  await registerImages(app, services);
+}

@@ -1,0 +1,75 @@
+import { idParams } from '@gold-shop/core/api/fields';
+import {
+  productChangeSchema,
+  productInputSchema,
+  productQuerySchema,
+  staffProductPageSchema,
+  staffProductSchema,
+} from '@gold-shop/core/api/products';
+import type { Api } from '../http/api';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import { changeProduct, createProduct, lockProduct, readProduct } from './editing';
+import { staffView } from './records';
+import type { OpenShowcase } from './showcase';
+
+const config = { access: 'staff' } as const;
+const response = { 200: staffProductSchema };
+
+export function registerProductEditing(
+  app: Api,
+  { db, transact, now }: Services,
+  openShowcase: OpenShowcase,
+): void {
+  app.get(
+    '/staff/products',
+    {
+      config,
+      schema: {
+        summary: 'Products, hidden ones included',
+        querystring: productQuerySchema,
+        response: { 200: staffProductPageSchema },
+      },
+    },
+    async ({ query }) => {
+      const { listing, gramSell } = await openShowcase();
+      const { records, total } = listing.page('staff', query);
+      return { items: records.map((record) => staffView(record, gramSell)), total };
+    },
+  );
+
+  app.get(
+    '/staff/products/:id',
+    { config, schema: { summary: 'A product, for editing', params: idParams, response } },
+    async ({ params }) => staffView(await readProduct(db, params.id), (await openShowcase()).gramSell),
+  );
+
+  app.post(
+    '/staff/products',
+    { config, schema: { summary: 'Create a product', body: productInputSchema, response } },
+    async ({ body }) => {
+      const { gramSell } = await openShowcase();
+      return staffView(await transact((tx) => createProduct(tx, body, now())), gramSell);
+    },
+  );
+
+  app.patch(
+    '/staff/products/:id',
+    {
+      config,
+      schema: { summary: 'Edit or hide a product', params: idParams, body: productChangeSchema, response },
+    },
+    async ({ params, body }) => {
+      const { gramSell } = await openShowcase();
+      return transact(async (tx) => {
+        const current = await lockProduct(tx, params.id);
+        if (body.version !== current.version) {
+          throw new Refusal('record_changed', 'The product was sold or edited in the meantime.', {
+            current: staffView(current, gramSell),
+          });
+        }
+        return staffView(await changeProduct(tx, current, body, now()), gramSell);
+      });
+    },
+  );
+}
