@@ -20,6 +20,11 @@ export function percentChange(value: Amount, base: Amount): number {
   return roundTo(new Big(value).minus(base).times(100).div(base), 2);
 }
 
+/** Compared before any rounding: a move of 5.004% is over 5%. */
+export function movedMoreThan(value: Amount, base: Amount, percent: number): boolean {
+  return new Big(value).minus(base).abs().times(100).gt(new Big(base).times(percent));
+}
+
 export function raisedByPercent(value: Amount, percent: number): Big {
   return new Big(percent).times(0.01).plus(1).times(value);
 }

@@ -6,6 +6,8 @@ export const SERIES = ['xauUsd', 'xagUsd', 'usdTry', 'eurTry'] as const;
 export type Series = (typeof SERIES)[number];
 export type ReferenceValues = Partial<Record<Series, number | null>>;
 
+const MILLI_GRAMS_PER_OUNCE = new Big(GRAMS_PER_OUNCE).times(1000);
+
 export interface BuySell {
   buy: number;
   sell: number;
@@ -22,18 +24,25 @@ export function seriesUsedBy(id: ItemId): readonly Series[] {
   return [id === 'gumus' ? 'xagUsd' : 'xauUsd', 'usdTry'];
 }
 
-/** The unrounded TRY value before any margin, or null while a reference it needs is missing. */
-export function formulaValue(id: ItemId, references: ReferenceValues): Big | null {
+/** The part of an item's formula that moves, exactly; null while a reference it needs is missing. */
+export function referenceProduct(id: ItemId, references: ReferenceValues): Big | null {
   let product = new Big(1);
   for (const series of seriesUsedBy(id)) {
     const reference = references[series];
     if (!reference) return null;
     product = product.times(reference);
   }
+  return product;
+}
+
+/** The unrounded TRY value, raised by a margin if one is given. */
+export function formulaValue(id: ItemId, references: ReferenceValues, marginPct = 0): Big | null {
+  const product = referenceProduct(id, references);
+  const value = product && raisedByPercent(product, marginPct);
   const { unitGrams, purityMilli } = ITEMS[id];
-  if (unitGrams === null || purityMilli === null) return product;
-  // Dividing last keeps the ounce exact.
-  return product.times(unitGrams).times(purityMilli).div(new Big(GRAMS_PER_OUNCE).times(1000));
+  if (!value || unitGrams === null || purityMilli === null) return value;
+  // Dividing last keeps a price that falls on exactly half a kuruş from rounding down.
+  return value.times(unitGrams).times(purityMilli).div(MILLI_GRAMS_PER_OUNCE);
 }
 
 export function derivePrice(
@@ -42,19 +51,17 @@ export function derivePrice(
   margin: Margin,
   override?: BuySell | null,
 ): DerivedPrice | null {
-  const value = formulaValue(id, references);
-  const exact = override
-    ? { buy: new Big(override.buy), sell: new Big(override.sell) }
-    : value && { buy: raisedByPercent(value, margin.buyPct), sell: raisedByPercent(value, margin.sellPct) };
-  if (!exact) return null;
+  const buy = override ? new Big(override.buy) : formulaValue(id, references, margin.buyPct);
+  const sell = override ? new Big(override.sell) : formulaValue(id, references, margin.sellPct);
+  if (!buy || !sell) return null;
 
   const places = pricePlaces(id);
-  const price = { buy: roundTo(exact.buy, places), sell: roundTo(exact.sell, places) };
+  const price = { buy: roundTo(buy, places), sell: roundTo(sell, places) };
   const { usdTry } = references;
   if (id !== 'ons' || !usdTry) return price;
   return {
     ...price,
-    usd: { buy: roundTo(exact.buy.div(usdTry), 2), sell: roundTo(exact.sell.div(usdTry), 2) },
+    usd: { buy: roundTo(buy.div(usdTry), 2), sell: roundTo(sell.div(usdTry), 2) },
   };
 }
 

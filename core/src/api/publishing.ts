@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ITEM_IDS } from '../items';
+import { CURRENCIES, ITEM_IDS, SIDES } from '../items';
 import { SERIES } from '../pricing';
 import { decimalField, instantField, lineField } from './fields';
 import { priceBoardSchema } from './prices';
@@ -10,13 +10,15 @@ export const referenceField = z.number().positive().max(1_000_000);
 const marginPct = decimalField(4).min(-50).max(100);
 const overridePrice = decimalField(4).positive().max(1_000_000_000);
 
-export const referencesSchema = z.object({
+// Strict, because a misspelt `asOf` would let an old tick pass as new.
+export const referencesSchema = z.strictObject({
   xauUsd: referenceField,
   usdTry: referenceField,
   eurTry: referenceField,
   xagUsd: referenceField.optional(),
   asOf: instantField.optional().describe("The source's own time"),
 });
+export type References = z.infer<typeof referencesSchema>;
 
 export const marginSchema = z
   .object({ buyPct: marginPct, sellPct: marginPct })
@@ -38,7 +40,15 @@ export const publishRequestSchema = z.strictObject({
 export type PublishRequest = z.infer<typeof publishRequestSchema>;
 
 const concern = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('large_move'), itemId, from: z.number(), to: z.number(), movePct: z.number() }),
+  z.object({
+    kind: z.literal('large_move'),
+    itemId,
+    side: z.enum(SIDES),
+    currency: z.enum(CURRENCIES),
+    from: z.number(),
+    to: z.number(),
+    movePct: z.number(),
+  }),
   z.object({ kind: z.literal('euro_dollar_parity'), value: z.number() }),
   z.object({ kind: z.literal('gold_silver_ratio'), value: z.number() }),
 ]);
@@ -58,7 +68,10 @@ const publishRecord = z.object({
 });
 
 export const priceDeskSchema = z.object({
-  references: z.partialRecord(z.enum(SERIES), z.object({ value: z.number(), asOf: instantField })),
+  references: z.partialRecord(
+    z.enum(SERIES),
+    z.object({ value: z.number(), asOf: instantField, receivedAt: instantField }),
+  ),
   margins: z.record(itemId, z.object({ buyPct: z.number(), sellPct: z.number() })),
   overrides: z.partialRecord(
     itemId,
@@ -66,6 +79,7 @@ export const priceDeskSchema = z.object({
       buy: z.number(),
       sell: z.number(),
       setAt: instantField,
+      basis: z.partialRecord(z.enum(SERIES), z.number()).describe('The references when it was set'),
       driftPct: z.number().nullable().describe('How far the formula has moved since'),
       ageing: z.boolean().describe('Drifted past 1%, so new references no longer renew it'),
     }),
@@ -73,9 +87,15 @@ export const priceDeskSchema = z.object({
   maxMovePct: z.number(),
   lastPublish: publishRecord.nullable(),
   feedRefusal: z
-    .object({ at: instantField, silverOnly: z.boolean(), concerns: z.array(concern), message: z.string() })
+    .object({
+      at: instantField,
+      silverOnly: z.boolean(),
+      concerns: z.array(concern),
+      message: z.string(),
+      references: referencesSchema.optional().describe('The refused figures, for a person to confirm'),
+    })
     .nullable()
-    .describe('Why the latest feed tick was refused; null once a later one goes through'),
+    .describe('Why the latest feed tick was refused; null once later references go through'),
 });
 export type PriceDesk = z.infer<typeof priceDeskSchema>;
 

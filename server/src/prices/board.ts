@@ -9,7 +9,7 @@ import type { Context } from '../context';
 import { prices } from '../db/schema/prices';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
 
-type PriceRow = typeof prices.$inferSelect;
+export type PriceRow = typeof prices.$inferSelect;
 
 function figuresOn(today: string, row: PriceRow): PriceFigures {
   // Past midnight with no publish yet, the last sell is the previous close.
@@ -25,7 +25,7 @@ function figuresOn(today: string, row: PriceRow): PriceFigures {
   };
 }
 
-function toItems(rows: PriceRow[], today: string): PriceItem[] {
+export function toItems(rows: PriceRow[], today: string): PriceItem[] {
   const rowOf = (id: ItemId, currency: Currency): PriceRow | undefined =>
     rows.find((row) => row.itemId === id && row.currency === currency);
   return ITEM_IDS.flatMap((id) => {

@@ -1,14 +1,50 @@
 import { priceBoardSchema } from '@gold-shop/core/api/prices';
+import { priceDeskSchema, publishReplySchema, publishRequestSchema } from '@gold-shop/core/api/publishing';
 import type { Api } from '../http/api';
+import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { createBoardHandler } from './boardReply';
+import { readDesk, readLastPublish } from './desk';
+import { noteMalformedTick, publishPrices } from './publish';
+import { pruneFeedRecords } from './publishLog';
 
-export function registerPrices(app: Api, { board }: Services): void {
+export function registerPrices(app: Api, services: Services): void {
+  const { db, settings } = services;
+  pruneFeedRecords(services);
+
   app.get(
     '/prices',
     {
       config: { access: 'public' },
       schema: { summary: 'Current prices', response: { 200: priceBoardSchema } },
     },
-    () => board.get(),
+    createBoardHandler(services),
+  );
+
+  app.get(
+    '/staff/prices',
+    {
+      config: { access: 'staff' },
+      schema: { summary: 'References, margins and overrides in force', response: { 200: priceDeskSchema } },
+    },
+    async () => ({ ...(await readDesk(db, settings)), lastPublish: await readLastPublish(db) }),
+  );
+
+  app.post(
+    '/staff/prices',
+    {
+      config: { access: 'publisher' },
+      attachValidation: true,
+      schema: {
+        summary: 'Publish prices',
+        body: publishRequestSchema,
+        response: { 200: publishReplySchema },
+      },
+    },
+    async ({ body, caller, validationError }) => {
+      if (!validationError) return publishPrices(services, body, caller ?? 'feed');
+      if (!caller && validationError instanceof Refusal) await noteMalformedTick(services, validationError);
+      throw validationError;
+    },
   );
 }

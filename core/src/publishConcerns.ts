@@ -1,0 +1,85 @@
+import Big from 'big.js';
+import type { Concern, References } from './api/publishing';
+import { movedMoreThan, percentChange, roundTo } from './decimal';
+import { CURRENCIES, ITEMS, type Currency, type ItemId, type Side } from './items';
+import type { BuySell, DerivedPrice } from './pricing';
+
+export type ItemPrice = DerivedPrice & { id: ItemId };
+
+/** One figure that a publish changes. */
+export interface PriceMove {
+  itemId: ItemId;
+  currency: Currency;
+  side: Side;
+  previous: number;
+  current: number;
+}
+
+const PARITY_RANGE = [0.5, 2] as const;
+const GOLD_SILVER_RANGE = [10, 200] as const;
+
+export function quoteIn(price: DerivedPrice | undefined, currency: Currency): BuySell | undefined {
+  return currency === 'USD' ? price?.usd : price;
+}
+
+/** Per item: TRY before USD, sell before buy. An item's first price is not a move. */
+export function movesBetween(before: readonly ItemPrice[], after: readonly ItemPrice[]): PriceMove[] {
+  return after.flatMap((price) => {
+    const earlier = before.find(({ id }) => id === price.id);
+    return CURRENCIES.flatMap((currency) => {
+      const [from, to] = [quoteIn(earlier, currency), quoteIn(price, currency)];
+      if (!from || !to) return [];
+      return (['sell', 'buy'] as const)
+        .filter((side) => from[side] !== to[side])
+        .map((side) => ({ itemId: price.id, currency, side, previous: from[side], current: to[side] }));
+    });
+  });
+}
+
+/** At most one concern per item. */
+export function largeMoves(moves: readonly PriceMove[], maxMovePct: number): Concern[] {
+  return moves
+    .filter(({ current, previous }) => movedMoreThan(current, previous, maxMovePct))
+    .filter((move, index, large) => large[index - 1]?.itemId !== move.itemId)
+    .map(({ previous, current, ...figure }) => ({
+      kind: 'large_move',
+      ...figure,
+      from: previous,
+      to: current,
+      movePct: percentChange(current, previous),
+    }));
+}
+
+function ratioOutside(top: number, bottom: number, [low, high]: readonly [number, number]): number | null {
+  const ratio = new Big(top).div(bottom);
+  // Capped so that an absurdly small reference still gives a number JSON can carry.
+  return ratio.lt(low) || ratio.gt(high) ? Math.min(roundTo(ratio, 4), Number.MAX_SAFE_INTEGER) : null;
+}
+
+/** Only figures sent together are compared, so an old silver reference never halts gold. */
+export function implausibleRatios({ xauUsd, xagUsd, usdTry, eurTry }: References): Concern[] {
+  const concerns: Concern[] = [];
+  const parity = ratioOutside(eurTry, usdTry, PARITY_RANGE);
+  if (parity !== null) concerns.push({ kind: 'euro_dollar_parity', value: parity });
+  const metals = xagUsd === undefined ? null : ratioOutside(xauUsd, xagUsd, GOLD_SILVER_RANGE);
+  if (metals !== null) concerns.push({ kind: 'gold_silver_ratio', value: metals });
+  return concerns;
+}
+
+export function isAboutSilver(concern: Concern): boolean {
+  return concern.kind === 'large_move' ? concern.itemId === 'gumus' : concern.kind === 'gold_silver_ratio';
+}
+
+/** English, for API clients and the feed's log; the app words concerns itself. */
+export function describeConcern(concern: Concern): string {
+  switch (concern.kind) {
+    case 'large_move': {
+      const { itemId, side, from, to, currency, movePct } = concern;
+      return `${ITEMS[itemId].name.en} ${side} would move ${movePct}%, from ${from} to ${to} ${currency}`;
+    }
+    case 'euro_dollar_parity':
+      return `EUR/USD would be ${concern.value}, outside ${PARITY_RANGE.join('–')}`;
+    case 'gold_silver_ratio':
+      return `Gold/silver would be ${concern.value}, outside ${GOLD_SILVER_RANGE.join('–')}`;
+  }
+}

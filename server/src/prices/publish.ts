@@ -1,0 +1,111 @@
+import type { Concern, PublishReply, PublishRequest } from '@gold-shop/core/api/publishing';
+import { istanbulDay } from '@gold-shop/core/istanbul';
+import { describeConcern } from '@gold-shop/core/publishConcerns';
+import { planFeedTick, planPublish, type PublishPlan } from '@gold-shop/core/publishPlan';
+import { fireAlarms } from '../alarms/fire';
+import { takeTurn } from '../db/locks';
+import { prices, publishes } from '../db/schema/prices';
+import { invalidInput, Refusal } from '../http/refusal';
+import type { Transaction } from '../runtime/changes';
+import type { Services } from '../services';
+import { toItems } from './board';
+import { readDesk, saveDesk, type StoredDesk } from './desk';
+import { savePrices } from './priceRows';
+
+/** A staff user, or the holder of PUBLISH_KEY. */
+export type Author = { id: string } | 'feed';
+
+interface Outcome {
+  refusal?: Refusal;
+  silverRefused?: Concern[];
+}
+
+const MAX_CONCERNS_WORDED = 3;
+
+function inWords(concerns: Concern[]): string {
+  const more = concerns.length - MAX_CONCERNS_WORDED;
+  const worded = concerns.slice(0, MAX_CONCERNS_WORDED).map(describeConcern).join('; ');
+  return more > 0 ? `${worded}; and ${more} more.` : `${worded}.`;
+}
+
+function checkAuthority({ references, margins, overrides, confirm }: PublishRequest, author: Author): void {
+  if (author === 'feed' && (margins || overrides || confirm)) {
+    throw new Refusal('forbidden', 'PUBLISH_KEY may send references only.');
+  }
+  if (!references && Object.keys({ ...margins, ...overrides }).length === 0) {
+    throw invalidInput({ field: 'references', problem: 'required' });
+  }
+}
+
+function refusalOf({ problems, concerns }: PublishPlan, confirmed = false): Refusal | undefined {
+  if (problems.length > 0) return invalidInput(...problems);
+  if (concerns.length === 0 || confirmed) return undefined;
+  return new Refusal('confirmation_needed', `A person must confirm this. ${inWords(concerns)}`, { concerns });
+}
+
+function feedRefusalOf(
+  { refusal, silverRefused }: Outcome,
+  references: PublishRequest['references'],
+  now: Date,
+): StoredDesk['feedRefusal'] {
+  const tick = { at: now.toISOString(), references };
+  if (refusal) {
+    return { ...tick, silverOnly: false, concerns: refusal.details.concerns ?? [], message: refusal.message };
+  }
+  if (!silverRefused) return null;
+  return { ...tick, silverOnly: true, concerns: silverRefused, message: inWords(silverRefused) };
+}
+
+/** A refusal is returned, not thrown, so that the note of a refused tick is committed. */
+async function publishInTurn(
+  tx: Transaction,
+  { now, settings }: Services,
+  request: PublishRequest,
+  author: Author,
+): Promise<Outcome> {
+  await takeTurn(tx, 'prices');
+  const at = now();
+  const today = istanbulDay(at);
+  const desk = await readDesk(tx, settings);
+  const rows = await tx.select().from(prices);
+  const current = toItems(rows, today);
+
+  const byFeed = author === 'feed';
+  const plan: ReturnType<typeof planFeedTick> =
+    byFeed && request.references
+      ? planFeedTick(desk, current, request.references, at.getTime())
+      : planPublish(desk, current, request, at.getTime());
+  const outcome = { refusal: refusalOf(plan, request.confirm), silverRefused: plan.silverRefused };
+  const feedRefusal = request.references ? feedRefusalOf(outcome, request.references, at) : desk.feedRefusal;
+  if (outcome.refusal) {
+    if (byFeed) await saveDesk(tx, { feedRefusal });
+    return outcome;
+  }
+
+  const { references, margins, overrides } = plan.desk;
+  await saveDesk(tx, { references, margins, overrides, feedRefusal });
+  await savePrices(tx, rows, plan.prices, today);
+  await tx.insert(publishes).values({ at, byFeed, userId: byFeed ? null : author.id, request });
+  await fireAlarms(tx, plan.moves, at);
+  tx.announce('prices');
+  return outcome;
+}
+
+/** Prices, history, the record of who published and the alarms that fire: all of it or none. */
+export async function publishPrices(
+  services: Services,
+  request: PublishRequest,
+  author: Author,
+): Promise<PublishReply> {
+  checkAuthority(request, author);
+  const { refusal, silverRefused } = await services.transact((tx) =>
+    publishInTurn(tx, services, request, author),
+  );
+  if (refusal) throw refusal;
+  return { ...(await services.board.get()), silverRefused };
+}
+
+/** Staff also see why a tick was refused when it was too malformed to plan. */
+export async function noteMalformedTick({ db, now }: Services, refusal: Refusal): Promise<void> {
+  await saveDesk(db, { feedRefusal: feedRefusalOf({ refusal }, undefined, now()) });
+}
