@@ -9,6 +9,9 @@ export const ORDER_STATUSES = [
 ] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
+/** Nothing is left to deliver. */
+export const CLOSED_STATUSES: readonly OrderStatus[] = ['delivered', 'payment_failed', 'cancelled'];
+
 export const QUOTE_LIFETIME_MS = 60_000;
 export const PAYMENT_URL_LIFETIME_MS = 120_000;
 export const PENDING_LIFETIME_MS = 30 * 60_000;

@@ -51,6 +51,7 @@ const endReason = z.enum([
   'wrong_amount',
   'timed_out',
   'replaced',
+  'abandoned',
   'cancelled_by_shop',
 ]);
 export type EndReason = z.infer<typeof endReason>;

@@ -1,0 +1,62 @@
+import type { EndReason } from '@gold-shop/core/api/orders';
+import type { Language } from '@gold-shop/core/language';
+
+/** How far 3D Secure got. Only `full` moves the liability for fraud away from the shop. */
+export type Security = 'full' | 'partial';
+
+export interface PaymentRequest {
+  orderId: string;
+  /** Lira, like every amount here. */
+  amount: number;
+  language: Language;
+  returnUrl: string;
+  callbackUrl: string;
+}
+
+export interface SignedForm {
+  action: string;
+  fields: Record<string, string>;
+}
+
+/** What a browser or the bank posted, with a good signature. A prompt to ask the bank, never proof. */
+export interface PostedResult {
+  orderId: string;
+  amount: number | null;
+  /** Set on a success. */
+  security: Security | null;
+  /** Set on a final failure. */
+  failure: EndReason | null;
+}
+
+/** Money taken from the card, or with `authorised` only blocked on it. */
+export interface Charge {
+  state: 'charged' | 'authorised';
+  reference: string;
+  amount: number;
+  security: Security | null;
+  /** Past the bank's day-end, so it can be refunded but not voided. */
+  settled: boolean;
+}
+
+/** The bank's own word on an order. `none` covers both an unknown order and one still under way. */
+export type BankRecord =
+  Charge | { state: 'declined'; reason: EndReason } | { state: 'none' } | { state: 'reversed' };
+
+/** The bank gave no usable answer, so what happened there is unknown. `code` is safe to log. */
+export class BankError extends Error {
+  constructor(readonly code: string) {
+    super(`The bank gave no usable answer: ${code}`);
+  }
+}
+
+export interface Gateway {
+  paymentForm(request: PaymentRequest): SignedForm;
+  /** Undefined unless the form body is signed with the shop's key. */
+  readResult(body: Buffer): PostedResult | undefined;
+  /** What the bank expects in reply to a callback. */
+  readonly acknowledgement: string;
+  /** Throws BankError. */
+  lookUp(orderId: string): Promise<BankRecord>;
+  /** Gives a charge back whole. After a BankError it may still have happened: look up before retrying. */
+  reverse(orderId: string, charge: Charge): Promise<void>;
+}
