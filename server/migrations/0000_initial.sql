@@ -24,6 +24,18 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"full_name" text NOT NULL,
+	"phone" text NOT NULL,
+	"city" text NOT NULL,
+	"district" text NOT NULL,
+	"line" text NOT NULL,
+	"postcode" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alarms" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -119,6 +131,12 @@ CREATE TABLE "order_lines" (
 	CONSTRAINT "order_lines_order_id_position_pk" PRIMARY KEY("order_id","position")
 );
 --> statement-breakpoint
+CREATE TABLE "order_terms" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"sale_terms" text NOT NULL,
+	"privacy_notice" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "orders" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
@@ -126,10 +144,22 @@ CREATE TABLE "orders" (
 	"quote_id" uuid NOT NULL,
 	"address_snapshot" jsonb,
 	"total" numeric NOT NULL,
+	"language" text DEFAULT 'tr' NOT NULL,
+	"terms_hash" text,
 	"status" text NOT NULL,
+	"end_reason" text,
+	"events" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"payment_ref" text,
+	"refund" text DEFAULT 'none' NOT NULL,
+	"needs_review" boolean DEFAULT false NOT NULL,
+	"posted_security" text,
+	"posted_failure" text,
+	"next_check_at" timestamp with time zone,
+	"leased_until" timestamp with time zone,
+	"customer_checked_at" timestamp with time zone,
 	"carrier" text,
 	"tracking_no" text,
+	"paid_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
 	"updated_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "orders_number_unique" UNIQUE("number"),
@@ -141,6 +171,7 @@ CREATE TABLE "quotes" (
 	"user_id" uuid NOT NULL,
 	"lines" jsonb NOT NULL,
 	"total" numeric NOT NULL,
+	"earlier_order_id" uuid,
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -207,6 +238,7 @@ CREATE TABLE "store_info" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alarms" ADD CONSTRAINT "alarms_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_hash_sessions_token_hash_fk" FOREIGN KEY ("session_hash") REFERENCES "public"."sessions"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -219,11 +251,13 @@ ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_orders_id_fk" FOR
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_size_id_product_sizes_id_fk" FOREIGN KEY ("size_id") REFERENCES "public"."product_sizes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_terms_hash_order_terms_hash_fk" FOREIGN KEY ("terms_hash") REFERENCES "public"."order_terms"("hash") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "publishes" ADD CONSTRAINT "publishes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_created_at_index" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_requester_created_at_index" ON "sign_in_codes" USING btree ("requester","created_at");--> statement-breakpoint
+CREATE INDEX "addresses_user_id_index" ON "addresses" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "alarms_twin" ON "alarms" USING btree ("user_id","item_id","side","direction");--> statement-breakpoint
 CREATE INDEX "alarms_waiting" ON "alarms" USING btree ("item_id","currency","side","direction","target") WHERE "alarms"."active";--> statement-breakpoint
 CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
@@ -235,6 +269,10 @@ CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> stat
 CREATE INDEX "order_lines_size_id_index" ON "order_lines" USING btree ("size_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "orders_status_number_index" ON "orders" USING btree ("status","number");--> statement-breakpoint
-CREATE INDEX "quotes_user_id_index" ON "quotes" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_one_pending" ON "orders" USING btree ("user_id") WHERE "orders"."status" = 'pending_payment';--> statement-breakpoint
+CREATE INDEX "orders_unpaid" ON "orders" USING btree ("user_id","created_at") WHERE "orders"."paid_at" is null;--> statement-breakpoint
+CREATE INDEX "orders_refund_due" ON "orders" USING btree ("number") WHERE "orders"."refund" = 'due';--> statement-breakpoint
+CREATE INDEX "orders_watched" ON "orders" USING btree ("next_check_at") WHERE "orders"."next_check_at" is not null;--> statement-breakpoint
+CREATE INDEX "quotes_user_id_expires_at_index" ON "quotes" USING btree ("user_id","expires_at");--> statement-breakpoint
 CREATE INDEX "publishes_user_id_index" ON "publishes" USING btree ("user_id") WHERE user_id is not null;--> statement-breakpoint
 CREATE INDEX "publishes_at_index" ON "publishes" USING btree ("at") WHERE by_feed;

@@ -1,11 +1,25 @@
 import type { AddressFields } from '@gold-shop/core/api/addresses';
-import type { SoldLine } from '@gold-shop/core/api/orders';
+import type { EndReason, Order, OrderEvent, SoldLine } from '@gold-shop/core/api/orders';
+import type { Language } from '@gold-shop/core/language';
 import type { OrderStatus } from '@gold-shop/core/orderStatus';
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Security } from '../../gateway/gateway';
 import { decimal, instant } from '../columns';
 import { users } from './accounts';
 import { products, productSizes } from './catalogue';
 
+/** A quote is deleted when it is ordered. */
 export const quotes = pgTable(
   'quotes',
   {
@@ -15,11 +29,21 @@ export const quotes = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     lines: jsonb().$type<SoldLine[]>().notNull(),
     total: decimal().notNull(),
+    /** The pending order this quote would replace. If that turns out paid, the quote cannot be ordered. */
+    earlierOrderId: uuid(),
     expiresAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId)],
+  (table) => [index().on(table.userId, table.expiresAt)],
 );
 
+/** Each wording of the terms, once. */
+export const orderTerms = pgTable('order_terms', {
+  hash: text().primaryKey(),
+  saleTerms: text().notNull(),
+  privacyNotice: text().notNull(),
+});
+
+/** The id is also the order's name at the bank. */
 export const orders = pgTable(
   'orders',
   {
@@ -29,14 +53,44 @@ export const orders = pgTable(
     quoteId: uuid().notNull().unique(),
     addressSnapshot: jsonb().$type<AddressFields>(),
     total: decimal().notNull(),
+    language: text().$type<Language>().notNull().default('tr'),
+    termsHash: text().references(() => orderTerms.hash),
     status: text().$type<OrderStatus>().notNull(),
+    endReason: text().$type<EndReason>(),
+    events: jsonb().$type<OrderEvent[]>().notNull().default([]),
     paymentRef: text(),
+    refund: text().$type<Order['refund']>().notNull().default('none'),
+    needsReview: boolean().notNull().default(false),
+    /** What the bank's signed results have said, kept for the status query that decides. */
+    postedSecurity: text().$type<Security>(),
+    postedFailure: text().$type<EndReason>(),
+    /** When the timer next asks the bank; null once there is nothing to watch for. */
+    nextCheckAt: instant(),
+    /** One server at a time works on an order, so a refund is never sent twice. */
+    leasedUntil: instant(),
+    customerCheckedAt: instant(),
     carrier: text(),
     trackingNo: text(),
+    paidAt: instant(),
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (table) => [index().on(table.userId, table.number), index().on(table.status, table.number)],
+  (table) => [
+    index().on(table.userId, table.number),
+    index().on(table.status, table.number),
+    uniqueIndex('orders_one_pending')
+      .on(table.userId)
+      .where(sql`${table.status} = 'pending_payment'`),
+    index('orders_unpaid')
+      .on(table.userId, table.createdAt)
+      .where(sql`${table.paidAt} is null`),
+    index('orders_refund_due')
+      .on(table.number)
+      .where(sql`${table.refund} = 'due'`),
+    index('orders_watched')
+      .on(table.nextCheckAt)
+      .where(sql`${table.nextCheckAt} is not null`),
+  ],
 );
 
 export const orderLines = pgTable(
