@@ -6,12 +6,16 @@ CREATE TABLE "sessions" (
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"id" uuid PRIMARY KEY NOT NULL,
+	"serial" bigserial NOT NULL,
 	"email" text NOT NULL,
 	"requester" text NOT NULL,
 	"code_hash" text,
-	"language" text NOT NULL,
-	"tries" integer DEFAULT 0 NOT NULL,
-	"created_at" timestamp with time zone NOT NULL
+	"language" text,
+	"wrong_tries" integer DEFAULT 0 NOT NULL,
+	"unlock_hash" text,
+	"unlocked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_unlock" UNIQUE("unlock_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -114,7 +118,9 @@ CREATE TABLE "outbox" (
 	"user_id" uuid,
 	"address" text,
 	"attempts" integer DEFAULT 0 NOT NULL,
-	"due_at" timestamp with time zone NOT NULL
+	"queued_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"leased_until" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "order_lines" (
@@ -264,7 +270,7 @@ CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user
 CREATE INDEX "device_tokens_session_hash_index" ON "device_tokens" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "inbox_fired_at_index" ON "inbox" USING btree ("fired_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "product_sizes_product_id_inner_diameter_mm_index" ON "product_sizes" USING btree ("product_id","inner_diameter_mm");--> statement-breakpoint
-CREATE INDEX "outbox_due_at_index" ON "outbox" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "outbox_due_at_id_index" ON "outbox" USING btree ("due_at","id");--> statement-breakpoint
 CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "order_lines_size_id_index" ON "order_lines" USING btree ("size_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint

@@ -1,6 +1,6 @@
 import type { Profile } from '@gold-shop/core/api/accounts';
 import type { Language } from '@gold-shop/core/language';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
 /** The role is not stored: it follows STAFF_EMAILS, so taking someone off that list takes effect at once. */
@@ -28,13 +28,19 @@ export const sessions = pgTable(
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
+    /** The challenge, which only the requester is told. */
     id: uuid().primaryKey(),
+    /** Orders codes without comparing the clocks of different servers. */
+    serial: bigserial({ mode: 'number' }),
     email: text().notNull(),
     requester: text().notNull(),
     /** Null once used or voided; the row stays for the rate limits. */
     codeHash: text(),
-    language: text().$type<Language>().notNull(),
-    tries: integer().notNull().default(0),
+    language: text().$type<Language>(),
+    wrongTries: integer().notNull().default(0),
+    /** The key in the e-mail's link, sent only while the address is being guessed at. */
+    unlockHash: text().unique('sign_in_codes_unlock'),
+    unlocked: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.email, table.createdAt), index().on(table.requester, table.createdAt)],

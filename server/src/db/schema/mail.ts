@@ -12,7 +12,10 @@ export const outbox = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     address: text(),
     attempts: integer().notNull().default(0),
+    queuedAt: instant().notNull(),
     dueAt: instant().notNull(),
+    /** Set while a server is sending it. */
+    leasedUntil: instant(),
   },
-  (table) => [index().on(table.dueAt), index().on(table.userId)],
+  (table) => [index().on(table.dueAt, table.id), index().on(table.userId)],
 );
