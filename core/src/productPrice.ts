@@ -1,5 +1,7 @@
 import Big from 'big.js';
+import type { Category } from './catalogue';
 import { roundTo, sumOf } from './decimal';
+import { ITEMS, type ItemId } from './items';
 
 interface Piece {
   grams: number;
@@ -9,6 +11,12 @@ interface Piece {
 
 interface SizeWeight {
   grams: number | null;
+}
+
+interface BoardRow {
+  id: ItemId;
+  buy: number;
+  sell: number;
 }
 
 export function gramsOf(piece: Pick<Piece, 'grams'>, size?: SizeWeight | null): number {
@@ -38,17 +46,37 @@ export function listPrice(
   };
 }
 
+/** Coins are listed at 1.75 g as often as at 1.754 g. */
+const COIN_WEIGHT_TOLERANCE = 0.005;
+
+/** What this row of the price board pays for the piece, if the shop would buy it as that item. */
+function paidAs({ id, buy }: BoardRow, piece: Piece & { category?: Category }, grams: number): Big | null {
+  if (id === 'has') return goldValue(buy, grams, piece.purityMilli);
+  const { group, unitGrams, purityMilli } = ITEMS[id];
+  if (unitGrams === null || purityMilli === null || caratOf(purityMilli) !== caratOf(piece.purityMilli))
+    return null;
+  if (group === 'gold') return new Big(buy).times(grams).times(piece.purityMilli).div(purityMilli);
+  const isThatCoin =
+    group === 'coin' &&
+    piece.category === 'adornment' &&
+    Math.abs(grams / unitGrams - 1) <= COIN_WEIGHT_TOLERANCE;
+  return isThatCoin ? new Big(buy) : null;
+}
+
 /**
- * What the shop would pay to buy this piece's gold back, when that is more than it sells for; else null.
- * Gram gold is itself 995 fine, so the pure gold in a piece is valued at the buy price of pure gold.
+ * The most the shop would pay to buy this piece back (as pure gold, by its carat, or as the coin it is)
+ * when that is more than it sells for; otherwise null.
  */
 export function buyBackAbovePrice(
-  prices: { gramSell: number; pureGoldBuy: number },
-  piece: Piece,
+  board: readonly BoardRow[],
+  piece: Piece & { category?: Category },
   size?: SizeWeight | null,
 ): number | null {
-  const buyBack = roundTo(goldValue(prices.pureGoldBuy, gramsOf(piece, size), piece.purityMilli), 0);
-  return buyBack > unitPrice(prices.gramSell, piece, size) ? buyBack : null;
+  const gram = board.find((row) => row.id === 'gram');
+  if (!gram) return null;
+  const offers = board.map((row) => roundTo(paidAs(row, piece, gramsOf(piece, size)) ?? 0, 0));
+  const best = Math.max(...offers);
+  return best > unitPrice(gram.sell, piece, size) ? best : null;
 }
 
 export function totalOfLines(lines: readonly { unitPrice: number; qty: number }[]): number {
