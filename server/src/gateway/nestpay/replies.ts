@@ -1,0 +1,68 @@
+import type { EndReason } from '@gold-shop/core/api/orders';
+import { roundTo } from '@gold-shop/core/decimal';
+import Big from 'big.js';
+import { BankError, type BankRecord, type Charge, type PostedResult, type Security } from '../gateway';
+import type { ApiReply } from './api';
+import type { Fields } from './form';
+
+function securityOf(mdStatus: string | undefined): Security | null {
+  if (!mdStatus) return null;
+  return mdStatus === '1' ? 'full' : 'partial';
+}
+
+function failureOf({ mdStatus, Response }: Fields): EndReason | null {
+  if (mdStatus === '0') return 'authentication_failed';
+  if (Response === 'Declined') return 'declined';
+  return Response === 'Error' ? 'bank_error' : null;
+}
+
+export function toPostedResult(fields: Fields): PostedResult {
+  const approved = fields.Response === 'Approved' && fields.ProcReturnCode === '00';
+  return {
+    orderId: fields.oid ?? '',
+    amount: fields.amount ? Number(fields.amount) : null,
+    security: approved ? securityOf(fields.mdStatus) : null,
+    failure: approved ? null : failureOf(fields),
+  };
+}
+
+export function refusedBy({ Response, ProcReturnCode, Extra }: ApiReply): BankError {
+  return new BankError(`${Response} ${ProcReturnCode} ${Extra.ERRORCODE}`.trim().slice(0, 60));
+}
+
+function toCharge(state: Charge['state'], extra: ApiReply['Extra']): Charge {
+  const kurus = [extra.CAPTURE_AMT, extra.ORIG_TRANS_AMT].find((amount) => !/^0*$/.test(amount));
+  if (!kurus || !/^\d+$/.test(kurus)) throw new BankError('unreadable amount');
+  return {
+    state,
+    reference: extra.TRANS_ID,
+    amount: roundTo(new Big(kurus).div(100), 2),
+    security: securityOf(extra.MDSTATUS),
+    settled: extra.TRANS_STAT === 'S',
+  };
+}
+
+/** A reply that fits no known shape is an error, so that it never reads as "no charge". */
+export function toBankRecord(orderId: string, reply: ApiReply): BankRecord {
+  const { Response, ProcReturnCode, Extra: extra } = reply;
+  const { CHARGE_TYPE_CD: type, TRANS_STAT: state } = extra;
+  if (!state && Response === 'Declined' && ProcReturnCode === '99') return { state: 'none' };
+  if (!state) throw refusedBy(reply);
+  if (extra.ORD_ID !== orderId) throw new BankError('reply for another order');
+
+  const completed = (state === 'C' || state === 'S') && extra.PROC_RET_CD === '00';
+  if (type === 'C') {
+    if (completed) return { state: 'reversed' };
+    // The refund did not stand, so the sale still does.
+    if (state === 'D' || state === 'V') return { ...toCharge('charged', extra), settled: true };
+  } else {
+    if (completed && type === 'S') return toCharge('charged', extra);
+    if (state === 'A') return toCharge('authorised', extra);
+    if (state === 'V') return { state: 'reversed' };
+    if (state === 'PN') return { state: 'none' };
+    if (state === 'D') {
+      return { state: 'declined', reason: extra.MDSTATUS === '0' ? 'authentication_failed' : 'declined' };
+    }
+  }
+  throw new BankError('unknown state');
+}
