@@ -26,8 +26,8 @@ const deviceInbox: PushChannel = {
 const email: PushChannel = {
   name: 'email',
   send: (messages, at) => sql`
-    insert into outbox (kind, payload, user_id, due_at)
-    select ${ALARM_MAIL}, fired.message, fired.user_id, ${at}
+    insert into outbox (kind, payload, user_id, queued_at, due_at)
+    select ${ALARM_MAIL}, fired.message, fired.user_id, ${at}, ${at}
     from ${messages} fired
     where (select alarm_emails from users where id = fired.user_id)`,
 };

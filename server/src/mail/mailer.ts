@@ -10,12 +10,14 @@ export interface Letter {
 export interface Mailer {
   /** On a connection of its own, so a backlog of alarms never holds up a sign-in code. */
   sendNow(to: string, letter: Letter): Promise<void>;
-  /** On the outbox's pooled connections. */
-  sendPooled(to: string, letter: Letter): Promise<void>;
+  /** On the outbox's pooled connections. Mail programs show letters with the same `id` only once. */
+  sendPooled(to: string, letter: Letter, id: string): Promise<void>;
   close(): void;
 }
 
-export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
+export const POOLED_CONNECTIONS = 4;
+
+export function createMailer({ smtpUrl, mailFrom, publicUrl }: Settings): Mailer {
   const url = new URL(smtpUrl);
   const connection = {
     host: url.hostname.replace(/^\[|\]$/g, ''),
@@ -28,19 +30,22 @@ export function createMailer({ smtpUrl, mailFrom }: Settings): Mailer {
       : undefined,
     connectionTimeout: 4000,
     greetingTimeout: 4000,
-    socketTimeout: 20_000,
+    dnsTimeout: 4000,
   };
-  const direct = createTransport(connection);
-  const pooled = createTransport({ ...connection, pool: true, maxConnections: 4 });
-  const message = (to: string, letter: Letter): Letter & { from: string; to: string } => ({
-    from: mailFrom,
-    to,
-    ...letter,
-  });
+  const defaults = { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } };
+  // The app gives up on a request after 10 seconds, and should hear why before then.
+  const direct = createTransport({ ...connection, socketTimeout: 8000 }, defaults);
+  // The outbox does the retrying; the pool's own would go on without a pause or an end.
+  const pooled = createTransport(
+    { ...connection, socketTimeout: 20_000, pool: true, maxConnections: POOLED_CONNECTIONS, maxRequeues: 0 },
+    defaults,
+  );
+  const { hostname } = new URL(publicUrl);
 
   return {
-    sendNow: async (to, letter) => void (await direct.sendMail(message(to, letter))),
-    sendPooled: async (to, letter) => void (await pooled.sendMail(message(to, letter))),
+    sendNow: async (to, letter) => void (await direct.sendMail({ to, ...letter })),
+    sendPooled: async (to, letter, id) =>
+      void (await pooled.sendMail({ to, ...letter, messageId: `<${id}@${hostname}>` })),
     close: () => pooled.close(),
   };
 }

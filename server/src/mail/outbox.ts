@@ -1,10 +1,13 @@
+import { DAY_MS } from '@gold-shop/core/istanbul';
 import type { Language } from '@gold-shop/core/language';
-import { eq, inArray, lte, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { outbox } from '../db/schema/mail';
 import type { Transaction } from '../runtime/changes';
-import type { Letter } from './mailer';
+import { mailFailureOf } from './failures';
+import { POOLED_CONNECTIONS, type Letter } from './mailer';
+import { dequeue, LEASE_MS, leaseNext, renewLeases, retryLater, type QueuedMail } from './queue';
 
 type Recipient = { userId: string } | { address: string };
 
@@ -20,72 +23,67 @@ export interface Outbox {
   ): MailKind<Payload>;
 }
 
-const BATCH = 16;
-// Long enough for a batch to time out; a killed server's mail is taken up again after it.
-const LEASE_MS = 120_000;
-const MAX_ATTEMPTS = 80;
-const backOffMs = (attempts: number): number => Math.min(2000 * 2 ** attempts, 3_600_000);
+const POLL_MS = 2000;
+const GIVE_UP_AFTER_MS = 3 * DAY_MS;
 
-type Queued = typeof outbox.$inferSelect;
-
-export function createOutbox(ctx: Context): Outbox {
+/** Sends each mail at least once. Only a crash between sending and dequeuing repeats one, under the same id. */
+export function createOutbox({ db, now, log, jobs, mailer, onChange }: Context): Outbox {
   const writers = new Map<string, (payload: never, language: Language) => Promise<Letter>>();
-  const inFuture = (ms: number): Date => new Date(ctx.now().getTime() + ms);
+  const sending = new Set<number>();
 
-  const claim = (): Promise<Queued[]> => {
-    const due = ctx.db
-      .select({ id: outbox.id })
-      .from(outbox)
-      .where(lte(outbox.dueAt, ctx.now()))
-      .orderBy(outbox.dueAt)
-      .limit(BATCH)
-      .for('update', { skipLocked: true });
-    return ctx.db
-      .update(outbox)
-      .set({ dueAt: inFuture(LEASE_MS), attempts: sql`${outbox.attempts} + 1` })
-      .where(inArray(outbox.id, due))
-      .returning();
-  };
-
-  const send = async ({ kind, payload, userId, address }: Queued): Promise<void> => {
-    const [user] = userId ? await ctx.db.select().from(users).where(eq(users.id, userId)) : [];
+  const send = async ({ id, kind, payload, userId, address, queuedAt }: QueuedMail): Promise<void> => {
+    const [user] = userId ? await db.select().from(users).where(eq(users.id, userId)) : [];
     const to = user?.email ?? address;
+    if (!to) return;
     const write = writers.get(kind);
     if (!write) throw new RangeError(`No letter is defined for ${kind}`);
-    if (to) await ctx.mailer.sendPooled(to, await write(payload as never, user?.language ?? 'tr'));
+    const letter = await write(payload as never, user?.language ?? 'tr');
+    await mailer.sendPooled(to, letter, `${id}.${queuedAt.getTime()}`);
   };
 
-  const deliver = async (mail: Queued): Promise<void> => {
+  /** Resolves to whether the mail server is worth trying with the next mail. */
+  const deliver = async (mail: QueuedMail): Promise<boolean> => {
     try {
       await send(mail);
     } catch (err) {
-      ctx.log.warn({ err, kind: mail.kind, attempts: mail.attempts }, 'mail not sent');
-      if (mail.attempts < MAX_ATTEMPTS) {
-        await ctx.db
-          .update(outbox)
-          .set({ dueAt: inFuture(backOffMs(mail.attempts - 1)) })
-          .where(eq(outbox.id, mail.id));
-        return;
+      const failure = mailFailureOf(err);
+      const entry = { err, failure, kind: mail.kind, attempts: mail.attempts };
+      if (failure !== 'address' && now().getTime() - mail.queuedAt.getTime() < GIVE_UP_AFTER_MS) {
+        log.warn(entry, 'mail not sent yet');
+        await retryLater(db, mail, now());
+        return failure !== 'server';
       }
+      log.error(entry, 'mail given up');
     }
-    await ctx.db.delete(outbox).where(eq(outbox.id, mail.id));
+    await dequeue(db, mail);
+    return true;
   };
 
-  const job = ctx.jobs.every('outbox', 2000, async (stopping) => {
+  const drain = async (stopping: AbortSignal): Promise<void> => {
     while (!stopping.aborted) {
-      const batch = await claim();
-      await Promise.all(batch.map(deliver));
-      if (batch.length < BATCH) return;
+      const mail = await leaseNext(db, now());
+      if (!mail) return;
+      sending.add(mail.id);
+      if (!(await deliver(mail).finally(() => sending.delete(mail.id)))) return;
     }
+  };
+
+  // One job per connection: a slow letter holds up no other, and a burst leaves the database pool free.
+  for (let lane = 0; lane < POOLED_CONNECTIONS; lane++) {
+    const job = jobs.every('outbox', POLL_MS, drain);
+    onChange('outbox', () => void job.wake());
+  }
+  jobs.every('outbox leases', LEASE_MS / 3, async () => {
+    if (sending.size > 0) await renewLeases(db, [...sending], now());
   });
-  ctx.onChange('outbox', () => void job.wake());
 
   return {
     define(kind, write) {
       writers.set(kind, write);
       return {
         async queue(tx, recipient, payload) {
-          await tx.insert(outbox).values({ kind, payload, ...recipient, dueAt: ctx.now() });
+          const queuedAt = now();
+          await tx.insert(outbox).values({ kind, payload, ...recipient, queuedAt, dueAt: queuedAt });
           tx.announce('outbox');
         },
       };

@@ -1,0 +1,48 @@
+import { and, eq, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { outbox } from '../db/schema/mail';
+
+export type QueuedMail = typeof outbox.$inferSelect;
+
+/** Renewed while a letter is being sent, so this is only how long a killed server's mail waits. */
+export const LEASE_MS = 15_000;
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 5 * 60_000;
+
+const after = (now: Date, ms: number): Date => new Date(now.getTime() + ms);
+
+export async function leaseNext(db: Queryable, now: Date): Promise<QueuedMail | undefined> {
+  const next = db
+    .select({ id: outbox.id })
+    .from(outbox)
+    .where(and(lte(outbox.dueAt, now), or(isNull(outbox.leasedUntil), lte(outbox.leasedUntil, now))))
+    .orderBy(outbox.dueAt, outbox.id)
+    .limit(1)
+    .for('update', { skipLocked: true });
+  const [mail] = await db
+    .update(outbox)
+    .set({ leasedUntil: after(now, LEASE_MS), attempts: sql`${outbox.attempts} + 1` })
+    .where(eq(outbox.id, next))
+    .returning();
+  return mail;
+}
+
+export async function renewLeases(db: Queryable, ids: number[], now: Date): Promise<void> {
+  await db
+    .update(outbox)
+    .set({ leasedUntil: after(now, LEASE_MS) })
+    .where(and(inArray(outbox.id, ids), isNotNull(outbox.leasedUntil)));
+}
+
+/** Does nothing if the lease ran out and another server has taken the mail since. */
+export async function retryLater(db: Queryable, { id, attempts }: QueuedMail, now: Date): Promise<void> {
+  const pause = Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
+  await db
+    .update(outbox)
+    .set({ dueAt: after(now, pause), leasedUntil: null })
+    .where(and(eq(outbox.id, id), eq(outbox.attempts, attempts)));
+}
+
+export async function dequeue(db: Queryable, { id }: QueuedMail): Promise<void> {
+  await db.delete(outbox).where(eq(outbox.id, id));
+}
