@@ -36,6 +36,7 @@ export type AlarmChange = z.infer<typeof alarmChangeSchema>;
 
 export const alarmSchema = condition.extend({
   id: idField,
+  userId: idField,
   active: z.boolean(),
   lastFiredAt: instantField.nullable(),
   lastFiredPrice: z.number().nullable(),
@@ -44,7 +45,12 @@ export const alarmSchema = condition.extend({
 export type Alarm = z.infer<typeof alarmSchema>;
 
 export const deviceTokenSchema = z.object({
-  token: z.string().min(1).max(512),
+  token: z
+    .string()
+    .min(1)
+    .max(512)
+    .regex(/^[!-~]*$/)
+    .describe('A random secret in printable ASCII without spaces: it is the bearer token of the inbox'),
   platform: z.enum(['ios', 'android', 'web']),
 });
 export type DeviceTokenInput = z.infer<typeof deviceTokenSchema>;
@@ -56,4 +62,6 @@ export const alarmMessageSchema = condition.extend({
 });
 export type AlarmMessage = z.infer<typeof alarmMessageSchema>;
 
-export const acknowledgementSchema = z.object({ ids: z.array(idField).max(200) });
+export const MAX_INBOX_PAGE = 200;
+
+export const acknowledgementSchema = z.object({ ids: z.array(idField).max(MAX_INBOX_PAGE) });

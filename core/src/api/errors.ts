@@ -13,6 +13,7 @@ export const ERROR_STATUS = {
   unavailable: 503,
 
   code_invalid: 400,
+  code_locked: 429,
   mail_unavailable: 503,
   record_changed: 409,
 

@@ -1,4 +1,66 @@
+import {
+  alarmChangeSchema,
+  alarmInputSchema,
+  alarmSchema,
+  type AlarmMessage,
+} from '@gold-shop/core/api/alarms';
+import { emptyReply, idParams, listOf } from '@gold-shop/core/api/fields';
+import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
+import { addAlarm, changeAlarm, listAlarms, removeAlarm } from './book';
+import { ALARM_MAIL } from './channels';
+import { registerDevices } from './deviceRoutes';
+import { alarmLetter } from './letter';
 
-export function registerAlarms(_app: Api, _services: Services): void {}
+export function registerAlarms(app: Api, services: Services): void {
+  const { db, transact, now, outbox, store } = services;
+  outbox.define<AlarmMessage>(ALARM_MAIL, async (message, language) =>
+    alarmLetter(message, language, await store.get(), now()),
+  );
+  registerDevices(app, services);
+
+  app.get(
+    '/alarms',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Your alarms', response: { 200: listOf(alarmSchema) } },
+    },
+    async (request) => ({ items: await listAlarms(db, callerOf(request).id) }),
+  );
+
+  app.post(
+    '/alarms',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Set an alarm', body: alarmInputSchema, response: { 200: alarmSchema } },
+    },
+    (request) => transact((tx) => addAlarm(tx, callerOf(request).id, request.body, now())),
+  );
+
+  app.patch(
+    '/alarms/:id',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Edit an alarm, or turn it on or off',
+        params: idParams,
+        body: alarmChangeSchema,
+        response: { 200: alarmSchema },
+      },
+    },
+    (request) => transact((tx) => changeAlarm(tx, callerOf(request).id, request.params.id, request.body)),
+  );
+
+  app.delete(
+    '/alarms/:id',
+    {
+      config: { access: 'user' },
+      schema: { summary: 'Delete an alarm', params: idParams, response: { 204: emptyReply } },
+    },
+    async (request, reply) => {
+      await transact((tx) => removeAlarm(tx, callerOf(request).id, request.params.id));
+      return reply.code(204).send();
+    },
+  );
+}

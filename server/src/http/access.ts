@@ -29,7 +29,7 @@ declare module 'fastify' {
   }
 }
 
-const signInFirst = (): Refusal => new Refusal('unauthenticated', 'Sign in first.');
+export const signInFirst = (): Refusal => new Refusal('unauthenticated', 'Sign in first.');
 
 export function roleOf(email: string, settings: Settings): Role {
   return settings.staffEmails.includes(email) ? 'staff' : 'customer';
