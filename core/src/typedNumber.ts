@@ -6,16 +6,19 @@ export type NumberReading =
   | { value?: undefined; problem: 'required' | 'not_a_number' | 'whole_number' | 'too_many_decimals' }
   | { value?: undefined; problem: 'ambiguous'; asDecimal: number; asGrouped: number };
 
-const UNIT = /^(?:₺|\$|€|%|tl|try|usd|eur)\s*|\s*(?:₺|\$|€|%|tl|try|usd|eur)$/gi;
-// Whole digits, plain or in groups of three with one kind of separator, then an optional fraction.
-const SHAPE = /^(\d*|[1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2\d)[.,](\d*))?$/;
+const MONEY_UNIT = '[₺$€%]|tl|try|usd|eur';
+const UNIT = new RegExp(`^(?:${MONEY_UNIT}) ?| ?(?:${MONEY_UNIT}|gram|gr?|mm|cm|adet)$`, 'gi');
+// Chat apps and web pages wrap copied figures in direction marks and zero-width characters.
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+// Whole digits in groups of three with one kind of separator, then a fraction after another mark.
+const GROUPED = /^([1-9]\d{0,2}([., '])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const ONE_MARK_THREE_DIGITS = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const MAX_DIGITS = 15;
 
 /** Reads a number as people type or paste it, for a field that takes `places` decimals. */
 export function readTypedNumber(text: string, places: number, language: Language): NumberReading {
-  const trimmed = text.trim().replace(/\s/g, ' ');
+  const trimmed = text.replace(INVISIBLE, '').replace(/\s+/g, ' ').replace(/’/g, "'").trim();
   if (trimmed === '') return { problem: 'required' };
 
   // The sign may stand on either side of the unit: "-%0,5" or "₺-12".
@@ -33,7 +36,7 @@ export function readTypedNumber(text: string, places: number, language: Language
   }
 
   const plain = PLAIN.exec(body);
-  const grouped = plain ? null : SHAPE.exec(body);
+  const grouped = plain ? null : GROUPED.exec(body);
   const whole = (plain ?? grouped)?.[1]?.replace(/\D/g, '') ?? '';
   const fraction = (plain ? plain[2] : grouped?.[3]) ?? '';
   const digits = whole.length + fraction.length;

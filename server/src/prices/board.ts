@@ -1,7 +1,7 @@
 import type { PriceBoard, PriceFigures, PriceItem } from '@gold-shop/core/api/prices';
 import type { StoreInfo } from '@gold-shop/core/api/store';
 import { percentChange } from '@gold-shop/core/decimal';
-import { istanbulDay } from '@gold-shop/core/istanbul';
+import { DAY_MS, istanbulDay, startOfIstanbulDay } from '@gold-shop/core/istanbul';
 import { ITEM_IDS, ITEMS, type Currency, type ItemId } from '@gold-shop/core/items';
 import { noticeText } from '@gold-shop/core/notice';
 import { inForeignCurrency } from '@gold-shop/core/pricing';
@@ -52,10 +52,9 @@ export function itemOn(board: Pick<PriceBoard, 'items'>, id: ItemId): PriceItem 
 
 /** The reply of GET /prices, rebuilt after a publish, a store edit or Istanbul's midnight. */
 export function watchPriceBoard(ctx: Context, store: Snapshot<StoreInfo>): Snapshot<PriceBoard> {
-  let builtFor = '';
+  let dayStartMs = 0;
   const snapshot = createSnapshot<PriceBoard>(async () => {
-    builtFor = istanbulDay(ctx.now());
-    const items = toItems(await ctx.db.select().from(prices), builtFor);
+    const items = toItems(await ctx.db.select().from(prices), istanbulDay(ctx.now()));
     const { name, disclaimer, disclaimerEn } = await store.get();
     const gramIn = (id: ItemId): number | null => {
       const [gram, currency] = [itemOn({ items }, 'gram'), itemOn({ items }, id)];
@@ -71,8 +70,14 @@ export function watchPriceBoard(ctx: Context, store: Snapshot<StoreInfo>): Snaps
   });
   ctx.onChange('prices', snapshot.invalidate);
   ctx.onChange('store', snapshot.invalidate);
-  ctx.jobs.every('midnight', 1000, async () => {
-    if (builtFor !== istanbulDay(ctx.now())) snapshot.invalidate();
-  });
-  return snapshot;
+
+  const rollOver = (): Snapshot<PriceBoard> => {
+    const nowMs = ctx.now().getTime();
+    if (nowMs < dayStartMs || nowMs >= dayStartMs + DAY_MS) {
+      dayStartMs = startOfIstanbulDay(istanbulDay(nowMs)).getTime();
+      snapshot.invalidate();
+    }
+    return snapshot;
+  };
+  return { ...snapshot, peek: () => rollOver().peek(), get: () => rollOver().get() };
 }

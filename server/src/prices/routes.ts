@@ -1,5 +1,6 @@
 import { priceBoardSchema } from '@gold-shop/core/api/prices';
 import { priceDeskSchema, publishReplySchema, publishRequestSchema } from '@gold-shop/core/api/publishing';
+import { registerHistory } from '../history/routes';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
@@ -8,7 +9,7 @@ import { readDesk, readLastPublish } from './desk';
 import { noteMalformedTick, publishPrices } from './publish';
 import { pruneFeedRecords } from './publishLog';
 
-export function registerPrices(app: Api, services: Services): void {
+export async function registerPrices(app: Api, services: Services): Promise<void> {
   const { db, settings } = services;
   pruneFeedRecords(services);
 
@@ -47,4 +48,6 @@ export function registerPrices(app: Api, services: Services): void {
       throw validationError;
     },
   );
+
+  await registerHistory(app, services);
 }

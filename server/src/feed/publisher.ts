@@ -1,0 +1,81 @@
+import type { ErrorReply } from '@gold-shop/core/api/errors';
+import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
+import type { PublishReply } from '@gold-shop/core/api/publishing';
+import { describeConcern } from '@gold-shop/core/publishConcerns';
+import { StartupError } from '../runtime/startupError';
+
+/** One line of input. The server alone judges its figures, so that staff see why it refused them. */
+export interface Tick {
+  line: number;
+  readAt: number;
+  references: Record<string, unknown>;
+}
+
+export type Delivery =
+  { outcome: 'published'; silverRefused?: string } | { outcome: 'refused' | 'unreachable'; reason: string };
+
+export type Publisher = (tick: Tick) => Promise<Delivery>;
+
+const TIMEOUT_MS = 10_000;
+
+function reasonOf(error: unknown): string {
+  const cause = error instanceof Error && error.cause instanceof Error ? error.cause : error;
+  return (cause as NodeJS.ErrnoException).message || String((cause as NodeJS.ErrnoException).code);
+}
+
+export function createPublisher(publicUrl: string, publishKey: string): Publisher {
+  let serverAheadMs: number | undefined;
+  let lastStamp = 0;
+
+  const call = async (path: string, init?: RequestInit): Promise<Response> => {
+    const sentAt = Date.now();
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    const response = await fetch(new URL(path, publicUrl), { ...init, redirect: 'error', signal });
+    const serverTime = response.headers.get(SERVER_TIME_HEADER);
+    // A proxy answers in the shop's place while it restarts.
+    if (!serverTime || response.status >= 500 || response.status === 429) {
+      await response.body?.cancel();
+      throw new Error(`HTTP ${response.status}`);
+    }
+    serverAheadMs = Number(serverTime) - sentAt;
+    return response;
+  };
+
+  /** When the line was read, by the server's clock: however late it arrives, it keeps its true age. */
+  const stampOf = async ({ readAt }: Tick): Promise<string> => {
+    if (serverAheadMs === undefined) await (await call('/health')).arrayBuffer();
+    lastStamp = Math.max(lastStamp, readAt + (serverAheadMs ?? 0));
+    return new Date(lastStamp).toISOString();
+  };
+
+  const post = async (references: Tick['references']): Promise<Delivery> => {
+    const response = await call('/staff/prices', {
+      method: 'POST',
+      headers: { authorization: `Bearer ${publishKey}`, 'content-type': 'application/json' },
+      body: JSON.stringify({ references }),
+    });
+    if (response.status === 401) throw new StartupError(`PUBLISH_KEY is not the key of ${publicUrl}.`);
+    if (response.ok) {
+      const { silverRefused } = (await response.json()) as PublishReply;
+      return { outcome: 'published', silverRefused: silverRefused?.map(describeConcern).join('; ') };
+    }
+    const { message, fields } = (await response.json()) as ErrorReply;
+    if (!fields?.every(({ field }) => field === 'references.xagUsd') || references.xagUsd === undefined) {
+      return { outcome: 'refused', reason: message };
+    }
+    const withoutSilver = await post({ ...references, xagUsd: undefined });
+    return withoutSilver.outcome === 'published'
+      ? { ...withoutSilver, silverRefused: message }
+      : withoutSilver;
+  };
+
+  return async (tick) => {
+    try {
+      if (!('asOf' in tick.references)) tick.references.asOf = await stampOf(tick);
+      return await post(tick.references);
+    } catch (error) {
+      if (error instanceof StartupError) throw error;
+      return { outcome: 'unreachable', reason: reasonOf(error) };
+    }
+  };
+}

@@ -1,0 +1,47 @@
+import type { HistoryImportQuery } from '@gold-shop/core/api/publishing';
+import { roundTo } from '@gold-shop/core/decimal';
+import { readTypedNumber } from '@gold-shop/core/typedNumber';
+
+export type DecimalMark = NonNullable<HistoryImportQuery['decimalMark']>;
+
+/** What a cell is worth under each decimal mark. The two differ only for a form such as `4.512`. */
+export type WrittenNumber = Record<DecimalMark, number> & {
+  /** The mark that this cell shows the file to use. */
+  proves?: DecimalMark;
+};
+
+const KEPT_PLACES = 6;
+const READ_PLACES = 8;
+const MAX_LENGTH = 40;
+const BLANK = /^(?:|[-–—.]+|nd|n\/?a|#n\/a|#yok|null|nan|none)$/i;
+
+export const isBlank = (cell: string): boolean => BLANK.test(cell);
+
+function markProvedBy(text: string): DecimalMark | undefined {
+  const marks = text.match(/[.,]/g) ?? [];
+  const last = marks.at(-1);
+  if (!last || (marks.length > 1 && marks[0] === last)) return undefined;
+  return last === ',' ? 'comma' : 'point';
+}
+
+export function readWrittenNumber(cell: string): WrittenNumber | undefined {
+  if (cell.length > MAX_LENGTH || cell.includes('%')) return undefined;
+  // Spreadsheets export binary noise, such as 50.119998931884766.
+  const text = cell.replace(/([.,]\d{8})\d+/, '$1');
+  // Read in the language that would take this cell's mark for grouping, so that any doubt shows.
+  const hasComma = text.includes(',');
+  const reading = readTypedNumber(text, READ_PLACES, hasComma ? 'en' : 'tr');
+  if (reading.problem === 'ambiguous') {
+    const { asDecimal, asGrouped } = reading;
+    return hasComma ? { comma: asDecimal, point: asGrouped } : { comma: asGrouped, point: asDecimal };
+  }
+  if (reading.problem) return undefined;
+  const value = roundTo(reading.value, KEPT_PLACES);
+  return { comma: value, point: value, proves: markProvedBy(text) };
+}
+
+/** The one mark that these numbers prove, if they agree. */
+export function decimalMarkOf(numbers: readonly (WrittenNumber | undefined)[]): DecimalMark | undefined {
+  const marks = new Set(numbers.map((number) => number?.proves).filter(Boolean));
+  return marks.size === 1 ? [...marks][0] : undefined;
+}

@@ -1,0 +1,68 @@
+import { listOf } from '@gold-shop/core/api/fields';
+import { dailyCloseSchema, historyQuerySchema } from '@gold-shop/core/api/prices';
+import {
+  HISTORY_FILE_MAX_BYTES,
+  historyImportQuerySchema,
+  historyImportReplySchema,
+} from '@gold-shop/core/api/publishing';
+import { istanbulDay } from '@gold-shop/core/istanbul';
+import { currenciesOf, ITEM_IDS } from '@gold-shop/core/items';
+import { z } from 'zod';
+import type { Api } from '../http/api';
+import { found, invalidInput } from '../http/refusal';
+import type { Services } from '../services';
+import { watchCloses } from './closes';
+import { importSeries } from './importSeries';
+import { readSeriesFile } from './seriesFile';
+
+export async function registerHistory(app: Api, services: Services): Promise<void> {
+  const readCloses = watchCloses(services);
+
+  app.get(
+    '/prices/:id/history',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: "An item's daily closes, oldest first",
+        params: z.object({ id: z.string().describe(ITEM_IDS.join(', ')) }),
+        querystring: historyQuerySchema,
+        response: { 200: listOf(dailyCloseSchema) },
+      },
+    },
+    async ({ params, query: { currency, range } }) => {
+      const itemId = found(
+        ITEM_IDS.find((id) => id === params.id),
+        'price item',
+      );
+      if (!currenciesOf(itemId).includes(currency)) {
+        throw invalidInput({ field: 'currency', problem: 'currency_not_quoted' });
+      }
+      return { items: await readCloses(itemId, currency, range) };
+    },
+  );
+
+  await app.register(async (uploads: Api) => {
+    // Browsers on Windows label a .csv as an Excel file, so the label is not checked.
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+    uploads.post(
+      '/staff/history',
+      {
+        config: { access: 'staff' },
+        bodyLimit: HISTORY_FILE_MAX_BYTES,
+        schema: {
+          summary: "Import a reference's past days",
+          description: "The body is a CSV file's bytes, as `text/csv`, up to 5 MB.",
+          querystring: historyImportQuerySchema,
+          response: { 200: historyImportReplySchema },
+        },
+      },
+      async ({ body, query }) => {
+        const file = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
+        const { points, report } = await readSeriesFile(file, query, istanbulDay(services.now()));
+        await importSeries(services, query.series, points);
+        return report;
+      },
+    );
+  });
+}
