@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { sql } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { test } from '../../test/fixtures';
+
+const shape = (code) => ({ code, message: expect.stringMatching(/\w/) });
+
+test.for([
+  ['malformed JSON', '{"email":', 'application/json'],
+  ['an empty JSON body', '', 'application/json'],
+  ['JSON that is not an object', 'null', 'application/json'],
+  ['a __proto__ key', '{"email":"a@example.test","__proto__":{}}', 'application/json'],
+  ['a body that is not JSON', '<email/>', 'application/xml'],
+])('%s is a 400 in the error shape', async ([, body, type], { shop }) => {
+  const reply = await shop.visitor.post('/auth/code', Buffer.from(body), { 'content-type': type });
+  expect(reply).toMatchObject({ status: 400, body: shape('invalid_input') });
+});
+
+test('an unknown route or method is a 404 in the error shape', async ({ shop }) => {
+  for (const reply of [await shop.visitor.get('/nowhere'), await shop.visitor.delete('/prices')]) {
+    expect([reply.status, reply.body]).toEqual([404, shape('not_found')]);
+  }
+});
+
+test('a broken path or id is a 400 in the error shape', async ({ shop }) => {
+  for (const id of ['%E0%A4%A', '42', 'x'.repeat(500)]) {
+    expect(await shop.staff.delete(`/alarms/${id}`)).toMatchObject({
+      status: 400,
+      body: shape('invalid_input'),
+    });
+  }
+});
+
+test('an oversized body is refused by its length, before it is sent', async ({ shop }) => {
+  const headers = { 'content-type': 'application/json', 'content-length': 10_000_000 };
+  const sending = request(`${shop.url}/auth/code`, { method: 'POST', headers });
+  sending.flushHeaders();
+  const [response] = await once(sending, 'response');
+  expect([response.statusCode, await json(response)]).toEqual([413, shape('too_large')]);
+  sending.destroy();
+});
+
+test('a failure inside the server is a 500 that tells nothing of it', async ({ shop }) => {
+  await shop.db.execute(sql`alter table alarms rename to moved`);
+  const reply = await shop.staff.get('/alarms');
+  await shop.db.execute(sql`alter table moved rename to alarms`);
+  expect([reply.status, reply.body]).toEqual([500, shape('internal')]);
+  expect(reply.body.message).not.toContain('alarms');
+});
