@@ -21,7 +21,7 @@ export function toPostedResult(fields: Fields): PostedResult {
   return {
     orderId: fields.oid ?? '',
     amount: fields.amount ? Number(fields.amount) : null,
-    security: approved ? securityOf(fields.mdStatus) : null,
+    security: approved && /^[1-4]$/.test(fields.mdStatus ?? '') ? securityOf(fields.mdStatus) : null,
     failure: approved ? null : failureOf(fields),
   };
 }

@@ -1,0 +1,140 @@
+import { idParams } from '@gold-shop/core/api/fields';
+import {
+  orderPageSchema,
+  orderQuerySchema,
+  orderRequestSchema,
+  orderSchema,
+  orderTermsSchema,
+  quoteRequestSchema,
+  quoteSchema,
+} from '@gold-shop/core/api/orders';
+import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { orders } from '../db/schema/orders';
+import { callerOf } from '../http/access';
+import type { Api } from '../http/api';
+import { found } from '../http/refusal';
+import type { Services } from '../services';
+import { placeOrder } from './placing';
+import { toOrder } from './present';
+import { createQuote } from './quotes';
+import { findOrder, listOrders, type OrderRecord } from './records';
+import type { Settlement } from './settlement';
+import { readTerms } from './terms';
+
+const CHECK_GAP_MS = 2000;
+
+export function registerCustomerOrders(app: Api, services: Services, settlement: Settlement): void {
+  const { db, now } = services;
+  const config = { access: 'user' } as const;
+  const oneOrder = { params: idParams, response: { 200: orderSchema } };
+
+  const ownOrder = async (request: FastifyRequest<{ Params: { id: string } }>): Promise<OrderRecord> => {
+    const order = await findOrder(db, request.params.id);
+    return found(order?.userId === callerOf(request).id ? order : undefined, 'order');
+  };
+
+  /** True at most once in CHECK_GAP_MS for an order, whichever server is asked. */
+  const mayAskBank = async ({ id }: OrderRecord): Promise<boolean> => {
+    const gapStart = new Date(now().getTime() - CHECK_GAP_MS);
+    const claimed = await db
+      .update(orders)
+      .set({ customerCheckedAt: now() })
+      .where(
+        and(eq(orders.id, id), or(isNull(orders.customerCheckedAt), lte(orders.customerCheckedAt, gapStart))),
+      )
+      .returning({ id: orders.id });
+    return claimed.length > 0;
+  };
+
+  app.post(
+    '/quotes',
+    {
+      config,
+      schema: {
+        summary: 'Lock a total for 60 seconds',
+        body: quoteRequestSchema,
+        response: { 200: quoteSchema },
+      },
+    },
+    (request) => createQuote(services, callerOf(request).id, request.body),
+  );
+
+  app.post(
+    '/orders',
+    {
+      config,
+      schema: {
+        summary: 'Order a quote; repeating the request returns the same order',
+        body: orderRequestSchema,
+        response: { 200: orderSchema },
+      },
+    },
+    async (request) =>
+      toOrder(await placeOrder(services, settlement, callerOf(request), request.body), services),
+  );
+
+  app.get(
+    '/orders',
+    {
+      config,
+      schema: {
+        summary: 'Your orders, newest first',
+        querystring: orderQuerySchema,
+        response: { 200: orderPageSchema },
+      },
+    },
+    async (request) => {
+      const { items, next } = await listOrders(db, eq(orders.userId, callerOf(request).id), request.query);
+      return { items: items.map((order) => toOrder(order, services)), next };
+    },
+  );
+
+  app.get(
+    '/orders/:id',
+    { config, schema: { summary: 'One of your orders', ...oneOrder } },
+    async (request) => toOrder(await ownOrder(request), services),
+  );
+
+  app.get(
+    '/orders/:id/terms',
+    {
+      config,
+      schema: {
+        summary: 'The terms an order was sold under',
+        params: idParams,
+        response: { 200: orderTermsSchema },
+      },
+    },
+    async (request) => {
+      const isStaff = callerOf(request).role === 'staff';
+      const order = isStaff
+        ? found(await findOrder(db, request.params.id), 'order')
+        : await ownOrder(request);
+      return readTerms(db, order.termsHash);
+    },
+  );
+
+  app.post(
+    '/orders/:id/check',
+    {
+      config,
+      schema: { summary: 'Ask the bank about a pending order, at most every two seconds', ...oneOrder },
+    },
+    async (request) => {
+      const order = await ownOrder(request);
+      const ask = order.status === 'pending_payment' && (await mayAskBank(order));
+      return toOrder(ask ? (await settlement.settle(order.id)).order : order, services);
+    },
+  );
+
+  app.post(
+    '/orders/:id/abandon',
+    { config, schema: { summary: 'Cancel a pending order, unless the bank shows it paid', ...oneOrder } },
+    async (request) => {
+      const order = await ownOrder(request);
+      const pending = order.status === 'pending_payment';
+      return toOrder(pending ? await settlement.end(order.id, 'abandoned') : order, services);
+    },
+  );
+}

@@ -1,0 +1,79 @@
+import { formatterFor } from '@gold-shop/core/format';
+import { toCapitals, type Language } from '@gold-shop/core/language';
+import type { SignedForm } from '../../gateway/gateway';
+import { factList, markup, selfPostingForm, type Markup, type Page } from '../../gateway/page';
+import type { OrderRow } from '../records';
+
+const EN = {
+  payment: 'Card payment',
+  order: 'Order',
+  total: 'Total',
+  toBank: 'Opening the bank’s page',
+  cardAtBank: 'You enter your card on the bank’s own 3D Secure page. The shop never sees it.',
+  proceed: 'Continue to the bank',
+  paid: 'Payment received',
+  checking: 'Checking your payment',
+  failed: 'Payment not completed',
+  cancelled: 'Order cancelled',
+  expired: 'This payment link has expired',
+  backToApp: 'You can close this page. The app shows your order and what to do next.',
+};
+
+const TEXTS: Record<Language, typeof EN> = {
+  en: EN,
+  tr: {
+    payment: 'Kartla ödeme',
+    order: 'Sipariş',
+    total: 'Toplam',
+    toBank: 'Banka sayfası açılıyor',
+    cardAtBank: 'Kart bilgilerinizi bankanın kendi 3D Secure sayfasına girersiniz. Mağaza bunları görmez.',
+    proceed: 'Bankaya devam et',
+    paid: 'Ödemeniz alındı',
+    checking: 'Ödemeniz kontrol ediliyor',
+    failed: 'Ödeme tamamlanmadı',
+    cancelled: 'Sipariş iptal edildi',
+    expired: 'Bu ödeme bağlantısının süresi doldu',
+    backToApp: 'Bu sayfayı kapatabilirsiniz. Siparişinizi ve sonraki adımı uygulamada görebilirsiniz.',
+  },
+};
+
+type Title = keyof typeof EN;
+
+function shopPage(shopName: string, language: Language, title: Title, body: Markup): Page {
+  const eyebrow = toCapitals(shopName || TEXTS[language].payment, language);
+  return { owner: 'shop', language, eyebrow, title: TEXTS[language][title], body };
+}
+
+function receipt({ number, total, language }: OrderRow): Markup {
+  return factList([
+    [TEXTS[language].order, String(number)],
+    [TEXTS[language].total, formatterFor(language).lira(total)],
+  ]);
+}
+
+function outcomeOf({ status }: OrderRow): Title {
+  if (status === 'pending_payment') return 'checking';
+  if (status === 'payment_failed') return 'failed';
+  return status === 'cancelled' ? 'cancelled' : 'paid';
+}
+
+export function paymentPage(shopName: string, order: OrderRow, form: SignedForm): Page {
+  const { cardAtBank, proceed } = TEXTS[order.language];
+  const body = markup`${receipt(order)}<p>${cardAtBank}</p>${selfPostingForm(form, proceed)}`;
+  return shopPage(shopName, order.language, 'toBank', body);
+}
+
+export function resultPage(shopName: string, order: OrderRow, title = outcomeOf(order)): Page {
+  return shopPage(
+    shopName,
+    order.language,
+    title,
+    markup`${receipt(order)}<p>${TEXTS[order.language].backToApp}</p>`,
+  );
+}
+
+/** Without an order, the reader's language is unknown too. */
+export function unknownOrderPage(shopName: string, title: 'checking' | 'expired'): Page {
+  const body = markup`<p>${TEXTS.tr.backToApp}</p><p lang="en">${EN[title]}. ${EN.backToApp}</p>`;
+  return shopPage(shopName, 'tr', title, body);
+}

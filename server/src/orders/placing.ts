@@ -1,0 +1,139 @@
+import type { AddressFields } from '@gold-shop/core/api/addresses';
+import type { OrderRequest, SoldLine } from '@gold-shop/core/api/orders';
+import { DAY_MS } from '@gold-shop/core/istanbul';
+import { eq, sql } from 'drizzle-orm';
+import { selectRows, type Queryable } from '../db/database';
+import { orderLines, orders, quotes } from '../db/schema/orders';
+import type { Caller } from '../http/access';
+import { found, Refusal } from '../http/refusal';
+import type { Transaction } from '../runtime/changes';
+import type { Services } from '../services';
+import { paymentsOff } from './quotes';
+import { findOrder, takeCustomerTurn, type OrderRecord } from './records';
+import { nextCheck } from './schedule';
+import type { Settlement } from './settlement';
+import { pickFromShelf, readShelf } from './shelf';
+import { moveStock } from './stock';
+import { keepCurrentTerms } from './terms';
+
+const MAX_UNPAID_A_DAY = 10;
+// Each round ends the pending order; another can appear only if the customer orders from two places at once.
+const MAX_ROUNDS = 3;
+
+interface Standing {
+  /** The order that this quote has already become. */
+  placedId: string | null;
+  pendingId: string | null;
+  quote: { lines: SoldLine[]; total: number; expiresAt: string; paidEarlierId: string | null } | null;
+  address: AddressFields | null;
+  unpaid: number;
+}
+
+async function readStanding(
+  tx: Queryable,
+  userId: string,
+  request: OrderRequest,
+  at: Date,
+): Promise<Standing> {
+  const dayAgo = new Date(at.getTime() - DAY_MS).toISOString();
+  const [standing] = await selectRows<Standing>(
+    tx,
+    sql`select
+      (select id from orders where quote_id = ${request.quoteId} and user_id = ${userId}) as "placedId",
+      (select id from orders where user_id = ${userId} and status = 'pending_payment') as "pendingId",
+      (select json_build_object('lines', lines, 'total', total, 'expiresAt', expires_at, 'paidEarlierId', (
+          select id from orders where id = earlier_order_id and paid_at is not null and status <> 'cancelled'))
+        from quotes where id = ${request.quoteId} and user_id = ${userId}) as quote,
+      (select json_build_object(
+          'fullName', full_name, 'phone', phone, 'city', city, 'district', district, 'line', line, 'postcode', postcode)
+        from addresses where id = ${request.addressId} and user_id = ${userId}) as address,
+      (select count(*)::int from orders where user_id = ${userId} and paid_at is null and created_at > ${dayAgo}) as unpaid`,
+  );
+  return found(standing, 'quote');
+}
+
+type Draft = Pick<
+  OrderRecord,
+  'userId' | 'quoteId' | 'addressSnapshot' | 'total' | 'language' | 'termsHash' | 'lines'
+>;
+
+async function insertOrder(
+  tx: Transaction,
+  { lines, ...draft }: Draft,
+  createdAt: Date,
+): Promise<OrderRecord> {
+  const status = 'pending_payment' as const;
+  const opening = {
+    status,
+    refund: 'none' as const,
+    events: [{ status, at: createdAt.toISOString() }],
+    createdAt,
+  };
+  await tx.delete(quotes).where(eq(quotes.id, draft.quoteId));
+  pickFromShelf(await readShelf(tx, lines, true), lines);
+  const [row] = await tx
+    .insert(orders)
+    .values({ ...draft, ...opening, updatedAt: createdAt, nextCheckAt: nextCheck(opening, createdAt) })
+    .returning();
+  const order = found(row, 'order');
+  await tx
+    .insert(orderLines)
+    .values(lines.map((line, position) => ({ ...line, orderId: order.id, position })));
+  await moveStock(tx, lines, null, status);
+  return { ...order, lines };
+}
+
+/** Turns a quote into a pending order that holds its pieces. Asking again returns the same order. */
+export async function placeOrder(
+  services: Services,
+  settlement: Settlement,
+  customer: Caller,
+  request: OrderRequest,
+): Promise<OrderRecord> {
+  const { transact, now, settings } = services;
+  const { id: userId } = customer;
+  const { quoteId, language = customer.language } = request;
+  if (!settings.gateway) throw paymentsOff();
+  // Time spent waiting for the bank is not counted against the quote.
+  const askedAt = now();
+  const termsHash = await keepCurrentTerms(services);
+
+  const attempt = async (tx: Transaction): Promise<OrderRecord | { pendingId: string }> => {
+    await takeCustomerTurn(tx, userId);
+    const { placedId, pendingId, unpaid, ...standing } = await readStanding(tx, userId, request, askedAt);
+    if (placedId) return found(await findOrder(tx, placedId), 'order');
+
+    const { lines, total, expiresAt, paidEarlierId } = found(standing.quote ?? undefined, 'quote');
+    const addressSnapshot = found(standing.address ?? undefined, 'address');
+    if (paidEarlierId) {
+      throw new Refusal(
+        'earlier_order_paid',
+        'Your earlier order was paid after all, so no new one was placed.',
+        {
+          existingId: paidEarlierId,
+        },
+      );
+    }
+    if (askedAt.getTime() >= Date.parse(expiresAt)) {
+      throw new Refusal('quote_expired', 'The locked price has expired. Ask for a new total.');
+    }
+    if (unpaid >= MAX_UNPAID_A_DAY) {
+      throw new Refusal(
+        'unpaid_order_limit',
+        `${MAX_UNPAID_A_DAY} orders were left unpaid within a day. Try again later.`,
+      );
+    }
+    if (pendingId) {
+      await tx.update(quotes).set({ earlierOrderId: pendingId }).where(eq(quotes.id, quoteId));
+      return { pendingId };
+    }
+    return insertOrder(tx, { userId, quoteId, addressSnapshot, total, language, termsHash, lines }, now());
+  };
+
+  for (let round = 0; round < MAX_ROUNDS; round++) {
+    const outcome = await transact(attempt);
+    if (!('pendingId' in outcome)) return outcome;
+    await settlement.end(outcome.pendingId, 'replaced');
+  }
+  throw new Refusal('rate_limited', 'Another order of yours is being placed. Try again.');
+}

@@ -1,0 +1,30 @@
+import type { Order, StaffOrder } from '@gold-shop/core/api/orders';
+import { PAYMENT_URL_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import type { Context } from '../context';
+import type { OrderRecord, OrderRow, StaffRecord } from './records';
+
+export const PAYMENT_PAGE_PATH = '/pay/start';
+
+type Shop = Pick<Context, 'now' | 'settings'>;
+
+export function isPayable(order: OrderRow, now: Date): boolean {
+  return (
+    order.status === 'pending_payment' && now.getTime() - order.createdAt.getTime() < PAYMENT_URL_LIFETIME_MS
+  );
+}
+
+/** The route's response schema drops the columns that are not part of the API. */
+export function toOrder(order: OrderRecord, { now, settings }: Shop): Order {
+  return {
+    ...order,
+    paymentUrl: isPayable(order, now()) ? `${settings.publicUrl}${PAYMENT_PAGE_PATH}/${order.id}` : null,
+    hasTerms: order.termsHash !== null,
+    createdAt: order.createdAt.toISOString(),
+    updatedAt: order.updatedAt.toISOString(),
+  };
+}
+
+export function toStaffOrder(order: StaffRecord, shop: Shop): StaffOrder {
+  const { customerEmail, needsReview } = order;
+  return { ...toOrder(order, shop), paymentUrl: null, customerEmail, needsReview };
+}

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import type { Quote, QuoteRequest, SoldLine } from '@gold-shop/core/api/orders';
+import { isDelayed } from '@gold-shop/core/freshness';
+import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import { gramsOf, totalOfLines, unitPrice } from '@gold-shop/core/productPrice';
+import { lt, sql } from 'drizzle-orm';
+import { selectRows } from '../db/database';
+import { quotes } from '../db/schema/orders';
+import { Refusal } from '../http/refusal';
+import { itemOn } from '../prices/board';
+import type { Services } from '../services';
+import { findOrder } from './records';
+import { pickFromShelf, readShelf, refuseLine } from './shelf';
+
+const MAX_OPEN_QUOTES = 100;
+// Until it is swept, an expired quote answers "expired" and not "no such quote".
+const KEPT_AFTER_EXPIRY_MS = 24 * 3_600_000;
+const SWEEP_INTERVAL_MS = 10 * 60_000;
+
+export const paymentsOff = (): Refusal =>
+  new Refusal('payments_off', 'This shop does not take online payments.');
+
+export async function createQuote(
+  { db, now, board, settings }: Services,
+  userId: string,
+  request: QuoteRequest,
+): Promise<Quote> {
+  if (!settings.gateway) throw paymentsOff();
+  const gram = itemOn(await board.get(), 'gram');
+  const quotedAt = now();
+  if (!gram || isDelayed(gram.updatedAt, quotedAt.getTime())) {
+    throw new Refusal(
+      'prices_delayed',
+      'Prices are delayed, so ordering is paused until they are live again.',
+    );
+  }
+
+  const [customer] = await selectRows<{ pendingId: string | null; openQuotes: number }>(
+    db,
+    sql`select
+      (select id from orders where user_id = ${userId} and status = 'pending_payment') as "pendingId",
+      (select count(*)::int from quotes where user_id = ${userId} and expires_at > ${quotedAt.toISOString()}) as "openQuotes"`,
+  );
+  if (customer && customer.openQuotes >= MAX_OPEN_QUOTES) {
+    throw new Refusal('rate_limited', 'Too many totals were asked for. Wait a minute.');
+  }
+  const earlier = customer?.pendingId ? await findOrder(db, customer.pendingId) : undefined;
+  const ownHold = earlier?.status === 'pending_payment' ? earlier.lines : [];
+
+  const wanted = request.lines.map(({ productId, sizeId, qty }) => ({
+    productId: productId.toLowerCase(),
+    sizeId: sizeId?.toLowerCase() ?? null,
+    qty,
+  }));
+  const picked = pickFromShelf(await readShelf(db, wanted), wanted, ownHold);
+  const lines = picked.map(({ product, size, qty }, index): SoldLine => {
+    const price = unitPrice(gram.sell, product, size);
+    if (price <= 0) throw refuseLine('product_unavailable', 'has no price', index, product.name);
+    return {
+      productId: product.id,
+      sizeId: size?.id ?? null,
+      name: product.name,
+      innerDiameterMm: size?.innerDiameterMm ?? null,
+      grams: gramsOf(product, size),
+      purityMilli: product.purityMilli,
+      qty,
+      unitPrice: price,
+    };
+  });
+
+  const quote = { id: randomUUID(), lines, total: totalOfLines(lines) };
+  const expiresAt = new Date(quotedAt.getTime() + QUOTE_LIFETIME_MS);
+  await db.insert(quotes).values({ ...quote, userId, earlierOrderId: earlier?.id, expiresAt });
+  return { ...quote, expiresAt: expiresAt.toISOString() };
+}
+
+export function sweepOldQuotes({ db, now, jobs }: Services): void {
+  jobs.every('old quotes', SWEEP_INTERVAL_MS, async () => {
+    await db.delete(quotes).where(lt(quotes.expiresAt, new Date(now().getTime() - KEPT_AFTER_EXPIRY_MS)));
+  });
+}

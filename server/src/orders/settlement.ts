@@ -1,0 +1,59 @@
+import type { EndReason } from '@gold-shop/core/api/orders';
+import { BankError, type BankRecord, type Gateway } from '../gateway/gateway';
+import { Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import type { OrderBook } from './book';
+import type { OrderRecord } from './records';
+import { isCharge, judge, type Prompt } from './verdict';
+
+interface Settled {
+  order: OrderRecord;
+  /** Absent when the bank gave no answer, which leaves the order as it was. */
+  record?: BankRecord;
+}
+
+export interface Settlement {
+  /** Asks the bank and brings the order into line with its answer. */
+  settle(id: string, prompt?: Prompt): Promise<Settled>;
+  /** Ends a pending order, unless the bank shows it paid. Refuses while the bank cannot say. */
+  end(id: string, reason: EndReason): Promise<OrderRecord>;
+  /** Gives back the charge that `settle` has just found. Only the holder of the order's lease may. */
+  refundIfDue(settled: Settled): Promise<OrderRecord>;
+}
+
+export function createSettlement(
+  { log }: Services,
+  book: OrderBook,
+  gateway: Gateway | undefined,
+): Settlement {
+  const unanswered = (err: unknown): undefined => {
+    if (!(err instanceof BankError)) throw err;
+    log.warn({ err }, 'bank call failed');
+  };
+
+  const settle: Settlement['settle'] = async (id, prompt = {}) => {
+    const record = await gateway?.lookUp(id).catch(unanswered);
+    return { order: await book.change(id, (order) => judge(order, record, prompt)), record };
+  };
+
+  return {
+    settle,
+
+    async end(id, reason) {
+      const { order } = await settle(id, { endAs: reason });
+      if (order.status !== 'pending_payment') return order;
+      throw new Refusal(
+        'bank_unavailable',
+        'The bank cannot be reached to check the pending payment. Try again.',
+      );
+    },
+
+    async refundIfDue({ order, record }) {
+      if (order.refund !== 'due' || !gateway || !record || !isCharge(record)) return order;
+      const reversed = await gateway.reverse(order.id, record).then(() => true, unanswered);
+      return reversed
+        ? book.change(order.id, () => ({ refund: 'done', paymentRef: record.reference }))
+        : order;
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { ErrorCode } from '@gold-shop/core/api/errors';
+import { inArray } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { products, productSizes } from '../db/schema/catalogue';
+import { Refusal } from '../http/refusal';
+
+export interface Wanted {
+  productId: string;
+  sizeId: string | null;
+  qty: number;
+}
+
+type ProductRow = typeof products.$inferSelect;
+type SizeRow = typeof productSizes.$inferSelect;
+
+interface Shelf {
+  products: ProductRow[];
+  sizes: SizeRow[];
+}
+
+/** With `lock`, the products stay as read until the transaction ends, and their sizes with them. */
+export async function readShelf(db: Queryable, lines: readonly Wanted[], lock = false): Promise<Shelf> {
+  const productIds = lines.map((line) => line.productId);
+  const sizeIds = lines.flatMap((line) => line.sizeId ?? []);
+  const query = db.select().from(products).where(inArray(products.id, productIds)).orderBy(products.id);
+  return {
+    products: await (lock ? query.for('no key update') : query),
+    sizes:
+      sizeIds.length > 0 ? await db.select().from(productSizes).where(inArray(productSizes.id, sizeIds)) : [],
+  };
+}
+
+function piecesLike({ productId, sizeId }: Wanted, lines: readonly Wanted[]): number {
+  return lines
+    .filter((line) => line.productId === productId && line.sizeId === sizeId)
+    .reduce((pieces, line) => pieces + line.qty, 0);
+}
+
+export function refuseLine(
+  code: ErrorCode,
+  problem: string,
+  line: number,
+  name?: string,
+  available = 0,
+): Refusal {
+  const subject = name === undefined ? `Line ${line + 1}` : `Line ${line + 1} (${name})`;
+  return new Refusal(code, `${subject} ${problem}.`, { line, name, available });
+}
+
+/**
+ * Finds each line's product and size, or refuses the first line that cannot be sold.
+ * `ownHold` is what the customer's pending order holds, which a new order would free.
+ */
+export function pickFromShelf(
+  shelf: Shelf,
+  lines: readonly Wanted[],
+  ownHold: readonly Wanted[] = [],
+): { product: ProductRow; size?: SizeRow; qty: number }[] {
+  return lines.map((line, index) => {
+    const product = shelf.products.find(({ id, visible }) => id === line.productId && visible);
+    if (!product) {
+      // A hidden product's name may be a draft, so only the name that the customer was quoted is given.
+      const name = 'name' in line ? String(line.name) : undefined;
+      throw refuseLine('product_unavailable', 'is no longer on sale', index, name);
+    }
+    if (product.category === 'bracelet' && line.sizeId === null) {
+      throw refuseLine('size_required', 'needs a size', index, product.name);
+    }
+    const size = shelf.sizes.find(({ id, productId }) => id === line.sizeId && productId === product.id);
+    if (line.sizeId !== null && (!size || size.retired)) {
+      throw refuseLine('size_unavailable', 'is not offered in this size', index, product.name);
+    }
+    const { stock, held } = size ?? product;
+    const available = stock - held + piecesLike(line, ownHold);
+    if (piecesLike(line, lines) > available) {
+      const problem = available > 0 ? `has only ${available} left` : 'is sold out';
+      throw refuseLine('out_of_stock', problem, index, product.name, available);
+    }
+    return { product, size, qty: line.qty };
+  });
+}

@@ -1,0 +1,116 @@
+import { expect } from 'vitest';
+import { ok } from '../../test/client';
+import { lineOf, pendingOrder, test } from '../../test/ordering';
+import { pay, reachBank } from '../../test/payer';
+import { STAFF_EMAIL } from '../../test/shop';
+
+const PARCEL = { carrier: 'Örnek Kargo', trackingNo: 'TR 0001' };
+
+test('acceptance check 9: shipping needs a carrier and a number, and the customer sees both', async ({
+  shop,
+}) => {
+  const { buyer, order } = await pendingOrder(shop);
+  await pay(order);
+  await ok(shop.step(order, 'preparing'));
+  expect(await shop.step(order, 'shipped', { ...PARCEL, trackingNo: ' ' })).toMatchObject({
+    status: 400,
+    body: { fields: [{ field: 'trackingNo', problem: 'required' }] },
+  });
+  expect((await buyer.read(order)).status).toBe('preparing');
+
+  await ok(shop.step(order, 'shipped', PARCEL));
+  expect(await buyer.read(order)).toMatchObject({ status: 'shipped', ...PARCEL });
+  await shop.wait();
+  const letter = shop.mailbox.to(buyer.email).find(({ subject }) => subject.endsWith('kargoya verildi'));
+  expect(letter.text).toContain('Kargo firması: Örnek Kargo\nTakip numarası: TR 0001');
+});
+
+test('only the next step is allowed, a repeat changes nothing, and a tracking number can be corrected', async ({
+  shop,
+}) => {
+  const { buyer, order } = await pendingOrder(shop);
+  const refuses = async (...statuses) => {
+    for (const status of statuses)
+      expect((await shop.step(order, status, PARCEL)).body.code).toBe('step_not_allowed');
+  };
+  await refuses('paid', 'payment_failed', 'preparing', 'shipped');
+  await pay(order);
+  await refuses('pending_payment', 'payment_failed', 'delivered');
+  for (const status of ['preparing', 'preparing', 'shipped', 'shipped'])
+    await ok(shop.step(order, status, PARCEL));
+  await refuses('cancelled', 'preparing');
+  await ok(shop.step(order, 'shipped', { ...PARCEL, trackingNo: 'TR 0002' }));
+  await ok(shop.step(order, 'delivered'));
+  await refuses('cancelled', 'shipped');
+
+  const { events, trackingNo } = await buyer.read(order);
+  expect(events.map(({ status }) => status)).toEqual([
+    'pending_payment',
+    'paid',
+    'preparing',
+    'shipped',
+    'delivered',
+  ]);
+  expect(trackingNo).toBe('TR 0002');
+  expect((await shop.subjectsFor(buyer.email)).sort()).toEqual([
+    'kargoya verildi',
+    'kargoya verildi',
+    'ödemeniz alındı',
+  ]);
+});
+
+test('cancelling a paid order returns the stock once and voids the charge', async ({ shop }) => {
+  const { buyer, order, product } = await pendingOrder(shop);
+  await pay(order);
+  await Promise.all([ok(shop.step(order, 'cancelled')), ok(shop.step(order, 'cancelled'))]);
+  await shop.wait();
+  expect(await buyer.read(order)).toMatchObject({ endReason: 'cancelled_by_shop', refund: 'done' });
+  expect(shop.bank.ledger.get(order.id).state).toBe('voided');
+  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect((await shop.subjectsFor(STAFF_EMAIL)).sort()).toEqual([
+    'yeni ödenmiş sipariş',
+    'çekim iade ediliyor',
+  ]);
+  expect(await shop.subjectsFor(buyer.email)).toContain('iptal edildi');
+});
+
+test('cancelling a pending order that the bank shows paid is refused with the paid order', async ({
+  shop,
+}) => {
+  const { order } = await pendingOrder(shop);
+  await pay(order, 'lost_callback', { comeBack: false });
+  expect(await shop.step(order, 'cancelled')).toMatchObject({
+    status: 409,
+    body: { code: 'record_changed', current: { status: 'paid' } },
+  });
+});
+
+test('staff can free a hold while the bank is down, and a charge found later is reversed', async ({
+  shop,
+}) => {
+  const { buyer, order, product } = await pendingOrder(shop);
+  await (await reachBank(order)).answer('lost_callback');
+  shop.bank.quirks.down = true;
+  expect(await ok(shop.step(order, 'cancelled'))).toMatchObject({ status: 'cancelled', refund: 'none' });
+  shop.bank.quirks.down = false;
+  await shop.wait(60_000);
+  expect((await buyer.read(order)).refund).toBe('done');
+  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+});
+
+test('lists are newest first, paged and filtered', async ({ shop }) => {
+  const { buyer, order, product } = await pendingOrder(shop);
+  await pay(order);
+  const [second, third] = [await buyer.place(lineOf(product)), await buyer.place(lineOf(product))];
+
+  const page = await ok(buyer.get('/orders?limit=2'));
+  expect(page.items.map(({ id }) => id)).toEqual([third.id, second.id]);
+  expect(page.items[0]).toEqual(third);
+  expect(await ok(buyer.get(`/orders?limit=2&before=${page.next}`))).toMatchObject({
+    items: [{ id: order.id }],
+    next: null,
+  });
+  expect((await ok(shop.staff.get('/staff/orders?status=paid'))).items).toMatchObject([
+    { id: order.id, customerEmail: buyer.email, lines: order.lines },
+  ]);
+});

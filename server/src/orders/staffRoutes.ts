@@ -1,0 +1,85 @@
+import { idParams } from '@gold-shop/core/api/fields';
+import {
+  orderStepSchema,
+  staffOrderPageSchema,
+  staffOrderQuerySchema,
+  staffOrderSchema,
+  type StaffOrder,
+} from '@gold-shop/core/api/orders';
+import { and, eq } from 'drizzle-orm';
+import { orders } from '../db/schema/orders';
+import type { Api } from '../http/api';
+import { found, Refusal } from '../http/refusal';
+import type { Services } from '../services';
+import type { OrderBook } from './book';
+import { toStaffOrder } from './present';
+import { listOrders } from './records';
+import type { Settlement } from './settlement';
+import { staffChange } from './staffSteps';
+
+export function registerStaffOrders(
+  app: Api,
+  services: Services,
+  book: OrderBook,
+  settlement: Settlement,
+): void {
+  const { db } = services;
+  const config = { access: 'staff' } as const;
+  const oneOrder = { params: idParams, response: { 200: staffOrderSchema } };
+
+  const readOrder = async (id: string): Promise<StaffOrder> => {
+    const { items } = await listOrders(db, eq(orders.id, id), { limit: 1 });
+    return staffOrderSchema.parse(toStaffOrder(found(items[0], 'order'), services));
+  };
+
+  /** Staff need not wait for a bank that is down: a charge found later is reversed. */
+  const cancelPending = async (id: string): Promise<void> => {
+    await settlement.settle(id, { endAs: 'cancelled_by_shop' });
+    const order = await book.change(id, (current) =>
+      current.status === 'pending_payment' ? staffChange(current, { status: 'cancelled' }) : {},
+    );
+    if (order.paidAt && order.status !== 'cancelled') {
+      throw new Refusal('record_changed', 'The order has just been paid.', { current: await readOrder(id) });
+    }
+  };
+
+  app.get(
+    '/staff/orders',
+    {
+      config,
+      schema: {
+        summary: 'All orders, newest first',
+        querystring: staffOrderQuerySchema,
+        response: { 200: staffOrderPageSchema },
+      },
+    },
+    async ({ query }) => {
+      const { status, refund } = query;
+      const filter = and(status && eq(orders.status, status), refund && eq(orders.refund, refund));
+      const { items, next } = await listOrders(db, filter, query);
+      return { items: items.map((order) => toStaffOrder(order, services)), next };
+    },
+  );
+
+  app.get('/staff/orders/:id', { config, schema: { summary: 'One order', ...oneOrder } }, ({ params }) =>
+    readOrder(params.id),
+  );
+
+  app.patch(
+    '/staff/orders/:id',
+    {
+      config,
+      schema: {
+        summary: 'Move an order to its next status, or cancel it',
+        body: orderStepSchema,
+        ...oneOrder,
+      },
+    },
+    async ({ params, body }) => {
+      const { id, status } = await readOrder(params.id);
+      if (status === 'pending_payment' && body.status === 'cancelled') await cancelPending(id);
+      else await book.change(id, (order) => staffChange(order, body));
+      return readOrder(id);
+    },
+  );
+}

@@ -1,0 +1,28 @@
+import type { OrderTerms } from '@gold-shop/core/api/orders';
+import type { StoreInfo } from '@gold-shop/core/api/store';
+import { eq } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { orderTerms } from '../db/schema/orders';
+import { hashSecret } from '../runtime/secrets';
+import type { Services } from '../services';
+
+const storedAs = new WeakMap<StoreInfo, string>();
+
+/** Stores the terms now in force, once per wording, and returns their key. Null while the shop has none. */
+export async function keepCurrentTerms({ db, store }: Services): Promise<string | null> {
+  const info = await store.get();
+  const { saleTerms, privacyNotice } = info;
+  if (!saleTerms && !privacyNotice) return null;
+  let hash = storedAs.get(info);
+  if (!hash) {
+    hash = hashSecret(JSON.stringify([saleTerms, privacyNotice]));
+    await db.insert(orderTerms).values({ hash, saleTerms, privacyNotice }).onConflictDoNothing();
+    storedAs.set(info, hash);
+  }
+  return hash;
+}
+
+export async function readTerms(db: Queryable, hash: string | null): Promise<OrderTerms> {
+  const [terms] = hash ? await db.select().from(orderTerms).where(eq(orderTerms.hash, hash)) : [];
+  return terms ?? { saleTerms: '', privacyNotice: '' };
+}

@@ -1,0 +1,63 @@
+import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
+import { orders } from '../db/schema/orders';
+import type { Services } from '../services';
+import type { OrderBook } from './book';
+import { lockOrder } from './records';
+import { nextCheck, paymentDeadline } from './schedule';
+import type { Settlement } from './settlement';
+
+const INTERVAL_MS = 2000;
+const BATCH = 8;
+// Longer than a query, a void and a refund can take together. A killed server's orders are free after it.
+const LEASE_MS = 60_000;
+
+interface Claimed {
+  id: string;
+  createdAt: Date;
+}
+
+/** The timer: finds lost payments, cancels at 30 minutes, catches late charges and retries refunds. */
+export function watchOrders(
+  { db, transact, now, jobs, log }: Services,
+  book: OrderBook,
+  settlement: Settlement,
+): void {
+  const claim = (): Promise<Claimed[]> => {
+    const at = now();
+    const due = db
+      .select({ id: orders.id })
+      .from(orders)
+      .where(and(lte(orders.nextCheckAt, at), or(isNull(orders.leasedUntil), lte(orders.leasedUntil, at))))
+      .orderBy(orders.nextCheckAt)
+      .limit(BATCH)
+      .for('no key update', { skipLocked: true });
+    return db
+      .update(orders)
+      .set({ leasedUntil: new Date(at.getTime() + LEASE_MS) })
+      .where(inArray(orders.id, due))
+      .returning({ id: orders.id, createdAt: orders.createdAt });
+  };
+
+  const check = async (claimed: Claimed): Promise<void> => {
+    const askedAt = now();
+    const overdue = askedAt.getTime() >= paymentDeadline(claimed);
+    const settled = await settlement.settle(claimed.id, { endAs: overdue ? 'timed_out' : undefined });
+    await settlement.refundIfDue(settled);
+    await transact(async (tx) => {
+      const order = await lockOrder(tx, claimed.id);
+      const nextCheckAt = order && nextCheck(order, askedAt, settled.record !== undefined);
+      await tx.update(orders).set({ leasedUntil: null, nextCheckAt }).where(eq(orders.id, claimed.id));
+    });
+  };
+
+  const job = jobs.every('orders', INTERVAL_MS, async (stopping) => {
+    while (!stopping.aborted) {
+      const batch = await claim();
+      await Promise.all(
+        batch.map((order) => check(order).catch((err: unknown) => log.error({ err }, 'order not checked'))),
+      );
+      if (batch.length < BATCH) return;
+    }
+  });
+  book.onRefundDue(() => void job.wake());
+}
