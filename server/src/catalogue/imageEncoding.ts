@@ -1,3 +1,4 @@
+import type Sharp from 'sharp';
 import { Refusal } from '../http/refusal';
 
 export interface EncodedImage {
@@ -20,11 +21,31 @@ const refuseUnreadable = (): never => {
   throw unreadable();
 };
 
-async function encode(upload: Buffer): Promise<EncodedImage> {
-  // Loaded on the first upload: most servers never need its memory.
+/** Loaded on the first upload: most servers never need its memory. */
+async function loadSharp(): Promise<typeof Sharp> {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
+  return sharp;
+}
 
+/** Both copies are made from bare pixels, so the camera's position and serial number are left behind. */
+export async function encodeCopies(source: ReturnType<typeof Sharp>): Promise<EncodedImage> {
+  const sharp = await loadSharp();
+  const within = { fit: 'inside', withoutEnlargement: true } as const;
+  const { data, info } = await source
+    .resize(LARGE_SIDE, LARGE_SIDE, within)
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const copy = (side: number): Promise<Buffer> =>
+    sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
+      .resize(side, side, within)
+      .webp({ quality: 85, effort: 2 })
+      .toBuffer();
+  return { large: await copy(LARGE_SIDE), thumb: await copy(THUMB_SIDE) };
+}
+
+async function encode(upload: Buffer): Promise<EncodedImage> {
+  const sharp = await loadSharp();
   const { format, width, height } = await sharp(upload, { limitInputPixels: false })
     .metadata()
     .catch(refuseUnreadable);
@@ -33,15 +54,7 @@ async function encode(upload: Buffer): Promise<EncodedImage> {
     throw new Refusal('too_large', `The image has more than ${MAX_PIXELS / 1_000_000} megapixels.`);
   }
 
-  // sharp writes no metadata unless asked, so the camera's position and serial number are left behind.
-  const within = (side: number, source: Buffer): Promise<Buffer> =>
-    sharp(source, { autoOrient: true, failOn: 'error' })
-      .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 85, effort: 2 })
-      .toBuffer()
-      .catch(refuseUnreadable);
-  const large = await within(LARGE_SIDE, upload);
-  return { large, thumb: await within(THUMB_SIDE, large) };
+  return encodeCopies(sharp(upload, { autoOrient: true, failOn: 'error' })).catch(refuseUnreadable);
 }
 
 let previous: Promise<unknown> = Promise.resolve();

@@ -1,10 +1,17 @@
 import { openDatabase } from '../db/open';
+import { isDemoFolder } from '../demo/folder';
+import { StartupError } from '../runtime/startupError';
 import { readSettings } from '../settings';
 import { createShop } from '../shop';
 import { closeOnSignal } from './lifecycle';
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
+  if (!settings.databaseUrl && isDemoFolder(settings.dataDir)) {
+    throw new StartupError(
+      `DATA_DIR ${settings.dataDir} holds the demo's data; a real shop needs its own folder.`,
+    );
+  }
   const database = await openDatabase(settings);
   const shop = await createShop(settings, database);
   await shop.listen();
