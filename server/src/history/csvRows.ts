@@ -12,7 +12,8 @@ export interface Row {
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LINES = 200;
-const CHUNK_BYTES = 16 * 1024;
+const SAMPLE_BYTES = 32 * 1024;
+const CHUNK_BYTES = 4 * 1024;
 const MAX_LINES = 500_000;
 const MAX_ROW_BYTES = 16 * 1024;
 const DIALECT: Options = {
@@ -25,9 +26,20 @@ const DIALECT: Options = {
   trim: true,
 };
 
+function hasTooManyLines(file: Buffer): boolean {
+  return ['\n', '\r'].some((lineEnd) => {
+    let at = -1;
+    for (let lines = 0; lines <= MAX_LINES; lines++) {
+      at = file.indexOf(lineEnd, at + 1);
+      if (at < 0) return false;
+    }
+    return true;
+  });
+}
+
 /** The separator that frees a date from its neighbours on the most lines. */
 function delimiterOf(file: Buffer): string {
-  const sample = file.subarray(0, CHUNK_BYTES * 2);
+  const sample = file.subarray(0, SAMPLE_BYTES);
   const scores = DELIMITERS.map((delimiter) => {
     const rows = parseAtOnce(sample, {
       ...DIALECT,
@@ -42,6 +54,7 @@ function delimiterOf(file: Buffer): string {
 
 /** The rows that hold anything, parsed in small pieces so that other requests are served in between. */
 export async function readRows(file: Buffer): Promise<{ rows: Row[]; delimiter: string }> {
+  if (hasTooManyLines(file)) throw new Refusal('too_large', `The file has over ${MAX_LINES} lines.`);
   const rows: Row[] = [];
   const delimiter = delimiterOf(file);
   const parser = parse({
@@ -55,8 +68,6 @@ export async function readRows(file: Buffer): Promise<{ rows: Row[]; delimiter: 
   });
   async function* pieces(): AsyncGenerator<Buffer> {
     for (let start = 0; start < file.length; start += CHUNK_BYTES) {
-      if (parser.info.lines > MAX_LINES)
-        throw new Refusal('too_large', `The file has over ${MAX_LINES} lines.`);
       yield file.subarray(start, start + CHUNK_BYTES);
       await breathe();
     }

@@ -117,7 +117,7 @@ export function layoutOf(rows: Row[], query: HistoryImportQuery): Layout {
   const indexes = Array.from({ length: width }, (_, index) => index);
   const datedBy = indexes.map((index) => sample.filter(({ cells }) => readWrittenDate(cells[index] ?? '')));
   const mostDates = Math.max(0, ...datedBy.map((dated) => dated.length));
-  if (mostDates === 0) throw unreadable('column of dates');
+  if (mostDates === 0) throw unreadable('column of dates written like 30.12.2026 or 2026-12-30');
   const dateIndex = datedBy.findIndex((dated) => dated.length === mostDates);
 
   const numbersIn = ({ cells }: Row): ReturnType<typeof readWrittenNumber>[] =>

@@ -39,6 +39,11 @@ async function mapInTurns<From, To>(items: readonly From[], convert: (item: From
 
 const cellOf = ({ cells }: Row, { index }: { index: number }): string => cells[index] ?? '';
 
+/** A footnote or a total, as opposed to a day whose date is damaged or missing. */
+function isNote(dateCell: string, number: WrittenNumber | undefined): boolean {
+  return number ? /^\D+$/.test(dateCell) : !/^\d/.test(dateCell);
+}
+
 /** Decided per separator: a spreadsheet rewrites only the dates it understands, in its own form. */
 function dateOrders(
   entries: readonly Entry[],
@@ -108,7 +113,7 @@ export async function readSeriesFile(
     delimiter === ',' && namedWidth > 0 && cells.slice(namedWidth).some((cell) => /^[\d.]+$/.test(cell));
 
   const readings = await mapInTurns(entries, ({ row, date, number }): Reading | SkipReason => {
-    if (!date) return number || /^\d/.test(cellOf(row, dateColumn)) ? 'bad_date' : 'not_data';
+    if (!date) return isNote(cellOf(row, dateColumn), number) ? 'not_data' : 'bad_date';
     const day = calendarDay(date, orders.get(date.separator) ?? 'dmy');
     if (!day) return 'bad_date';
     if (isBlank(cellOf(row, valueColumn))) return 'no_value';

@@ -17,6 +17,8 @@ export async function registerPrices(app: Api, services: Services): Promise<void
     '/prices',
     {
       config: { access: 'public' },
+      // Making a logger per request would cost more than the handler does.
+      childLoggerFactory: (logger) => logger,
       schema: { summary: 'Current prices', response: { 200: priceBoardSchema } },
     },
     createBoardHandler(services),

@@ -1,0 +1,174 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readSeriesFile } from './seriesFile';
+
+const read = (text, series = 'usdTry', options = {}) =>
+  readSeriesFile(Buffer.from(text), { series, ...options }, '2026-06-01');
+const closes = async (...args) =>
+  Object.fromEntries((await read(...args)).points.map(({ date, value }) => [date, value]));
+const reasons = ({ report }) => report.skippedLines.map(({ line, reason }) => [line, reason]);
+
+test.each([
+  [
+    'a price site, quoted and newest first',
+    '\ufeff"Tarih","Şimdi","Açılış","Fark %"\n"14.05.2026","4.210,75","4.190,00","0,49%"\n"13.05.2026","4.190,00","4.170,10","0,48%"\n',
+  ],
+  [
+    'the same site in English',
+    'Date,Price,Open,Vol.,Change %\n05/14/2026,"4,210.75","4,190.00",1.2K,0.49%\n05/13/2026,"4,190.00","4,170.10",,0.48%',
+  ],
+  [
+    'a data service, with binary noise',
+    'Date,Open,Close,Adj Close,Volume\n2026-05-13 00:00:00-04:00,1,4189.999999999999545,2,9\n2026-05-14T00:00:00Z,1,4210.75,2,9',
+  ],
+  [
+    'Excel, with a title and several series',
+    'sep=;\r\nPiyasa\r\nAlındı;20.05.2026\r\n\r\nTarih;Gram altın;Ons altın;Dolar\r\n13.5.26;6100;4190;45,1\r\n;;;\r\n14.5.26;6150;$4.210,75;45,2\r\n',
+  ],
+  ['tabs, month names and the date last', 'Price (USD)\tDate\r4190\t13 Mayıs 2026\r4 210,75\tMay 14, 2026\r'],
+  ['no headings', '20260513, 4190\n20260514, 4210.75\n'],
+  [
+    "Excel's Unicode text",
+    Buffer.from('\ufeffTarih\tKapanış\r\n13-05-2026\t4190\r\n14-May-26\t4210,75\r\n', 'utf16le'),
+  ],
+  [
+    'readings through the day',
+    'Time,XAUUSD\n2026-05-13 5:00 PM,4190\n2026-05-13 9:00 AM,4100\n2026-05-14 09:00,4200\n2026-05-14 17:00,4210.75',
+  ],
+])('reads gold from %s', async (_form, text) => {
+  expect(await closes(text, 'xauUsd')).toEqual({ '2026-05-13': 4190, '2026-05-14': 4210.75 });
+});
+
+test('every line left out has its number and reason', async () => {
+  const lines = [
+    'Tarih,TP DK USD A YTL,',
+    '13.042026,44.80,',
+    '14-04-2026,44.91,',
+    '15-04-2026,,',
+    '31-04-2026,44.95,',
+    '16-04-2026,kapalı,',
+    '17-04-2026,0,',
+    '20-04-2026,44,97',
+    '14-04-2026,44.91,',
+    '21-04-2026,45.01,',
+    '21-04-2026,54.01,',
+    '01-06-2026,45.30,',
+    ',,',
+    'Ortalama,44.96,',
+  ];
+  const result = await read(lines.join('\n'));
+  expect(result.points).toEqual([{ date: '2026-04-14', value: 44.91 }]);
+  expect(result.report).toMatchObject({ imported: 1, skipped: 11, column: 'TP DK USD A YTL' });
+  expect(result.report.skippedLines[0].text).toContain('13.042026');
+  expect(Object.fromEntries(reasons(result))).toEqual({
+    2: 'bad_date',
+    4: 'no_value',
+    5: 'bad_date',
+    6: 'bad_number',
+    7: 'bad_number',
+    8: 'bad_number',
+    9: 'repeated_day',
+    10: 'repeated_day',
+    11: 'repeated_day',
+    12: 'not_past',
+    14: 'not_data',
+  });
+});
+
+test("another series' column is never read in place of the one asked for", async () => {
+  expect(await closes('Tarih;Dolar;Euro;EUR/USD\n13.05.2026;45,1;52,3;1,16', 'eurTry')).toEqual({
+    '2026-05-13': 52.3,
+  });
+  expect(reasons(await read('Tarih;Dolar;Euro\n13.05.2026;45,1;', 'eurTry'))).toEqual([[2, 'no_value']]);
+  for (const series of ['eurTry', 'xauUsd']) {
+    await expect(read('Tarih;Dolar\n13.05.2026;45,1', series)).rejects.toMatchObject({
+      code: 'column_unclear',
+    });
+  }
+});
+
+test.each([
+  [
+    'Tarih;Dolar alış;Dolar satış\n13.05.2026;45,1;45,2',
+    { code: 'column_unclear', details: { columns: ['Dolar alış', 'Dolar satış'] } },
+    { column: 'DOLAR SATIS' },
+    { '2026-05-13': 45.2 },
+  ],
+  [
+    'Tarih;Kur;Kur\n13.05.2026;45,1;45,2',
+    { code: 'column_unclear', details: { columns: ['Kur #2', 'Kur #3'] } },
+    { column: 'Kur #3' },
+    { '2026-05-13': 45.2 },
+  ],
+  [
+    'Date,Close\n03/03/2026,44\n03/04/2026,45',
+    { code: 'dates_unclear', details: { fileLine: 3, value: '03/04/2026' } },
+    { dateOrder: 'mdy' },
+    { '2026-03-03': 44, '2026-03-04': 45 },
+  ],
+  [
+    'Date;Close\n2026-05-13;45.125',
+    { code: 'numbers_unclear', details: { fileLine: 2, value: '45.125' } },
+    { decimalMark: 'point' },
+    { '2026-05-13': 45.125 },
+  ],
+])('%j is refused until the doubt is settled', async (text, refusal, option, expected) => {
+  await expect(read(text)).rejects.toMatchObject(refusal);
+  expect(await closes(text, 'usdTry', option)).toEqual(expected);
+});
+
+test('the rest of the file settles a doubtful date or number', async () => {
+  expect(await closes('Date;Close\n03/04/2026;45.125\n13/04/2026;45.2')).toEqual({
+    '2026-04-03': 45.125,
+    '2026-04-13': 45.2,
+  });
+  expect(await closes('Tarih;Son;Açılış\n03.04.2026;4.190;4.170,5', 'xauUsd')).toEqual({
+    '2026-04-03': 4190,
+  });
+});
+
+test.each([
+  '',
+  'Tarih;Dolar\n',
+  'Tarih\n13.05.2026',
+  'PK\u0003\u0004\u0000',
+  'Tarih,Dolar\n13.05.2026,45\n"14.05.2026,45',
+])('%j is refused as unreadable', async (text) => {
+  await expect(read(text)).rejects.toMatchObject({ code: 'file_unreadable' });
+});
+
+test('the same table gives the same closes however it is saved', async () => {
+  const anyTable = fc.dictionary(
+    fc
+      .date({ min: new Date('2001-01-01'), max: new Date('2026-05-31'), noInvalidDate: true })
+      .map((date) => date.toISOString().slice(0, 10)),
+    fc.integer({ min: 1, max: 9_999_99 }).map((cents) => cents / 100),
+    { minKeys: 1, noNullPrototype: true },
+  );
+  const anyForm = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t'),
+    lineEnd: fc.constantFrom('\n', '\r\n', '\r'),
+    locale: fc.constantFrom('tr', 'en'),
+    useGrouping: fc.boolean(),
+    isoDates: fc.boolean(),
+    quoteAll: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      anyTable,
+      anyForm,
+      async (table, { delimiter, lineEnd, locale, useGrouping, isoDates, quoteAll }) => {
+        const rows = Object.entries(table).map(([date, value]) => [
+          isoDates ? date : date.split('-').reverse().join('.'),
+          value.toLocaleString(locale, { useGrouping, minimumFractionDigits: 2 }),
+        ]);
+        const quoted = (cell) => (quoteAll || cell.includes(delimiter) ? `"${cell}"` : cell);
+        const text = [['Tarih', 'Değer'], ...rows]
+          .map((cells) => cells.map(quoted).join(delimiter))
+          .join(lineEnd);
+        expect(await closes(text)).toEqual(table);
+      },
+    ),
+    { seed: 365, numRuns: 200 },
+  );
+});

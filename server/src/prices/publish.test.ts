@@ -1,0 +1,214 @@
+import { ITEM_IDS } from '@gold-shop/core/items';
+import { eq, sql } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { ok } from '../../test/client';
+import { test } from '../../test/fixtures';
+import { REFERENCES, STAFF_EMAIL } from '../../test/shop';
+import { users } from '../db/schema/accounts';
+import { publishes } from '../db/schema/prices';
+import { itemOn } from './board';
+
+const boardOf = (shop) => ok(shop.visitor.get('/prices'));
+const deskOf = (shop) => ok(shop.staff.get('/staff/prices'));
+const withReferences = (change) => ({ references: { ...REFERENCES, ...change } });
+const tick = (shop, change) => shop.feed.post('/staff/prices', withReferences(change));
+
+test('acceptance check 1: a publish gives every item buy, sell and change, and gram gold in USD and EUR', async ({
+  shop,
+}) => {
+  expect(await boardOf(shop)).toMatchObject({ items: [], gramUsd: null, gramEur: null });
+  const reply = await ok(shop.staff.post('/staff/prices', { references: REFERENCES }));
+
+  const board = await boardOf(shop);
+  expect(reply).toEqual(board);
+  expect(board.items.map(({ id, changePct }) => [id, changePct])).toEqual(ITEM_IDS.map((id) => [id, 0]));
+  expect(itemOn(board, 'gram')).toMatchObject({
+    buy: 2896.53,
+    sell: 2969.31,
+    prevClose: 2969.31,
+    source: 'derived',
+  });
+  expect(itemOn(board, 'usd')).toMatchObject({ buy: 34.9125, sell: 35.0875 });
+  expect(itemOn(board, 'ons')).toMatchObject({ sell: 91_009.1, usd: { buy: 2599.74, sell: 2600.26 } });
+  expect(board).toMatchObject({ gramUsd: 84.63, gramEur: 81.15 });
+});
+
+test("margins and overrides hold until changed, and the dollar's override reaches only gram gold's equivalent", async ({
+  shop,
+}) => {
+  await shop.publish({
+    margins: { gram: { buyPct: 0, sellPct: 0 } },
+    overrides: { usd: { buy: 35, sell: 36 } },
+  });
+  const board = await shop.publish();
+  expect(itemOn(board, 'gram')).toMatchObject({ buy: 2911.09, sell: 2911.09 });
+  expect(itemOn(board, 'usd')).toMatchObject({ sell: 36, source: 'manual' });
+  expect(board.gramUsd).toBe(80.86);
+  expect(itemOn(await shop.publish({ overrides: { usd: null } }), 'usd')).toMatchObject({
+    sell: 35.0875,
+    source: 'derived',
+  });
+});
+
+test('an override that gold has left behind ages, and the desk says so', async ({ shop }) => {
+  const set = await shop.publish({ references: REFERENCES, overrides: { gram: { buy: 2900, sell: 2970 } } });
+  shop.clock.advance(60_000);
+  const board = await ok(tick(shop, { xauUsd: 2652 }));
+  expect(itemOn(board, 'gram')).toEqual(itemOn(set, 'gram'));
+  expect(itemOn(board, 'has').updatedAt > itemOn(set, 'has').updatedAt).toBe(true);
+  expect((await deskOf(shop)).overrides.gram).toMatchObject({ driftPct: 2, ageing: true });
+});
+
+test('bad input is refused by field and changes nothing', async ({ shop }) => {
+  await shop.publish();
+  const before = [await boardOf(shop), await deskOf(shop)];
+  const secondsOn = (seconds) => new Date(shop.clock.now().getTime() + seconds * 1000).toISOString();
+  const cases = [
+    [{}, 'references', 'required'],
+    [withReferences({ xauUsd: 0 }), 'references.xauUsd', 'not_positive'],
+    [withReferences({ xagUsd: -30 }), 'references.xagUsd', 'not_positive'],
+    [withReferences({ usdTry: '35' }), 'references.usdTry', 'not_a_number'],
+    [withReferences({ eurTry: undefined }), 'references.eurTry', 'required'],
+    [withReferences({ eurTry: 1e-320 }), 'references.eurTry', 'price_rounds_to_zero'],
+    [withReferences({ asof: secondsOn(0) }), 'references.asof', 'unknown'],
+    [withReferences({ asOf: 'today' }), 'references.asOf', 'invalid'],
+    [withReferences({ asOf: secondsOn(600) }), 'references.asOf', 'time_ahead'],
+    [withReferences({ asOf: secondsOn(-600) }), 'references.asOf', 'time_out_of_order'],
+    [{ margins: { gram: { buyPct: 2, sellPct: 1 } } }, 'margins.gram.buyPct', 'buy_above_sell'],
+    [{ margins: { gram: { buyPct: -100, sellPct: 1 } } }, 'margins.gram.buyPct', 'too_small'],
+    [{ margins: { platin: { buyPct: 0, sellPct: 1 } } }, 'margins.platin', 'unknown'],
+    [{ overrides: { gram: { buy: 3001, sell: 3000 } } }, 'overrides.gram.buy', 'buy_above_sell'],
+    [{ overrides: { gram: { sell: 3000 } } }, 'overrides.gram.buy', 'required'],
+    [{ overrides: { gram: { buy: 2999.999, sell: 3000 } } }, 'overrides.gram.buy', 'too_many_decimals'],
+  ];
+  for (const [request, field, problem] of cases) {
+    expect(await shop.staff.post('/staff/prices', { ...request, confirm: true })).toMatchObject({
+      status: 400,
+      body: { code: 'invalid_input', fields: [{ field, problem }] },
+    });
+  }
+  expect([await boardOf(shop), await deskOf(shop)]).toEqual(before);
+});
+
+test('a large move waits for a person, at the limit the shop has set', async ({ openShop }) => {
+  const shop = await openShop({ settings: { maxMovePct: 2 } });
+  const before = await shop.publish();
+  const jump = withReferences({ xauUsd: 2678 });
+
+  const { status, body } = await shop.staff.post('/staff/prices', jump);
+  expect([status, body.code]).toEqual([409, 'confirmation_needed']);
+  expect(body.concerns).toContainEqual(
+    expect.objectContaining({ itemId: 'gram', from: 2969.31, movePct: 3 }),
+  );
+  expect(await boardOf(shop)).toEqual(before);
+  expect(itemOn(await shop.publish(jump), 'gram').changePct).toBe(3);
+});
+
+test('the publish key sends references and nothing else', async ({ shop }) => {
+  const extras = [
+    { confirm: true },
+    { margins: { gram: { buyPct: 0, sellPct: 0 } } },
+    { overrides: { gram: null } },
+  ];
+  for (const extra of extras) {
+    expect((await shop.feed.post('/staff/prices', { references: REFERENCES, ...extra })).status).toBe(403);
+  }
+  expect((await shop.feed.get('/staff/prices')).status).toBe(401);
+  const customer = await shop.signedIn('customer@example.test');
+  expect((await customer.post('/staff/prices', { references: REFERENCES })).status).toBe(403);
+  expect((await boardOf(shop)).items).toEqual([]);
+});
+
+test('staff see why a tick was refused, until references go through again', async ({ shop }) => {
+  const before = await ok(tick(shop));
+  expect((await tick(shop, { xauUsd: 26_000 })).status).toBe(409);
+  expect(await boardOf(shop)).toEqual(before);
+  expect(await deskOf(shop)).toMatchObject({
+    lastPublish: { author: 'feed' },
+    feedRefusal: {
+      silverOnly: false,
+      references: { xauUsd: 26_000 },
+      message: expect.stringContaining('900%'),
+    },
+  });
+
+  expect((await tick(shop, { usdTry: 0 })).status).toBe(400);
+  await shop.publish({ margins: { tam: { buyPct: 0, sellPct: 2 } } });
+  expect((await deskOf(shop)).feedRefusal.message).toContain('usdTry');
+  await ok(tick(shop));
+  expect((await deskOf(shop)).feedRefusal).toBeNull();
+});
+
+test("a feed's doubtful silver is refused alone", async ({ shop }) => {
+  const before = await ok(tick(shop));
+  const reply = await ok(tick(shop, { xauUsd: 2626, xagUsd: 300 }));
+  expect(reply.silverRefused.map(({ kind }) => kind)).toEqual(['gold_silver_ratio', 'large_move']);
+  expect(itemOn(reply, 'gram').changePct).toBe(1);
+  expect(itemOn(reply, 'gumus')).toEqual(itemOn(before, 'gumus'));
+  expect(await deskOf(shop)).toMatchObject({
+    references: { xagUsd: { value: 30 } },
+    feedRefusal: { silverOnly: true },
+  });
+});
+
+test('a publish whose last step fails leaves nothing behind', async ({ shop }) => {
+  const before = [
+    await shop.publish(),
+    await deskOf(shop),
+    await ok(shop.visitor.get('/prices/gram/history')),
+  ];
+  await shop.db.execute(sql`alter table alarms rename to alarms_away`);
+  const { status } = await tick(shop, { xauUsd: 2610 });
+  await shop.db.execute(sql`alter table alarms_away rename to alarms`);
+
+  expect(status).toBe(500);
+  shop.services.board.invalidate();
+  expect([
+    await boardOf(shop),
+    await deskOf(shop),
+    await ok(shop.visitor.get('/prices/gram/history')),
+  ]).toEqual(before);
+});
+
+test('concurrent publishes take turns, and none loses another’s change', async ({ shop, openShop }) => {
+  const servers = [shop, await openShop({ clock: shop.clock })];
+  await shop.publish();
+  const margin = { buyPct: 0.5, sellPct: 1.5 };
+  await Promise.all(
+    ITEM_IDS.map((id, index) =>
+      servers[index % 2].publish({ ...withReferences({ xauUsd: 2600 + index }), margins: { [id]: margin } }),
+    ),
+  );
+
+  const { margins, references } = await deskOf(shop);
+  expect(Object.values(margins)).toEqual(ITEM_IDS.map(() => margin));
+  const records = await shop.db.select().from(publishes).orderBy(publishes.id);
+  expect(records).toHaveLength(13);
+  expect(records.at(-1).request.references.xauUsd).toBe(references.xauUsd.value);
+  const ounce = itemOn(await boardOf(await openShop()), 'ons');
+  expect(ounce.usd.sell).toBeCloseTo(references.xauUsd.value * 1.015, 1);
+});
+
+test("the record of a publish outlives its author's account, without their address", async ({ openShop }) => {
+  const leaver = 'leaver@example.test';
+  const shop = await openShop({ settings: { staffEmails: [STAFF_EMAIL, leaver] } });
+  await ok((await shop.signedIn(leaver)).post('/staff/prices', { references: REFERENCES }));
+  expect((await deskOf(shop)).lastPublish.author).toBe(leaver);
+  await shop.db.delete(users).where(eq(users.email, leaver));
+  expect((await deskOf(shop)).lastPublish.author).toBeNull();
+});
+
+test("a feed's records expire after a week, except the latest; staff's stay", async ({ shop }) => {
+  await ok(tick(shop, { xauUsd: 2601 }));
+  await shop.publish();
+  await ok(tick(shop, { xauUsd: 2602 }));
+  await ok(tick(shop, { xauUsd: 2603 }));
+  const keptAfter = async (days) => {
+    shop.clock.advance(days * 86_400_000);
+    await shop.runJobs();
+    const records = await shop.db.select().from(publishes).orderBy(publishes.id);
+    return records.map(({ request }) => request.references.xauUsd);
+  };
+  expect(await keptAfter(6)).toEqual([2601, 2600, 2602, 2603]);
+  expect(await keptAfter(2)).toEqual([2600, 2603]);
+});
