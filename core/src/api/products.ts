@@ -35,12 +35,14 @@ export type Product = z.infer<typeof productSchema>;
 export const productPageSchema = z.object({ items: z.array(productSchema), total: z.int() });
 export type ProductPage = z.infer<typeof productPageSchema>;
 
+const blankAsAbsent = (value: unknown): unknown => (value === '' ? undefined : value);
+
 export const productQuerySchema = z.object({
-  category: z.preprocess((value) => value || undefined, category.optional()),
+  category: z.preprocess(blankAsAbsent, category.optional()),
   q: lineField(100).optional(),
   size: z.coerce.number().optional().describe('Only bracelets with this diameter in stock'),
-  ids: z.string().max(4000).optional().describe('Only these products, comma-separated'),
-  limit: z.coerce.number().int().min(1).max(100).default(24),
+  ids: z.string().max(4000).optional().describe('Only these products, comma-separated, all on one page'),
+  limit: z.preprocess(blankAsAbsent, z.coerce.number().int().min(1).max(100).default(24)),
   offset: z.coerce.number().int().min(0).default(0),
 });
 export type ProductQuery = z.infer<typeof productQuerySchema>;

@@ -98,8 +98,8 @@ export function createListing(): Listing {
     },
     page(audience, query) {
       const entries = matching(audience, query);
-      const records = entries.slice(query.offset, query.offset + query.limit).map((entry) => entry.record);
-      return { records, total: entries.length };
+      const shown = query.ids ? entries : entries.slice(query.offset, query.offset + query.limit);
+      return { records: shown.map((entry) => entry.record), total: entries.length };
     },
     diametersOnOffer() {
       diameters ??= [
