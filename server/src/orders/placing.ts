@@ -1,15 +1,15 @@
 import type { AddressFields } from '@gold-shop/core/api/addresses';
-import type { OrderRequest, SoldLine } from '@gold-shop/core/api/orders';
+import type { OrderEvent, OrderRequest, SoldLine } from '@gold-shop/core/api/orders';
 import { DAY_MS } from '@gold-shop/core/istanbul';
 import { eq, sql } from 'drizzle-orm';
 import { selectRows, type Queryable } from '../db/database';
-import { orderLines, orders, quotes } from '../db/schema/orders';
+import { quotes } from '../db/schema/orders';
 import type { Caller } from '../http/access';
 import { found, Refusal } from '../http/refusal';
 import type { Transaction } from '../runtime/changes';
 import type { Services } from '../services';
 import { paymentsOff } from './quotes';
-import { findOrder, takeCustomerTurn, type OrderRecord } from './records';
+import { findOrder, ORDER_ROW, readOrders, takeCustomerTurn, type OrderRecord } from './records';
 import { nextCheck } from './schedule';
 import type { Settlement } from './settlement';
 import { pickFromShelf, readShelf } from './shelf';
@@ -24,7 +24,7 @@ interface Standing {
   /** The order that this quote has already become. */
   placedId: string | null;
   pendingId: string | null;
-  quote: { lines: SoldLine[]; total: number; expiresAt: string; paidEarlierId: string | null } | null;
+  quote: { lines: SoldLine[]; expiresAt: string; paidEarlierId: string | null } | null;
   address: AddressFields | null;
   unpaid: number;
 }
@@ -41,7 +41,7 @@ async function readStanding(
     sql`select
       (select id from orders where quote_id = ${request.quoteId} and user_id = ${userId}) as "placedId",
       (select id from orders where user_id = ${userId} and status = 'pending_payment') as "pendingId",
-      (select json_build_object('lines', lines, 'total', total, 'expiresAt', expires_at, 'paidEarlierId', (
+      (select json_build_object('lines', lines, 'expiresAt', expires_at, 'paidEarlierId', (
           select id from orders where id = earlier_order_id and paid_at is not null and status <> 'cancelled'))
         from quotes where id = ${request.quoteId} and user_id = ${userId}) as quote,
       (select json_build_object(
@@ -52,35 +52,39 @@ async function readStanding(
   return found(standing, 'quote');
 }
 
-type Draft = Pick<
-  OrderRecord,
-  'userId' | 'quoteId' | 'addressSnapshot' | 'total' | 'language' | 'termsHash' | 'lines'
->;
+type Draft = Pick<OrderRecord, 'quoteId' | 'addressSnapshot' | 'language' | 'termsHash' | 'lines'>;
 
-async function insertOrder(
-  tx: Transaction,
-  { lines, ...draft }: Draft,
-  createdAt: Date,
-): Promise<OrderRecord> {
-  const status = 'pending_payment' as const;
-  const opening = {
-    status,
-    refund: 'none' as const,
-    events: [{ status, at: createdAt.toISOString() }],
-    createdAt,
-  };
-  await tx.delete(quotes).where(eq(quotes.id, draft.quoteId));
+/** Moves the quote into a new order, and holds its pieces. */
+async function insertOrder(tx: Transaction, draft: Draft, createdAt: Date): Promise<OrderRecord> {
+  const { quoteId, addressSnapshot, language, termsHash, lines } = draft;
+  const status = 'pending_payment';
+  const at = createdAt.toISOString();
+  const events: OrderEvent[] = [{ status, at }];
+  const firstCheck = nextCheck({ status, refund: 'none', events, createdAt }, createdAt)?.toISOString();
+
   pickFromShelf(await readShelf(tx, lines, true), lines);
-  const [row] = await tx
-    .insert(orders)
-    .values({ ...draft, ...opening, updatedAt: createdAt, nextCheckAt: nextCheck(opening, createdAt) })
-    .returning();
-  const order = found(row, 'order');
-  await tx
-    .insert(orderLines)
-    .values(lines.map((line, position) => ({ ...line, orderId: order.id, position })));
+  const [order] = await readOrders(
+    tx,
+    sql`with quote as (
+      delete from quotes where id = ${quoteId} returning *
+    ), placed as (
+      insert into orders (user_id, quote_id, total, address_snapshot, language, terms_hash, status, events,
+        next_check_at, created_at, updated_at)
+      select user_id, id, total, ${JSON.stringify(addressSnapshot)}::text::jsonb, ${language}, ${termsHash}, ${status},
+        ${JSON.stringify(events)}::text::jsonb, ${firstCheck}, ${at}, ${at}
+      from quote returning *
+    ), sold as (
+      insert into order_lines (order_id, position, product_id, size_id, name, inner_diameter_mm, grams, purity_milli,
+        qty, unit_price)
+      select placed.id, ordinality - 1, "productId", "sizeId", name, "innerDiameterMm", grams, "purityMilli",
+        qty, "unitPrice"
+      from placed, quote, rows from (jsonb_to_recordset(quote.lines) as ("productId" uuid, "sizeId" uuid, name text,
+        "innerDiameterMm" numeric, grams numeric, "purityMilli" int, qty int, "unitPrice" numeric)) with ordinality
+    )
+    select ${ORDER_ROW} from placed`,
+  );
   await moveStock(tx, lines, null, status);
-  return { ...order, lines };
+  return { ...found(order, 'quote'), lines };
 }
 
 /** Turns a quote into a pending order that holds its pieces. Asking again returns the same order. */
@@ -103,7 +107,7 @@ export async function placeOrder(
     const { placedId, pendingId, unpaid, ...standing } = await readStanding(tx, userId, request, askedAt);
     if (placedId) return found(await findOrder(tx, placedId), 'order');
 
-    const { lines, total, expiresAt, paidEarlierId } = found(standing.quote ?? undefined, 'quote');
+    const { lines, expiresAt, paidEarlierId } = found(standing.quote ?? undefined, 'quote');
     const addressSnapshot = found(standing.address ?? undefined, 'address');
     if (paidEarlierId) {
       throw new Refusal(
@@ -127,7 +131,7 @@ export async function placeOrder(
       await tx.update(quotes).set({ earlierOrderId: pendingId }).where(eq(quotes.id, quoteId));
       return { pendingId };
     }
-    return insertOrder(tx, { userId, quoteId, addressSnapshot, total, language, termsHash, lines }, now());
+    return insertOrder(tx, { quoteId, addressSnapshot, language, termsHash, lines }, now());
   };
 
   for (let round = 0; round < MAX_ROUNDS; round++) {

@@ -69,9 +69,10 @@ export async function createQuote(
   });
 
   const quote = { id: randomUUID(), lines, total: totalOfLines(lines) };
-  const expiresAt = new Date(quotedAt.getTime() + QUOTE_LIFETIME_MS);
-  await db.insert(quotes).values({ ...quote, userId, earlierOrderId: earlier?.id, expiresAt });
-  return { ...quote, expiresAt: expiresAt.toISOString() };
+  const expiresAt = new Date(quotedAt.getTime() + QUOTE_LIFETIME_MS).toISOString();
+  await db.execute(sql`insert into quotes (id, user_id, lines, total, earlier_order_id, expires_at)
+    values (${quote.id}, ${userId}, ${JSON.stringify(lines)}::text::jsonb, ${quote.total}, ${earlier?.id ?? null}, ${expiresAt})`);
+  return { ...quote, expiresAt };
 }
 
 export function sweepOldQuotes({ db, now, jobs }: Services): void {

@@ -1,26 +1,45 @@
 import type { SoldLine } from '@gold-shop/core/api/orders';
-import { and, desc, eq, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../db/database';
+import { and, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { selectRows, type Queryable } from '../db/database';
 import { takeTurn } from '../db/locks';
-import { orders } from '../db/schema/orders';
+import { orderLines, orders } from '../db/schema/orders';
 
 export type OrderRow = typeof orders.$inferSelect;
 export type OrderRecord = OrderRow & { lines: SoldLine[] };
 export type StaffRecord = OrderRecord & { customerEmail: string | null };
 
-const lines = sql<SoldLine[]>`(
-  select json_agg(json_build_object(
-    'productId', product_id, 'sizeId', size_id, 'name', name, 'innerDiameterMm', inner_diameter_mm,
-    'grams', grams, 'purityMilli', purity_milli, 'qty', qty, 'unitPrice', unit_price
-  ) order by position)
-  from order_lines where order_id = orders.id)`;
+const ORDER_COLUMNS = getTableColumns(orders);
+const INSTANTS = Object.entries(ORDER_COLUMNS).flatMap(([key, { dataType }]) =>
+  dataType === 'date' ? key : [],
+);
+const LINE_KEYS = Object.keys(getTableColumns(orderLines)).filter(
+  (key) => key !== 'orderId' && key !== 'position',
+);
 
-const recordColumns = { ...getTableColumns(orders), lines };
-const customerEmail = sql<string | null>`(select email from users where users.id = orders.user_id)`;
+const pairs = (keys: string[]): string => keys.map((key) => `'${key}', ${toSnakeCase(key)}`).join(', ');
+
+// A checkout reads its order seven times. As one JSON value in ready-made SQL, that costs a fraction of the builder.
+const ORDER_PAIRS = pairs(Object.keys(ORDER_COLUMNS));
+const LINES = `(select json_agg(json_build_object(${pairs(LINE_KEYS)}) order by position)
+  from order_lines where order_id = orders.id)`;
+const RECORD = sql.raw(`json_build_object(${ORDER_PAIRS}, 'lines', ${LINES}) as record`);
+const STAFF_RECORD = sql.raw(`json_build_object(${ORDER_PAIRS}, 'lines', ${LINES},
+  'customerEmail', (select email from users where users.id = user_id)) as record`);
+
+/** An order without its lines, as `readOrders` expects it. */
+export const ORDER_ROW = sql.raw(`json_build_object(${ORDER_PAIRS}) as record`);
+
+export async function readOrders<Shape extends OrderRow>(db: Queryable, query: SQL): Promise<Shape[]> {
+  const rows = await selectRows<{ record: Record<string, unknown> }>(db, query);
+  return rows.map(({ record }) => {
+    for (const key of INSTANTS) record[key] &&= new Date(record[key] as string);
+    return record as Shape;
+  });
+}
 
 export async function findOrder(db: Queryable, id: string): Promise<OrderRecord | undefined> {
-  const [order] = await db.select(recordColumns).from(orders).where(eq(orders.id, id));
-  return order;
+  return (await readOrders<OrderRecord>(db, sql`select ${RECORD} from orders where id = ${id}`))[0];
 }
 
 /** Placing a customer's orders, and detaching them, happen one at a time. */
@@ -30,8 +49,9 @@ export function takeCustomerTurn(tx: Queryable, userId: string): Promise<void> {
 
 /** Every change to an order is made under this lock, which comes before any product's. */
 export async function lockOrder(tx: Queryable, id: string): Promise<OrderRecord | undefined> {
-  const [order] = await tx.select(recordColumns).from(orders).where(eq(orders.id, id)).for('no key update');
-  return order;
+  return (
+    await readOrders<OrderRecord>(tx, sql`select ${RECORD} from orders where id = ${id} for no key update`)
+  )[0];
 }
 
 /** Newest first. Paged by number, so a late page costs the same as the first. */
@@ -40,12 +60,11 @@ export async function listOrders(
   filter: SQL | undefined,
   { limit, before }: { limit: number; before?: number },
 ): Promise<{ items: StaffRecord[]; next: number | null }> {
-  const rows = await db
-    .select({ ...recordColumns, customerEmail })
-    .from(orders)
-    .where(and(filter, before ? lt(orders.number, before) : undefined))
-    .orderBy(desc(orders.number))
-    .limit(limit + 1);
+  const wanted = and(filter, before ? lt(orders.number, before) : undefined) ?? sql`true`;
+  const rows = await readOrders<StaffRecord>(
+    db,
+    sql`select ${STAFF_RECORD} from orders where ${wanted} order by number desc limit ${limit + 1}`,
+  );
   const items = rows.slice(0, limit);
   return { items, next: rows.length > limit ? (items.at(-1)?.number ?? null) : null };
 }

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@gold-shop/core/api/errors';
-import { inArray } from 'drizzle-orm';
-import type { Queryable } from '../db/database';
-import { products, productSizes } from '../db/schema/catalogue';
+import { inArray, sql } from 'drizzle-orm';
+import { selectRows, type Queryable } from '../db/database';
+import { productSizes, type products } from '../db/schema/catalogue';
 import { Refusal } from '../http/refusal';
 
 export interface Wanted {
@@ -10,9 +10,13 @@ export interface Wanted {
   qty: number;
 }
 
-type ProductRow = typeof products.$inferSelect;
+type ProductRow = Pick<
+  typeof products.$inferSelect,
+  'id' | 'category' | 'name' | 'grams' | 'purityMilli' | 'laborFeeTry' | 'stock' | 'held'
+>;
 type SizeRow = typeof productSizes.$inferSelect;
 
+/** The visible products among those wanted, and the sizes asked for. */
 interface Shelf {
   products: ProductRow[];
   sizes: SizeRow[];
@@ -22,9 +26,13 @@ interface Shelf {
 export async function readShelf(db: Queryable, lines: readonly Wanted[], lock = false): Promise<Shelf> {
   const productIds = lines.map((line) => line.productId);
   const sizeIds = lines.flatMap((line) => line.sizeId ?? []);
-  const query = db.select().from(products).where(inArray(products.id, productIds)).orderBy(products.id);
   return {
-    products: await (lock ? query.for('no key update') : query),
+    products: await selectRows<ProductRow>(
+      db,
+      sql`select id, category, name, grams::float8, purity_milli as "purityMilli",
+        labor_fee_try::float8 as "laborFeeTry", stock, held
+      from products where id in ${productIds} and visible order by id ${sql.raw(lock ? 'for no key update' : '')}`,
+    ),
     sizes:
       sizeIds.length > 0 ? await db.select().from(productSizes).where(inArray(productSizes.id, sizeIds)) : [],
   };
@@ -57,7 +65,7 @@ export function pickFromShelf(
   ownHold: readonly Wanted[] = [],
 ): { product: ProductRow; size?: SizeRow; qty: number }[] {
   return lines.map((line, index) => {
-    const product = shelf.products.find(({ id, visible }) => id === line.productId && visible);
+    const product = shelf.products.find(({ id }) => id === line.productId);
     if (!product) {
       // A hidden product's name may be a draft, so only the name that the customer was quoted is given.
       const name = 'name' in line ? String(line.name) : undefined;

@@ -17,7 +17,7 @@ const CLAIM: Record<OrderStatus, typeof FREE> = {
   cancelled: FREE,
 };
 
-/** `from` is null for a new order, whose products the caller has already locked. */
+/** `from` is null for a new order. Products are locked in id order, and before their sizes. */
 export async function moveStock(
   tx: Transaction,
   lines: readonly Wanted[],
@@ -29,21 +29,32 @@ export async function moveStock(
   if (held === 0 && sold === 0) return;
 
   const productIds = [...new Set(lines.map((line) => line.productId))];
-  if (from)
-    await tx.execute(sql`select 1 from products where id in ${productIds} order by id for no key update`);
+  const moves = lines.map(({ productId, sizeId, qty }) => ({
+    productId,
+    sizeId,
+    held: held * qty,
+    sold: sold * qty,
+  }));
   await tx.execute(sql`
-    with line as (
-      select * from json_to_recordset(${JSON.stringify(lines)}::text::json) as line("productId" uuid, "sizeId" uuid, qty int)
+    with locked as (
+      select id from products where id in ${productIds} order by id for no key update
+    ), move as (
+      select * from json_to_recordset(${JSON.stringify(moves)}::text::json)
+        as move("productId" uuid, "sizeId" uuid, held int, sold int)
     ), sized as (
-      update product_sizes set held = held + ${held}::int * qty, stock = stock - ${sold}::int * qty
-      from (select "sizeId", sum(qty) as qty from line group by 1) as moved
-      where id = moved."sizeId"
+      update product_sizes as size set held = size.held + moved.held, stock = stock - moved.sold
+      from (select "sizeId", sum(held) as held, sum(sold) as sold from move group by 1) as moved
+      where id = moved."sizeId" and product_id = any(array(select id from locked))
     )
     update products
-    set held = held + ${held}::int * qty, stock = stock - ${sold}::int * qty, version = version + ${Math.abs(sold)}::int
+    set held = products.held + coalesce(moved.held, 0),
+      stock = stock - coalesce(moved.sold, 0),
+      version = version + ${Math.abs(sold)}::int
     from (
-      select "productId", coalesce(sum(qty) filter (where "sizeId" is null), 0) as qty from line group by 1
+      select "productId",
+        sum(held) filter (where "sizeId" is null) as held, sum(sold) filter (where "sizeId" is null) as sold
+      from move group by 1
     ) as moved
-    where id = moved."productId" and id in ${productIds}`);
+    where id = moved."productId" and id = any(array(select id from locked))`);
   tx.announce('products', productIds);
 }

@@ -1,3 +1,6 @@
+import http from 'node:http';
+import https from 'node:https';
+import { text as readText } from 'node:stream/consumers';
 import { z } from 'zod';
 import type { GatewaySettings } from '../../settings';
 import { BankError } from '../gateway';
@@ -29,6 +32,23 @@ const replySchema = z.object({
 });
 export type ApiReply = z.infer<typeof replySchema>['CC5Response'];
 
+// Every checkout makes this call, and fetch is heavier on both processor and memory.
+function post(url: string, xml: string): Promise<http.IncomingMessage> {
+  const headers = { 'content-type': 'text/xml; charset=UTF-8', 'user-agent': 'gold-shop' };
+  return new Promise((resolve, reject) => {
+    const request = (url.startsWith('https:') ? https : http).request(
+      url,
+      { method: 'POST', headers },
+      resolve,
+    );
+    const timer = setTimeout(() => request.destroy(new BankError('timeout')), TIMEOUT_MS);
+    request
+      .on('error', reject)
+      .on('close', () => clearTimeout(timer))
+      .end(xml);
+  });
+}
+
 /** One call to the bank's XML API. */
 export async function callBank(
   settings: GatewaySettings,
@@ -36,28 +56,24 @@ export async function callBank(
   operation: object,
 ): Promise<ApiReply> {
   const { url, apiUser, apiPassword, clientId } = settings;
+  const CC5Request = {
+    Name: apiUser,
+    Password: apiPassword,
+    ClientId: clientId,
+    OrderId: orderId,
+    ...operation,
+  };
   try {
-    const response = await fetch(url + API_PATH, {
-      method: 'POST',
-      headers: { 'content-type': 'text/xml; charset=UTF-8' },
-      body: writeXml({
-        CC5Request: {
-          Name: apiUser,
-          Password: apiPassword,
-          ClientId: clientId,
-          OrderId: orderId,
-          ...operation,
-        },
-      }),
-      // A redirect would carry the password elsewhere.
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    const body = await response.text();
-    if (!response.ok) throw new BankError(`HTTP ${response.status}`);
+    const response = await post(url + API_PATH, writeXml({ CC5Request }));
+    const body = await readText(response);
+    if (response.statusCode !== 200) throw new BankError(`HTTP ${response.statusCode}`);
     return replySchema.parse(readXml(body)).CC5Response;
   } catch (error) {
     if (error instanceof BankError) throw error;
-    throw new BankError(error instanceof z.ZodError ? 'unreadable reply' : 'no reply');
+    throw new BankError(
+      error instanceof z.ZodError
+        ? 'unreadable reply'
+        : ((error as NodeJS.ErrnoException).code ?? 'no reply'),
+    );
   }
 }
