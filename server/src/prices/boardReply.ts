@@ -1,10 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { OutgoingHttpHeaders } from 'node:http';
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
-import type { PriceBoard } from '@gold-shop/core/api/prices';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import { priceBoardSchema, type PriceBoard } from '@gold-shop/core/api/prices';
+import type { Api } from '../http/api';
 import type { Services } from '../services';
 
 interface Variant {
@@ -21,6 +21,7 @@ interface PreparedBoard {
   unchanged: Variant;
 }
 
+const PATH = '/prices';
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
 // Under the app's 10 s timeout, so a hung database still leaves time to answer.
 const RELOAD_PATIENCE_MS = 2000;
@@ -50,23 +51,20 @@ function prepare(board: PriceBoard): PreparedBoard {
   };
 }
 
-function variantFor({ headers }: FastifyRequest, prepared: PreparedBoard): Variant {
+function variantFor({ headers }: IncomingMessage, prepared: PreparedBoard): Variant {
   if (headers['if-none-match']?.includes(prepared.tag)) return prepared.unchanged;
   return ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '') ? prepared.gzipped : prepared.plain;
 }
 
-/** The handler of GET /prices, which every open app calls: it sends bytes made once per board. */
-export function createBoardHandler({
-  board,
-  now,
-}: Services): (request: FastifyRequest, reply: FastifyReply) => void {
+/** GET /prices, which every open app polls: it sends bytes that are made once per board. */
+export function registerBoard(app: Api, { board, now }: Services): void {
   let prepared: PreparedBoard | undefined;
 
-  const send = (request: FastifyRequest, reply: FastifyReply, current: PriceBoard): void => {
+  const send = (request: IncomingMessage, response: ServerResponse, current: PriceBoard): void => {
     if (prepared?.board !== current) prepared = prepare(current);
     const { status, headers, body } = variantFor(request, prepared);
     headers[SERVER_TIME_HEADER] = now().getTime();
-    reply.hijack().raw.writeHead(status, headers).end(body);
+    response.writeHead(status, headers).end(body);
   };
 
   /** While the database is down or hung the last board is served; its `updatedAt` tells its true age. */
@@ -78,12 +76,24 @@ export function createBoardHandler({
     return Promise.race([loading, sleep(RELOAD_PATIENCE_MS, last, { ref: false })]);
   };
 
-  return (request, reply) => {
-    const current = board.peek();
-    if (current) return send(request, reply, current);
-    currentOrLast().then(
-      (loaded) => send(request, reply, loaded),
-      (error: unknown) => reply.send(error),
-    );
-  };
+  app.get(
+    PATH,
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Current prices', response: { 200: priceBoardSchema } },
+    },
+    async (request, reply) => {
+      const current = await currentOrLast();
+      send(request.raw, reply.hijack().raw, current);
+    },
+  );
+
+  // Routing costs a fifth of this request, so a board that is ready is sent ahead of Fastify and its hooks.
+  // A closing server leaves it to Fastify, which then ends kept-alive connections.
+  const { server } = app;
+  server.removeAllListeners('request').on('request', (request, response) => {
+    const current = request.url === PATH && request.method === 'GET' && server.listening && board.peek();
+    if (current) send(request, response, current);
+    else app.routing(request, response);
+  });
 }

@@ -1,10 +1,9 @@
-import { priceBoardSchema } from '@gold-shop/core/api/prices';
 import { priceDeskSchema, publishReplySchema, publishRequestSchema } from '@gold-shop/core/api/publishing';
 import { registerHistory } from '../history/routes';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import { createBoardHandler } from './boardReply';
+import { registerBoard } from './boardReply';
 import { readDesk, readLastPublish } from './desk';
 import { noteMalformedTick, publishPrices } from './publish';
 import { pruneFeedRecords } from './publishLog';
@@ -12,17 +11,7 @@ import { pruneFeedRecords } from './publishLog';
 export async function registerPrices(app: Api, services: Services): Promise<void> {
   const { db, settings } = services;
   pruneFeedRecords(services);
-
-  app.get(
-    '/prices',
-    {
-      config: { access: 'public' },
-      // Making a logger per request would cost more than the handler does.
-      childLoggerFactory: (logger) => logger,
-      schema: { summary: 'Current prices', response: { 200: priceBoardSchema } },
-    },
-    createBoardHandler(services),
-  );
+  registerBoard(app, services);
 
   app.get(
     '/staff/prices',
