@@ -1,6 +1,7 @@
 import type { ProductQuery } from '@gold-shop/core/api/products';
 import { foldForSearch } from '@gold-shop/core/language';
 import { LRUCache } from 'lru-cache';
+import { indexNames, type NameIndex } from './nameIndex';
 import { diametersInStock, type ProductRecord } from './records';
 
 export type Audience = 'customer' | 'staff';
@@ -41,8 +42,11 @@ function newestFirst({ record: a }: Entry, { record: b }: Entry): number {
   return b.createdAt.getTime() - a.createdAt.getTime() || (a.id < b.id ? -1 : 1);
 }
 
-function filterFor(audience: Audience, { category, size, q = '' }: ProductQuery): (entry: Entry) => boolean {
-  const words = foldForSearch(q).split(' ');
+const wordsOf = ({ q = '' }: ProductQuery): string[] => foldForSearch(q).split(' ');
+
+function filterFor(audience: Audience, query: ProductQuery): (entry: Entry) => boolean {
+  const { category, size } = query;
+  const words = wordsOf(query);
   return ({ record, searchText, diameters }) =>
     (record.visible || audience === 'staff') &&
     (!category || record.category === category) &&
@@ -59,6 +63,7 @@ export function createListing(): Listing {
     sizeCalculation: (entries) => entries.length + 1,
   });
   let diameters: number[] | undefined;
+  let names: NameIndex<Entry> | undefined;
 
   const entryOf = (id: string): Entry | undefined => byId.get(id.trim().toLowerCase());
 
@@ -68,8 +73,11 @@ export function createListing(): Listing {
       return [...named].filter(filterFor(audience, query));
     }
     const key = [audience, query.category, query.size, query.q].join('|');
-    let entries = remembered.get(key);
-    if (!entries) remembered.set(key, (entries = ordered.filter(filterFor(audience, query))));
+    const known = remembered.get(key);
+    if (known) return known;
+    const candidates = query.q ? (names ??= indexNames(ordered))(wordsOf(query)) : ordered;
+    const entries = candidates.filter(filterFor(audience, query));
+    remembered.set(key, entries);
     return entries;
   };
 
@@ -79,6 +87,7 @@ export function createListing(): Listing {
       let filtersChanged = false;
       for (const entry of records.map(toEntry)) {
         const known = byId.get(entry.record.id);
+        if (known?.searchText !== entry.searchText) names = undefined;
         filtersChanged ||= !known || !filtersAlike(known, entry);
         // Updated in place, so most sales leave the remembered results valid.
         if (known) Object.assign(known, entry);
