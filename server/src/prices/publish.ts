@@ -13,7 +13,7 @@ import { readDesk, saveDesk, type StoredDesk } from './desk';
 import { savePrices } from './priceRows';
 
 /** A staff user, or the holder of PUBLISH_KEY. */
-export type Author = { id: string } | 'feed';
+type Author = { id: string } | 'feed';
 
 interface Outcome {
   refusal?: Refusal;
