@@ -60,7 +60,7 @@ export async function asBuyer(client, address = ADDRESS) {
 }
 
 /** Adds to a running shop what tests of ordering keep needing. */
-export function withOrdering(shop, bank) {
+function withOrdering(shop, bank) {
   const runTimersThenMail = () => shop.runJobs().then(shop.runJobs);
   return {
     ...shop,

@@ -27,7 +27,7 @@ function occasionsOf(before: OrderRow, after: OrderRow): Occasions {
   return became === 'cancelled' && !ownDoing ? { customer: 'cancelled' } : {};
 }
 
-export interface Letters {
+interface Letters {
   queue(tx: Transaction, before: OrderRow, after: OrderRow): Promise<void>;
 }
 

@@ -13,7 +13,7 @@ import { findOrder, ORDER_ROW, readOrders, takeCustomerTurn, type OrderRecord } 
 import { nextCheck } from './schedule';
 import type { Settlement } from './settlement';
 import { pickFromShelf, readShelf } from './shelf';
-import { moveStock } from './stock';
+import { holdClauses } from './stock';
 import { keepCurrentTerms } from './terms';
 
 const MAX_UNPAID_A_DAY = 10;
@@ -65,7 +65,7 @@ async function insertOrder(tx: Transaction, draft: Draft, createdAt: Date): Prom
   pickFromShelf(await readShelf(tx, lines, true), lines);
   const [order] = await readOrders(
     tx,
-    sql`with quote as (
+    sql`with ${holdClauses(tx, lines)}, quote as (
       delete from quotes where id = ${quoteId} returning *
     ), placed as (
       insert into orders (user_id, quote_id, total, address_snapshot, language, terms_hash, status, events,
@@ -83,7 +83,6 @@ async function insertOrder(tx: Transaction, draft: Draft, createdAt: Date): Prom
     )
     select ${ORDER_ROW} from placed`,
   );
-  await moveStock(tx, lines, null, status);
   return { ...found(order, 'quote'), lines };
 }
 

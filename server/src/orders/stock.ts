@@ -1,5 +1,5 @@
 import type { OrderStatus } from '@gold-shop/core/orderStatus';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../runtime/changes';
 import type { Wanted } from './shelf';
 
@@ -17,17 +17,8 @@ const CLAIM: Record<OrderStatus, typeof FREE> = {
   cancelled: FREE,
 };
 
-/** `from` is null for a new order. Products are locked in id order, and before their sizes. */
-export async function moveStock(
-  tx: Transaction,
-  lines: readonly Wanted[],
-  from: OrderStatus | null,
-  to: OrderStatus,
-): Promise<void> {
-  const before = from ? CLAIM[from] : FREE;
-  const [held, sold] = [CLAIM[to].held - before.held, CLAIM[to].sold - before.sold];
-  if (held === 0 && sold === 0) return;
-
+/** `with` clauses that add `held` and `sold` times each line. Products are locked in id order, before their sizes. */
+function shift(tx: Transaction, lines: readonly Wanted[], held: number, sold: number): SQL {
   const productIds = [...new Set(lines.map((line) => line.productId))];
   const moves = lines.map(({ productId, sizeId, qty }) => ({
     productId,
@@ -35,26 +26,41 @@ export async function moveStock(
     held: held * qty,
     sold: sold * qty,
   }));
-  await tx.execute(sql`
-    with locked as (
+  tx.announce('products', productIds);
+  return sql`locked as (
       select id from products where id in ${productIds} order by id for no key update
     ), move as (
       select * from json_to_recordset(${JSON.stringify(moves)}::text::json)
         as move("productId" uuid, "sizeId" uuid, held int, sold int)
-    ), sized as (
-      update product_sizes as size set held = size.held + moved.held, stock = stock - moved.sold
-      from (select "sizeId", sum(held) as held, sum(sold) as sold from move group by 1) as moved
-      where id = moved."sizeId" and product_id = any(array(select id from locked))
-    )
-    update products
-    set held = products.held + coalesce(moved.held, 0),
-      stock = stock - coalesce(moved.sold, 0),
-      version = version + ${Math.abs(sold)}::int
-    from (
-      select "productId",
-        sum(held) filter (where "sizeId" is null) as held, sum(sold) filter (where "sizeId" is null) as sold
-      from move group by 1
-    ) as moved
-    where id = moved."productId" and id = any(array(select id from locked))`);
-  tx.announce('products', productIds);
+    ), moved_sizes as (
+      update product_sizes as size set held = size.held + total.held, stock = stock - total.sold
+      from (select "sizeId", sum(held) as held, sum(sold) as sold from move group by 1) as total
+      where id = total."sizeId" and product_id = any(array(select id from locked))
+    ), moved_products as (
+      update products
+      set held = products.held + coalesce(total.held, 0),
+        stock = stock - coalesce(total.sold, 0),
+        version = version + ${Math.abs(sold)}::int
+      from (
+        select "productId",
+          sum(held) filter (where "sizeId" is null) as held, sum(sold) filter (where "sizeId" is null) as sold
+        from move group by 1
+      ) as total
+      where id = total."productId" and id = any(array(select id from locked))
+    )`;
+}
+
+/** For the `with` of the statement that inserts an order: other buyers wait on the lock for one statement fewer. */
+export function holdClauses(tx: Transaction, lines: readonly Wanted[]): SQL {
+  return shift(tx, lines, 1, 0);
+}
+
+export async function moveStock(
+  tx: Transaction,
+  lines: readonly Wanted[],
+  from: OrderStatus,
+  to: OrderStatus,
+): Promise<void> {
+  const [held, sold] = [CLAIM[to].held - CLAIM[from].held, CLAIM[to].sold - CLAIM[from].sold];
+  if (held !== 0 || sold !== 0) await tx.execute(sql`with ${shift(tx, lines, held, sold)} select 1`);
 }
