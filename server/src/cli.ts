@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
+import type { DemoFlags } from './commands/demo';
 import { StartupError } from './runtime/startupError';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
@@ -12,6 +13,19 @@ program
   .command('serve')
   .description('run a real shop, with settings from the environment or .env')
   .action(async () => (await import('./commands/serve')).serve());
+
+program
+  .command('demo')
+  .description('run a whole trial shop on this machine')
+  .option('--port <number>', 'the port to listen on', '3000')
+  .option('--lan', 'let phones on the local network connect')
+  .option('--data-dir <folder>', "where the demo's data is kept", 'data-demo')
+  .action(async (options: DemoFlags) => (await import('./commands/demo')).demo(options));
+
+program
+  .command('feed')
+  .description('publish each JSON line of references read from standard input')
+  .action(async () => (await import('./commands/feed')).feed());
 
 try {
   await program.parseAsync();

@@ -25,7 +25,6 @@ export const ERROR_STATUS = {
 
   alarm_limit: 409,
   alarm_twin: 409,
-  alarm_list_full: 409,
 
   image_unreadable: 400,
   stock_held: 409,
