@@ -1,0 +1,53 @@
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
+import { sessionExpired, type SessionState } from '../store/session';
+import { toFailure, type Failure } from './failure';
+import { httpClient } from './httpClient';
+import { sessionToken } from './sessionToken';
+
+type Call = string | (AxiosRequestConfig & { url: string });
+
+const PUBLIC_PATH = /^\/(prices|products|product-sizes|store|demo|auth\/(code|verify))\b/;
+
+const callShop: BaseQueryFn<Call, unknown, Failure> = async (call, { dispatch, getState }) => {
+  const request = typeof call === 'string' ? { url: call } : call;
+  const userNow = (): SessionState['user'] => (getState() as { session: SessionState }).session.user;
+  const user = PUBLIC_PATH.test(request.url) ? null : userNow();
+  try {
+    // A keychain that cannot be read throws here: the call fails, and the user stays signed in.
+    const token = user && (await sessionToken.read());
+    const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    return { data: (await httpClient.request({ ...request, headers })).data };
+  } catch (error) {
+    const failure = toFailure(error);
+    // A late answer to an earlier session says nothing about this one.
+    if (failure.code === 'unauthenticated' && user && user === userNow()) dispatch(sessionExpired());
+    return { error: failure };
+  }
+};
+
+export const PRIVATE_TAGS = [
+  'Profile',
+  'Alarms',
+  'Favourites',
+  'Addresses',
+  'Orders',
+  'StaffProducts',
+  'StaffOrders',
+  'PriceDesk',
+] as const;
+
+/** Each resource adds its endpoints in a file of its own. */
+export const shopApi = createApi({
+  baseQuery: callShop,
+  tagTypes: [...PRIVATE_TAGS, 'Products', 'History', 'Store', 'Demo'],
+  // Cached data is drawn at once, and checked whenever a screen opens or the app returns.
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  endpoints: () => ({}),
+});
+
+/** For `transformResponse`: the API's lists are `{items}`. */
+export function itemsOf<Item>(reply: { items: Item[] }): Item[] {
+  return reply.items;
+}

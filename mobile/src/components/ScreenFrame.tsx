@@ -1,0 +1,205 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWords } from '../i18n/useWords';
+import { AboveKeyboard } from '../platform/keyboard';
+import { useShopFacts } from '../store/priceHooks';
+import { useLayout } from '../theme/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
+import { OnBand, usePalette } from '../theme/PaletteContext';
+import { BandGradient } from './ui/BandGradient';
+import { IconButton } from './ui/IconButton';
+import { Column, Row } from './ui/Stack';
+import { Txt } from './ui/Txt';
+
+export interface FrameProps {
+  title: string;
+  eyebrow?: string;
+  /** In place of a tab's title. */
+  lead?: ReactNode;
+  /** Outlined squares at the top right. */
+  actions?: ReactNode;
+  /** On the band, under the title: the screen's one big figure. */
+  band?: ReactNode;
+  /** A card that lies across the seam between band and page. */
+  straddle?: ReactNode;
+  /** A PinnedBar. */
+  footer?: ReactNode;
+  /** The detail half of Panes, which has no way back of its own. */
+  pane?: boolean;
+  measure?: 'narrow' | 'wide';
+  onRefresh?(): Promise<unknown>;
+}
+
+/** What a scroller needs to stand in the frame. */
+export interface FrameParts {
+  header: ReactElement;
+  /** For everything that scrolls below the header. */
+  pageStyle: ViewStyle;
+  endPadding: number;
+  scrollProps: ScrollViewProps;
+}
+
+const TITLE_GONE_AT = 64;
+// The band reaches this far behind the page, for the pull to refresh.
+const BACKDROP_SLACK = 320;
+const STRADDLE_DEPTH = 96;
+
+function Titles({ eyebrow, title }: Pick<FrameProps, 'eyebrow' | 'title'>): ReactElement {
+  return (
+    <Column>
+      {eyebrow ? (
+        <Txt variant="eyebrow" tone="secondary">
+          {eyebrow}
+        </Txt>
+      ) : null}
+      <Txt variant="title" role="heading">
+        {title}
+      </Txt>
+    </Column>
+  );
+}
+
+function DemoRibbon(): ReactNode {
+  const { t } = useWords();
+  const { sunken } = usePalette();
+  if (!useShopFacts()?.demo) return null;
+  return (
+    <Txt
+      variant="note"
+      tone="caution"
+      align="center"
+      maxFontSizeMultiplier={1.2}
+      style={{ backgroundColor: sunken, paddingVertical: 2 }}
+    >
+      {t('common.demo')}
+    </Txt>
+  );
+}
+
+/** The band, the fixed row of controls and the pinned footer around a scroller. */
+export function ScreenFrame({
+  children,
+  ...frame
+}: FrameProps & { children(parts: FrameParts): ReactElement }): ReactElement {
+  const { title, lead, actions, band, straddle, footer, pane, measure, onRefresh } = frame;
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { gutter } = useLayout(measure);
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [titleGone, setTitleGone] = useState(false);
+  const [refreshing, setRefreshing] = useState(false);
+  const [headerHeight, setHeaderHeight] = useState(BACKDROP_SLACK);
+  const titleInBar = pane || tabBarHeight !== undefined;
+
+  const refresh = (): void => {
+    setRefreshing(true);
+    void onRefresh?.().finally(() => setRefreshing(false));
+  };
+  const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
+
+  const header = (
+    <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+      <View
+        style={[
+          styles.seam,
+          { backgroundColor: palette.page, height: straddle ? STRADDLE_DEPTH : RADIUS.page },
+        ]}
+      />
+      <OnBand>
+        <Column
+          gap="md"
+          style={{
+            paddingHorizontal: gutter,
+            paddingBottom: straddle ? 0 : RADIUS.page + (titleInBar && !band ? SPACE.sm : SPACE.gutter),
+          }}
+        >
+          {!titleInBar && <Titles {...frame} />}
+          {band}
+          {straddle}
+        </Column>
+      </OnBand>
+    </View>
+  );
+
+  return (
+    <View style={[styles.fill, { backgroundColor: palette.page }]}>
+      <BandGradient style={[styles.backdrop, { height: headerHeight + BACKDROP_SLACK }]} />
+      <OnBand>
+        <View style={{ paddingTop: insets.top }}>
+          <DemoRibbon />
+          <Row style={[styles.controls, { paddingHorizontal: gutter }]}>
+            {!titleInBar && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
+            <Column grow>
+              {titleInBar
+                ? (lead ?? <Titles {...frame} />)
+                : titleGone && (
+                    <Txt variant="lead" numberOfLines={1} aria-hidden>
+                      {title}
+                    </Txt>
+                  )}
+            </Column>
+            {actions}
+          </Row>
+        </View>
+      </OnBand>
+      {children({
+        header,
+        pageStyle: {
+          backgroundColor: palette.page,
+          paddingHorizontal: gutter,
+          marginTop: -StyleSheet.hairlineWidth,
+        },
+        endPadding: SPACE.xl + (footer ? 0 : (tabBarHeight ?? insets.bottom)),
+        scrollProps: {
+          style: styles.fill,
+          contentContainerStyle: styles.content,
+          keyboardShouldPersistTaps: 'handled',
+          // Lets a keyboard scroll a page that has no controls.
+          tabIndex: 0,
+          scrollEventThrottle: 100,
+          onScroll: ({ nativeEvent }) => setTitleGone(nativeEvent.contentOffset.y > TITLE_GONE_AT),
+          refreshControl: onRefresh && (
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={palette.onFill}
+              colors={[palette.fill]}
+            />
+          ),
+        },
+      })}
+      {footer ? (
+        <AboveKeyboard>
+          <View
+            style={{
+              backgroundColor: palette.card,
+              paddingBottom: tabBarHeight ? tabBarHeight - insets.bottom : 0,
+            }}
+          >
+            {footer}
+          </View>
+        </AboveKeyboard>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1 },
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  controls: { minHeight: TOUCH_TARGET + 2 * SPACE.md, paddingVertical: SPACE.md },
+  seam: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: RADIUS.page,
+    borderTopRightRadius: RADIUS.page,
+  },
+});

@@ -1,0 +1,21 @@
+import { setStringAsync } from 'expo-clipboard';
+import { openURL } from 'expo-linking';
+import { useWords } from '../i18n/useWords';
+import { usePrompts } from '../providers/Prompts';
+
+interface DeviceActions {
+  copy(text: string): void;
+  /** Dial, chat and map links. One that cannot open says so. */
+  openLink(url: string): void;
+}
+
+export function useDeviceActions(): DeviceActions {
+  const { t } = useWords();
+  const { toast } = usePrompts();
+  const report = (copied: boolean): void =>
+    toast(t(copied ? 'common.copied' : 'common.copyFailed'), { failed: !copied });
+  return {
+    copy: (text) => void setStringAsync(text).then(report, () => report(false)),
+    openLink: (url) => void openURL(url).catch(() => toast(t('common.linkFailed'), { failed: true })),
+  };
+}

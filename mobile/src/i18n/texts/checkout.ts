@@ -1,0 +1,3 @@
+import type { Texts } from '../pairs';
+
+export const checkout = {} satisfies Texts;

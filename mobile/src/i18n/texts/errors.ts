@@ -1,0 +1,101 @@
+import type { Failure } from '../../api/failure';
+import type { Texts } from '../pairs';
+
+export const errors = {
+  offline: [
+    'Mağazaya ulaşılamadı. Bağlantınızı kontrol edin.',
+    'Could not reach the shop. Check your connection.',
+  ],
+  timeout: ['Mağaza zamanında yanıt vermedi.', 'The shop did not answer in time.'],
+  invalid_input: [
+    'Bazı bilgiler geçerli değil. Kontrol edip tekrar deneyin.',
+    'Some details are not valid. Check them and try again.',
+  ],
+  unauthenticated: ['Devam etmek için yeniden giriş yapın.', 'Sign in again to continue.'],
+  forbidden: ['Bu bölüm yalnızca personel içindir.', 'This area is for staff only.'],
+  not_found: [
+    'Bu kayıt bulunamadı. Kaldırılmış olabilir.',
+    'This could not be found. It may have been removed.',
+  ],
+  too_large: ['Dosya çok büyük.', 'The file is too large.'],
+  rate_limited: [
+    'Çok fazla deneme yapıldı. Birkaç dakika sonra tekrar deneyin.',
+    'Too many attempts. Try again in a few minutes.',
+  ],
+  internal: ['Mağazada bir sorun oluştu. Tekrar deneyin.', 'The shop ran into a problem. Try again.'],
+  unavailable: [
+    'Mağaza şu an yanıt veremiyor. Birazdan tekrar deneyin.',
+    'The shop is unavailable for a moment. Try again shortly.',
+  ],
+
+  code_invalid: ['Kod yanlış ya da süresi dolmuş.', 'The code is wrong or has expired.'],
+  code_locked: [
+    'Bu adres için çok fazla yanlış kod denendi. Önce e-postadaki bağlantıyı açın; bağlantı yoksa yeni kod isteyin.',
+    'Too many wrong codes were tried for this address. Open the link in the e-mail first, or ask for a new code if it has none.',
+  ],
+  mail_unavailable: [
+    'Kod şu an gönderilemiyor. Birazdan tekrar deneyin.',
+    'The code cannot be sent right now. Try again shortly.',
+  ],
+  record_changed: ['Siz düzenlerken bu kayıt değişti.', 'This record changed while you were editing it.'],
+
+  confirmation_needed: ['Bu değişiklik onayınızı bekliyor.', 'This change needs your confirmation.'],
+  file_unreadable: [
+    'Dosyada tarih ve fiyat satırları bulunamadı. CSV olarak kaydedin.',
+    'No rows of dates and prices were found. Save the file as CSV.',
+  ],
+  column_unclear: ['Hangi sütunun okunacağı belli değil.', 'It is unclear which column to read.'],
+  dates_unclear: ['Tarihlerde gün ile ayın sırası belli değil.', 'The order of day and month is unclear.'],
+  numbers_unclear: ['Sayılarda ondalık işareti belli değil.', 'The decimal mark of the numbers is unclear.'],
+
+  alarm_limit: [
+    'En çok 10 etkin alarmınız olabilir. Önce birini kapatın.',
+    'You can have at most 10 active alarms. Turn one off first.',
+  ],
+  alarm_twin: [
+    'Bu fiyat ve yön için zaten bir alarmınız var.',
+    'You already have an alarm for this price and direction.',
+  ],
+
+  image_unreadable: [
+    'Görsel okunamadı. JPEG, PNG ya da WebP seçin.',
+    'The image could not be read. Choose a JPEG, PNG or WebP.',
+  ],
+  stock_held: [
+    'Bu parçalar ödeme bekleyen siparişe ayrıldı: {{orders}}',
+    'These pieces are held for a pending order: {{orders}}',
+  ],
+
+  address_limit: ['Adres listeniz dolu. Birini silin.', 'Your address list is full. Delete one.'],
+  prices_delayed: [
+    'Fiyatlar gecikmeli olduğu için şu an sipariş alınamıyor.',
+    'Prices are delayed, so orders cannot be taken right now.',
+  ],
+  payments_off: ['Bu mağazada çevrim içi ödeme kapalı.', 'Online payment is off in this shop.'],
+  product_unavailable: [
+    'Sepetinizdeki bir ürün artık satışta değil.',
+    'A product in your cart is no longer on sale.',
+  ],
+  size_required: ['{{name}} için bir ölçü seçin.', 'Choose a size for {{name}}.'],
+  size_unavailable: ['{{name}} artık bu ölçüde satılmıyor.', '{{name}} is no longer sold in this size.'],
+  out_of_stock: [
+    '{{name}} için stok yetmiyor. Kalan: {{available}}',
+    'Not enough of {{name}} in stock. Left: {{available}}',
+  ],
+  quote_expired: ['Sabitlenen fiyatın süresi doldu.', 'The locked price has expired.'],
+  unpaid_order_limit: [
+    'Bugün çok sayıda ödenmemiş siparişiniz oldu. Yarın deneyin ya da mağazayı arayın.',
+    'You have had too many unpaid orders today. Try tomorrow, or call the shop.',
+  ],
+  earlier_order_paid: [
+    'Önceki siparişinizin ödemesi alınmış. Yeniden ödeme yapılmadı.',
+    'Your earlier order turned out to be paid. You were not charged again.',
+  ],
+  bank_unavailable: [
+    'Bankaya şu an ulaşılamıyor. Birazdan tekrar deneyin.',
+    'The bank cannot be reached right now. Try again shortly.',
+  ],
+  callback_invalid: ['Bankanın yanıtı doğrulanamadı.', "The bank's answer could not be verified."],
+  step_not_allowed: ['Sipariş bu duruma geçirilemez.', 'The order cannot move to that status.'],
+  review_needed: ['Önce bu ödemeyi bankayla doğrulayın.', 'Check this payment with the bank first.'],
+} satisfies Record<Failure['code'], Texts[string]>;

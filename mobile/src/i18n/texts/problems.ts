@@ -1,0 +1,36 @@
+import type { Problem } from '@gold-shop/core/api/problems';
+import type { Texts } from '../pairs';
+
+export const problems = {
+  required: ['Bu alan gerekli', 'This is required'],
+  invalid: ['Geçerli değil', 'This is not valid'],
+  unknown: ['Listeden seçin', 'Choose one from the list'],
+  not_a_number: ['Bir sayı yazın', 'Enter a number'],
+  whole_number: ['Tam sayı yazın', 'Enter a whole number'],
+  too_many_decimals: ['En çok {{limit}} ondalık basamak', 'At most {{limit}} decimals'],
+  not_positive: ['Sıfırdan büyük olmalı', 'Must be above zero'],
+  too_small: ['En az {{limit}} olmalı', 'Must be at least {{limit}}'],
+  too_big: ['En çok {{limit}} olabilir', 'Must be at most {{limit}}'],
+  too_short: ['En az {{limit}} karakter', 'At least {{limit}} characters'],
+  too_long: ['En çok {{limit}} karakter', 'At most {{limit}} characters'],
+  too_many: ['En çok {{limit}} tane', 'At most {{limit}}'],
+  email: ['Geçerli bir e-posta adresi yazın', 'Enter a valid e-mail address'],
+  sign_in_code: ['Kod 6 rakamdan oluşur', 'The code has 6 digits'],
+  phone: ['Türkiye numarası yazın: 05xx xxx xx xx', 'Enter a Turkish number: 05xx xxx xx xx'],
+  iban: ['IBAN hatalı, rakamları kontrol edin', 'This IBAN is wrong; check its digits'],
+  province: ['Listeden bir il seçin', 'Choose a province from the list'],
+  postcode: ['5 rakam yazın', 'Enter 5 digits'],
+  time_of_day: ['09:30 gibi yazın', 'Enter it as 09:30'],
+  closes_before_opening: ['Açılıştan sonra olmalı', 'Must be after opening'],
+  buy_above_sell: ['Alış, satışı geçemez', 'Buy cannot exceed sell'],
+  price_rounds_to_zero: ['Bir fiyatı sıfır yapar', 'This would make a price zero'],
+  time_ahead: ['Zaman ileri bir tarihte', 'This time is in the future'],
+  time_out_of_order: ['Daha yeni bir yayın var', 'A newer publish exists'],
+  currency_not_quoted: ['Dolar yalnızca ons için', 'Only the ounce is quoted in dollars'],
+  duplicate_size: ['Bu ölçü zaten var', 'This size is already listed'],
+  size_needed: [
+    'Görünür bir bileziğin en az bir ölçüsü olmalı',
+    'A visible bracelet needs at least one size',
+  ],
+  size_not_allowed: ['Ölçü yalnızca bileziklerde olur', 'Only bracelets have sizes'],
+} satisfies Record<Problem, Texts[string]>;

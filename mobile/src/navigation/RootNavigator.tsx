@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useWords } from '../i18n/useWords';
+import { AlarmListener } from '../push/AlarmListener';
+import { PendingOrderWatcher } from '../screens/checkout/PendingOrderWatcher';
+import { SessionKeeper } from '../session/SessionKeeper';
+import { useShopFacts } from '../store/priceHooks';
+import { usePalette } from '../theme/PaletteContext';
+import { linking } from './linking';
+import type { StackRoutes } from './routes';
+import { STACK_SCREENS, type PushedRoute } from './stackScreens';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator(): ReactElement {
+  const { t } = useWords();
+  const { page } = usePalette();
+  const shopName = useShopFacts()?.name || t('common.appName');
+  const [ready, setReady] = useState(false);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => shopName }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {Object.entries(STACK_SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name as PushedRoute} component={component as ComponentType} />
+        ))}
+      </Stack.Navigator>
+      {/* These navigate by themselves, so they wait for the navigator. */}
+      {ready && (
+        <>
+          <SessionKeeper />
+          <AlarmListener />
+          <PendingOrderWatcher />
+        </>
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,85 @@
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BandGradient } from '../components/ui/BandGradient';
+import { Icon } from '../components/ui/Icon';
+import { Touch } from '../components/ui/Touch';
+import { Txt } from '../components/ui/Txt';
+import { useWords } from '../i18n/useWords';
+import { RADIUS, SPACE } from '../theme/metrics';
+import { usePalette } from '../theme/PaletteContext';
+import type { TabRoutes } from './routes';
+
+const ICONS = {
+  Prices: 'trending-up',
+  Catalogue: 'diamond',
+  Tools: 'calculator',
+  Store: 'storefront',
+} as const;
+
+function Tab({
+  name,
+  selected,
+  onPress,
+}: {
+  name: keyof TabRoutes;
+  selected: boolean;
+  onPress(): void;
+}): ReactElement {
+  const label = useWords().t(`common.tabs.${name}`);
+  const { rule } = usePalette();
+  const tone = selected ? 'text' : 'secondary';
+  return (
+    <Touch role="tab" aria-selected={selected} aria-label={label} onPress={onPress} style={styles.tab}>
+      <View style={[styles.pill, selected && { backgroundColor: rule }]}>
+        <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
+      </View>
+      <Txt variant={selected ? 'label' : 'note'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {label}
+      </Txt>
+    </Touch>
+  );
+}
+
+/** Floats over the page, and reports its height so that screens keep clear of it. */
+export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.host, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}
+    >
+      <BandGradient role="tablist" style={styles.capsule}>
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as keyof TabRoutes}
+            selected={index === state.index}
+            onPress={() => navigation.navigate(route.name)}
+          />
+        ))}
+      </BandGradient>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    paddingHorizontal: SPACE.lg,
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    width: '100%',
+    maxWidth: 420,
+    flexDirection: 'row',
+    borderRadius: RADIUS.card,
+    boxShadow: '0 6px 20px rgba(28, 18, 12, 0.3)',
+  },
+  tab: { flex: 1, alignItems: 'center', paddingTop: SPACE.sm, paddingBottom: 6 },
+  pill: { width: 48, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,58 @@
+import type { ComponentType } from 'react';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { AlarmEditScreen } from '../screens/alarms/AlarmEditScreen';
+import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
+import { CartScreen } from '../screens/cart/CartScreen';
+import { FavouritesScreen } from '../screens/catalogue/FavouritesScreen';
+import { ProductScreen } from '../screens/catalogue/ProductScreen';
+import { SizeGuideScreen } from '../screens/catalogue/SizeGuideScreen';
+import { AddressEditScreen } from '../screens/checkout/AddressEditScreen';
+import { CheckoutScreen } from '../screens/checkout/CheckoutScreen';
+import { LegalTextScreen } from '../screens/checkout/LegalTextScreen';
+import { PaymentResultScreen } from '../screens/checkout/PaymentResultScreen';
+import { PaymentScreen } from '../screens/checkout/PaymentScreen';
+import { StaffOrderScreen } from '../screens/orderAdmin/StaffOrderScreen';
+import { StaffOrdersScreen } from '../screens/orderAdmin/StaffOrdersScreen';
+import { OrderScreen } from '../screens/orders/OrderScreen';
+import { OrdersScreen } from '../screens/orders/OrdersScreen';
+import { PriceDetailScreen } from '../screens/prices/PriceDetailScreen';
+import { ProductEditScreen } from '../screens/productEdit/ProductEditScreen';
+import { StaffProductsScreen } from '../screens/productEdit/StaffProductsScreen';
+import { HistoryImportScreen } from '../screens/publish/HistoryImportScreen';
+import { PricePublishScreen } from '../screens/publish/PricePublishScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { StaffScreen } from '../screens/staff/StaffScreen';
+import { StoreEditScreen } from '../screens/storeEdit/StoreEditScreen';
+import { HoldingEditScreen } from '../screens/tools/HoldingEditScreen';
+import { guarded } from '../session/guarded';
+import type { RouteProps, StackRoutes } from './routes';
+
+export type PushedRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+
+export const STACK_SCREENS: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
+  SignIn: SignInScreen,
+  Account: guarded('customer', AccountScreen),
+  PriceDetail: PriceDetailScreen,
+  Alarms: guarded('customer', AlarmsScreen),
+  AlarmEdit: guarded('customer', AlarmEditScreen),
+  HoldingEdit: HoldingEditScreen,
+  Product: ProductScreen,
+  SizeGuide: SizeGuideScreen,
+  Favourites: guarded('customer', FavouritesScreen),
+  Cart: CartScreen,
+  Checkout: guarded('customer', CheckoutScreen),
+  AddressEdit: guarded('customer', AddressEditScreen),
+  LegalText: LegalTextScreen,
+  Payment: guarded('customer', PaymentScreen),
+  PaymentResult: guarded('customer', PaymentResultScreen),
+  Orders: guarded('customer', OrdersScreen),
+  Order: guarded('customer', OrderScreen),
+  Staff: guarded('staff', StaffScreen),
+  PricePublish: guarded('staff', PricePublishScreen),
+  HistoryImport: guarded('staff', HistoryImportScreen),
+  StaffProducts: guarded('staff', StaffProductsScreen),
+  ProductEdit: guarded('staff', ProductEditScreen),
+  StaffOrders: guarded('staff', StaffOrdersScreen),
+  StaffOrder: guarded('staff', StaffOrderScreen),
+  StoreEdit: guarded('staff', StoreEditScreen),
+};

@@ -1,0 +1,13 @@
+import type { Profile } from '@gold-shop/core/api/accounts';
+import type { Language } from '@gold-shop/core/language';
+import { Appearance } from 'react-native';
+
+export interface SystemLook {
+  theme: Profile['theme'];
+  language: Language;
+}
+
+/** Makes keyboards, pickers and other system parts follow the app's own choice. */
+export function applySystemLook({ theme }: SystemLook): void {
+  Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+}

@@ -1,0 +1,3 @@
+export function AlarmListener(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingOrderWatcher(): null {
+  return null;
+}

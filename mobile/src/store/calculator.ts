@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const calculatorSlice = createSlice({ name: 'calculator', initialState: {}, reducers: {} });

@@ -1,0 +1,43 @@
+import {
+  combineReducers,
+  configureStore,
+  type EnhancedStore,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { shopApi } from '../api/shopApi';
+import { calculatorSlice } from './calculator';
+import { cartSlice } from './cart';
+import { keptOnDevice } from './deviceStorage';
+import { portfolioSlice } from './portfolio';
+import { preferencesSlice } from './preferences';
+import { pricesSlice } from './prices';
+import { sessionSlice } from './session';
+
+const reducer = combineReducers({
+  preferences: keptOnDevice(preferencesSlice),
+  session: keptOnDevice(sessionSlice, { only: ['user'] }),
+  prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'] }),
+  cart: keptOnDevice(cartSlice),
+  portfolio: keptOnDevice(portfolioSlice),
+  calculator: keptOnDevice(calculatorSlice),
+  [shopApi.reducerPath]: shopApi.reducer,
+});
+
+export type RootState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppThunk<Result = void> = (dispatch: AppDispatch, getState: () => RootState) => Result;
+export type AppStore = EnhancedStore<RootState>;
+
+export function createAppStore(): AppStore {
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    // redux-persist's actions carry functions, and uploads carry files.
+    middleware: (defaults) =>
+      defaults({ serializableCheck: false, immutableCheck: false }).concat(shopApi.middleware),
+  });
+  persistStore(store);
+  return store;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const portfolioSlice = createSlice({ name: 'portfolio', initialState: {}, reducers: {} });

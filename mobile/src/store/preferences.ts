@@ -1,0 +1,25 @@
+import type { Profile } from '@gold-shop/core/api/accounts';
+import type { Language } from '@gold-shop/core/language';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface Preferences {
+  theme: Profile['theme'];
+  /** Null follows the phone. */
+  language: Language | null;
+  mySizeMm: number | null;
+}
+
+const initialState: Preferences = { theme: 'system', language: null, mySizeMm: null };
+
+export const preferencesSlice = createSlice({
+  name: 'preferences',
+  initialState,
+  reducers: {
+    preferencesChanged: (state, { payload }: PayloadAction<Partial<Preferences>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { preferencesChanged } = preferencesSlice.actions;

@@ -1,0 +1,47 @@
+import type { PriceBoard } from '@gold-shop/core/api/prices';
+import { createAsyncThunk, createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { httpClient } from '../api/httpClient';
+import { serverNow } from '../api/serverClock';
+
+interface PricesState {
+  board: PriceBoard | null;
+  /** Server time minus the phone's, kept so that cached prices show their true age at the next launch. */
+  clockOffsetMs: number;
+  connection: 'unknown' | 'up' | 'down';
+  /** When the request behind `connection` set out: an overtaken request changes nothing. */
+  answeredAt: number;
+}
+
+const initialState: PricesState = { board: null, clockOffsetMs: 0, connection: 'unknown', answeredAt: 0 };
+
+export const refreshPrices = createAsyncThunk<
+  Pick<PricesState, 'board' | 'clockOffsetMs' | 'answeredAt'>,
+  void,
+  { rejectValue: number }
+>('prices/refresh', async (_, { rejectWithValue }) => {
+  const askedAt = performance.now();
+  const reply = await httpClient.get<PriceBoard | undefined>('/prices').catch(() => undefined);
+  // A hotel's Wi-Fi login page also answers 200.
+  if (!reply?.data || !Array.isArray(reply.data.items)) return rejectWithValue(askedAt);
+  return { board: reply.data, clockOffsetMs: Math.round(serverNow() - Date.now()), answeredAt: askedAt };
+});
+
+export const pricesSlice = createSlice({
+  name: 'prices',
+  initialState,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(refreshPrices.fulfilled, (state, { payload }) => {
+        if (payload.answeredAt < state.answeredAt) return state;
+        // Unchanged items keep their identity, so only changed rows render again.
+        const board = copyWithStructuralSharing(original(state)?.board, payload.board);
+        return { ...payload, board, connection: 'up' };
+      })
+      .addCase(refreshPrices.rejected, (state, { payload: askedAt = 0 }) => {
+        if (askedAt < state.answeredAt) return;
+        state.connection = 'down';
+        state.answeredAt = askedAt;
+      }),
+});

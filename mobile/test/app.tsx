@@ -1,0 +1,38 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { App } from '../App';
+import { phone, saveSlice } from './phone';
+
+/** Leaves the phone as it is after `user` has signed in. */
+export async function rememberUser({ token, userId, email, role }) {
+  phone.keychain.set('session-token', token);
+  await saveSlice('session', { user: { userId, email, role } });
+}
+
+/** Starts the whole app at a screen's address (see navigation/linking). After `screen.unmount()` it is a restart. */
+export async function launchApp({ at = '', user, language = phone.language } = {}) {
+  Object.assign(phone, { language, launchUrl: at ? `goldshop://app/${at}` : null });
+  if (user) await rememberUser(user);
+  render(<App />);
+  await screen.findAllByRole('heading');
+}
+
+/** Presses a control once it is there and enabled. */
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+
+/** Goes through the sign-in screen, in English, with the code from the e-mail. */
+export async function signInOnScreen(shop, email = 'customer@example.test') {
+  await type('E-mail', email);
+  await press('Send code');
+  await screen.findByLabelText('6-digit code');
+  await type('6-digit code', await shop.codeFor(email));
+  await press('Continue');
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+}
