@@ -1,0 +1,66 @@
+// Builds dist/: the gold-shop command, its migrations and the web app. With --if-stale, only after a change.
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { build } from 'esbuild';
+import { exportApp } from './exportApp.mjs';
+import { ROOT } from './run.mjs';
+
+const DIST = join(ROOT, 'dist');
+const STAMP = join(ROOT, 'node_modules', '.built-sources');
+const SOURCES = [
+  'package-lock.json',
+  'scripts',
+  'core/src',
+  'server/src',
+  'server/migrations',
+  'mobile/App.tsx',
+  'mobile/index.ts',
+  'mobile/app.json',
+  'mobile/src',
+];
+
+const filesIn = (path) =>
+  statSync(path).isFile() ? [path] : readdirSync(path).flatMap((name) => filesIn(join(path, name)));
+
+function hashOfSources() {
+  const hash = createHash('sha256');
+  for (const file of SOURCES.flatMap((path) => filesIn(join(ROOT, path)))) {
+    if (!file.includes('.test.')) hash.update(relative(ROOT, file)).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+async function buildCommand() {
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
+  await build({
+    entryPoints: [join(ROOT, 'server/src/cli.ts')],
+    outdir: DIST,
+    bundle: true,
+    // Each command, and each database driver, loads only its own code.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.19',
+    external: Object.keys(dependencies),
+  });
+  cpSync(join(ROOT, 'server/migrations'), join(DIST, 'migrations'), { recursive: true });
+}
+
+function buildWebApp() {
+  const folder = join(DIST, 'web');
+  exportApp('web', folder);
+  for (const file of filesIn(folder).filter((name) => /\.(js|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}
+
+const sources = hashOfSources();
+const upToDate = existsSync(DIST) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
+if (!upToDate || !process.argv.includes('--if-stale')) {
+  for (const path of [STAMP, DIST]) rmSync(path, { recursive: true, force: true });
+  await buildCommand();
+  buildWebApp();
+  writeFileSync(STAMP, sources);
+}
