@@ -1,3 +1,10 @@
 import type { Texts } from '../pairs';
 
-export const catalogue = {} satisfies Texts;
+export const catalogue = {
+  categories: {
+    bracelet: ['Bilezik', 'Bracelets'],
+    adornment: ['Ziynet', 'Adornment gold'],
+    packaged_gram: ['Paketli gram', 'Packaged gram'],
+    jewellery: ['Takı', 'Jewellery'],
+  },
+} satisfies Texts;
