@@ -1,15 +1,62 @@
-import type { ReactNode } from 'react';
-import { serverNow } from '../../api/serverClock';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { storeInfoApi } from '../../api/storeInfo';
 import { useWords } from '../../i18n/useWords';
-import { useFreshness, usePrice } from '../../store/priceHooks';
+import { announce } from '../../platform/feedback';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useFreshness } from '../../store/priceHooks';
+import { refreshPrices } from '../../store/prices';
+import { useOpeningText } from '../store/useOpeningText';
+import { Button } from '../ui/Button';
 import { Banner } from '../ui/Marks';
+import { Txt } from '../ui/Txt';
+import { useLastUpdate } from './useLastUpdate';
+
+const ICONS = {
+  delayed: 'time-outline',
+  offline: 'cloud-offline-outline',
+  unpublished: 'hourglass-outline',
+} as const;
+
+function NextOpening(): ReactNode {
+  const { t } = useWords();
+  const opening = useOpeningText(storeInfoApi.useStoreInfoQuery().data?.hours);
+  return opening && !opening.open && <Txt>{t('notice.shopClosed', { next: opening.next })}</Txt>;
+}
+
+function RetryButton(): ReactElement {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const [busy, setBusy] = useState(false);
+  const retry = (): void => {
+    setBusy(true);
+    void dispatch(refreshPrices()).finally(() => setBusy(false));
+  };
+  return <Button kind="link" icon="refresh" label={t('common.retry')} busy={busy} onPress={retry} />;
+}
+
+function StaleBanner({ freshness }: { freshness: keyof typeof ICONS }): ReactElement {
+  const { t } = useWords();
+  const lastUpdate = useLastUpdate();
+  const isFocused = useIsFocused();
+  const title = t(`notice.${freshness}`);
+  useEffect(() => {
+    if (isFocused) announce(title);
+  }, [isFocused, title]);
+
+  const withoutPrices = t(freshness === 'offline' ? 'errors.offline' : 'notice.comingSoon');
+  return (
+    <Banner mood="caution" icon={ICONS[freshness]} title={title} message={lastUpdate ?? withoutPrices}>
+      {freshness === 'delayed' && <NextOpening />}
+      {freshness === 'offline' && <RetryButton />}
+    </Banner>
+  );
+}
 
 /** Says when prices are delayed, offline or not published. It goes above every indicative price. */
 export function FreshnessBanner(): ReactNode {
-  const { t, format } = useWords();
   const freshness = useFreshness();
-  const gram = usePrice('gram');
-  if (freshness === 'live') return null;
-  const lastUpdate = gram && t('notice.lastUpdate', { moment: format.moment(gram.updatedAt, serverNow()) });
-  return <Banner mood="caution" title={t(`notice.${freshness}`)} message={lastUpdate} />;
+  const awaitingFirstReply = useAppSelector((state) => state.prices.connection === 'unknown');
+  if (freshness === 'live' || (freshness === 'unpublished' && awaitingFirstReply)) return null;
+  return <StaleBanner freshness={freshness} />;
 }

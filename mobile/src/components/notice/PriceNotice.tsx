@@ -1,21 +1,20 @@
-import { noticeText } from '@gold-shop/core/notice';
-import type { ReactElement } from 'react';
-import { useWords } from '../../i18n/useWords';
-import { useAppSelector } from '../../store/hooks';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
-import { Txt } from '../ui/Txt';
+import { useState, type ReactElement } from 'react';
+import { TOUCH_TARGET } from '../../theme/metrics';
+import { Touch } from '../ui/Touch';
+import { NoticeLine } from './NoticeLine';
+import { NoticeSheet } from './NoticeSheet';
+import { useNoticeText } from './useNoticeText';
 
 /** The information-only notice. It goes under every indicative price. */
 export function PriceNotice(): ReactElement {
-  const { language } = useWords();
-  const shopText = useAppSelector((state) => state.prices.board?.notice[language]);
+  const text = useNoticeText();
+  const [open, setOpen] = useState(false);
   return (
-    <Row align="flex-start">
-      <Icon name="information-circle-outline" size={18} tone="secondary" />
-      <Txt variant="note" tone="secondary" style={{ flex: 1 }}>
-        {noticeText(shopText, language)}
-      </Txt>
-    </Row>
+    <>
+      <Touch onPress={() => setOpen(true)} style={{ minHeight: TOUCH_TARGET }}>
+        <NoticeLine text={text} />
+      </Touch>
+      {open && <NoticeSheet onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -49,6 +49,12 @@ export const common = {
     sat: ['Cumartesi', 'Saturday'],
     sun: ['Pazar', 'Sunday'],
   },
+  opening: {
+    closes: ['Kapanış {{time}}', 'Closes at {{time}}'],
+    today: ['Açılış bugün {{time}}', 'Opens today at {{time}}'],
+    tomorrow: ['Açılış yarın {{time}}', 'Opens tomorrow at {{time}}'],
+    later: ['Açılış {{day}} {{time}}', 'Opens on {{day}} at {{time}}'],
+  },
   grams: ['{{grams}} gr', '{{grams}} g'],
   carat: ['{{carat}} ayar', '{{carat}} carat'],
   millimetres: ['{{mm}} mm', '{{mm}} mm'],
