@@ -16,9 +16,9 @@ import { pricesSlice } from './prices';
 import { sessionSlice } from './session';
 
 const reducer = combineReducers({
-  preferences: keptOnDevice(preferencesSlice),
-  session: keptOnDevice(sessionSlice, { only: ['user'] }),
-  prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'] }),
+  preferences: keptOnDevice(preferencesSlice, { newestWins: true }),
+  session: keptOnDevice(sessionSlice, { only: ['user'], newestWins: true }),
+  prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'], newestWins: true }),
   cart: keptOnDevice(cartSlice),
   portfolio: keptOnDevice(portfolioSlice),
   calculator: keptOnDevice(calculatorSlice),
