@@ -2,7 +2,15 @@ import type { Currency, ItemId } from '@gold-shop/core/items';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type TabRoutes = Record<'Prices' | 'Catalogue' | 'Tools' | 'Store', undefined>;
+export const TOOLS = ['converter', 'calculator', 'portfolio'] as const;
+export type Tool = (typeof TOOLS)[number];
+
+export type TabRoutes = {
+  Prices: undefined;
+  Catalogue: undefined;
+  Tools: { tool?: Tool } | undefined;
+  Store: undefined;
+};
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -1,5 +1,5 @@
 import { readTypedNumber, type NumberReading } from '@gold-shop/core/typedNumber';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { problemText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
 import { Button } from './Button';
@@ -35,12 +35,19 @@ export function NumberField({
 
   // What was typed stands for as long as it means the current value; a value set from outside replaces it.
   const written = value === null || Number.isNaN(value) ? '' : format.editable(value);
-  const text = Object.is(valueOf(read(typed)), value) ? typed : written;
+  const meaning = valueOf(read(typed));
+  const text = Object.is(meaning, value) ? typed : written;
   const reading = read(text);
   const enter = (next: string): void => {
     setTyped(next);
     onChange(valueOf(read(next)));
   };
+
+  // "1,5" is no number of coins, and becomes one when the field turns to grams.
+  const becameReadable = Number.isNaN(value) && Number.isFinite(meaning);
+  useEffect(() => {
+    if (becameReadable) onChange(meaning);
+  }, [becameReadable, meaning, onChange]);
 
   const shown = reading.value === undefined ? undefined : format.number(reading.value);
   const readBack = shown !== undefined && shown !== text ? t('common.readAs', { value: shown }) : undefined;

@@ -55,8 +55,9 @@ function OptionList<Value>({ label, options, value, onChange }: ChoiceProps<Valu
 export function SelectField<Value>({
   error,
   hint,
+  spokenLabel,
   ...choice
-}: ChoiceProps<Value> & FieldTexts): ReactElement {
+}: ChoiceProps<Value> & FieldTexts & { spokenLabel?: string }): ReactElement {
   const { t } = useWords();
   const [open, setOpen] = useState(false);
   const chosen = choice.options.find((option) => option.value === choice.value);
@@ -67,7 +68,11 @@ export function SelectField<Value>({
   };
   return (
     <FieldFrame label={choice.label} error={error} hint={hint} focused={open}>
-      <Touch aria-label={`${choice.label}: ${shown}`} onPress={() => setOpen(true)} style={styles.opener}>
+      <Touch
+        aria-label={`${spokenLabel ?? choice.label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        style={styles.opener}
+      >
         <Txt variant="value" tone={chosen ? 'text' : 'secondary'} style={styles.chosen}>
           {shown}
         </Txt>

@@ -1,3 +1,75 @@
 import type { Texts } from '../pairs';
 
-export const tools = {} satisfies Texts;
+export const tools = {
+  names: {
+    converter: ['Çevirici', 'Converter'],
+    calculator: ['Hesaplama', 'Calculator'],
+    portfolio: ['Portföy', 'Portfolio'],
+  },
+  item: ['Cins', 'Item'],
+  quantity: ['Miktar', 'Quantity'],
+  units: {
+    gram: ['gr', 'g'],
+    piece: ['adet', 'pc'],
+    ons: ['ons', 'oz'],
+    usd: ['USD', 'USD'],
+    eur: ['EUR', 'EUR'],
+  },
+  noPrice: ['Henüz fiyatı yok', 'No price yet'],
+  latePrice: ['Fiyatı gecikmeli: {{moment}}', 'Price delayed: {{moment}}'],
+  restoring: ['Bu cihazdaki kayıtlarınız okunuyor…', 'Reading what is saved on this device…'],
+  leftOut: ['{{rows}} satır toplama dahil değil', 'Rows left out of the total: {{rows}}'],
+  converter: {
+    lira: ['Tutar', 'Amount in lira'],
+    either: ['Miktarı ya da tutarı yazın.', 'Type a quantity or an amount in lira.'],
+    inLira: ['TL karşılığı', 'In lira'],
+    buys: ['{{lira}} ile alınabilecek', '{{lira}} buys'],
+    atSell: ['{{item}} · {{quantity}} · satış fiyatıyla', '{{item}} · {{quantity}} · at the sell price'],
+    leaving: ['{{item}} · {{lira}} artar', '{{item}} · {{lira}} left over'],
+    unitPrice: ['Satış fiyatı', 'Sell price'],
+    remainder: ['Artan', 'Left over'],
+  },
+  calculator: {
+    totals: { buy: ['Toplam alış', 'Total buy'], sell: ['Toplam satış', 'Total sell'] },
+    inRow: ['{{label}}, satır {{row}}', '{{label}}, row {{row}}'],
+    add: ['Satır ekle', 'Add row'],
+    full: ['En çok {{limit}} satır eklenebilir.', 'There can be at most {{limit}} rows.'],
+    empty: ['Toplamını görmek istediklerinizi ekleyin.', 'Add the items you want a total for.'],
+  },
+  portfolio: {
+    value: ['Güncel değer', 'Current value'],
+    atBuy: ['Mağazanın alış fiyatıyla', "At the shop's buy price"],
+    profit: ['Kâr', 'Profit'],
+    loss: ['Zarar', 'Loss'],
+    unitCost: ['Maliyet {{cost}} / {{unit}}', 'Cost {{cost}} / {{unit}}'],
+    totalCost: ['Toplam maliyet', 'Total cost'],
+    noCost: ['Maliyet girilmedi', 'No cost entered'],
+    uncosted: ['Maliyeti girilmeyenler hariç', 'Only holdings with a cost'],
+    add: ['Birikim ekle', 'Add holding'],
+    empty: [
+      'Altınlarınızı ekleyin, bugün ne ettiklerini görün.',
+      'Add your gold to see what it is worth today.',
+    ],
+    private: [
+      'Portföyünüz yalnızca bu cihazda tutulur. Uygulamayı silerseniz o da silinir.',
+      'Your portfolio is kept only on this device. Deleting the app erases it.',
+    ],
+  },
+  holding: {
+    edit: ['Birikimi düzenle', 'Edit holding'],
+    unitCost: {
+      gram: ['Gram başına maliyet', 'Cost per gram'],
+      piece: ['Adet başına maliyet', 'Cost per piece'],
+      ons: ['Ons başına maliyet', 'Cost per ounce'],
+      usd: ['Dolar başına maliyet', 'Cost per dollar'],
+      eur: ['Euro başına maliyet', 'Cost per euro'],
+    },
+    costHint: ['İsteğe bağlı. Kâr ve zarar için gerekir.', 'Optional. Needed for profit and loss.'],
+    remove: ['Birikimi sil', 'Remove holding'],
+    removeTitle: ['Birikim silinsin mi?', 'Remove this holding?'],
+    removeBody: [
+      '{{item}} ({{qty}}) portföyünüzden silinecek.',
+      '{{item}} ({{qty}}) will leave your portfolio.',
+    ],
+  },
+} satisfies Texts;

@@ -1,0 +1,110 @@
+import { convert, type Conversion, type ConverterEntry } from '@gold-shop/core/converter';
+import { ITEMS } from '@gold-shop/core/items';
+import { LIRA_PLACES } from '@gold-shop/core/quantities';
+import type { ReactElement } from 'react';
+import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
+import { PriceNotice } from '../../components/notice/PriceNotice';
+import { Screen } from '../../components/Screen';
+import { ValueRow } from '../../components/ui/LedgerRows';
+import { NumberField, type NumberFieldProps } from '../../components/ui/NumberField';
+import { Ledger } from '../../components/ui/Panel';
+import { Column, Row } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords, type Words } from '../../i18n/useWords';
+import { usePrice } from '../../store/priceHooks';
+import { liraText, quantityText } from './figureTexts';
+import { ItemField, limitText, quantityField } from './ItemFields';
+import { ToolBand } from './ToolBand';
+
+function bandTexts(
+  words: Words,
+  { itemId, from, amount }: ConverterEntry,
+  result: Conversion | undefined,
+): Record<'label' | 'figure' | 'note', string> {
+  const { t, format, language } = words;
+  const inLira = { label: t('tools.converter.inLira'), figure: liraText(words, result?.lira) };
+  if (!result || amount === null) return { ...inLira, note: t('tools.converter.either') };
+
+  const [item, quantity] = [ITEMS[itemId].name[language], quantityText(words, itemId, result.qty)];
+  if (from === 'quantity') return { ...inLira, note: t('tools.converter.atSell', { item, quantity }) };
+  return {
+    label: t('tools.converter.buys', { lira: format.money(amount) }),
+    figure: quantity,
+    note: t('tools.converter.leaving', { item, lira: format.money(result.remainder) }),
+  };
+}
+
+interface ConverterProps {
+  entry: ConverterEntry;
+  onChange(entry: ConverterEntry): void;
+}
+
+/** Two linked fields: the one typed last leads, and the other follows the sell price. */
+export function Converter({ entry, onChange }: ConverterProps): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const { itemId } = entry;
+  const sell = usePrice(itemId)?.sell;
+  const { result, problem } = convert(entry, sell);
+  const { note, ...figure } = bandTexts(words, entry, result);
+
+  const linked = (
+    from: ConverterEntry['from'],
+    derived: number | undefined,
+  ): Pick<NumberFieldProps, 'value' | 'onChange' | 'error' | 'selectTextOnFocus'> => ({
+    value: entry.from === from ? entry.amount : (derived ?? null),
+    error: entry.from === from ? limitText(words, problem) : undefined,
+    onChange: (amount) => onChange({ itemId, from, amount }),
+    selectTextOnFocus: true,
+  });
+
+  return (
+    <Screen
+      title={t('common.tabs.Tools')}
+      band={
+        <ToolBand tool="converter" {...figure}>
+          <Txt tone="secondary">{note}</Txt>
+        </ToolBand>
+      }
+    >
+      <FreshnessBanner />
+      <Column gap="xs">
+        <ItemField value={itemId} onChange={(next) => onChange({ ...entry, itemId: next })} />
+        <Row gap="gutter" align="flex-start">
+          <Column grow>
+            <NumberField {...quantityField(words, itemId)} {...linked('quantity', result?.qty)} />
+          </Column>
+          <Column grow>
+            <NumberField
+              label={t('tools.converter.lira')}
+              places={LIRA_PLACES}
+              suffix="₺"
+              {...linked('lira', result?.lira)}
+            />
+          </Column>
+        </Row>
+      </Column>
+      {sell !== undefined && (
+        <Ledger>
+          <ValueRow
+            label={t('tools.converter.unitPrice')}
+            note={quantityText(words, itemId, 1)}
+            value={format.price(sell, itemId)}
+          />
+          {result && (
+            <ValueRow
+              total
+              label={t('common.total')}
+              note={t('common.sideMeanings.sell')}
+              value={format.money(result.lira)}
+            />
+          )}
+          {result && entry.from === 'lira' && (
+            <ValueRow label={t('tools.converter.remainder')} value={format.money(result.remainder)} />
+          )}
+        </Ledger>
+      )}
+      <PriceNotice />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import type { Holding } from '@gold-shop/core/holding';
+import { ITEMS } from '@gold-shop/core/items';
+import { valueHolding } from '@gold-shop/core/portfolio';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Icon } from '../../components/ui/Icon';
+import { Panel } from '../../components/ui/Panel';
+import { Column, Row } from '../../components/ui/Stack';
+import { Touch } from '../../components/ui/Touch';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import { gainTexts, liraText, quantityText, unitText } from './figureTexts';
+import { usePriceList, usePriceWarning } from './toolPrices';
+
+/** Two texts at the ends of a line; the second drops below when they do not fit. */
+function Line({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+      {children}
+    </Row>
+  );
+}
+
+export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
+  const words = useWords();
+  const { t, format, language } = words;
+  const navigation = useNavigation();
+  const { id, itemId, qty, unitCost } = holding;
+  const valuation = valueHolding(holding, usePriceList());
+  const warning = usePriceWarning(itemId);
+  const gain = valuation?.gain && gainTexts(words, valuation.gain);
+
+  return (
+    <Touch onPress={() => navigation.navigate('HoldingEdit', { holdingId: id })}>
+      <Panel>
+        <Row>
+          <Column grow>
+            <Line>
+              <Txt variant="strong">
+                {ITEMS[itemId].name[language]}{' '}
+                <Txt tone="secondary">· {quantityText(words, itemId, qty)}</Txt>
+              </Txt>
+              <Txt variant="strong">{liraText(words, valuation?.value)}</Txt>
+            </Line>
+            <Line>
+              <Txt variant="note" tone="secondary">
+                {unitCost === null
+                  ? t('tools.portfolio.noCost')
+                  : t('tools.portfolio.unitCost', {
+                      cost: format.price(unitCost, itemId),
+                      unit: unitText(words, itemId),
+                    })}
+              </Txt>
+              {gain && (
+                <Txt variant="label" tone={gain.tone}>
+                  {gain.label} {gain.value}
+                </Txt>
+              )}
+            </Line>
+            {warning ? (
+              <Txt variant="label" tone="caution">
+                {warning}
+              </Txt>
+            ) : null}
+          </Column>
+          <Icon name="chevron-forward" size={18} tone="secondary" />
+        </Row>
+      </Panel>
+    </Touch>
+  );
+}

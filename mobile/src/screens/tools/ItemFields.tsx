@@ -1,0 +1,44 @@
+import { ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/items';
+import { quantityPlaces, type AmountProblem } from '@gold-shop/core/quantities';
+import type { ReactElement } from 'react';
+import type { NumberFieldProps } from '../../components/ui/NumberField';
+import { SelectField } from '../../components/ui/SelectField';
+import { problemText } from '../../i18n/failureText';
+import { useWords, type Words } from '../../i18n/useWords';
+import { unitText } from './figureTexts';
+import { usePriceWarning } from './toolPrices';
+
+interface ItemFieldProps {
+  value: ItemId;
+  onChange(itemId: ItemId): void;
+  spokenLabel?: string;
+}
+
+export function ItemField(props: ItemFieldProps): ReactElement {
+  const { t, language } = useWords();
+  return (
+    <SelectField
+      {...props}
+      label={t('tools.item')}
+      options={ITEM_IDS.map((value) => ({ value, label: ITEMS[value].name[language] }))}
+      hint={usePriceWarning(props.value)}
+    />
+  );
+}
+
+/** What makes a number field take a quantity of this item. */
+export function quantityField(
+  words: Words,
+  itemId: ItemId,
+): Pick<NumberFieldProps, 'label' | 'places' | 'suffix'> {
+  return {
+    label: words.t('tools.quantity'),
+    places: quantityPlaces(itemId),
+    suffix: unitText(words, itemId),
+  };
+}
+
+/** For a field that is checked at each key. It reports unreadable text by itself, and lets a lone "," pass. */
+export function limitText(words: Words, problem: AmountProblem | undefined): string | undefined {
+  return problem && problem.problem !== 'not_a_number' ? problemText(words, problem) : undefined;
+}

@@ -1,0 +1,27 @@
+import type { ItemId } from '@gold-shop/core/items';
+import type { Gain } from '@gold-shop/core/portfolio';
+import { unitOf } from '@gold-shop/core/quantities';
+import type { Words } from '../../i18n/useWords';
+import type { Tone } from '../../theme/palettes';
+
+/** A dash where there is no figure, since a zero would read as a price. */
+export function liraText({ format }: Words, lira: number | undefined): string {
+  return lira === undefined ? '—' : format.money(lira);
+}
+
+export function unitText({ t }: Words, itemId: ItemId): string {
+  return t(`tools.units.${unitOf(itemId)}`);
+}
+
+export function quantityText(words: Words, itemId: ItemId, qty: number): string {
+  return `${words.format.number(qty)} ${unitText(words, itemId)}`;
+}
+
+export function gainTexts(
+  { t, format }: Words,
+  { profit }: Gain,
+): { label: string; value: string; tone: Tone } {
+  const value = format.money(profit, { signed: true });
+  if (profit < 0) return { label: t('tools.portfolio.loss'), value, tone: 'down' };
+  return { label: t('tools.portfolio.profit'), value, tone: profit > 0 ? 'up' : 'text' };
+}
