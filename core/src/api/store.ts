@@ -6,6 +6,8 @@ import { lineField, textField } from './fields';
 import { phoneField } from './phoneField';
 import { failsAs } from './problems';
 
+export const MAX_STORE_PHONES = 5;
+
 const weekday = z.enum(WEEKDAYS);
 
 const timeOfDay = z
@@ -19,9 +21,10 @@ const timeOfDay = z
   )
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, failsAs('time_of_day'));
 
-const openingDay = z
-  .object({ open: timeOfDay, close: timeOfDay })
-  .refine(({ open, close }) => open < close, failsAs('closes_before_opening', 'close'));
+const openingDay = z.object({ open: timeOfDay, close: timeOfDay }).refine(({ open, close }) => open < close, {
+  ...failsAs('closes_before_opening', 'close'),
+  when: ({ issues }) => issues.length === 0,
+});
 
 const iban = z
   .string()
@@ -33,7 +36,11 @@ export const storeChangeSchema = z
   .object({
     name: lineField(80),
     iban,
-    phones: z.array(phoneField.min(1)).max(5),
+    phones: z
+      .array(phoneField)
+      .max(MAX_STORE_PHONES)
+      .overwrite((phones) => [...new Set(phones)].filter(Boolean))
+      .describe('Blank and repeated numbers are dropped'),
     hours: z
       .partialRecord(weekday, openingDay.nullable())
       .describe('Istanbul time; null or left out is closed'),

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
 import { useWords } from '../i18n/useWords';
+import { openOutside } from '../platform/links';
 import { usePrompts } from '../providers/Prompts';
 
 interface DeviceActions {
@@ -16,6 +16,6 @@ export function useDeviceActions(): DeviceActions {
     toast(t(copied ? 'common.copied' : 'common.copyFailed'), { failed: !copied });
   return {
     copy: (text) => void setStringAsync(text).then(report, () => report(false)),
-    openLink: (url) => void openURL(url).catch(() => toast(t('common.linkFailed'), { failed: true })),
+    openLink: (url) => void openOutside(url).catch(() => toast(t('common.linkFailed'), { failed: true })),
   };
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@gold-shop/core/language';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { Icon } from '../ui/Icon';
@@ -5,7 +6,7 @@ import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 
 /** How the notice looks: under prices, and in the preview that staff see while they write it. */
-export function NoticeLine({ text }: { text: string }): ReactElement {
+export function NoticeLine({ text, language }: { text: string; language?: Language }): ReactElement {
   const { t } = useWords();
   return (
     <Row align="flex-start">
@@ -15,7 +16,7 @@ export function NoticeLine({ text }: { text: string }): ReactElement {
           {text}
         </Txt>
         <Txt variant="label" tone="link">
-          {t('notice.open')}
+          {t('notice.open', { lng: language })}
         </Txt>
       </Column>
     </Row>

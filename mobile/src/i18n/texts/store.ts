@@ -1,3 +1,67 @@
 import type { Texts } from '../pairs';
 
-export const store = {} satisfies Texts;
+export const store = {
+  fields: {
+    name: ['Mağaza adı', 'Shop name'],
+    iban: ['IBAN', 'IBAN'],
+    phones: ['Telefon', 'Phone'],
+    whatsapp: ['WhatsApp', 'WhatsApp'],
+    address: ['Adres', 'Address'],
+    hours: ['Çalışma saatleri', 'Opening hours'],
+    disclaimer: ['Türkçe not', 'Notice in Turkish'],
+    disclaimerEn: ['İngilizce not', 'Notice in English'],
+    saleTerms: ['Satış koşulları', 'Sale terms'],
+    privacyNotice: ['Aydınlatma metni', 'Privacy notice'],
+  },
+  contact: ['İletişim', 'Contact'],
+  legal: ['Yasal metinler', 'Legal'],
+  openNow: ['Şu an açık', 'Open now'],
+  closedNow: ['Şu an kapalı', 'Closed now'],
+  closed: ['Kapalı', 'Closed'],
+  span: ['{{open}} – {{close}}', '{{open}} – {{close}}'],
+  today: ['Bugün', 'Today'],
+  istanbulTime: ['Türkiye saati', 'Istanbul time'],
+  call: ['Ara', 'Call'],
+  tapToCall: ['Aramak için dokunun', 'Tap to call'],
+  openInMaps: ['Haritada aç', 'Open in maps'],
+  copyIban: ["IBAN'ı kopyala", 'Copy IBAN'],
+  settings: {
+    theme: ['Tema', 'Theme'],
+    themes: { system: ['Sistem', 'System'], light: ['Açık', 'Light'], dark: ['Koyu', 'Dark'] },
+    language: ['Dil', 'Language'],
+    deviceLanguage: ['Otomatik', 'Automatic'],
+  },
+  account: {
+    title: ['Hesap', 'Account'],
+    mine: ['Hesabım', 'My account'],
+    why: ['Alarm, favori ve sipariş için', 'For alarms, favourites and orders'],
+    Alarms: ['Alarmlarım', 'My alarms'],
+    Favourites: ['Favorilerim', 'My favourites'],
+    Orders: ['Siparişlerim', 'My orders'],
+    staff: ['Personel alanı', 'Staff area'],
+  },
+  edit: {
+    title: ['Mağaza bilgileri', 'Store details'],
+    blankIsHidden: [
+      'Boş bıraktığınız bilgiler müşterilere gösterilmez.',
+      'What you leave blank is not shown to customers.',
+    ],
+    phone: ['Telefon {{number}}', 'Phone {{number}}'],
+    addPhone: ['Telefon ekle', 'Add phone'],
+    times: { open: ['Açılış', 'Opens'], close: ['Kapanış', 'Closes'] },
+    notice: ['Fiyat notu', 'Price notice'],
+    noticeUse: [
+      'Fiyatların altında ve alarm e-postalarında görünür. Boş bırakırsanız hazır metin kullanılır.',
+      'It shows under prices and in alarm e-mails. Left blank, the built-in wording is used.',
+    ],
+    preview: ['Önizleme', 'Preview'],
+    builtInPreview: ['Önizleme · hazır metin', 'Preview · built-in wording'],
+    changed: ['Siz düzenlerken şunlar değişti', 'These changed while you were editing'],
+    kept: [
+      'Yazdıklarınız duruyor. Kontrol edip yeniden kaydedin.',
+      'What you typed is still here. Check it and save again.',
+    ],
+    replaces: ['Kaydederseniz yerine sizin yazdığınız geçer.', 'Saving replaces this with what you typed.'],
+    cleared: ['Silindi', 'Cleared'],
+  },
+} satisfies Texts;

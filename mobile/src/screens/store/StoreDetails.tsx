@@ -1,0 +1,117 @@
+import type { StoreInfo } from '@gold-shop/core/api/store';
+import { displayIban } from '@gold-shop/core/iban';
+import { istanbulDay } from '@gold-shop/core/istanbul';
+import { dialUrl, mapSearchUrl } from '@gold-shop/core/links';
+import { WEEKDAYS, weekdayOf, type OpeningHours } from '@gold-shop/core/openingHours';
+import { displayPhone } from '@gold-shop/core/phone';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { useServerClock } from '../../api/serverClock';
+import { LinkRow } from '../../components/ui/LedgerRows';
+import { Tag } from '../../components/ui/Marks';
+import { Ledger } from '../../components/ui/Panel';
+import { Section } from '../../components/ui/Section';
+import { Row } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useDeviceActions } from '../../components/useDeviceActions';
+import { useWords } from '../../i18n/useWords';
+import { SPACE } from '../../theme/metrics';
+
+export function ContactDetails({ info: { iban, phones, address } }: { info: StoreInfo }): ReactNode {
+  const { t } = useWords();
+  const { copy, openLink } = useDeviceActions();
+  if (!iban && !address && phones.length === 0) return null;
+  return (
+    <Section eyebrow={t('store.contact')}>
+      <Ledger>
+        {iban ? (
+          <LinkRow
+            icon="card-outline"
+            endIcon="copy-outline"
+            label={displayIban(iban)}
+            note={t('store.copyIban')}
+            onPress={() => copy(iban)}
+          />
+        ) : null}
+        {phones.map((phone) => (
+          <LinkRow
+            key={phone}
+            icon="call-outline"
+            label={displayPhone(phone)}
+            note={t('store.tapToCall')}
+            onPress={() => openLink(dialUrl(phone))}
+          />
+        ))}
+        {address ? (
+          <LinkRow
+            icon="location-outline"
+            endIcon="open-outline"
+            label={address}
+            note={t('store.openInMaps')}
+            onPress={() => openLink(mapSearchUrl(address, Platform.OS))}
+          />
+        ) : null}
+      </Ledger>
+    </Section>
+  );
+}
+
+export function WeekHours({ hours }: { hours: OpeningHours }): ReactNode {
+  const { t } = useWords();
+  const today = useServerClock((now) => weekdayOf(istanbulDay(now)));
+  if (!WEEKDAYS.some((weekday) => hours[weekday])) return null;
+  return (
+    <Section
+      eyebrow={t('store.fields.hours')}
+      aside={
+        <Txt variant="note" tone="secondary">
+          {t('store.istanbulTime')}
+        </Txt>
+      }
+    >
+      <Ledger>
+        {WEEKDAYS.map((weekday) => {
+          const day = hours[weekday];
+          const isToday = weekday === today;
+          return (
+            <Row key={weekday} accessible style={styles.day}>
+              <Row grow wrap>
+                <Txt variant={isToday ? 'strong' : 'body'}>{t(`common.weekdays.${weekday}`)}</Txt>
+                {isToday && <Tag label={t('store.today')} />}
+              </Row>
+              <Txt variant={isToday ? 'strong' : 'value'} tone={day ? 'text' : 'secondary'}>
+                {day ? t('store.span', day) : t('store.closed')}
+              </Txt>
+            </Row>
+          );
+        })}
+      </Ledger>
+    </Section>
+  );
+}
+
+export function LegalLinks({ info }: { info: StoreInfo }): ReactNode {
+  const { t } = useWords();
+  const navigation = useNavigation();
+  const entered = (['saleTerms', 'privacyNotice'] as const).filter((kind) => info[kind]);
+  if (entered.length === 0) return null;
+  return (
+    <Section eyebrow={t('store.legal')}>
+      <Ledger>
+        {entered.map((kind) => (
+          <LinkRow
+            key={kind}
+            icon="document-text-outline"
+            label={t(`store.fields.${kind}`)}
+            onPress={() => navigation.navigate('LegalText', { kind })}
+          />
+        ))}
+      </Ledger>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minHeight: 40, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+});
