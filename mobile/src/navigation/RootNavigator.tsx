@@ -1,15 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWords } from '../i18n/useWords';
 import { AlarmListener } from '../push/AlarmListener';
 import { PendingOrderWatcher } from '../screens/checkout/PendingOrderWatcher';
 import { SessionKeeper } from '../session/SessionKeeper';
 import { useShopFacts } from '../store/priceHooks';
 import { usePalette } from '../theme/PaletteContext';
-import { linking } from './linking';
+import { laterScreen } from './laterScreen';
+import { linking, PUSHED_ROUTES } from './linking';
 import type { StackRoutes } from './routes';
-import { STACK_SCREENS, type PushedRoute } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -33,8 +33,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {Object.entries(STACK_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name as PushedRoute} component={component as ComponentType} />
+        {PUSHED_ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} component={laterScreen(name)} />
         ))}
       </Stack.Navigator>
       {/* These navigate by themselves, so they wait for the navigator. */}

@@ -1,7 +1,7 @@
 import { ITEM_IDS, type ItemId } from '@gold-shop/core/items';
-import type { LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import type { StackRoutes } from './routes';
+import type { PushedRoute, StackRoutes } from './routes';
 
 // A link is typed by anyone; what it names ends up in API paths.
 const itemId = (text: string): ItemId => ITEM_IDS.find((id) => id === text) ?? 'gram';
@@ -14,6 +14,36 @@ const parse = {
   orderId: recordId,
 };
 
+const PUSHED_PATHS = {
+  SignIn: 'sign-in',
+  Account: 'account',
+  PriceDetail: { path: 'prices/:itemId', parse },
+  Alarms: 'alarms',
+  AlarmEdit: { path: 'alarms/edit', parse },
+  HoldingEdit: 'tools/holding',
+  Product: { path: 'products/:productId', parse },
+  SizeGuide: { path: 'products/:productId/size-guide', parse },
+  Favourites: 'favourites',
+  Cart: 'cart',
+  Checkout: 'checkout',
+  AddressEdit: 'address',
+  LegalText: { path: 'legal/:kind', parse },
+  Payment: { path: 'orders/:orderId/payment', parse },
+  PaymentResult: { path: 'orders/:orderId/result', parse },
+  Orders: 'orders',
+  Order: { path: 'orders/:orderId', parse },
+  Staff: 'staff',
+  PricePublish: 'staff/prices',
+  HistoryImport: 'staff/history',
+  StaffProducts: 'staff/products',
+  ProductEdit: { path: 'staff/products/edit', parse },
+  StaffOrders: 'staff/orders',
+  StaffOrder: { path: 'staff/orders/:orderId', parse },
+  StoreEdit: 'staff/store',
+} satisfies Required<Omit<PathConfigMap<StackRoutes>, 'Tabs'>>;
+
+export const PUSHED_ROUTES = Object.keys(PUSHED_PATHS) as PushedRoute[];
+
 /** Each screen's address: /app/… in a browser, goldshop://app/… on a phone. */
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: [createURL('/')],
@@ -22,31 +52,7 @@ export const linking: LinkingOptions<StackRoutes> = {
     initialRouteName: 'Tabs',
     screens: {
       Tabs: { screens: { Prices: '', Catalogue: 'catalogue', Tools: 'tools', Store: 'store' } },
-      SignIn: 'sign-in',
-      Account: 'account',
-      PriceDetail: { path: 'prices/:itemId', parse },
-      Alarms: 'alarms',
-      AlarmEdit: { path: 'alarms/edit', parse },
-      HoldingEdit: 'tools/holding',
-      Product: { path: 'products/:productId', parse },
-      SizeGuide: { path: 'products/:productId/size-guide', parse },
-      Favourites: 'favourites',
-      Cart: 'cart',
-      Checkout: 'checkout',
-      AddressEdit: 'address',
-      LegalText: { path: 'legal/:kind', parse },
-      Payment: { path: 'orders/:orderId/payment', parse },
-      PaymentResult: { path: 'orders/:orderId/result', parse },
-      Orders: 'orders',
-      Order: { path: 'orders/:orderId', parse },
-      Staff: 'staff',
-      PricePublish: 'staff/prices',
-      HistoryImport: 'staff/history',
-      StaffProducts: 'staff/products',
-      ProductEdit: { path: 'staff/products/edit', parse },
-      StaffOrders: 'staff/orders',
-      StaffOrder: { path: 'staff/orders/:orderId', parse },
-      StoreEdit: 'staff/store',
+      ...PUSHED_PATHS,
     },
   },
 };

@@ -45,6 +45,7 @@ export type StackRoutes = {
   StoreEdit: undefined;
 };
 
+export type PushedRoute = Exclude<keyof StackRoutes, 'Tabs'>;
 export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
 declare global {

@@ -3,6 +3,7 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlarmEditScreen } from '../screens/alarms/AlarmEditScreen';
 import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
+import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
 import { FavouritesScreen } from '../screens/catalogue/FavouritesScreen';
 import { ProductScreen } from '../screens/catalogue/ProductScreen';
 import { SizeGuideScreen } from '../screens/catalogue/SizeGuideScreen';
@@ -22,14 +23,14 @@ import { HistoryImportScreen } from '../screens/publish/HistoryImportScreen';
 import { PricePublishScreen } from '../screens/publish/PricePublishScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
+import { StoreScreen } from '../screens/store/StoreScreen';
 import { StoreEditScreen } from '../screens/storeEdit/StoreEditScreen';
 import { HoldingEditScreen } from '../screens/tools/HoldingEditScreen';
+import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import { guarded } from '../session/guarded';
-import type { RouteProps, StackRoutes } from './routes';
+import type { PushedRoute, RouteProps } from './routes';
 
-export type PushedRoute = Exclude<keyof StackRoutes, 'Tabs'>;
-
-export const STACK_SCREENS: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
+const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   SignIn: SignInScreen,
   Account: guarded('customer', AccountScreen),
   PriceDetail: PriceDetailScreen,
@@ -56,3 +57,12 @@ export const STACK_SCREENS: { [Name in PushedRoute]: ComponentType<RouteProps<Na
   StaffOrder: guarded('staff', StaffOrderScreen),
   StoreEdit: guarded('staff', StoreEditScreen),
 };
+
+const TABS = { Catalogue: CatalogueScreen, Tools: ToolsScreen, Store: StoreScreen };
+
+/** Every screen but Prices, which the app opens on. */
+export type LaterRoute = PushedRoute | keyof typeof TABS;
+
+export function screenOf(name: LaterRoute): ComponentType {
+  return { ...PUSHED, ...TABS }[name] as ComponentType;
+}
