@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { failureText } from '../i18n/failureText';
 import { useWords } from '../i18n/useWords';
 import { announce } from '../platform/feedback';
@@ -7,7 +7,11 @@ import { Banner } from './ui/Marks';
 import { LedgerBones } from './ui/Skeleton';
 
 /** A failed request, in words, with a way to try again. Nothing while there is no error. */
-export function FailureBanner({ error, onRetry }: { error: unknown; onRetry?(): unknown }): ReactNode {
+export function FailureBanner({
+  error,
+  onRetry,
+  children,
+}: PropsWithChildren<{ error: unknown; onRetry?(): unknown }>): ReactNode {
   const words = useWords();
   const message = error ? failureText(words, error) : undefined;
   useEffect(() => {
@@ -19,6 +23,7 @@ export function FailureBanner({ error, onRetry }: { error: unknown; onRetry?(): 
       {onRetry && (
         <Button kind="link" icon="refresh" label={words.t('common.retry')} onPress={() => void onRetry()} />
       )}
+      {children}
     </Banner>
   );
 }
