@@ -9,6 +9,7 @@ import { persistStore } from 'redux-persist';
 import { shopApi } from '../api/shopApi';
 import { calculatorSlice } from './calculator';
 import { cartSlice } from './cart';
+import { checkoutSlice } from './checkout';
 import { keptOnDevice } from './deviceStorage';
 import { portfolioSlice } from './portfolio';
 import { preferencesSlice } from './preferences';
@@ -20,24 +21,37 @@ const reducer = combineReducers({
   session: keptOnDevice(sessionSlice, { only: ['user'], newestWins: true }),
   prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'], newestWins: true }),
   cart: keptOnDevice(cartSlice),
+  checkout: keptOnDevice(checkoutSlice),
   portfolio: keptOnDevice(portfolioSlice),
   calculator: keptOnDevice(calculatorSlice),
   [shopApi.reducerPath]: shopApi.reducer,
 });
 
+interface ThunkTools {
+  /** Resolves once the device holds the state as it now stands. */
+  saveNow(): Promise<unknown>;
+}
+
 export type RootState = ReturnType<typeof reducer>;
-export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
-export type AppThunk<Result = void> = (dispatch: AppDispatch, getState: () => RootState) => Result;
+export type AppDispatch = ThunkDispatch<RootState, ThunkTools, UnknownAction>;
+export type AppThunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  tools: ThunkTools,
+) => Result;
 export type AppStore = EnhancedStore<RootState>;
 
 export function createAppStore(): AppStore {
+  const tools: ThunkTools = { saveNow: () => persistor.flush() };
   const store = configureStore({
     reducer,
     devTools: false,
     // redux-persist's actions carry functions, and uploads carry files.
     middleware: (defaults) =>
-      defaults({ serializableCheck: false, immutableCheck: false }).concat(shopApi.middleware),
+      defaults({ serializableCheck: false, immutableCheck: false, thunk: { extraArgument: tools } }).concat(
+        shopApi.middleware,
+      ),
   });
-  persistStore(store);
+  const persistor = persistStore(store);
   return store;
 }

@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+/** A tap on Pay whose outcome this device has yet to learn. */
+export interface Attempt {
+  userId: string;
+  /** A quote becomes at most one order, so this finds the order even if the reply that named it was lost. */
+  quoteId: string;
+  orderId: string | null;
+  /** The bank's page opens once. Until it has, nothing can have been charged. */
+  bankOpened: boolean;
+}
+
+interface CheckoutState {
+  attempts: Attempt[];
+  addressId: string | null;
+}
+
+const initialState: CheckoutState = { attempts: [], addressId: null };
+
+export const checkoutSlice = createSlice({
+  name: 'checkout',
+  initialState,
+  reducers: {
+    addressChosen(state, { payload }: PayloadAction<string>) {
+      state.addressId = payload;
+    },
+    attemptNoted({ attempts }, { payload }: PayloadAction<Omit<Attempt, 'bankOpened'>>) {
+      const known = attempts.find(({ quoteId }) => quoteId === payload.quoteId);
+      if (known) known.orderId ??= payload.orderId;
+      else attempts.push({ ...payload, bankOpened: false });
+    },
+    bankPageOpened({ attempts }, { payload: orderId }: PayloadAction<string>) {
+      const attempt = attempts.find((other) => other.orderId === orderId);
+      if (attempt) attempt.bankOpened = true;
+    },
+    attemptEnded(state, { payload: quoteId }: PayloadAction<string>) {
+      state.attempts = state.attempts.filter((attempt) => attempt.quoteId !== quoteId);
+    },
+  },
+});
+
+export const { addressChosen, attemptNoted, bankPageOpened, attemptEnded } = checkoutSlice.actions;
