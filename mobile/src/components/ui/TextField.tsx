@@ -10,6 +10,7 @@ export interface TextFieldProps extends FieldTexts, Omit<TextInputProps, 'onBlur
   suffix?: ReactNode;
   /** Spoken in place of the label, where several fields share one. */
   spokenLabel?: string;
+  onFocus?(): void;
   onBlur?(): void;
   ref?: Ref<TextInput>;
 }
@@ -20,6 +21,7 @@ export function TextField({
   error,
   hint,
   suffix,
+  onFocus,
   onBlur,
   style,
   ...input
@@ -33,7 +35,10 @@ export function TextField({
         placeholderTextColor={secondary}
         cursorColor={link}
         maxFontSizeMultiplier={2}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => {
           setFocused(false);
           onBlur?.();
