@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { Category } from './catalogue';
-import { roundTo, sumOf } from './decimal';
+import { difference, roundTo, sumOf } from './decimal';
 import { ITEMS, type ItemId } from './items';
 
 interface Piece {
@@ -32,18 +32,29 @@ export function unitPrice(gramSell: number, piece: Piece, size?: SizeWeight | nu
   return roundTo(goldValue(gramSell, gramsOf(piece, size), piece.purityMilli).plus(piece.laborFeeTry), 0);
 }
 
+/** The gold's part of a unit price. It takes the rounding, so that it and the labour fee add up to that price. */
+export function goldPartOf(price: number, piece: Pick<Piece, 'laborFeeTry'>): number {
+  return difference(price, piece.laborFeeTry);
+}
+
+type SizedPiece = Piece & { sizes: readonly (SizeWeight & { stock: number })[] };
+
+/** Until a size is `chosen`: among those in stock, or among all of them once the product has sold out. */
+export function weightRange(product: SizedPiece, chosen?: SizeWeight): [lightest: number, heaviest: number] {
+  if (chosen || product.sizes.length === 0) return [gramsOf(product, chosen), gramsOf(product, chosen)];
+  const inStock = product.sizes.filter((size) => size.stock > 0);
+  const weights = (inStock.length > 0 ? inStock : product.sizes).map((size) => gramsOf(product, size));
+  return [Math.min(...weights), Math.max(...weights)];
+}
+
 /** The lowest price a customer can order at; `varies` calls for a "from" label. */
 export function listPrice(
   gramSell: number,
-  product: Piece & { sizes: readonly (SizeWeight & { stock: number })[] },
+  product: SizedPiece,
+  chosen?: SizeWeight,
 ): { price: number; varies: boolean } {
-  const inStock = product.sizes.filter((size) => size.stock > 0);
-  const weights = (inStock.length > 0 ? inStock : product.sizes).map((size) => gramsOf(product, size));
-  const lightest = weights.length > 0 ? Math.min(...weights) : product.grams;
-  return {
-    price: unitPrice(gramSell, product, { grams: lightest }),
-    varies: weights.some((grams) => grams !== lightest),
-  };
+  const [lightest, heaviest] = weightRange(product, chosen);
+  return { price: unitPrice(gramSell, product, { grams: lightest }), varies: heaviest > lightest };
 }
 
 /** Coins are listed at 1.75 g as often as at 1.754 g. */

@@ -71,14 +71,15 @@ export interface Measure {
 }
 
 /** `exact` has under 1 mm to spare, `comfortable` up to one size step, `roomy` up to two, `loose` more. */
-export type Fit = 'exact' | 'comfortable' | 'roomy' | 'loose';
+export const FITS = ['exact', 'comfortable', 'roomy', 'loose'] as const;
+export type Fit = (typeof FITS)[number];
 
 interface OfferedSize {
   innerDiameterMm: number;
   stock: number;
 }
 
-interface SizeMatch<Size> {
+export interface SizeMatch<Size> {
   size: Size;
   spareMm: number;
   fit: Fit;
@@ -108,6 +109,13 @@ function neededDiameter({ method, value, unit }: Measure): number | undefined {
   // Rounded up, since a bangle a hair too small does not go on.
   const diameter = (method === 'hand' ? mm.div(Math.PI) : mm).round(1, Big.roundUp).toNumber();
   return isDiameter(diameter) ? diameter : undefined;
+}
+
+/** The least and the most that this method can measure, in whole millimetres. */
+export function plausibleRange({ method, unit }: Omit<Measure, 'value'>): [least: number, most: number] {
+  const factor = method === 'hand' ? Math.PI : 1;
+  const perUnit = unit === 'cm' ? 10 : 1;
+  return [Math.ceil(DIAMETER_MM.min * factor) / perUnit, Math.floor(DIAMETER_MM.max * factor) / perUnit];
 }
 
 function explainImplausible(measure: Measure): SizeAdvice<never> {
@@ -151,4 +159,18 @@ export function adviseSize<Size extends OfferedSize>(
   const soldOut = best.size.stock <= 0;
   const alternative = soldOut ? matches.find(({ size }) => size.stock > 0) : undefined;
   return { ...need, ...best, kind: 'recommended', soldOut, alternative };
+}
+
+/** The size to order on this advice: the recommended one, or the next up when that is sold out. */
+export function orderableMatch<Size>(advice: SizeAdvice<Size>): SizeMatch<Size> | undefined {
+  if (advice.kind !== 'recommended') return undefined;
+  return advice.soldOut ? advice.alternative : advice;
+}
+
+/** The size to remember or ask the shop for: the usual one, unless this bracelet comes in a closer one. */
+export function ownDiameter(advice: SizeAdvice<OfferedSize>): number | undefined {
+  if (advice.kind === 'implausible') return undefined;
+  return advice.kind === 'recommended'
+    ? Math.min(advice.usualMm, advice.size.innerDiameterMm)
+    : advice.usualMm;
 }

@@ -1,16 +1,17 @@
+import { isSameLine, type LineKey, type Pieces } from '@gold-shop/core/cartRules';
+import { MAX_CART_LINES } from '@gold-shop/core/catalogue';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface CartLine {
-  productId: string;
-  sizeId: string | null;
-  qty: number;
+export interface CartLine extends Pieces {
   /** As they were when added, so that a withdrawn product or size can still be named. */
   name: string;
   innerDiameterMm: number | null;
 }
 
-export type LineKey = Pick<CartLine, 'productId' | 'sizeId'>;
-type Quantity = LineKey & { qty: number };
+/** The stock of the product and size that pieces go to: their line never grows past it. */
+interface Cap {
+  stock: number;
+}
 
 interface CartState {
   lines: CartLine[];
@@ -20,41 +21,46 @@ interface CartState {
 
 const initialState: CartState = { lines: [], lastPurchaseId: null };
 
-export const isSameLine = (a: LineKey, b: LineKey): boolean =>
-  a.productId === b.productId && a.sizeId === b.sizeId;
-
 const lineIn = ({ lines }: CartState, key: LineKey): CartLine | undefined =>
   lines.find((line) => isSameLine(line, key));
+
+/** A quote takes only so many lines. */
+export const hasRoomFor = (lines: readonly LineKey[], key: LineKey): boolean =>
+  lines.length < MAX_CART_LINES || lines.some((line) => isSameLine(line, key));
 
 export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: {
-    addedToCart(state, { payload }: PayloadAction<CartLine>) {
-      const existing = lineIn(state, payload);
-      if (existing) existing.qty += payload.qty;
-      else state.lines.push(payload);
+    addedToCart(state, { payload: { stock, ...added } }: PayloadAction<CartLine & Cap>) {
+      const existing = lineIn(state, added);
+      const qty = Math.min(added.qty, stock - (existing?.qty ?? 0));
+      if (qty < 1 || !hasRoomFor(state.lines, added)) return;
+      if (existing) existing.qty += qty;
+      else state.lines.push({ ...added, qty });
     },
-    quantityChanged(state, { payload }: PayloadAction<Quantity>) {
+    quantityChanged(state, { payload }: PayloadAction<Pieces>) {
       const line = lineIn(state, payload);
       if (line) line.qty = payload.qty;
     },
     sizeChanged(
       state,
-      { payload }: PayloadAction<{ from: LineKey; sizeId: string; innerDiameterMm: number }>,
+      { payload }: PayloadAction<Cap & { from: LineKey; sizeId: string; innerDiameterMm: number }>,
     ) {
-      const { from, ...size } = payload;
+      const { from, stock, ...size } = payload;
       const [line, twin] = [lineIn(state, from), lineIn(state, { ...from, ...size })];
-      if (!line || line === twin) return;
-      if (!twin) return void Object.assign(line, size);
-      twin.qty += line.qty;
-      state.lines = state.lines.filter((other) => other !== line);
+      if (!line || line === twin || stock < 1) return;
+      Object.assign(line, size, { qty: Math.min(line.qty + (twin?.qty ?? 0), stock) });
+      state.lines = state.lines.filter((other) => other !== twin);
     },
     removedFromCart(state, { payload }: PayloadAction<LineKey>) {
       state.lines = state.lines.filter((line) => !isSameLine(line, payload));
     },
+    removalUndone(state, { payload: { line, index } }: PayloadAction<{ line: CartLine; index: number }>) {
+      if (!lineIn(state, line) && hasRoomFor(state.lines, line)) state.lines.splice(index, 0, line);
+    },
     /** Takes out what an order paid for, and leaves whatever was added since. */
-    purchased(state, { payload: order }: PayloadAction<{ id: string; lines: Quantity[] }>) {
+    purchased(state, { payload: order }: PayloadAction<{ id: string; lines: Pieces[] }>) {
       if (state.lastPurchaseId === order.id) return;
       state.lastPurchaseId = order.id;
       for (const sold of order.lines) {
@@ -66,4 +72,5 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { addedToCart, quantityChanged, sizeChanged, removedFromCart, purchased } = cartSlice.actions;
+export const { addedToCart, quantityChanged, sizeChanged, removedFromCart, removalUndone, purchased } =
+  cartSlice.actions;

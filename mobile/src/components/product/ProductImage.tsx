@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { SERVER_ADDRESS } from '../../platform/serverAddress';
+import { serverUrl } from '../../api/httpClient';
 import { usePalette } from '../../theme/PaletteContext';
 
 interface ProductImageProps {
@@ -26,7 +26,7 @@ export function ProductImage({
 }: ProductImageProps): ReactElement {
   const palette = usePalette();
   const [failedUri, setFailedUri] = useState<string>();
-  const uri = path ? SERVER_ADDRESS + (thumbnail ? thumbnailPath(path) : path) : undefined;
+  const uri = path ? serverUrl(thumbnail ? thumbnailPath(path) : path) : undefined;
   const access = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };

@@ -1,6 +1,21 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { favouritesApi } from '../../api/favourites';
+import { CartButton } from '../../components/CartButton';
+import { BrowsePrompt } from '../../components/product/BrowsePrompt';
+import { useWords } from '../../i18n/useWords';
+import { ProductGrid } from './ProductGrid';
 
 export function FavouritesScreen(): ReactElement {
-  return <Screen title="Favourites" />;
+  const { t } = useWords();
+  const query = favouritesApi.useFavouritesQuery();
+  return (
+    <ProductGrid
+      eyebrow={t('catalogue.favourites.eyebrow')}
+      title={t('catalogue.favourites.title')}
+      actions={<CartButton />}
+      query={query}
+      products={query.currentData}
+      empty={<BrowsePrompt icon="heart-outline" message={t('catalogue.favourites.empty')} />}
+    />
+  );
 }

@@ -1,6 +1,127 @@
-import type { ReactElement } from 'react';
+import type { Product } from '@gold-shop/core/api/products';
+import { caratOf, weightRange } from '@gold-shop/core/productPrice';
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { CartButton } from '../../components/CartButton';
+import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
+import { PriceNotice } from '../../components/notice/PriceNotice';
+import { gramsText } from '../../components/product/productWords';
+import { SpokenBanner } from '../../components/product/SpokenBanner';
+import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
 import { Screen } from '../../components/Screen';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../navigation/routes';
+import { Heart } from './Heart';
+import { Gallery } from './product/Gallery';
+import { PriceBreakdown, ProductFacts } from './product/ProductLedgers';
+import { PurchaseBar, QuantityRow } from './product/PurchaseControls';
+import { SizePicker } from './product/SizePicker';
+import { usePurchase } from './product/usePurchase';
+import { useScrollTo } from './product/useScrollTo';
+import { WithProduct } from './WithProduct';
 
-export function ProductScreen(): ReactElement {
-  return <Screen title="Product" />;
+// On a phone the picture leaves the first sizes in view.
+const GALLERY_HEIGHT = { narrow: 0.68, wide: 0.85 };
+
+interface ProductDetailProps {
+  product: Product;
+  sizeId: string | undefined;
+  onChooseSize(sizeId: string): void;
+}
+
+function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { measure, columnWidth } = useTwoColumns();
+  const [scrollRef, pickerRef, scrollToPicker] = useScrollTo();
+  const [refusals, setRefusals] = useState(0);
+  const isBracelet = product.category === 'bracelet';
+  const size = product.sizes.find(({ id, stock }) => id === sizeId && stock > 0);
+  const purchase = usePurchase(product, size);
+
+  const addToCart = (): void => {
+    Keyboard.dismiss();
+    if (size || !isBracelet) return purchase.add();
+    setRefusals(refusals + 1);
+    scrollToPicker();
+  };
+
+  const sizeProblem = !size && (refusals > 0 || sizeId !== undefined) && (
+    // Drawn anew, and so spoken again, at each refusal.
+    <SpokenBanner
+      key={refusals}
+      mood="down"
+      message={t(sizeId === undefined ? 'catalogue.sizes.required' : 'catalogue.sizes.chosenIsGone')}
+    />
+  );
+  const facts = <ProductFacts product={product} size={size} />;
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      measure={measure}
+      eyebrow={[
+        t(`catalogue.categories.${product.category}`),
+        t('common.carat', { carat: caratOf(product.purityMilli) }),
+        gramsText(words, ...weightRange(product, size)),
+      ].join(' · ')}
+      title={product.name}
+      actions={
+        <>
+          <Heart product={product} />
+          <CartButton />
+        </>
+      }
+      footer={<PurchaseBar product={product} size={size} purchase={purchase} onAdd={addToCart} />}
+    >
+      <FreshnessBanner />
+      <TwoColumns
+        first={
+          <>
+            <Gallery
+              key={columnWidth}
+              product={product}
+              width={columnWidth}
+              height={Math.round(columnWidth * GALLERY_HEIGHT[measure])}
+            />
+            {measure === 'wide' && facts}
+          </>
+        }
+        second={
+          <>
+            {isBracelet && (
+              <View ref={pickerRef} collapsable={false}>
+                <SizePicker
+                  product={product}
+                  chosen={size}
+                  onChoose={({ id }) => onChooseSize(id)}
+                  problem={sizeProblem}
+                />
+              </View>
+            )}
+            {product.stock > 0 && <QuantityRow purchase={purchase} />}
+            <PriceBreakdown product={product} size={size} />
+            <PriceNotice />
+            {measure === 'narrow' && facts}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+/** The chosen size is a route parameter, so that the size guide can set it on its way back. */
+export function ProductScreen({ route: { params }, navigation }: RouteProps<'Product'>): ReactElement {
+  return (
+    <WithProduct productId={params.productId} title={useWords().t('catalogue.product.title')}>
+      {(product) => (
+        <ProductDetail
+          key={product.id}
+          product={product}
+          sizeId={params.sizeId}
+          onChooseSize={(sizeId) => navigation.setParams({ sizeId })}
+        />
+      )}
+    </WithProduct>
+  );
 }

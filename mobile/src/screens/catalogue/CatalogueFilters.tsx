@@ -1,0 +1,82 @@
+import { CATEGORIES } from '@gold-shop/core/catalogue';
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { productsApi, type CatalogueFilter } from '../../api/products';
+import { mmText } from '../../components/product/productWords';
+import { useMySize } from '../../components/product/useMySize';
+import { Chips, type ChoiceProps } from '../../components/ui/Choices';
+import { Column } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import { useLayout } from '../../theme/layout';
+
+export type ChipFilter = Omit<CatalogueFilter, 'q'>;
+
+/** One row of chips that scrolls from edge to edge. */
+function ChipRail<Value>(choice: ChoiceProps<Value>): ReactElement {
+  const { gutter } = useLayout('wide');
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -gutter }}
+      contentContainerStyle={{ paddingHorizontal: gutter }}
+    >
+      <Chips inLine {...choice} />
+    </ScrollView>
+  );
+}
+
+function SizeFilter({
+  value,
+  onChange,
+}: Pick<ChoiceProps<number | undefined>, 'value' | 'onChange'>): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const mySizeMm = useMySize();
+  const { data: inStock = [] } = productsApi.useDiametersInStockQuery();
+  // The customer's own size comes first, and the chosen one keeps its chip after its last piece is sold.
+  const diameters = [...new Set([mySizeMm, ...inStock, value].flatMap((mm) => mm ?? []))];
+  const options = diameters.map((mm) => {
+    const size = mmText(words, mm);
+    return { value: mm, label: mm === mySizeMm ? t('catalogue.sizes.mineIs', { size }) : size };
+  });
+
+  return (
+    <Column gap="xs">
+      <Txt variant="eyebrow" tone="link" aria-hidden>
+        {t('catalogue.sizeInStock')}
+      </Txt>
+      <ChipRail
+        label={t('catalogue.sizeInStock')}
+        options={[{ value: undefined, label: t('catalogue.allSizes') }, ...options]}
+        value={value}
+        onChange={onChange}
+      />
+    </Column>
+  );
+}
+
+interface CatalogueFiltersProps {
+  filter: ChipFilter;
+  onChange(filter: ChipFilter): void;
+}
+
+export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps): ReactElement {
+  const { t } = useWords();
+  const categories = CATEGORIES.map((value) => ({ value, label: t(`catalogue.categories.${value}`) }));
+  return (
+    <Column gap="md">
+      <ChipRail
+        label={t('catalogue.category')}
+        options={[{ value: undefined, label: t('catalogue.all') }, ...categories]}
+        value={filter.category}
+        onChange={(category) => onChange({ category })}
+      />
+      {filter.category === 'bracelet' && (
+        <SizeFilter value={filter.size} onChange={(size) => onChange({ ...filter, size })} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Product, ProductSize } from '@gold-shop/core/api/products';
+import { listPrice, totalOfLines } from '@gold-shop/core/productPrice';
+import type { ReactElement } from 'react';
+import { mmText } from '../../../components/product/productWords';
+import { Button } from '../../../components/ui/Button';
+import { PinnedBar } from '../../../components/ui/PinnedBar';
+import { Column, Row } from '../../../components/ui/Stack';
+import { Stepper } from '../../../components/ui/Stepper';
+import { Txt } from '../../../components/ui/Txt';
+import { useWords } from '../../../i18n/useWords';
+import { useRestored } from '../../../store/hooks';
+import { useGramSell } from '../../../store/priceHooks';
+import type { Purchase } from './usePurchase';
+
+export function QuantityRow({ purchase }: { purchase: Purchase }): ReactElement {
+  const { t } = useWords();
+  return (
+    <Row>
+      <Column grow>
+        <Txt variant="strong">{t('common.quantity')}</Txt>
+        {purchase.inCart > 0 && (
+          <Txt variant="note" tone="secondary">
+            {t('catalogue.product.inCart', { qty: purchase.inCart })}
+          </Txt>
+        )}
+      </Column>
+      <Stepper
+        label={t('common.quantity')}
+        value={purchase.qty}
+        max={purchase.available}
+        onChange={purchase.setQty}
+      />
+    </Row>
+  );
+}
+
+interface PurchaseBarProps {
+  product: Product;
+  size: ProductSize | undefined;
+  purchase: Purchase;
+  onAdd(): void;
+}
+
+export function PurchaseBar({
+  product,
+  size,
+  purchase: { qty, available },
+  onAdd,
+}: PurchaseBarProps): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const gramSell = useGramSell();
+  const restored = useRestored('cart');
+  const offer = gramSell === undefined ? undefined : listPrice(gramSell, product, size);
+  const soldOut = product.stock <= 0;
+  const pieces = t('catalogue.pieces', { qty });
+  const choice = size ? `${mmText(words, size.innerDiameterMm)} · ${pieces}` : pieces;
+
+  return (
+    <PinnedBar
+      label={offer?.varies ? t('catalogue.fromPrice') : choice}
+      figure={offer && format.lira(totalOfLines([{ unitPrice: offer.price, qty }]))}
+      note={available === 0 && !soldOut ? t('catalogue.product.allInCart') : undefined}
+    >
+      <Button
+        kind="foil"
+        label={t(soldOut ? 'catalogue.stockLevels.sold_out' : 'catalogue.product.addToCart')}
+        busy={!restored}
+        disabled={available === 0}
+        onPress={onAdd}
+      />
+    </PinnedBar>
+  );
+}
