@@ -1,4 +1,4 @@
-import type { Alarm, AlarmChange, AlarmInput } from '@gold-shop/core/api/alarms';
+import type { Alarm, AlarmChange, AlarmInput, DeviceTokenInput } from '@gold-shop/core/api/alarms';
 import { itemsOf, shopApi } from './shopApi';
 
 export const alarmsApi = shopApi.injectEndpoints({
@@ -15,10 +15,23 @@ export const alarmsApi = shopApi.injectEndpoints({
     changeAlarm: build.mutation<Alarm, AlarmChange & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/alarms/${id}`, data }),
       invalidatesTags: ['Alarms'],
+      // A switch moves at once, and moves back if the change is refused.
+      onQueryStarted(change, { dispatch, queryFulfilled }): void {
+        const { undo } = dispatch(
+          alarmsApi.util.updateQueryData('alarms', undefined, (alarms) => {
+            const alarm = alarms.find(({ id }) => id === change.id);
+            if (alarm) alarm.active = change.active ?? alarm.active;
+          }),
+        );
+        queryFulfilled.catch(undo);
+      },
     }),
     deleteAlarm: build.mutation<void, string>({
       query: (id) => ({ method: 'DELETE', url: `/alarms/${id}` }),
       invalidatesTags: ['Alarms'],
+    }),
+    bindDevice: build.mutation<void, DeviceTokenInput>({
+      query: (data) => ({ method: 'PUT', url: '/device-token', data }),
     }),
   }),
 });

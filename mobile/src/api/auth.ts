@@ -16,13 +16,27 @@ export const authApi = shopApi.injectEndpoints({
     verifyCode: build.mutation<SignIn, VerifyRequest>({
       query: (data) => ({ method: 'POST', url: '/auth/verify', data }),
     }),
-    revokeSession: build.mutation<void, void>({
-      query: () => ({ method: 'POST', url: '/auth/sign-out', data: {} }),
+    revokeSession: build.mutation<void, string>({
+      query: (token) => ({
+        method: 'POST',
+        url: '/auth/sign-out',
+        data: {},
+        headers: { Authorization: `Bearer ${token}` },
+      }),
     }),
     profile: build.query<Profile, void>({ query: () => '/account', providesTags: ['Profile'] }),
     changeProfile: build.mutation<Profile, ProfileChange>({
       query: (data) => ({ method: 'PATCH', url: '/account', data }),
-      invalidatesTags: ['Profile'],
+      invalidatesTags: (changed) => (changed ? ['Profile'] : []),
+      // The e-mail switch moves at once, and moves back if the change fails.
+      onQueryStarted({ alarmEmails }, { dispatch, queryFulfilled }): void {
+        const { undo } = dispatch(
+          authApi.util.updateQueryData('profile', undefined, (profile) => {
+            profile.alarmEmails = alarmEmails ?? profile.alarmEmails;
+          }),
+        );
+        queryFulfilled.catch(undo);
+      },
     }),
     deleteAccount: build.mutation<void, void>({ query: () => ({ method: 'DELETE', url: '/account' }) }),
   }),

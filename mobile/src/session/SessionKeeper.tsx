@@ -5,6 +5,7 @@ import { sessionToken } from '../api/sessionToken';
 import { useWords } from '../i18n/useWords';
 import { useAppDispatch, useAppSelector, useRestored, useUser } from '../store/hooks';
 import { roleChanged } from '../store/session';
+import { becomeUser } from './sessionActions';
 
 /** Keeps the keychain, the role and the server's copy of the preferences in step with the session. */
 export function SessionKeeper(): null {
@@ -13,7 +14,8 @@ export function SessionKeeper(): null {
   const { language } = useWords();
   const theme = useAppSelector((state) => state.preferences.theme);
   const expired = useAppSelector((state) => state.session.expired);
-  const isVisitor = useUser() === null;
+  const userId = useUser()?.userId;
+  const isVisitor = userId === undefined;
   const restored = useRestored('session');
   const { currentData: profile } = authApi.useProfileQuery(undefined, { skip: isVisitor });
 
@@ -26,10 +28,13 @@ export function SessionKeeper(): null {
     if (expired) navigation.navigate('SignIn');
   }, [expired, navigation]);
 
-  const role = profile?.role;
   useEffect(() => {
-    if (role) dispatch(roleChanged(role));
-  }, [dispatch, role]);
+    if (!profile || !userId) return;
+    const { email, role } = profile;
+    // A browser's tabs share one token, so another tab may have signed someone else in.
+    if (profile.userId === userId) dispatch(roleChanged(role));
+    else dispatch(becomeUser({ userId: profile.userId, email, role }));
+  }, [dispatch, profile, userId]);
 
   // E-mails are written in the language the server has on record.
   const outOfStep = profile !== undefined && (profile.language !== language || profile.theme !== theme);

@@ -2,17 +2,26 @@ import type { SignIn } from '@gold-shop/core/api/accounts';
 import { authApi } from '../api/auth';
 import { sessionToken } from '../api/sessionToken';
 import { PRIVATE_TAGS, shopApi } from '../api/shopApi';
+import { pushChannel } from '../push/pushChannel';
 import type { AppThunk } from '../store/createAppStore';
-import { signedIn, signedOut } from '../store/session';
+import { signedIn, signedOut, type SessionUser } from '../store/session';
+
+/** Nothing fetched for another user stays in the cache. */
+export const becomeUser =
+  (user: SessionUser): AppThunk =>
+  (dispatch, getState) => {
+    const previous = getState().session.user;
+    dispatch(signedIn(user));
+    const isAnotherUser = previous !== null && previous.userId !== user.userId;
+    dispatch(isAnotherUser ? shopApi.util.resetApiState() : shopApi.util.invalidateTags([...PRIVATE_TAGS]));
+  };
 
 export const beginSession =
   ({ token, ...user }: SignIn): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const previous = getState().session.user;
+    if (getState().session.user?.userId !== user.userId) await pushChannel.unregister();
     await sessionToken.write(token);
-    dispatch(signedIn(user));
-    const isAnotherUser = previous !== null && previous.userId !== user.userId;
-    dispatch(isAnotherUser ? shopApi.util.resetApiState() : shopApi.util.invalidateTags([...PRIVATE_TAGS]));
+    dispatch(becomeUser(user));
   };
 
 /** Forgets the user on this device. The cart, portfolio and calculator stay. */
@@ -21,8 +30,9 @@ export const forgetSession = (): AppThunk => (dispatch) => {
   dispatch(shopApi.util.resetApiState());
 };
 
-/** Works offline too: the token is then only deleted here. */
+/** Takes effect here before the server is told, so a slow or missing network cannot hold it up. */
 export const endSession = (): AppThunk<Promise<void>> => async (dispatch) => {
-  await dispatch(authApi.endpoints.revokeSession.initiate(undefined, { track: false }));
+  const token = await sessionToken.read().catch(() => null);
   dispatch(forgetSession());
+  if (token) void dispatch(authApi.endpoints.revokeSession.initiate(token, { track: false }));
 };

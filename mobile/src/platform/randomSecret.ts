@@ -1,0 +1,1 @@
+export { randomUUID as randomSecret } from 'expo-crypto';

@@ -1,0 +1,15 @@
+import { randomSecret } from '../platform/randomSecret';
+import { secureStorage } from '../platform/secureStorage';
+
+const KEY = 'device-token';
+
+/** The secret that opens this device's inbox, and nothing else. */
+export const deviceToken = {
+  read: (): Promise<string | null> => secureStorage.read(KEY),
+  async create(): Promise<string> {
+    const token = randomSecret();
+    await secureStorage.write(KEY, token);
+    return token;
+  },
+  remove: (): Promise<void> => secureStorage.remove(KEY),
+};
