@@ -1,6 +1,86 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { MAX_ACTIVE_ALARMS } from '@gold-shop/core/api/alarms';
+import { useState, type ReactElement } from 'react';
+import { alarmsApi } from '../../api/alarms';
+import { ListScreen } from '../../components/ListScreen';
+import { Loaded } from '../../components/Loaded';
+import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
+import { PriceNotice } from '../../components/notice/PriceNotice';
+import { Empty } from '../../components/ui/Empty';
+import { IconButton } from '../../components/ui/IconButton';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { refreshPrices } from '../../store/prices';
+import { useLayout } from '../../theme/layout';
+import { AlarmCard } from './AlarmCard';
+import { DeliverySection } from './DeliverySection';
+import { PermissionBanner } from './PermissionBanner';
 
-export function AlarmsScreen(): ReactElement {
-  return <Screen title="Alarms" />;
+export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactElement {
+  const { t } = useWords();
+  const dispatch = useAppDispatch();
+  const { wide } = useLayout();
+  const query = alarmsApi.useAlarmsQuery();
+  const [changeAlarm] = alarmsApi.useChangeAlarmMutation();
+  const [refusal, setRefusal] = useState<{ id: string; error: unknown }>();
+  const alarms = query.currentData ?? [];
+  const active = alarms.filter((alarm) => alarm.active).length;
+
+  const openEditor = (alarmId?: string): void => {
+    setRefusal(undefined);
+    navigation.navigate('AlarmEdit', alarmId ? { alarmId } : undefined);
+  };
+  const switchAlarm = async (id: string, on: boolean): Promise<void> => {
+    setRefusal(undefined);
+    const { error } = await changeAlarm({ id, active: on });
+    if (error) setRefusal({ id, error });
+  };
+  const toPrices = {
+    label: t('alarms.toPrices'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Prices' }),
+  };
+
+  return (
+    <ListScreen
+      title={t('alarms.title')}
+      measure={wide ? 'wide' : 'narrow'}
+      actions={<IconButton icon="add" label={t('alarms.add')} onPress={() => openEditor()} />}
+      onRefresh={() => Promise.all([query.refetch(), dispatch(refreshPrices())])}
+      before={
+        <Loaded query={query}>
+          {() =>
+            alarms.length === 0 ? (
+              <Empty icon="notifications-outline" message={t('alarms.empty')} action={toPrices} />
+            ) : (
+              <>
+                <PermissionBanner />
+                <FreshnessBanner />
+                <Txt variant="eyebrow" tone="link" role="heading">
+                  {t('alarms.activeOfLimit', { active, limit: MAX_ACTIVE_ALARMS })}
+                </Txt>
+              </>
+            )
+          }
+        </Loaded>
+      }
+      items={alarms}
+      columns={wide ? 2 : 1}
+      keyOf={({ id }) => id}
+      renderItem={(alarm) => (
+        <AlarmCard
+          alarm={alarm}
+          error={refusal?.id === alarm.id ? refusal.error : undefined}
+          onOpen={() => openEditor(alarm.id)}
+          onSwitch={(on) => switchAlarm(alarm.id, on)}
+        />
+      )}
+      after={
+        <>
+          {alarms.length > 0 && <PriceNotice />}
+          {query.currentData && <DeliverySection />}
+        </>
+      }
+    />
+  );
 }

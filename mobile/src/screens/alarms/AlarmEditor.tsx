@@ -1,0 +1,118 @@
+import type { Alarm } from '@gold-shop/core/api/alarms';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { alarmsApi } from '../../api/alarms';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
+import { PriceNotice } from '../../components/notice/PriceNotice';
+import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { PinnedBar } from '../../components/ui/PinnedBar';
+import { Column } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../navigation/routes';
+import { usePrompts } from '../../providers/Prompts';
+import { askPermissionOnce } from '../../push/permission';
+import { AlarmSentence } from './AlarmSentence';
+import { LivePrice } from './LivePrice';
+import { RefusalBanner } from './RefusalBanner';
+import { TargetFields } from './TargetFields';
+import { useAlarmForm, type AlarmDraft } from './useAlarmForm';
+import { WatchedFields } from './WatchedFields';
+import { sentenceText } from './wording';
+
+export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existing?: Alarm }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const navigation = useNavigation<RouteProps<'AlarmEdit'>['navigation']>();
+  const { confirm, toast } = usePrompts();
+  const alarmForm = useAlarmForm(initial);
+  const { form, draft, complete } = alarmForm;
+  const [createAlarm] = alarmsApi.useCreateAlarmMutation();
+  const [changeAlarm] = alarmsApi.useChangeAlarmMutation();
+  const [deleteAlarm, deletion] = alarmsApi.useDeleteAlarmMutation();
+  const [error, setError] = useState<unknown>();
+  const [finished, setFinished] = useState(false);
+  const { isDirty, isSubmitting } = form.formState;
+  const busy = isSubmitting || deletion.isLoading || finished;
+  const isOnTop = useIsFocused();
+
+  useLeaveGuard(isDirty && !finished);
+  useEffect(() => {
+    // The list shows the alarm, and says so if this device cannot notify.
+    if (finished && isOnTop) navigation.popTo('Alarms');
+  }, [finished, isOnTop, navigation]);
+  useEffect(
+    () => form.subscribe({ formState: { values: true }, callback: () => setError(undefined) }),
+    [form],
+  );
+
+  const settle = (refusal: unknown, done: string): void => {
+    setError(refusal);
+    if (refusal) return;
+    toast(done);
+    setFinished(true);
+  };
+  const saveAs = (id: string | undefined): Promise<void> =>
+    form.handleSubmit(async (condition) => {
+      Keyboard.dismiss();
+      const alarm = { ...condition, active: true };
+      const reply = await (id ? changeAlarm({ id, ...alarm }) : createAlarm(alarm));
+      settle(reply.error, t('alarms.edit.saved'));
+      // The alarm is saved whatever the answer, and the list's banner offers the question again.
+      if (reply.data) askPermissionOnce().catch(() => {});
+    })();
+  const askAndDelete = async (alarm: Alarm): Promise<void> => {
+    const agreed = await confirm({
+      title: t('alarms.edit.deleteQuestion'),
+      body: sentenceText(words, alarm),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) settle((await deleteAlarm(alarm.id)).error, t('alarms.edit.deleted'));
+  };
+
+  const note = error ? (
+    <RefusalBanner error={error} onRetarget={existing ? undefined : saveAs} />
+  ) : (
+    complete && <AlarmSentence alarm={complete} />
+  );
+  return (
+    <Screen
+      title={t(existing ? 'alarms.edit.title' : 'alarms.add')}
+      actions={
+        existing && (
+          <IconButton
+            icon="trash-outline"
+            label={t('alarms.edit.delete')}
+            disabled={busy}
+            onPress={() => askAndDelete(existing)}
+          />
+        )
+      }
+      band={<LivePrice watched={draft} />}
+      footer={
+        <PinnedBar note={note}>
+          <Button
+            label={t(existing?.active === false ? 'alarms.edit.saveAndEnable' : 'common.save')}
+            busy={busy}
+            onPress={() => saveAs(existing?.id)}
+          />
+        </PinnedBar>
+      }
+    >
+      <FreshnessBanner />
+      <Column gap="md">
+        <WatchedFields {...alarmForm} />
+        <TargetFields {...alarmForm} />
+        <Txt variant="note" tone="secondary">
+          {t('alarms.edit.firesOnce')}
+        </Txt>
+      </Column>
+      <PriceNotice />
+    </Screen>
+  );
+}

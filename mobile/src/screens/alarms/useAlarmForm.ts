@@ -1,0 +1,40 @@
+import { alarmInputSchema, type AlarmCondition } from '@gold-shop/core/api/alarms';
+import type { Currency, ItemId } from '@gold-shop/core/items';
+import { useRef } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useSchemaForm } from '../../components/form/useSchemaForm';
+
+export type AlarmDraft = Omit<AlarmCondition, 'target'> & { target: number | null };
+
+export interface AlarmForm {
+  form: UseFormReturn<AlarmDraft, unknown, AlarmCondition>;
+  draft: AlarmDraft;
+  /** The draft, once it is an alarm that could be saved. */
+  complete: AlarmCondition | undefined;
+  change(fields: Partial<AlarmDraft>): void;
+  watchInstead(itemId: ItemId, currency: Currency): void;
+}
+
+export function useAlarmForm(initial: AlarmDraft): AlarmForm {
+  const form = useSchemaForm<AlarmDraft, AlarmCondition>(alarmInputSchema, initial);
+  const draft = { ...initial, ...useWatch({ control: form.control }) };
+  const targetsSetAside = useRef(new Map<string, number | null>());
+
+  const change = (fields: Partial<AlarmDraft>): void => {
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    for (const [name, value] of Object.entries(fields))
+      form.setValue(name as keyof AlarmDraft, value, options);
+  };
+
+  return {
+    form,
+    draft,
+    complete: alarmInputSchema.safeParse(draft).data,
+    change,
+    // A target means nothing for another price. It comes back if the user does.
+    watchInstead(itemId, currency) {
+      targetsSetAside.current.set(draft.itemId + draft.currency, draft.target);
+      change({ itemId, currency, target: targetsSetAside.current.get(itemId + currency) ?? null });
+    },
+  };
+}
