@@ -100,6 +100,10 @@ export const orderQuerySchema = z.object({
     .describe("The previous page's `next`"),
 });
 
+export const ownOrderQuerySchema = orderQuerySchema.extend({
+  quoteId: idField.optional().describe('Only the order that this quote became, if it became one'),
+});
+
 export const staffOrderQuerySchema = orderQuerySchema.extend({
   status: status.optional(),
   refund: z.literal('due').optional(),

@@ -41,14 +41,14 @@ dl{margin:16px 0;padding:4px 16px;background:var(--card);border:1px solid var(--
 dl div{display:flex;justify-content:space-between;gap:16px;padding:10px 0}
 dl div+div{border-top:1px solid var(--rule)}
 dd{margin:0;font-weight:600;text-align:right}
-button{display:block;width:100%;min-height:48px;margin-top:10px;padding:10px 16px;border:1px solid var(--rule);border-radius:14px;background:var(--card);color:inherit;font:inherit;font-weight:600;cursor:pointer}
-button.main{border-color:var(--fill);background:var(--fill);color:#fff}
-button:active{opacity:.75}`;
+button,a{display:block;width:100%;min-height:48px;margin-top:10px;padding:11px 16px;text-align:center;text-decoration:none;border:1px solid var(--rule);border-radius:14px;background:var(--card);color:inherit;font:inherit;font-weight:600;cursor:pointer}
+.main{border-color:var(--fill);background:var(--fill);color:#fff}
+button:active,a:active{opacity:.75}`;
 
 const SUBMIT_SCRIPT = 'document.forms[0].submit()';
 
 const allow = (inline: string): string => `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
-const POLICY = `default-src 'none'; style-src ${allow(STYLE)}; script-src ${allow(SUBMIT_SCRIPT)}; base-uri 'none'`;
+const POLICY = `default-src 'none'; style-src ${allow(STYLE)}; script-src ${allow(SUBMIT_SCRIPT)}; base-uri 'none'; frame-ancestors 'none'`;
 
 /** Sends itself on; the button is for a browser without scripts. */
 export function selfPostingForm({ action, fields }: SignedForm, label: string, charset = 'UTF-8'): Markup {
@@ -59,12 +59,16 @@ export function selfPostingForm({ action, fields }: SignedForm, label: string, c
 <noscript><button class="main">${label}</button></noscript></form><script>${{ source: SUBMIT_SCRIPT }}</script>`;
 }
 
+export function mainLink(address: string, label: string): Markup {
+  return markup`<a class="main" href="${address}">${label}</a>`;
+}
+
 export function factList(facts: readonly (readonly [label: string, value: string])[]): Markup {
   return markup`<dl>${facts.map(([label, value]) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
 export interface Page {
-  /** The shop's pages may be framed by the shop alone, the sandbox bank's by anyone. */
+  /** Each has its own colours. */
   owner: 'shop' | 'bank';
   language: Language;
   eyebrow: string;
@@ -79,7 +83,7 @@ export function sendPage(reply: FastifyReply, { owner, language, eyebrow, title,
 <header><p>${eyebrow}</p><h1>${title}</h1></header><main>${body}</main></body></html>`;
   return reply
     .type('text/html; charset=utf-8')
-    .header('content-security-policy', owner === 'shop' ? `${POLICY}; frame-ancestors 'self'` : POLICY)
+    .header('content-security-policy', POLICY)
     .header('referrer-policy', 'origin')
     .send(page.source);
 }

@@ -1,10 +1,10 @@
 import { idParams } from '@gold-shop/core/api/fields';
 import {
   orderPageSchema,
-  orderQuerySchema,
   orderRequestSchema,
   orderSchema,
   orderTermsSchema,
+  ownOrderQuerySchema,
   quoteRequestSchema,
   quoteSchema,
 } from '@gold-shop/core/api/orders';
@@ -80,12 +80,17 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
       config,
       schema: {
         summary: 'Your orders, newest first',
-        querystring: orderQuerySchema,
+        querystring: ownOrderQuerySchema,
         response: { 200: orderPageSchema },
       },
     },
     async (request) => {
-      const { items, next } = await listOrders(db, eq(orders.userId, callerOf(request).id), request.query);
+      const { quoteId, ...page } = request.query;
+      const wanted = and(
+        eq(orders.userId, callerOf(request).id),
+        quoteId ? eq(orders.quoteId, quoteId) : undefined,
+      );
+      const { items, next } = await listOrders(db, wanted, page);
       return { items: items.map((order) => toOrder(order, services)), next };
     },
   );

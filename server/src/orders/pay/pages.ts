@@ -1,7 +1,8 @@
 import { formatterFor } from '@gold-shop/core/format';
 import { toCapitals, type Language } from '@gold-shop/core/language';
+import { PHONE_APP_ROOT } from '@gold-shop/core/payment';
 import type { SignedForm } from '../../gateway/gateway';
-import { factList, markup, selfPostingForm, type Markup, type Page } from '../../gateway/page';
+import { factList, mainLink, markup, selfPostingForm, type Markup, type Page } from '../../gateway/page';
 import type { OrderRow } from '../records';
 
 const EN = {
@@ -16,7 +17,8 @@ const EN = {
   failed: 'Payment not completed',
   cancelled: 'Order cancelled',
   expired: 'This payment link has expired',
-  backToApp: 'You can close this page. The app shows your order and what to do next.',
+  seeApp: 'The app shows your order and what to do next.',
+  backToApp: 'Return to the app',
 };
 
 const TEXTS: Record<Language, typeof EN> = {
@@ -33,11 +35,15 @@ const TEXTS: Record<Language, typeof EN> = {
     failed: 'Ödeme tamamlanmadı',
     cancelled: 'Sipariş iptal edildi',
     expired: 'Bu ödeme bağlantısının süresi doldu',
-    backToApp: 'Bu sayfayı kapatabilirsiniz. Siparişinizi ve sonraki adımı uygulamada görebilirsiniz.',
+    seeApp: 'Siparişinizi ve sonraki adımı uygulamada görebilirsiniz.',
+    backToApp: 'Uygulamaya dön',
   },
 };
 
 type Title = keyof typeof EN;
+
+/** The app's screen for a payment. Without an order it is the first screen, where the app picks its own up. */
+export const resultScreen = (orderId?: string): string => (orderId ? `orders/${orderId}/result` : '');
 
 function shopPage(shopName: string, language: Language, title: Title, body: Markup): Page {
   const eyebrow = toCapitals(shopName || TEXTS[language].payment, language);
@@ -63,17 +69,16 @@ export function paymentPage(shopName: string, order: OrderRow, form: SignedForm)
   return shopPage(shopName, order.language, 'toBank', body);
 }
 
+/** The app's web view closes before this shows. A bank's own app may open it in the phone's browser instead. */
 export function resultPage(shopName: string, order: OrderRow, title = outcomeOf(order)): Page {
-  return shopPage(
-    shopName,
-    order.language,
-    title,
-    markup`${receipt(order)}<p>${TEXTS[order.language].backToApp}</p>`,
-  );
+  const { seeApp, backToApp } = TEXTS[order.language];
+  const wayBack = mainLink(PHONE_APP_ROOT + resultScreen(order.id), backToApp);
+  return shopPage(shopName, order.language, title, markup`${receipt(order)}<p>${seeApp}</p>${wayBack}`);
 }
 
 /** Without an order, the reader's language is unknown too. */
 export function unknownOrderPage(shopName: string, title: 'checking' | 'expired'): Page {
-  const body = markup`<p>${TEXTS.tr.backToApp}</p><p lang="en">${EN[title]}. ${EN.backToApp}</p>`;
+  const wayBack = mainLink(PHONE_APP_ROOT, `${TEXTS.tr.backToApp} · ${EN.backToApp}`);
+  const body = markup`<p>${TEXTS.tr.seeApp}</p><p lang="en">${EN[title]}. ${EN.seeApp}</p>${wayBack}`;
   return shopPage(shopName, 'tr', title, body);
 }

@@ -179,7 +179,7 @@ test('markup stays text in pages and e-mails, and nothing the customer typed goe
   const order = await ok(buyer.order(await ok(buyer.quote(lineOf(product))), { language: 'en' }));
 
   const page = await openPage(order.paymentUrl);
-  expect(page.headers.get('content-security-policy')).toContain("frame-ancestors 'self'");
+  expect(page.headers.get('content-security-policy')).toContain("frame-ancestors 'none'");
   expect(Object.values(page.form.fields).join('')).toMatch(/^[\w+/=:.-]+$/);
   expect((await reachBank(order)).page.html).toContain('This is a sandbox');
   for (const { html } of [page, await pay(order)]) {

@@ -1,88 +1,82 @@
-import { idField } from '@gold-shop/core/api/fields';
-import { LRUCache } from 'lru-cache';
+import { FROM_WEB_APP, PAYMENT_RESULT_PATH } from '@gold-shop/core/payment';
 import { z } from 'zod';
 import type { Gateway } from '../../gateway/gateway';
 import { sendPage } from '../../gateway/page';
 import type { Api } from '../../http/api';
-import { Refusal } from '../../http/refusal';
 import type { Services } from '../../services';
 import { isPayable, PAYMENT_PAGE_PATH } from '../present';
-import { findOrder, type OrderRecord } from '../records';
 import type { Settlement } from '../settlement';
-import { couldChange, isForAmountOf } from '../verdict';
-import { paymentPage, resultPage, unknownOrderPage } from './pages';
+import { paymentPage, resultPage, resultScreen, unknownOrderPage } from './pages';
+import { createResultTaker, orderNamed, type ResultTaker } from './results';
 
 const RETURN_PATH = '/pay/return';
 const CALLBACK_PATH = '/pay/callback';
-const RESULT_PATH = '/pay/result';
 const FORM_BODY_LIMIT = 64 * 1024;
-// A signed result can be replayed without end, and each one would cost a call to the bank.
-const MAX_RESULTS_A_MINUTE = 30;
 
-function registerPages(
+const config = { access: 'public' } as const;
+
+const inWebApp = (orderId?: string): string => `/app/${resultScreen(orderId)}`;
+const onResultPage = (orderId?: string): string => PAYMENT_RESULT_PATH + (orderId ? `?order=${orderId}` : '');
+
+/** The way to the bank and back. A browser that left the web app takes one of its own, which ends there again. */
+function registerRoundTrip(
   app: Api,
-  { db, now, store, settings }: Services,
+  { db, now, store, settings, log }: Services,
   gateway: Gateway,
-  settlement: Settlement,
+  takeResult: ResultTaker,
+  fromWebApp: boolean,
 ): void {
-  const config = { access: 'public' } as const;
-  const recentResults = new LRUCache<string, number>({ max: 10_000, ttl: 60_000, noUpdateTTL: true });
-  const shopName = async (): Promise<string> => (await store.get()).name;
-  const orderNamed = async (id: string | undefined): Promise<OrderRecord | undefined> =>
-    id && idField.safeParse(id).success ? findOrder(db, id) : undefined;
-
-  const takeResult = async (body: unknown): Promise<{ orderId?: string; refusal?: Refusal }> => {
-    const posted = Buffer.isBuffer(body) ? gateway.readResult(body) : undefined;
-    const order = await orderNamed(posted?.orderId);
-    if (!posted || !order) {
-      return {
-        refusal: new Refusal(
-          'callback_invalid',
-          'This is not a result that the bank signed for an order here.',
-        ),
-      };
-    }
-    const orderId = order.id;
-    if (couldChange(order, posted)) {
-      const count = (recentResults.get(orderId) ?? 0) + 1;
-      recentResults.set(orderId, count);
-      if (count > MAX_RESULTS_A_MINUTE) {
-        return { orderId, refusal: new Refusal('rate_limited', 'Too many results for this order.') };
-      }
-      await settlement.settle(orderId, { posted });
-    }
-    if (isForAmountOf(order, posted)) return { orderId };
-    return { orderId, refusal: new Refusal('callback_invalid', "The amount is not this order's total.") };
-  };
+  const suffix = fromWebApp ? FROM_WEB_APP : '';
+  const ending = fromWebApp ? ', for the web app' : '';
 
   app.get(
-    `${PAYMENT_PAGE_PATH}/:id`,
+    `${PAYMENT_PAGE_PATH}/:id${suffix}`,
     {
       config,
       schema: {
-        summary: "An order's paymentUrl: the signed form for the bank",
+        summary: `An order's paymentUrl: the signed form for the bank${ending}`,
         params: z.object({ id: z.string() }),
       },
     },
     async ({ params }, reply) => {
-      const [order, name] = [await orderNamed(params.id), await shopName()];
-      if (!order) return sendPage(reply.code(404), unknownOrderPage(name, 'expired'));
-      if (!isPayable(order, now())) {
-        return sendPage(
-          reply.code(410),
-          resultPage(name, order, order.status === 'pending_payment' ? 'expired' : undefined),
-        );
+      const [order, { name }] = [await orderNamed(db, params.id), await store.get()];
+      if (order && isPayable(order, now())) {
+        const form = gateway.paymentForm({
+          orderId: order.id,
+          amount: order.total,
+          language: order.language,
+          returnUrl: settings.publicUrl + RETURN_PATH + suffix,
+          callbackUrl: settings.publicUrl + CALLBACK_PATH,
+        });
+        return sendPage(reply, paymentPage(name, order, form));
       }
-      const form = gateway.paymentForm({
-        orderId: order.id,
-        amount: order.total,
-        language: order.language,
-        returnUrl: settings.publicUrl + RETURN_PATH,
-        callbackUrl: settings.publicUrl + CALLBACK_PATH,
-      });
-      return sendPage(reply, paymentPage(name, order, form));
+      if (fromWebApp) return reply.redirect(inWebApp(order?.id), 303);
+      if (!order) return sendPage(reply.code(404), unknownOrderPage(name, 'expired'));
+      const title = order.status === 'pending_payment' ? 'expired' : undefined;
+      return sendPage(reply.code(410), resultPage(name, order, title));
     },
   );
+
+  // The customer may have paid whatever arrives here, so this never ends in an error page.
+  // A GET is a bank's own "back to the shop" link, which brings no result.
+  for (const method of ['POST', 'GET']) {
+    app.route({
+      method,
+      url: RETURN_PATH + suffix,
+      config,
+      schema: { summary: `The browser returns from the bank${ending}` },
+      async handler({ body }, reply) {
+        const taken = await takeResult(body).catch((err: unknown) => log.error({ err }, 'result not taken'));
+        return reply.redirect((fromWebApp ? inWebApp : onResultPage)(taken?.orderId), 303);
+      },
+    });
+  }
+}
+
+function registerPages(app: Api, services: Services, gateway: Gateway, settlement: Settlement): void {
+  const { db, store } = services;
+  const takeResult = createResultTaker(db, gateway, settlement);
+  for (const fromWebApp of [false, true]) registerRoundTrip(app, services, gateway, takeResult, fromWebApp);
 
   app.post(
     CALLBACK_PATH,
@@ -94,18 +88,8 @@ function registerPages(
     },
   );
 
-  // The customer may have paid even where the result cannot be verified, so this never ends in an error page.
-  app.post(
-    RETURN_PATH,
-    { config, schema: { summary: 'The browser returns from the bank' } },
-    async ({ body }, reply) => {
-      const { orderId } = await takeResult(body);
-      return reply.redirect(orderId ? `${RESULT_PATH}?order=${orderId}` : RESULT_PATH, 303);
-    },
-  );
-
   app.get(
-    RESULT_PATH,
+    PAYMENT_RESULT_PATH,
     {
       config,
       schema: {
@@ -114,7 +98,7 @@ function registerPages(
       },
     },
     async ({ query }, reply) => {
-      const [order, name] = [await orderNamed(query.order), await shopName()];
+      const [order, { name }] = [await orderNamed(db, query.order), await store.get()];
       return sendPage(reply, order ? resultPage(name, order) : unknownOrderPage(name, 'checking'));
     },
   );

@@ -1,0 +1,47 @@
+import { idField } from '@gold-shop/core/api/fields';
+import { LRUCache } from 'lru-cache';
+import type { Queryable } from '../../db/database';
+import type { Gateway } from '../../gateway/gateway';
+import { Refusal } from '../../http/refusal';
+import { findOrder, type OrderRecord } from '../records';
+import type { Settlement } from '../settlement';
+import { couldChange, isForAmountOf } from '../verdict';
+
+// A signed result can be replayed without end, and each one would cost a call to the bank.
+const MAX_RESULTS_A_MINUTE = 30;
+
+/** For an id that came from outside, and may be any text. */
+export async function orderNamed(db: Queryable, id: string | undefined): Promise<OrderRecord | undefined> {
+  return id && idField.safeParse(id).success ? findOrder(db, id) : undefined;
+}
+
+export type ResultTaker = (body: unknown) => Promise<{ orderId?: string; refusal?: Refusal }>;
+
+/** Takes a posted result, from the bank or from a browser, as a prompt to ask the bank. */
+export function createResultTaker(db: Queryable, gateway: Gateway, settlement: Settlement): ResultTaker {
+  const recentResults = new LRUCache<string, number>({ max: 10_000, ttl: 60_000, noUpdateTTL: true });
+
+  return async (body) => {
+    const posted = Buffer.isBuffer(body) ? gateway.readResult(body) : undefined;
+    const order = await orderNamed(db, posted?.orderId);
+    if (!posted || !order) {
+      return {
+        refusal: new Refusal(
+          'callback_invalid',
+          'This is not a result that the bank signed for an order here.',
+        ),
+      };
+    }
+    const orderId = order.id;
+    if (couldChange(order, posted)) {
+      const count = (recentResults.get(orderId) ?? 0) + 1;
+      recentResults.set(orderId, count);
+      if (count > MAX_RESULTS_A_MINUTE) {
+        return { orderId, refusal: new Refusal('rate_limited', 'Too many results for this order.') };
+      }
+      await settlement.settle(orderId, { posted });
+    }
+    if (isForAmountOf(order, posted)) return { orderId };
+    return { orderId, refusal: new Refusal('callback_invalid', "The amount is not this order's total.") };
+  };
+}
