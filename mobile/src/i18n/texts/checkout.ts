@@ -1,3 +1,145 @@
 import type { Texts } from '../pairs';
 
-export const checkout = {} satisfies Texts;
+export const checkout = {
+  title: ['Siparişi tamamla', 'Checkout'],
+  emptyCart: ['Sepetiniz boş.', 'Your cart is empty.'],
+  toCatalogue: ['Kataloğa dön', 'Back to the catalogue'],
+  toCart: ['Sepete dön', 'Back to the cart'],
+  toShop: ['Mağazaya ulaşın', 'Contact the shop'],
+  delivery: ['Teslimat adresi', 'Delivery address'],
+  summary: ['Sipariş özeti', 'Your order'],
+  allIncluded: [
+    'Vergi ve kargo dahildir. Kartınızdan tek çekim yapılır.',
+    'Tax and shipping are included. Your card is charged in a single payment.',
+  ],
+  cardAtBank: [
+    'Kart bilgilerinizi bankanın 3D Secure sayfasına girersiniz; mağaza bunları görmez.',
+    "You enter your card on the bank's 3D Secure page. The shop never sees it.",
+  ],
+  pay: ['Ödeme yap', 'Pay'],
+  obliges: ['Bu sipariş ödeme yükümlülüğü doğurur.', 'Placing this order obliges you to pay.'],
+  acceptsTerms: ['Satış koşullarını kabul etmiş olursunuz.', 'You accept the sale terms.'],
+  addressNeeded: ['Ödemek için bir teslimat adresi ekleyin.', 'Add a delivery address to pay.'],
+  addressGone: [
+    'Seçtiğiniz adres silinmiş. Teslimat adresini kontrol edip tekrar deneyin.',
+    'The address you chose has been deleted. Check the delivery address and try again.',
+  ],
+  safeToRepeat: [
+    'Kartınızdan para çekilmedi. Güvenle tekrar deneyebilirsiniz.',
+    'Nothing was charged. It is safe to try again.',
+  ],
+  lock: {
+    fixed: ['Bu tutar 60 saniye boyunca sabittir', 'This total is fixed for 60 seconds'],
+    expired: [
+      'Süre doldu. Ödemeden önce güncel tutarı göreceksiniz.',
+      'Time is up. You will see the current total before you pay.',
+    ],
+    seconds: ['{{seconds}} sn', '{{seconds}} s'],
+    fixedTotal: ['Sabit tutar', 'Fixed total'],
+    lastTotal: ['Son tutar', 'Last total'],
+  },
+  renewal: {
+    title: ['Yeni tutarı onaylayın', 'Confirm the new total'],
+    body: [
+      'Süre dolduğu için tutar güncel altın fiyatıyla yeniden hesaplandı.',
+      'The time ran out, so the total was worked out again at the current gold price.',
+    ],
+    before: ['Önceki tutar', 'Old total'],
+    after: ['Yeni tutar', 'New total'],
+    difference: ['Fark', 'Difference'],
+    same: ['Değişmedi', 'No change'],
+    confirm: ['Onayla ve öde', 'Confirm and pay'],
+  },
+  address: {
+    add: ['Adres ekle', 'Add address'],
+    addTitle: ['Yeni adres', 'New address'],
+    editTitle: ['Adresi düzenle', 'Edit address'],
+    editNamed: ['Adresi düzenle: {{place}}', 'Edit address: {{place}}'],
+    fullName: ['Alıcının adı soyadı', "Recipient's full name"],
+    phone: ['Telefon', 'Phone'],
+    phoneHint: ['Kargo bu numaradan ulaşır', 'The carrier calls this number'],
+    city: ['İl', 'Province'],
+    district: ['İlçe', 'District'],
+    line: ['Açık adres', 'Street address'],
+    lineHint: ['Mahalle, cadde ya da sokak, bina ve daire no', 'Neighbourhood, street, building and flat'],
+    postcode: ['Posta kodu (isteğe bağlı)', 'Postcode (optional)'],
+    delete: ['Adresi sil', 'Delete address'],
+    deleteTitle: ['Bu adres silinsin mi?', 'Delete this address?'],
+    deleteBody: [
+      'Verdiğiniz siparişler yine bu adrese gönderilir.',
+      'Orders you have already placed are still sent there.',
+    ],
+  },
+  legal: {
+    heading: ['Ödemeden önce okuyun', 'Read before you pay'],
+    saleTerms: ['Satış koşulları', 'Sale terms'],
+    privacyNotice: ['Aydınlatma metni', 'Privacy notice'],
+    asSold: ['Sipariş anındaki metin', 'As when the order was placed'],
+    none: ['Mağaza bu metni girmemiş.', 'The shop has not entered this text.'],
+  },
+  bank: {
+    title: ['3D Secure', '3D Secure'],
+    opening: ['Banka sayfası açılıyor', "Opening the bank's page"],
+  },
+  cancel: {
+    title: ['Ödemeden vazgeçilsin mi?', 'Cancel this payment?'],
+    body: [
+      'Önce bankaya sorarız. Ödeme gerçekleştiyse siparişiniz geçerli kalır; gerçekleşmediyse iptal edilir ve sepetiniz korunur.',
+      'We ask the bank first. If the payment went through, your order stands. If not, the order is cancelled and your cart stays as it is.',
+    ],
+    open: ['Ödemeden vazgeç', 'Cancel the payment'],
+    confirm: ['Evet, vazgeç', 'Yes, cancel it'],
+    stay: ['Hayır, devam et', 'No, carry on'],
+  },
+  result: {
+    order: ['Sipariş #{{number}}', 'Order #{{number}}'],
+    missing: ['Sipariş bulunamadı', 'Order not found'],
+    titles: {
+      checking: ['Ödemeniz kontrol ediliyor', 'Checking your payment'],
+      unopened: ['Siparişiniz ödeme bekliyor', 'Your order awaits payment'],
+      paid: ['Ödemeniz alındı', 'Payment received'],
+      failed: ['Ödeme başarısız', 'Payment failed'],
+      cancelled: ['Sipariş iptal edildi', 'Order cancelled'],
+    },
+    checking: [
+      'Banka henüz bir ödeme bildirmedi. Onayladıysanız yeniden ödemeyin; sonuç burada görünecek.',
+      'The bank has not reported a payment yet. If you approved it, do not pay again: the result will appear here.',
+    ],
+    unknown: [
+      'Ödemenin sonucu henüz bilinmiyor. Yeniden ödemeyin; kontrol etmeyi sürdürüyoruz.',
+      'The result is not known yet. Do not pay again: we keep checking.',
+    ],
+    unopened: [
+      'Banka sayfası açılmadığı için kartınızdan para çekilmedi.',
+      "The bank's page never opened, so nothing was charged.",
+    ],
+    heldUntil: [
+      'Ürünleriniz size ayrıldı. Ödeme gelmezse siparişin iptal saati: {{time}}',
+      'Your pieces are held. Without a payment, the order is cancelled at {{time}}.',
+    ],
+    paid: ['Teşekkür ederiz, siparişiniz mağazaya ulaştı.', 'Thank you. Your order has reached the shop.'],
+    next: [
+      'Durumunu Siparişlerim’den izleyebilirsiniz. Kargoya verildiğinde e-posta göndeririz.',
+      'You can follow it under Orders. We e-mail you when it ships.',
+    ],
+    refunds: {
+      none: [
+        'Kartınızdan para çekilmedi. Banka sonradan çekerse tutar kendiliğinden iade edilir.',
+        'Nothing was charged. Should the bank charge you late, the money is returned automatically.',
+      ],
+      due: [
+        'İade bekleniyor: kartınızdan çekilen tutarın tamamı geri ödenecek.',
+        'Refund due: everything that was charged to your card will be returned.',
+      ],
+      done: [
+        'Çekilen tutar kartınıza iade edildi. Hesabınıza yansıması birkaç gün sürebilir.',
+        'The charge was returned to your card. It can take a few days to show.',
+      ],
+    },
+    cartKept: ['Sepetiniz olduğu gibi duruyor.', 'Your cart is kept.'],
+    paidTotal: ['Ödenen tutar', 'Total paid'],
+    toBank: ['Bankaya devam et', 'Continue to the bank'],
+    viewOrder: ['Siparişi görüntüle', 'View order'],
+    view: ['Göster', 'View'],
+  },
+} satisfies Texts;

@@ -1,6 +1,37 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import type { OrderTerms } from '@gold-shop/core/api/orders';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, type ReactElement } from 'react';
+import { ordersApi } from '../../api/orders';
+import { storeInfoApi } from '../../api/storeInfo';
+import { ListScreen } from '../../components/ListScreen';
+import { Loaded } from '../../components/Loaded';
+import { Empty } from '../../components/ui/Empty';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../navigation/routes';
 
-export function LegalTextScreen(): ReactElement {
-  return <Screen title="LegalText" />;
+/** The shop's sale terms or privacy notice: today's, or with an `orderId` those that order was sold under. */
+export function LegalTextScreen({ route }: RouteProps<'LegalText'>): ReactElement {
+  const { kind, orderId } = route.params;
+  const { t } = useWords();
+  const current = storeInfoApi.useStoreInfoQuery(orderId ? skipToken : undefined);
+  const asSold = ordersApi.useOrderTermsQuery(orderId || skipToken);
+  const query = orderId ? asSold : current;
+  const text = query.currentData?.[kind];
+  const paragraphs = useMemo(() => (text ? [...text.split(/\n\s*\n/).entries()] : []), [text]);
+
+  return (
+    <ListScreen
+      eyebrow={orderId ? t('checkout.legal.asSold') : current.currentData?.name}
+      title={t(`checkout.legal.${kind}`)}
+      items={paragraphs}
+      keyOf={([position]) => String(position)}
+      renderItem={([, paragraph]) => <Txt selectable>{paragraph}</Txt>}
+      after={
+        <Loaded<OrderTerms> query={query}>
+          {() => !text && <Empty icon="document-text-outline" message={t('checkout.legal.none')} />}
+        </Loaded>
+      }
+    />
+  );
 }

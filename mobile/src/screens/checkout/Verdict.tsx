@@ -1,0 +1,69 @@
+import type { Order } from '@gold-shop/core/api/orders';
+import { PENDING_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '../../components/ui/Icon';
+import type { Mood } from '../../components/ui/Marks';
+import { Panel } from '../../components/ui/Panel';
+import { Txt } from '../../components/ui/Txt';
+import { useWords, type Words } from '../../i18n/useWords';
+import { useAppSelector } from '../../store/hooks';
+import { RADIUS, SPACE } from '../../theme/metrics';
+import { usePalette } from '../../theme/PaletteContext';
+import type { Outcome } from './outcome';
+
+const MARKS: Record<Outcome, { mood: Mood; icon?: IconName }> = {
+  checking: { mood: 'link' },
+  unopened: { mood: 'caution', icon: 'card-outline' },
+  paid: { mood: 'up', icon: 'checkmark' },
+  failed: { mood: 'down', icon: 'close' },
+  cancelled: { mood: 'caution', icon: 'close' },
+};
+
+function explain({ t, format }: Words, order: Order, outcome: Outcome): [what: string, detail: string] {
+  if (outcome === 'paid') return [t('checkout.result.paid'), t('checkout.result.next')];
+  if (outcome === 'checking' || outcome === 'unopened') {
+    const time = format.time(Date.parse(order.createdAt) + PENDING_LIFETIME_MS).slice(0, 5);
+    return [t(`checkout.result.${outcome}`), t('checkout.result.heldUntil', { time })];
+  }
+  const reason = order.endReason
+    ? t(`orders.endReasons.${order.endReason}`)
+    : t(`orders.statuses.${order.status}`);
+  return [reason, t(`checkout.result.refunds.${order.refund}`)];
+}
+
+/** What became of a payment, and of the customer's money. */
+export function Verdict({ order, outcome }: { order: Order; outcome: Outcome }): ReactElement {
+  const words = useWords();
+  const palette = usePalette();
+  const hasCart = useAppSelector((state) => state.cart.lines.length > 0);
+  const { mood, icon } = MARKS[outcome];
+  const [what, detail] = explain(words, order, outcome);
+  return (
+    <Panel accessible style={styles.panel}>
+      <View style={[styles.mark, { backgroundColor: palette[`${mood}Wash`] }]}>
+        {icon ? (
+          <Icon name={icon} size={30} tone={mood} />
+        ) : (
+          <ActivityIndicator color={palette[mood]} aria-hidden />
+        )}
+      </View>
+      <Txt variant="strong" align="center">
+        {what}
+      </Txt>
+      <Txt tone="secondary" align="center">
+        {detail}
+      </Txt>
+      {hasCart && (outcome === 'failed' || outcome === 'cancelled') && (
+        <Txt variant="value" align="center">
+          {words.t('checkout.result.cartKept')}
+        </Txt>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.gutter },
+  mark: { width: 56, height: 56, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+});
