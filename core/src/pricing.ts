@@ -1,10 +1,14 @@
 import Big from 'big.js';
 import { raisedByPercent, roundTo } from './decimal';
-import { GRAMS_PER_OUNCE, ITEMS, pricePlaces, type ItemId, type Margin } from './items';
+import { GRAMS_PER_OUNCE, ITEM_IDS, ITEMS, pricePlaces, type ItemId, type Margin } from './items';
 
 export const SERIES = ['xauUsd', 'xagUsd', 'usdTry', 'eurTry'] as const;
 export type Series = (typeof SERIES)[number];
 export type ReferenceValues = Partial<Record<Series, number | null>>;
+
+export const DEFAULT_MARGINS = Object.fromEntries(
+  ITEM_IDS.map((id) => [id, ITEMS[id].defaultMargin]),
+) as Record<ItemId, Margin>;
 
 const MILLI_GRAMS_PER_OUNCE = new Big(GRAMS_PER_OUNCE).times(1000);
 

@@ -15,8 +15,8 @@ export interface PriceMove {
   current: number;
 }
 
-const PARITY_RANGE = [0.5, 2] as const;
-const GOLD_SILVER_RANGE = [10, 200] as const;
+export const PLAUSIBLE_RANGES = { euro_dollar_parity: [0.5, 2], gold_silver_ratio: [10, 200] } as const;
+const SAME_CONCERN_PCT = 0.5;
 
 export function quoteIn(price: DerivedPrice | undefined, currency: Currency): BuySell | undefined {
   return currency === 'USD' ? price?.usd : price;
@@ -36,18 +36,33 @@ export function movesBetween(before: readonly ItemPrice[], after: readonly ItemP
   });
 }
 
-/** At most one concern per item. */
+function sizeOf(concern: Concern): Big {
+  return concern.kind === 'large_move' ? new Big(concern.to).div(concern.from) : new Big(concern.value);
+}
+
+const subjectOf = (concern: Concern): string =>
+  concern.kind === 'large_move' ? concern.itemId : concern.kind;
+
+/** Whoever has seen the one knows the other, give or take the market's own small steps. */
+function tellsTheSame(seen: Concern, other: Concern): boolean {
+  return (
+    subjectOf(seen) === subjectOf(other) && !movedMoreThan(sizeOf(other), sizeOf(seen), SAME_CONCERN_PCT)
+  );
+}
+
+/** Figures of an item that move together are one concern. */
 export function largeMoves(moves: readonly PriceMove[], maxMovePct: number): Concern[] {
-  return moves
-    .filter(({ current, previous }) => movedMoreThan(current, previous, maxMovePct))
-    .filter((move, index, large) => large[index - 1]?.itemId !== move.itemId)
-    .map(({ previous, current, ...figure }) => ({
-      kind: 'large_move',
-      ...figure,
-      from: previous,
-      to: current,
-      movePct: percentChange(current, previous),
-    }));
+  const concerns: Concern[] = [];
+  for (const { previous: from, current: to, ...figure } of moves) {
+    if (!movedMoreThan(to, from, maxMovePct)) continue;
+    const concern: Concern = { kind: 'large_move', ...figure, from, to, movePct: percentChange(to, from) };
+    if (!isCoveredBy(concerns, concern)) concerns.push(concern);
+  }
+  return concerns;
+}
+
+export function isCoveredBy(seen: readonly Concern[], concern: Concern): boolean {
+  return seen.some((other) => tellsTheSame(other, concern));
 }
 
 function ratioOutside(top: number, bottom: number, [low, high]: readonly [number, number]): number | null {
@@ -59,9 +74,10 @@ function ratioOutside(top: number, bottom: number, [low, high]: readonly [number
 /** Only figures sent together are compared, so an old silver reference never halts gold. */
 export function implausibleRatios({ xauUsd, xagUsd, usdTry, eurTry }: References): Concern[] {
   const concerns: Concern[] = [];
-  const parity = ratioOutside(eurTry, usdTry, PARITY_RANGE);
+  const parity = ratioOutside(eurTry, usdTry, PLAUSIBLE_RANGES.euro_dollar_parity);
   if (parity !== null) concerns.push({ kind: 'euro_dollar_parity', value: parity });
-  const metals = xagUsd === undefined ? null : ratioOutside(xauUsd, xagUsd, GOLD_SILVER_RANGE);
+  const metals =
+    xagUsd === undefined ? null : ratioOutside(xauUsd, xagUsd, PLAUSIBLE_RANGES.gold_silver_ratio);
   if (metals !== null) concerns.push({ kind: 'gold_silver_ratio', value: metals });
   return concerns;
 }
@@ -78,8 +94,8 @@ export function describeConcern(concern: Concern): string {
       return `${ITEMS[itemId].name.en} ${side} would move ${movePct}%, from ${from} to ${to} ${currency}`;
     }
     case 'euro_dollar_parity':
-      return `EUR/USD would be ${concern.value}, outside ${PARITY_RANGE.join('–')}`;
+      return `EUR/USD would be ${concern.value}, outside ${PLAUSIBLE_RANGES[concern.kind].join('–')}`;
     case 'gold_silver_ratio':
-      return `Gold/silver would be ${concern.value}, outside ${GOLD_SILVER_RANGE.join('–')}`;
+      return `Gold/silver would be ${concern.value}, outside ${PLAUSIBLE_RANGES[concern.kind].join('–')}`;
   }
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { ITEM_IDS, ITEMS } from './items';
+import { ITEM_IDS } from './items';
+import { DEFAULT_MARGINS } from './pricing';
 import { planFeedTick, planPublish } from './publishPlan';
 
 const START = Date.parse('2026-03-02T09:00:00Z');
@@ -9,7 +10,7 @@ const ALL = { ...GOLD, xagUsd: 30 };
 const EMPTY = {
   desk: {
     references: {},
-    margins: Object.fromEntries(ITEM_IDS.map((id) => [id, ITEMS[id].defaultMargin])),
+    margins: DEFAULT_MARGINS,
     overrides: {},
     maxMovePct: 5,
   },
@@ -152,6 +153,14 @@ describe('concerns', () => {
         to: 1899.99,
         movePct: -5,
       },
+    ]);
+  });
+
+  test("a slip on one side is not hidden behind the other side's move", () => {
+    const { concerns } = planned({ references: GOLD }, { overrides: { gram: { buy: 313, sell: 3200 } } });
+    expect(concerns.map(({ side, movePct }) => [side, movePct])).toEqual([
+      ['sell', 7.77],
+      ['buy', -89.19],
     ]);
   });
 

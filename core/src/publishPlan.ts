@@ -48,7 +48,7 @@ function latestAsOf(references: DeskState['references']): number {
 
 function nextReferences(
   held: DeskState['references'],
-  sent: References | undefined,
+  { references: sent, prefilled }: PublishRequest,
   nowMs: number,
 ): DeskState['references'] {
   if (!sent) return held;
@@ -57,18 +57,20 @@ function nextReferences(
   const next = { ...held };
   for (const series of SERIES) {
     const value = sent[series];
-    if (value !== undefined) next[series] = { value, asOf, receivedAt: toInstant(nowMs) };
+    const overtaken = prefilled?.includes(series) && held[series] && held[series].value !== value;
+    if (value !== undefined && !overtaken) next[series] = { value, asOf, receivedAt: toInstant(nowMs) };
   }
   return next;
 }
 
-/** The time of the item's oldest reference. A source's clock running ahead earns no extra freshness. */
+/** A source's clock running ahead earns no extra freshness. */
+export function timeOfReference(reference: DeskState['references'][Series]): number {
+  return reference ? Math.min(Date.parse(reference.asOf), Date.parse(reference.receivedAt)) : 0;
+}
+
+/** The time of the item's oldest reference. */
 function referencedAt(id: ItemId, references: DeskState['references']): number {
-  const times = seriesUsedBy(id).flatMap((series) => {
-    const reference = references[series];
-    return reference ? [Date.parse(reference.asOf), Date.parse(reference.receivedAt)] : 0;
-  });
-  return Math.min(...times);
+  return Math.min(...seriesUsedBy(id).map((series) => timeOfReference(references[series])));
 }
 
 /** Once past the drift limit, an override ages until a person looks at it, even if the market returns. */
@@ -85,7 +87,7 @@ function withDrift(id: ItemId, override: Override, values: Override['basis']): O
 }
 
 function nextDesk(desk: DeskState, request: PublishRequest, nowMs: number): DeskState {
-  const references = nextReferences(desk.references, request.references, nowMs);
+  const references = nextReferences(desk.references, request, nowMs);
   const basis = referenceValuesOf(references);
   const margins = { ...desk.margins };
   const overrides: DeskState['overrides'] = {};
@@ -101,7 +103,8 @@ function nextDesk(desk: DeskState, request: PublishRequest, nowMs: number): Desk
   return { references, margins, overrides, maxMovePct: desk.maxMovePct };
 }
 
-function pricesAt(desk: DeskState, current: readonly PlannedPrice[]): PlannedPrice[] {
+/** The prices that a desk gives. `current` tells only when an ageing override was last renewed. */
+export function pricesAt(desk: DeskState, current: readonly PlannedPrice[]): PlannedPrice[] {
   const values = referenceValuesOf(desk.references);
   return ITEM_IDS.flatMap((id): PlannedPrice | [] => {
     const override = desk.overrides[id];

@@ -5,6 +5,8 @@ import { decimalField, instantField, lineField } from './fields';
 import { priceBoardSchema } from './prices';
 import { failsAs } from './problems';
 
+const MAX_CONCERNS = 100;
+
 const itemId = z.enum(ITEM_IDS);
 export const referenceField = z.number().positive().max(1_000_000);
 const marginPct = decimalField(4).min(-50).max(100);
@@ -28,24 +30,13 @@ export const overrideSchema = z
   .object({ buy: overridePrice, sell: overridePrice })
   .refine(({ buy, sell }) => buy <= sell, failsAs('buy_above_sell', 'buy'));
 
-export const publishRequestSchema = z.strictObject({
-  references: referencesSchema.optional(),
-  margins: z.partialRecord(itemId, marginSchema).optional(),
-  overrides: z
-    .partialRecord(itemId, overrideSchema.nullable())
-    .optional()
-    .describe('null clears an override; sending it again reconfirms it'),
-  confirm: z.boolean().optional(),
-});
-export type PublishRequest = z.infer<typeof publishRequestSchema>;
-
 const concern = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('large_move'),
     itemId,
     side: z.enum(SIDES),
     currency: z.enum(CURRENCIES),
-    from: z.number(),
+    from: z.number().positive(),
     to: z.number(),
     movePct: z.number(),
   }),
@@ -53,6 +44,27 @@ const concern = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('gold_silver_ratio'), value: z.number() }),
 ]);
 export type Concern = z.infer<typeof concern>;
+
+export const publishRequestSchema = z.strictObject({
+  references: referencesSchema.optional(),
+  prefilled: z
+    .array(z.enum(SERIES))
+    .max(SERIES.length)
+    .optional()
+    .describe('References sent back untouched: each is renewed if it still stands, and left alone if not'),
+  margins: z.partialRecord(itemId, marginSchema).optional(),
+  overrides: z
+    .partialRecord(itemId, overrideSchema.nullable())
+    .optional()
+    .describe('null clears an override; sending it again reconfirms it'),
+  confirm: z.boolean().optional().describe('Accepts whatever needs confirmation'),
+  confirmedConcerns: z
+    .array(concern)
+    .max(MAX_CONCERNS)
+    .optional()
+    .describe('Accepts only these `concerns` of an earlier refusal'),
+});
+export type PublishRequest = z.infer<typeof publishRequestSchema>;
 
 export const publishReplySchema = priceBoardSchema.extend({
   silverRefused: z.array(concern).optional().describe('Set when the tick went through without its silver'),
@@ -91,6 +103,7 @@ export const priceDeskSchema = z.object({
       at: instantField,
       silverOnly: z.boolean(),
       concerns: z.array(concern),
+      fields: z.array(z.object({ field: z.string(), problem: z.string(), limit: z.number().optional() })),
       message: z.string(),
       references: referencesSchema.optional().describe('The refused figures, for a person to confirm'),
     })
@@ -106,13 +119,19 @@ export const historyImportQuerySchema = z.object({
   column: lineField(200).optional().describe('The heading of the column to read, where the file has several'),
   dateOrder: z.enum(['dmy', 'mdy']).optional().describe('Where the file leaves day and month unclear'),
   decimalMark: z.enum(['comma', 'point']).optional().describe('Where the file leaves its numbers unclear'),
+  dryRun: z.stringbool().optional().describe('Reads the file and reports, but writes nothing'),
 });
 export type HistoryImportQuery = z.infer<typeof historyImportQuerySchema>;
+
+const seriesPoint = z.object({ date: z.iso.date(), value: z.number() });
+export type SeriesPoint = z.infer<typeof seriesPoint>;
 
 export const historyImportReplySchema = z.object({
   imported: z.int(),
   skipped: z.int(),
   column: z.string(),
+  first: seriesPoint.optional().describe('The earliest day read'),
+  last: seriesPoint.optional().describe('The latest day read'),
   skippedLines: z.array(
     z.object({
       line: z.int(),

@@ -1,5 +1,5 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import type { PriceDesk } from '@gold-shop/core/api/publishing';
+import type { PriceDesk, SeriesPoint } from '@gold-shop/core/api/publishing';
 import { istanbulDay } from '@gold-shop/core/istanbul';
 import { currenciesOf, ITEM_IDS } from '@gold-shop/core/items';
 import { derivePrice, seriesUsedBy, type ReferenceValues, type Series } from '@gold-shop/core/pricing';
@@ -11,12 +11,6 @@ import { takeTurn } from '../db/locks';
 import { referenceHistory, type priceHistory } from '../db/schema/prices';
 import { readDesk } from '../prices/desk';
 import { firstDayOf } from './closes';
-
-export interface SeriesPoint {
-  /** YYYY-MM-DD */
-  date: string;
-  value: number;
-}
 
 type Close = Omit<typeof priceHistory.$inferSelect, 'origin'>;
 

@@ -26,6 +26,8 @@ test('past days are derived from the series they need, in whichever order those 
     imported: 2,
     skipped: 0,
     column: 'Şimdi',
+    first: { date: '2026-05-12', value: 2590 },
+    last: { date: '2026-05-13', value: 2600 },
     skippedLines: [],
   });
   expect(await chart(shop, 'gram')).toEqual([]);
@@ -36,6 +38,14 @@ test('past days are derived from the series they need, in whichever order those 
   expect((await chart(shop, 'has'))[0].sell).toBe(2954.97);
   expect((await chart(shop, 'usd')).map(({ sell }) => sell)).toEqual([35.0875, 36.09]);
   expect([await chart(shop, 'gumus'), await chart(shop, 'eur')]).toEqual([[], []]);
+});
+
+test('a dry run reports what an import would, and writes nothing', async ({ shop }) => {
+  shop.clock.set(noonOn(TODAY));
+  const report = await ok(upload(shop.staff, 'usdTry&dryRun=true', DOLLAR_FILE));
+  expect(await chart(shop, 'usd')).toEqual([]);
+  expect(await ok(upload(shop.staff, 'usdTry&dryRun=false', DOLLAR_FILE))).toEqual(report);
+  expect(await chart(shop, 'usd')).toHaveLength(2);
 });
 
 test('series imported at the same moment still meet', async ({ shop }) => {

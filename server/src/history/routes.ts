@@ -60,7 +60,7 @@ export async function registerHistory(app: Api, services: Services): Promise<voi
       async ({ body, query }) => {
         const file = Buffer.isBuffer(body) ? body : Buffer.alloc(0);
         const { points, report } = await readSeriesFile(file, query, istanbulDay(services.now()));
-        await importSeries(services, query.series, points);
+        if (!query.dryRun) await importSeries(services, query.series, points);
         return report;
       },
     );

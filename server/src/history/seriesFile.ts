@@ -3,6 +3,7 @@ import {
   referenceField,
   type HistoryImportQuery,
   type HistoryImportReply,
+  type SeriesPoint,
 } from '@gold-shop/core/api/publishing';
 import { Refusal } from '../http/refusal';
 import { readRows, type Row } from './csvRows';
@@ -14,7 +15,6 @@ import {
   type DateOrder,
   type WrittenDate,
 } from './dates';
-import type { SeriesPoint } from './importSeries';
 import { layoutOf, type Layout } from './layout';
 import { decimalMarkOf, isBlank, readWrittenNumber, type DecimalMark, type WrittenNumber } from './numbers';
 
@@ -130,12 +130,16 @@ export async function readSeriesFile(
     const text = cells.filter(Boolean).join(' | ').slice(0, MAX_QUOTED_LENGTH);
     if (skippedLines.push({ line, reason, text }) === MAX_SKIPS_LISTED) break;
   }
+  const points = [...closes].map(({ date, value }) => ({ date, value }));
+  points.sort((one, other) => (one.date < other.date ? -1 : 1));
   return {
-    points: [...closes].map(({ date, value }) => ({ date, value })),
+    points,
     report: {
       imported: closes.size,
       skipped: body.length - closes.size,
       column: valueColumn.name,
+      first: points[0],
+      last: points.at(-1),
       skippedLines,
     },
   };

@@ -1,5 +1,5 @@
 import type { PriceDesk } from '@gold-shop/core/api/publishing';
-import { ITEM_IDS, ITEMS } from '@gold-shop/core/items';
+import { DEFAULT_MARGINS } from '@gold-shop/core/pricing';
 import { desc, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { users } from '../db/schema/accounts';
@@ -7,10 +7,6 @@ import { priceDesk, publishes } from '../db/schema/prices';
 import type { Settings } from '../settings';
 
 export type StoredDesk = Omit<PriceDesk, 'lastPublish'>;
-
-const DEFAULT_MARGINS = Object.fromEntries(
-  ITEM_IDS.map((id) => [id, ITEMS[id].defaultMargin]),
-) as PriceDesk['margins'];
 
 export async function readDesk(db: Queryable, { maxMovePct }: Settings): Promise<StoredDesk> {
   const [row] = await db.select().from(priceDesk);

@@ -104,9 +104,36 @@ test('a large move waits for a person, at the limit the shop has set', async ({ 
   expect(itemOn(await shop.publish(jump), 'gram').changePct).toBe(3);
 });
 
+test('a confirmation covers the concerns that were shown, and no others', async ({ shop }) => {
+  await shop.publish();
+  const jump = withReferences({ xauUsd: 2860 });
+  const { concerns } = (await shop.staff.post('/staff/prices', jump)).body;
+  const confirm = (confirmedConcerns) => shop.staff.post('/staff/prices', { ...jump, confirmedConcerns });
+  expect((await confirm(concerns.slice(1))).status).toBe(409);
+
+  await ok(tick(shop, { xauUsd: 2500 }));
+  expect(await confirm(concerns)).toMatchObject({ status: 409, body: { code: 'confirmation_needed' } });
+  await ok(tick(shop, { xauUsd: 2603 }));
+  expect(itemOn(await ok(confirm(concerns)), 'gram').changePct).toBe(10);
+});
+
+test('a prefilled reference is renewed if it still stands, and never replaces a newer one', async ({
+  shop,
+}) => {
+  await ok(tick(shop));
+  await ok(tick(shop, { usdTry: 35.2 }));
+  const before = (await deskOf(shop)).references;
+  shop.clock.advance(60_000);
+  await shop.publish({ ...withReferences({ xauUsd: 2610 }), prefilled: ['usdTry', 'eurTry'] });
+
+  const { xauUsd, usdTry, eurTry } = (await deskOf(shop)).references;
+  expect([xauUsd.value, usdTry, eurTry.asOf]).toEqual([2610, before.usdTry, xauUsd.asOf]);
+});
+
 test('the publish key sends references and nothing else', async ({ shop }) => {
   const extras = [
     { confirm: true },
+    { confirmedConcerns: [{ kind: 'euro_dollar_parity', value: 3 }] },
     { margins: { gram: { buyPct: 0, sellPct: 0 } } },
     { overrides: { gram: null } },
   ];
@@ -134,7 +161,13 @@ test('staff see why a tick was refused, until references go through again', asyn
 
   expect((await tick(shop, { usdTry: 0 })).status).toBe(400);
   await shop.publish({ margins: { tam: { buyPct: 0, sellPct: 2 } } });
-  expect((await deskOf(shop)).feedRefusal.message).toContain('usdTry');
+  expect((await deskOf(shop)).feedRefusal.fields).toEqual([
+    { field: 'references.usdTry', problem: 'not_positive' },
+  ]);
+  expect((await tick(shop, { 'gold\u0000\ud800': 1 })).status).toBe(400);
+  expect((await deskOf(shop)).feedRefusal.fields).toEqual([
+    { field: 'references.gold??', problem: 'unknown' },
+  ]);
   await ok(tick(shop));
   expect((await deskOf(shop)).feedRefusal).toBeNull();
 });
@@ -149,6 +182,18 @@ test("a feed's doubtful silver is refused alone", async ({ shop }) => {
     references: { xagUsd: { value: 30 } },
     feedRefusal: { silverOnly: true },
   });
+});
+
+test('why silver was refused stays in view while gold goes on without it', async ({ shop }) => {
+  expect((await tick(shop, { xagUsd: 0 })).status).toBe(400);
+  await ok(tick(shop, { xagUsd: undefined }));
+  expect((await deskOf(shop)).feedRefusal).toMatchObject({
+    silverOnly: true,
+    fields: [{ field: 'references.xagUsd' }],
+  });
+  shop.clock.advance(121_000);
+  await ok(tick(shop, { xagUsd: undefined }));
+  expect((await deskOf(shop)).feedRefusal).toBeNull();
 });
 
 test('a publish whose last step fails leaves nothing behind', async ({ shop }) => {

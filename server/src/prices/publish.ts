@@ -1,6 +1,7 @@
 import type { Concern, PublishReply, PublishRequest } from '@gold-shop/core/api/publishing';
+import { isDelayed } from '@gold-shop/core/freshness';
 import { istanbulDay } from '@gold-shop/core/istanbul';
-import { describeConcern } from '@gold-shop/core/publishConcerns';
+import { describeConcern, isCoveredBy } from '@gold-shop/core/publishConcerns';
 import { planFeedTick, planPublish, type PublishPlan } from '@gold-shop/core/publishPlan';
 import { fireAlarms } from '../alarms/fire';
 import { takeTurn } from '../db/locks';
@@ -21,6 +22,7 @@ interface Outcome {
 }
 
 const MAX_CONCERNS_WORDED = 3;
+const MAX_FIELD_NAME_LENGTH = 60;
 
 function inWords(concerns: Concern[]): string {
   const more = concerns.length - MAX_CONCERNS_WORDED;
@@ -28,18 +30,21 @@ function inWords(concerns: Concern[]): string {
   return more > 0 ? `${worded}; and ${more} more.` : `${worded}.`;
 }
 
-function checkAuthority({ references, margins, overrides, confirm }: PublishRequest, author: Author): void {
-  if (author === 'feed' && (margins || overrides || confirm)) {
+function checkAuthority({ references, ...rest }: PublishRequest, author: Author): void {
+  if (author === 'feed' && Object.values(rest).some(Boolean)) {
     throw new Refusal('forbidden', 'PUBLISH_KEY may send references only.');
   }
-  if (!references && Object.keys({ ...margins, ...overrides }).length === 0) {
+  if (!references && Object.keys({ ...rest.margins, ...rest.overrides }).length === 0) {
     throw invalidInput({ field: 'references', problem: 'required' });
   }
 }
 
-function refusalOf({ problems, concerns }: PublishPlan, confirmed = false): Refusal | undefined {
+function refusalOf(
+  { problems, concerns }: PublishPlan,
+  { confirm, confirmedConcerns = [] }: PublishRequest,
+): Refusal | undefined {
   if (problems.length > 0) return invalidInput(...problems);
-  if (concerns.length === 0 || confirmed) return undefined;
+  if (confirm || concerns.every((concern) => isCoveredBy(confirmedConcerns, concern))) return undefined;
   return new Refusal('confirmation_needed', `A person must confirm this. ${inWords(concerns)}`, { concerns });
 }
 
@@ -50,10 +55,23 @@ function feedRefusalOf(
 ): StoredDesk['feedRefusal'] {
   const tick = { at: now.toISOString(), references };
   if (refusal) {
-    return { ...tick, silverOnly: false, concerns: refusal.details.concerns ?? [], message: refusal.message };
+    const { concerns = [], fields = [] } = refusal.details;
+    const silverOnly = fields.length > 0 && fields.every(({ field }) => field === 'references.xagUsd');
+    return { ...tick, silverOnly, concerns, fields, message: refusal.message };
   }
   if (!silverRefused) return null;
-  return { ...tick, silverOnly: true, concerns: silverRefused, message: inWords(silverRefused) };
+  return { ...tick, silverOnly: true, concerns: silverRefused, fields: [], message: inWords(silverRefused) };
+}
+
+/** New references settle a refusal, but gold going on alone says nothing about silver just refused. */
+function unsettled(
+  { feedRefusal }: StoredDesk,
+  { references }: PublishRequest,
+  now: Date,
+): StoredDesk['feedRefusal'] {
+  if (!references) return feedRefusal;
+  const aboutSilverLeftOut = feedRefusal?.silverOnly && references.xagUsd === undefined;
+  return aboutSilverLeftOut && !isDelayed(feedRefusal.at, now.getTime()) ? feedRefusal : null;
 }
 
 /** A refusal is returned, not thrown, so that the note of a refused tick is committed. */
@@ -75,8 +93,8 @@ async function publishInTurn(
     byFeed && request.references
       ? planFeedTick(desk, current, request.references, at.getTime())
       : planPublish(desk, current, request, at.getTime());
-  const outcome = { refusal: refusalOf(plan, request.confirm), silverRefused: plan.silverRefused };
-  const feedRefusal = request.references ? feedRefusalOf(outcome, request.references, at) : desk.feedRefusal;
+  const outcome = { refusal: refusalOf(plan, request), silverRefused: plan.silverRefused };
+  const feedRefusal = feedRefusalOf(outcome, request.references, at) ?? unsettled(desk, request, at);
   if (outcome.refusal) {
     if (byFeed) await saveDesk(tx, { feedRefusal });
     return outcome;
@@ -106,6 +124,13 @@ export async function publishPrices(
 }
 
 /** Staff also see why a tick was refused when it was too malformed to plan. */
-export async function noteMalformedTick({ db, now }: Services, refusal: Refusal): Promise<void> {
+export async function noteMalformedTick({ db, now }: Services, { details }: Refusal): Promise<void> {
+  // An unknown field's name is the sender's own text, of any length and with characters that JSONB refuses.
+  const refusal = invalidInput(
+    ...(details.fields ?? []).map((problem) => ({
+      ...problem,
+      field: problem.field.slice(0, MAX_FIELD_NAME_LENGTH).replace(/\p{C}/gu, '?'),
+    })),
+  );
   await saveDesk(db, { feedRefusal: feedRefusalOf({ refusal }, undefined, now()) });
 }
