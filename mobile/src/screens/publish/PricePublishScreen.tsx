@@ -1,6 +1,120 @@
-import type { ReactElement } from 'react';
+import { ITEM_IDS, type ItemId } from '@gold-shop/core/items';
+import { useState, type ReactElement } from 'react';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { FailureBanner, Loaded } from '../../components/Loaded';
+import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
+import { PriceNotice } from '../../components/notice/PriceNotice';
+import { DeskStatus } from '../../components/priceDesk/DeskStatus';
+import { usePriceDesk, type LiveDesk } from '../../components/priceDesk/usePriceDesk';
 import { Screen } from '../../components/Screen';
+import type { FrameProps } from '../../components/ScreenFrame';
+import { Button } from '../../components/ui/Button';
+import { TwoColumns } from '../../components/ui/TwoColumns';
+import { useWords } from '../../i18n/useWords';
+import { usePrompts } from '../../providers/Prompts';
+import { ConfirmSheet } from './ConfirmSheet';
+import { FeedRefusal } from './FeedRefusal';
+import { OverrideList } from './OverrideList';
+import { PreviewLedger } from './PreviewLedger';
+import { PublishBar } from './PublishBar';
+import { ReferenceFields } from './ReferenceFields';
+import { usePublisher } from './usePublisher';
+import { usePublishForm } from './usePublishForm';
+
+interface EditorProps {
+  frame: FrameProps;
+  live: LiveDesk;
+  query: ReturnType<typeof usePriceDesk>;
+}
+
+function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
+  const { t } = useWords();
+  const { toast } = usePrompts();
+  const form = usePublishForm(live);
+  const publisher = usePublisher(query.refetch);
+  const [openItems, setOpenItems] = useState<readonly ItemId[]>([]);
+  useLeaveGuard(form.hasChanges);
+
+  const publish = (): void => {
+    if (form.problems.length > 0) {
+      form.markAttempted();
+      return setOpenItems(ITEM_IDS.filter(form.hasProblemIn));
+    }
+    publisher.send({
+      source: 'form',
+      request: form.request,
+      onPublished() {
+        form.markPublished();
+        setOpenItems([]);
+        toast(t('publish.published'));
+      },
+    });
+  };
+
+  const { reconfirmation } = form;
+  const reconfirm = (): void => {
+    if (!reconfirmation) return;
+    const silverLeftOut = live.desk.references.xagUsd && !form.renewsSilver;
+    publisher.send({
+      source: 'references',
+      request: reconfirmation,
+      onPublished() {
+        form.edit({ renewSilver: undefined });
+        toast(t(silverLeftOut ? 'publish.reconfirmedWithoutSilver' : 'publish.reconfirmed'));
+      },
+    });
+  };
+
+  return (
+    <Screen
+      {...frame}
+      band={
+        <DeskStatus {...live}>
+          {live.desk.references.xauUsd && (
+            <Button
+              small
+              icon="checkmark-done"
+              label={t('publish.reconfirm')}
+              spokenLabel={t('publish.reconfirmReferences')}
+              disabled={!reconfirmation}
+              busy={publisher.busyWith === 'references'}
+              onPress={reconfirm}
+            />
+          )}
+        </DeskStatus>
+      }
+      footer={<PublishBar form={form} publisher={publisher} onPublish={publish} />}
+    >
+      {query.error ? <FailureBanner error={query.error} onRetry={query.refetch} /> : <FreshnessBanner />}
+      <TwoColumns
+        first={
+          <>
+            {live.desk.feedRefusal && <FeedRefusal refusal={live.desk.feedRefusal} form={form} />}
+            <ReferenceFields form={form} />
+            <OverrideList form={form} publisher={publisher} />
+          </>
+        }
+        second={<PreviewLedger form={form} openItems={openItems} onOpen={setOpenItems} />}
+      />
+      <PriceNotice />
+      {publisher.question && <ConfirmSheet {...publisher.question} maxMovePct={live.desk.maxMovePct} />}
+    </Screen>
+  );
+}
 
 export function PricePublishScreen(): ReactElement {
-  return <Screen title="PricePublish" />;
+  const { t } = useWords();
+  const query = usePriceDesk();
+  const frame: FrameProps = {
+    eyebrow: t('common.staff'),
+    title: t('publish.home.PricePublish.title'),
+    measure: 'wide',
+    onRefresh: query.refetch,
+  };
+  if (query.currentData) return <DeskEditor frame={frame} live={query.currentData} query={query} />;
+  return (
+    <Screen {...frame}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
 }

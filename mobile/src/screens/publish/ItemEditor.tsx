@@ -1,0 +1,67 @@
+import { ITEMS, pricePlaces, SIDES, type ItemId } from '@gold-shop/core/items';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Column, Row } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import { usePalette } from '../../theme/PaletteContext';
+import { FollowingField } from './FollowingField';
+import { ROW_PADDING } from './PreviewRow';
+import type { PublishForm } from './usePublishForm';
+
+/** One item's margins and manual price, under its row of the preview. */
+export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): ReactElement {
+  const { t, language } = useWords();
+  const { margin, override } = form.draft.items[id] ?? {};
+  const plannedOverride = form.plan.desk.overrides[id];
+  const labelled = (label: string): { label: string; spokenLabel: string } => ({
+    label,
+    spokenLabel: `${label}, ${ITEMS[id].name[language]}`,
+  });
+
+  return (
+    <Column gap="xs" style={{ padding: ROW_PADDING, backgroundColor: usePalette().linkWash }}>
+      <Row gap="lg" align="flex-start">
+        {SIDES.map((side) => (
+          <FollowingField
+            key={side}
+            {...labelled(t(`publish.item.margin.${side}`))}
+            signed
+            places={4}
+            suffix="%"
+            typed={margin?.[side]}
+            follows={form.desk.margins[id][`${side}Pct`]}
+            onChange={(value) => form.editItem(id, { margin: { ...margin, [side]: value } })}
+            error={form.errorAt(`margins.${id}.${side}Pct`)}
+          />
+        ))}
+      </Row>
+      <Row gap="lg" align="flex-start">
+        {SIDES.map((side) => (
+          <FollowingField
+            key={side}
+            {...labelled(t(`publish.item.override.${side}`))}
+            places={pricePlaces(id)}
+            suffix="₺"
+            typed={override?.[side]}
+            follows={plannedOverride?.[side]}
+            onChange={(value) => form.editItem(id, { override: { ...override, [side]: value } })}
+            error={form.errorAt(`overrides.${id}.${side}`)}
+          />
+        ))}
+      </Row>
+      <Txt variant="note" tone="secondary">
+        {t('publish.item.help')}
+      </Txt>
+      {(margin ?? override) && (
+        <Button
+          kind="link"
+          icon="arrow-undo-outline"
+          {...labelled(t('publish.undo'))}
+          onPress={() => form.editItem(id, { margin: undefined, override: undefined })}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      )}
+    </Column>
+  );
+}

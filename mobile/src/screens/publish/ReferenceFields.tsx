@@ -1,0 +1,95 @@
+import { isDelayed } from '@gold-shop/core/freshness';
+import type { Series } from '@gold-shop/core/pricing';
+import { hasTypedReferences } from '@gold-shop/core/publishDraft';
+import { timeOfReference } from '@gold-shop/core/publishPlan';
+import type { ReactElement } from 'react';
+import { useServerClock } from '../../api/serverClock';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { SwitchRow } from '../../components/ui/LedgerRows';
+import { Banner } from '../../components/ui/Marks';
+import { Ledger } from '../../components/ui/Panel';
+import { Section } from '../../components/ui/Section';
+import { Column, Row } from '../../components/ui/Stack';
+import { useWords } from '../../i18n/useWords';
+import { SPACE } from '../../theme/metrics';
+import { FollowingField } from './FollowingField';
+import type { PublishForm } from './usePublishForm';
+
+const ROWS = [
+  ['xauUsd', 'usdTry'],
+  ['xagUsd', 'eurTry'],
+] as const;
+
+function ReferenceField({ series, form }: { series: Series; form: PublishForm }): ReactElement {
+  const { t, format } = useWords();
+  const { references } = form.draft;
+  const [held, typed] = [form.desk.references[series], references[series]];
+  const heldAt = new Date(timeOfReference(held));
+  const late = useServerClock((now) => isDelayed(heldAt, now));
+  const moment = useServerClock((now) => format.moment(heldAt, now));
+
+  const hint = (): string | undefined => {
+    if (!held) return series === 'xagUsd' ? t('publish.references.optional') : undefined;
+    if (typed !== undefined) return t('publish.references.standing', { value: format.number(held.value) });
+    return late ? t('publish.references.late', { moment }) : moment;
+  };
+  const mark = typed === undefined ? held && late && 'time-outline' : 'pencil';
+
+  return (
+    <FollowingField
+      label={t(`publish.series.${series}`)}
+      // With two places, "2.650" can only mean thousands.
+      places={series === 'xauUsd' ? 2 : 4}
+      typed={typed}
+      follows={held?.value}
+      onChange={(value) => form.edit({ references: { ...references, [series]: value } })}
+      suffix={mark && <Icon name={mark} size={15} tone={typed === undefined ? 'caution' : 'link'} />}
+      hint={hint()}
+      error={form.errorAt(`references.${series}`)}
+    />
+  );
+}
+
+export function ReferenceFields({ form }: { form: PublishForm }): ReactElement {
+  const { t } = useWords();
+  const { desk, draft } = form;
+  const feedIsRunning = useServerClock(
+    (now) => desk.lastPublish?.author === 'feed' && !isDelayed(desk.lastPublish.at, now),
+  );
+
+  return (
+    <Section eyebrow={t('publish.references.title')}>
+      <Ledger>
+        <Column gap="md" style={{ padding: SPACE.lg, paddingBottom: SPACE.md }}>
+          {ROWS.map((row) => (
+            <Row key={row[0]} gap="lg" align="flex-start">
+              {row.map((series) => (
+                <ReferenceField key={series} series={series} form={form} />
+              ))}
+            </Row>
+          ))}
+        </Column>
+        {desk.references.xagUsd && draft.references.xagUsd === undefined && (
+          <SwitchRow
+            label={t('publish.references.renewSilver')}
+            note={t(`publish.references.${form.renewsSilver ? 'silverRenewed' : 'silverLeftOut'}`)}
+            value={form.renewsSilver}
+            onChange={(renewSilver) => form.edit({ renewSilver })}
+          />
+        )}
+        {Object.keys(draft.references).length > 0 && (
+          <Button
+            kind="link"
+            icon="arrow-undo-outline"
+            label={t('publish.references.undo')}
+            onPress={() => form.edit({ references: {} })}
+          />
+        )}
+      </Ledger>
+      {feedIsRunning && !desk.feedRefusal && hasTypedReferences(draft) && (
+        <Banner message={t('publish.references.feedWillReplace')} />
+      )}
+    </Section>
+  );
+}

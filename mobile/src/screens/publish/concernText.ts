@@ -1,0 +1,27 @@
+import type { Concern } from '@gold-shop/core/api/publishing';
+import { ITEMS } from '@gold-shop/core/items';
+import { PLAUSIBLE_RANGES } from '@gold-shop/core/publishConcerns';
+import type { Words } from '../../i18n/useWords';
+
+export type LargeMove = Extract<Concern, { kind: 'large_move' }>;
+
+export function moveParts(
+  { t, format, language }: Words,
+  { itemId, side, currency, from, to, movePct }: LargeMove,
+): Record<'figure' | 'from' | 'to' | 'percent', string> {
+  return {
+    figure: t(`publish.concerns.figure.${side}`, { name: ITEMS[itemId].name[language] }),
+    from: format.price(from, itemId, currency),
+    to: format.price(to, itemId, currency),
+    percent: format.percent(movePct),
+  };
+}
+
+export function concernText(words: Words, concern: Concern): string {
+  const { t, format } = words;
+  if (concern.kind === 'large_move') return t('publish.concerns.large_move', moveParts(words, concern));
+  const [value, low, high] = [concern.value, ...PLAUSIBLE_RANGES[concern.kind]].map((figure) =>
+    format.number(figure),
+  );
+  return t(`publish.concerns.${concern.kind}`, { value, low, high });
+}

@@ -1,0 +1,76 @@
+import type { FieldProblem } from '@gold-shop/core/api/problems';
+import type { PublishRequest } from '@gold-shop/core/api/publishing';
+import type { ItemId } from '@gold-shop/core/items';
+import {
+  EMPTY_DRAFT,
+  readDraft,
+  reconfirmation,
+  renewsSilver,
+  type ItemDraft,
+  type PublishDraft,
+} from '@gold-shop/core/publishDraft';
+import { planPublish, type PublishPlan } from '@gold-shop/core/publishPlan';
+import { useState } from 'react';
+import { useServerClock } from '../../api/serverClock';
+import type { LiveDesk } from '../../components/priceDesk/usePriceDesk';
+import { problemText } from '../../i18n/failureText';
+import { useWords } from '../../i18n/useWords';
+
+export interface PublishForm extends LiveDesk {
+  draft: PublishDraft;
+  request: PublishRequest;
+  reconfirmation?: PublishRequest;
+  plan: PublishPlan;
+  problems: FieldProblem[];
+  renewsSilver: boolean;
+  hasChanges: boolean;
+  /** Problems stay quiet until the first attempt, since every half-typed figure is one. */
+  attempted: boolean;
+  hasProblemIn(id: ItemId): boolean;
+  errorAt(field: string): string | undefined;
+  edit(change: Partial<PublishDraft>): void;
+  editItem(id: ItemId, change: ItemDraft): void;
+  markAttempted(): void;
+  /** Anything typed since this render is kept. */
+  markPublished(): void;
+}
+
+// Rounded up, so a reference counts as late a little early rather than a little after.
+const CLOCK_STEP_MS = 5000;
+
+/** What the person has typed, laid over the live desk, with the plan that publishing it would carry out. */
+export function usePublishForm(live: LiveDesk): PublishForm {
+  const words = useWords();
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [attempted, setAttempted] = useState(false);
+  const nowMs = useServerClock((now) => Math.ceil(now / CLOCK_STEP_MS) * CLOCK_STEP_MS);
+
+  const { request, problems: typingProblems } = readDraft(live.desk, draft, nowMs);
+  const plan = planPublish(live.desk, live.prices, request, nowMs);
+  const problems = [...typingProblems, ...plan.problems];
+
+  return {
+    ...live,
+    draft,
+    request,
+    reconfirmation: reconfirmation(live.desk, draft, nowMs),
+    plan,
+    problems,
+    renewsSilver: renewsSilver(live.desk, draft, nowMs),
+    hasChanges: problems.length > 0 || Object.keys(request).length > 0,
+    attempted,
+    hasProblemIn: (id) => problems.some(({ field }) => field.includes(`.${id}.`)),
+    errorAt(field) {
+      const problem = attempted && problems.find((candidate) => candidate.field === field);
+      return problem ? problemText(words, problem) : undefined;
+    },
+    edit: (change) => setDraft((current) => ({ ...current, ...change })),
+    editItem: (id, change) =>
+      setDraft(({ items, ...rest }) => ({ ...rest, items: { ...items, [id]: { ...items[id], ...change } } })),
+    markAttempted: () => setAttempted(true),
+    markPublished() {
+      setDraft((current) => (current === draft ? EMPTY_DRAFT : current));
+      setAttempted(false);
+    },
+  };
+}

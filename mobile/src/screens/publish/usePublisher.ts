@@ -1,0 +1,51 @@
+import type { Concern, PublishRequest } from '@gold-shop/core/api/publishing';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { toFailure } from '../../api/failure';
+import { priceDeskApi } from '../../api/priceDesk';
+
+interface Attempt {
+  /** Names the button that it came from. */
+  source: string;
+  request: PublishRequest;
+  onPublished(): void;
+}
+
+export interface Publisher {
+  send(attempt: Attempt): void;
+  /** The `source` of the attempt under way. */
+  busyWith?: string;
+  failure?: unknown;
+  /** An attempt that the server wants confirmed. */
+  question?: { concerns: Concern[]; askedAgain: boolean; onConfirm(): void; onCancel(): void };
+}
+
+/** Sends publishes one at a time. A confirmation resends the same request with the concerns that were shown. */
+export function usePublisher(refetchDesk: () => Promise<unknown>): Publisher {
+  const [publish] = priceDeskApi.usePublishPricesMutation();
+  const [state, setState] = useState<Omit<Publisher, 'send'>>({});
+
+  const run = async (attempt: Attempt, confirmedConcerns?: Concern[]): Promise<void> => {
+    Keyboard.dismiss();
+    setState({ busyWith: attempt.source });
+    const { error } = await publish({ ...attempt.request, confirmedConcerns });
+    if (!error) {
+      // Otherwise the emptied form would show the old desk for a moment.
+      await refetchDesk();
+      attempt.onPublished();
+      return setState({});
+    }
+    const { concerns } = toFailure(error);
+    if (!concerns) return setState({ failure: error });
+    setState({
+      question: {
+        concerns,
+        askedAgain: confirmedConcerns !== undefined,
+        onConfirm: () => void run(attempt, concerns),
+        onCancel: () => setState({}),
+      },
+    });
+  };
+
+  return { ...state, send: (attempt) => void (state.busyWith ?? run(attempt)) };
+}
