@@ -18,7 +18,10 @@ export interface PriceMove {
 export const PLAUSIBLE_RANGES = { euro_dollar_parity: [0.5, 2], gold_silver_ratio: [10, 200] } as const;
 const SAME_CONCERN_PCT = 0.5;
 
-export function quoteIn(price: DerivedPrice | undefined, currency: Currency): BuySell | undefined {
+export function quoteIn<Quote extends BuySell = BuySell>(
+  price: NoInfer<Quote & { usd?: Quote }> | undefined,
+  currency: Currency,
+): Quote | undefined {
   return currency === 'USD' ? price?.usd : price;
 }
 

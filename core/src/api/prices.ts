@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HISTORY_RANGES } from '../historyRanges';
 import { CURRENCIES, ITEM_GROUPS, ITEM_IDS } from '../items';
 import { instantField } from './fields';
 
@@ -32,9 +33,6 @@ export const priceBoardSchema = z.object({
   shop: z.object({ name: z.string(), demo: z.boolean(), onlinePayment: z.boolean() }),
 });
 export type PriceBoard = z.infer<typeof priceBoardSchema>;
-
-export const HISTORY_RANGES = ['1W', '1M', '3M', '1Y'] as const;
-export type HistoryRange = (typeof HISTORY_RANGES)[number];
 
 export const historyQuerySchema = z.object({
   range: z.enum(HISTORY_RANGES).default('1M'),

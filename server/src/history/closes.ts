@@ -1,4 +1,5 @@
-import type { DailyClose, HistoryRange } from '@gold-shop/core/api/prices';
+import type { DailyClose } from '@gold-shop/core/api/prices';
+import type { HistoryRange } from '@gold-shop/core/historyRanges';
 import { addDays, istanbulDay } from '@gold-shop/core/istanbul';
 import type { Currency, ItemId } from '@gold-shop/core/items';
 import { and, eq, gte } from 'drizzle-orm';
