@@ -1,0 +1,113 @@
+import type { PriceFigures } from '@gold-shop/core/api/prices';
+import { ITEMS, pricePlaces, type Currency, type ItemId } from '@gold-shop/core/items';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/ui/Icon';
+import { Tag } from '../../../components/ui/Marks';
+import { Row } from '../../../components/ui/Stack';
+import { Touch } from '../../../components/ui/Touch';
+import { Txt } from '../../../components/ui/Txt';
+import { useWords } from '../../../i18n/useWords';
+import { useFreshness, usePrice } from '../../../store/priceHooks';
+import { SPACE } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/PaletteContext';
+import { Flash } from '../Flash';
+import { QuoteLine, useColumns } from '../QuoteLine';
+import { useAge } from '../useAge';
+
+function LateMark({ moment }: { moment: string | null }): ReactElement {
+  const { t } = useWords();
+  // When the whole board is late, the banner has said so.
+  const alone = useFreshness() === 'live';
+  return (
+    <>
+      <Row gap="xs">
+        <Icon name="time-outline" size={13} tone="caution" />
+        <Txt variant="note" tone="caution" style={styles.shrink}>
+          {moment}
+        </Txt>
+      </Row>
+      {alone && <Tag mood="caution" label={t('prices.states.delayed')} />}
+    </>
+  );
+}
+
+interface PriceRowProps {
+  id: ItemId;
+  /** Whether its detail stands beside it; undefined where details open as screens. */
+  chosen?: boolean;
+  onOpen(id: ItemId): void;
+}
+
+export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowProps): ReactElement {
+  const { t, format, language } = useWords();
+  const { link, linkWash } = usePalette();
+  const { inset } = useColumns();
+  const item = usePrice(id);
+  const { moment, late } = useAge(item?.updatedAt);
+
+  const name = ITEMS[id].name[language];
+  const title = <Txt variant="strong">{id === 'gumus' ? t('prices.perGram', { name }) : name}</Txt>;
+  const quotes: [Currency, PriceFigures][] = item ? [['TRY', item]] : [];
+  if (item?.usd) quotes.unshift(['USD', item.usd]);
+  // Lira goes without saying, except beside dollars.
+  const written = (price: number, currency: Currency): string =>
+    id === 'ons' ? format.price(price, id, currency) : format.number(price, pricePlaces(id));
+  const spoken = [
+    name,
+    ...quotes.map(([currency, { buy, sell, changePct }]) =>
+      t('prices.spokenQuote', {
+        buy: format.price(buy, id, currency),
+        sell: format.price(sell, id, currency),
+        change: format.percent(changePct),
+      }),
+    ),
+    late && t('prices.states.delayed'),
+    moment ?? t('prices.notPublished'),
+  ];
+
+  return (
+    <Touch
+      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-expanded={chosen}
+      onPress={() => onOpen(id)}
+      style={chosen && { backgroundColor: linkWash }}
+    >
+      {chosen && <View style={[styles.spine, { backgroundColor: link }]} />}
+      {quotes.map(([currency, { buy, sell, changePct }], index) => (
+        <View key={currency}>
+          <Flash buy={buy} sell={sell} />
+          <QuoteLine
+            buy={written(buy, currency)}
+            sell={written(sell, currency)}
+            changePct={changePct}
+            beneath={index > 0}
+          >
+            {index === 0 && title}
+            {index === 0 && late ? (
+              <LateMark moment={moment} />
+            ) : (
+              <Txt variant="note" tone="secondary">
+                {index === 0 ? moment : t(`prices.quotedIn.${currency}`)}
+              </Txt>
+            )}
+          </QuoteLine>
+        </View>
+      ))}
+      {!item && (
+        <Row wrap justify="space-between" style={[inset, styles.missing]}>
+          {title}
+          <Txt variant="note" tone="secondary">
+            {t('prices.notPublished')}
+          </Txt>
+        </Row>
+      )}
+    </Touch>
+  );
+});
+
+const styles = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  spine: { position: 'absolute', top: 0, bottom: 0, left: 0, width: SPACE.xs },
+  missing: { paddingVertical: SPACE.lg },
+});

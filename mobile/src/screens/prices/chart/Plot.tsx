@@ -1,0 +1,117 @@
+import type { DailyClose } from '@gold-shop/core/api/prices';
+import { chartScale, sideBeyond } from '@gold-shop/core/chartScale';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Line, Svg } from 'react-native-svg';
+import { Column } from '../../../components/ui/Stack';
+import { useWords } from '../../../i18n/useWords';
+import { SPACE } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/PaletteContext';
+import { nearestPoint, PLOT_HEIGHT, plotPoints, yOf } from './geometry';
+import { AlarmLabels, DateAxis, LABEL_CHARACTER_WIDTH, LABEL_HEIGHT, PlotText } from './PlotLabels';
+import { PriceLine } from './PriceLine';
+import { Scrubber } from './Scrubber';
+import type { AlarmLine } from './useAlarmLines';
+
+interface PlotProps {
+  /** At least one, oldest first. */
+  closes: readonly DailyClose[];
+  alarms: readonly AlarmLine[];
+  places: number;
+  color: string;
+  width: number;
+  withYear: boolean;
+  summary: string;
+  markedDay: string;
+  onMark(day: string): void;
+}
+
+/** The drawing: sell prices over their axes, the alarms, and a marker that follows a finger. */
+export function Plot({
+  closes,
+  alarms,
+  places,
+  color,
+  width: fullWidth,
+  withYear,
+  summary,
+  markedDay,
+  onMark,
+}: PlotProps): ReactElement {
+  const { format } = useWords();
+  const palette = usePalette();
+  const scale = useMemo(
+    () =>
+      chartScale(
+        closes.map(({ sell }) => sell),
+        alarms.map(({ target }) => target),
+        places,
+      ),
+    [closes, alarms, places],
+  );
+  // Exchange rates keep their four decimals; round lira prices need none.
+  const tickPlaces = places === 2 && scale.ticks.every(Number.isInteger) ? 0 : places;
+  const ticks = scale.ticks.map((price) => ({
+    y: yOf(scale, price),
+    label: format.number(price, tickPlaces),
+  }));
+  const width =
+    fullWidth - SPACE.sm - LABEL_CHARACTER_WIDTH * Math.max(...ticks.map(({ label }) => label.length));
+  const points = useMemo(() => plotPoints(closes, scale, width), [closes, scale, width]);
+  const marked = points.find(({ date }) => date === markedDay);
+  const across = (y: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => {
+    const inside = Math.min(Math.floor(y), PLOT_HEIGHT - 1) + 0.5;
+    return { x1: 0, x2: width, y1: inside, y2: inside };
+  };
+
+  return (
+    <Column accessible role="img" aria-label={summary} gap="sm" style={styles.frame}>
+      <View>
+        <View style={{ width, height: PLOT_HEIGHT }}>
+          <Svg width={width} height={PLOT_HEIGHT}>
+            {ticks.map(({ y, label }) => (
+              <Line key={label} {...across(y)} stroke={palette.rule} />
+            ))}
+            {alarms
+              .filter(({ target }) => !sideBeyond(scale, target))
+              .map(({ id, target }) => (
+                <Line key={id} {...across(yOf(scale, target))} stroke={palette.link} strokeDasharray="4 4" />
+              ))}
+            {marked && (
+              <Line x1={marked.x} x2={marked.x} y1={marked.y} y2={PLOT_HEIGHT} stroke={palette.outline} />
+            )}
+          </Svg>
+          <View style={[StyleSheet.absoluteFill, styles.clipped]}>
+            <PriceLine points={points} width={width} color={color} />
+          </View>
+          <AlarmLabels alarms={alarms} scale={scale} points={points} width={width} />
+          {marked && (
+            <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+              <Circle
+                cx={marked.x}
+                cy={marked.y}
+                r={5}
+                fill={palette.text}
+                stroke={palette.card}
+                strokeWidth={2}
+              />
+            </Svg>
+          )}
+        </View>
+        {ticks.map(({ y, label }) => (
+          <PlotText key={label} style={[styles.tick, { top: y - LABEL_HEIGHT / 2 }]}>
+            {label}
+          </PlotText>
+        ))}
+      </View>
+      <DateAxis points={points} width={width} withYear={withYear} />
+      <Scrubber onPoint={(x) => onMark(nearestPoint(points, x).date)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingTop: SPACE.sm },
+  clipped: { overflow: 'hidden' },
+  tick: { position: 'absolute', right: 0 },
+});

@@ -1,0 +1,151 @@
+import type { DailyClose } from '@gold-shop/core/api/prices';
+import type { HistoryRange } from '@gold-shop/core/historyRanges';
+import { ITEMS, pricePlaces, type ItemId } from '@gold-shop/core/items';
+import { trendOf, type Trend } from '@gold-shop/core/priceTrend';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Empty } from '../../../components/ui/Empty';
+import { Icon } from '../../../components/ui/Icon';
+import { Panel, Rule } from '../../../components/ui/Panel';
+import { Bone } from '../../../components/ui/Skeleton';
+import { Column, Row } from '../../../components/ui/Stack';
+import { Txt } from '../../../components/ui/Txt';
+import { useWords } from '../../../i18n/useWords';
+import { tick } from '../../../platform/feedback';
+import { useLayout } from '../../../theme/layout';
+import { SPACE } from '../../../theme/metrics';
+import { usePalette } from '../../../theme/PaletteContext';
+import type { Listing } from '../listing';
+import { Move } from '../Move';
+import { useDayName } from '../useDayName';
+import { PLOT_HEIGHT } from './geometry';
+import { useAlarmLines } from './useAlarmLines';
+
+const LINE_COLOURS: Partial<Record<ItemId, 'silver' | 'link'>> = {
+  gumus: 'silver',
+  usd: 'link',
+  eur: 'link',
+};
+const PANEL_INSET = SPACE.lg + 1;
+const PLOT_BONE = <Bone height={PLOT_HEIGHT + 36} />;
+
+function PlotMissing(): ReactElement {
+  return <Empty icon="cloud-offline-outline" message={useWords().t('prices.chart.notLoaded')} />;
+}
+
+// The chart library is large, so a browser fetches it only when a chart is first shown.
+const Plot = lazy(() =>
+  import('./Plot').then(
+    (loaded) => ({ default: loaded.Plot }),
+    () => ({ default: PlotMissing }),
+  ),
+);
+
+interface TrendPanelProps extends Listing {
+  range: HistoryRange;
+  closes: readonly DailyClose[];
+}
+
+function TrendChart({ range, closes, trend, ...listing }: TrendPanelProps & { trend: Trend }): ReactElement {
+  const { itemId, currency } = listing;
+  const { t, format, language } = useWords();
+  const color = usePalette()[LINE_COLOURS[itemId] ?? 'gold'];
+  const { contentWidth } = useLayout();
+  const alarms = useAlarmLines(listing);
+  const [touchedDay, setTouchedDay] = useState<string>();
+  const marked = closes.find(({ date }) => date === touchedDay) ?? trend.last;
+  const markedName = useDayName(marked.date);
+
+  const sellOf = ({ sell }: DailyClose): string => format.price(sell, itemId, currency);
+  const mark = (day: string): void => {
+    if (day !== marked.date) tick();
+    setTouchedDay(day);
+  };
+  const summary = t('prices.chart.summary', {
+    name: ITEMS[itemId].name[language],
+    range: t(`prices.ranges.${range}.long`),
+    firstDay: format.date(trend.first.date, 'long'),
+    lastDay: format.date(trend.last.date, 'long'),
+    first: sellOf(trend.first),
+    last: sellOf(trend.last),
+    low: sellOf(trend.low),
+    high: sellOf(trend.high),
+    change: format.percent(trend.changePct),
+  });
+
+  return (
+    <>
+      <Row wrap align="flex-start">
+        <Column accessible>
+          <Row gap="xs">
+            <Icon name="ellipse" size={9} color={color} />
+            <Txt variant="note" tone="secondary" maxFontSizeMultiplier={1.5}>
+              {t('prices.chart.sellOn', { day: markedName })}
+            </Txt>
+          </Row>
+          <Txt variant="heading">{sellOf(marked)}</Txt>
+        </Column>
+        {closes.length > 1 && (
+          <Column align="flex-end" style={styles.share}>
+            <Txt variant="note" tone="secondary">
+              {t('prices.chart.change')}
+            </Txt>
+            <Move {...listing} change={trend.change} changePct={trend.changePct} />
+          </Column>
+        )}
+      </Row>
+      <Suspense fallback={PLOT_BONE}>
+        <Plot
+          closes={closes}
+          alarms={alarms}
+          places={pricePlaces(itemId)}
+          color={color}
+          width={contentWidth - 2 * PANEL_INSET}
+          withYear={range === '1Y'}
+          summary={[summary, ...alarms.map(({ label }) => label)].join('. ')}
+          markedDay={marked.date}
+          onMark={mark}
+        />
+      </Suspense>
+      <Rule />
+      <Row wrap justify="space-between">
+        {(['low', 'high'] as const).map((end) => (
+          <Column key={end} accessible align={end === 'low' ? 'flex-start' : 'flex-end'} style={styles.share}>
+            <Txt variant="note" tone="secondary">
+              {t(`prices.chart.${end}`)}
+            </Txt>
+            <Txt variant="value">{sellOf(trend[end])}</Txt>
+          </Column>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+/** A range's chart, with the read-out above it and its low and high beneath. */
+export function TrendPanel(props: TrendPanelProps): ReactElement {
+  const { t } = useWords();
+  const trend = trendOf(props.closes);
+  return (
+    <Panel>
+      {trend ? (
+        <TrendChart {...props} trend={trend} />
+      ) : (
+        <Empty icon="analytics-outline" message={t('prices.chart.empty')} />
+      )}
+    </Panel>
+  );
+}
+
+export function TrendBones(): ReactElement {
+  return (
+    <Panel accessible role="progressbar" aria-label={useWords().t('common.loading')}>
+      <Bone width="45%" height={57} />
+      {PLOT_BONE}
+      <Rule />
+      <Bone height={39} />
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ share: { flexGrow: 1 } });

@@ -1,0 +1,118 @@
+import { HISTORY_RANGES, type HistoryRange } from '@gold-shop/core/historyRanges';
+import { currenciesOf, ITEMS, type Currency, type ItemId } from '@gold-shop/core/items';
+import { changesNewestFirst } from '@gold-shop/core/priceTrend';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ListScreen } from '../../../components/ListScreen';
+import { Loaded } from '../../../components/Loaded';
+import { FreshnessBanner } from '../../../components/notice/FreshnessBanner';
+import { PriceNotice } from '../../../components/notice/PriceNotice';
+import { Button } from '../../../components/ui/Button';
+import { Segments } from '../../../components/ui/Choices';
+import { PinnedBar } from '../../../components/ui/PinnedBar';
+import { useWords, type Words } from '../../../i18n/useWords';
+import { useSignInFirst } from '../../../session/useSignInFirst';
+import { useAppDispatch } from '../../../store/hooks';
+import { usePrice } from '../../../store/priceHooks';
+import { refreshPrices } from '../../../store/prices';
+import { AlarmsButton } from '../AlarmsButton';
+import { TrendBones, TrendPanel } from '../chart/TrendPanel';
+import { CloseRow } from './CloseRow';
+import { DayFigures } from './DayFigures';
+import { Equivalents } from './Equivalents';
+import { Headline, LateBanner } from './Headline';
+import { useCloses } from './useCloses';
+import { useLiveQuote } from './useLiveQuote';
+
+function describeUnit({ t, format }: Words, itemId: ItemId): string {
+  const { unitGrams, purityMilli } = ITEMS[itemId];
+  if (unitGrams === null) return `${itemId.toUpperCase()}/TRY`;
+  return `${t('common.grams', { grams: format.number(unitGrams) })} · ${t('prices.fineness', { purity: purityMilli })}`;
+}
+
+interface PriceDetailProps {
+  itemId: ItemId;
+  firstCurrency?: Currency;
+  pane?: boolean;
+}
+
+export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): ReactElement {
+  const words = useWords();
+  const { t, language } = words;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const signInFirst = useSignInFirst();
+  const item = usePrice(itemId);
+  const [wanted, setWanted] = useState(firstCurrency);
+  const [range, setRange] = useState<HistoryRange>('1M');
+
+  // An ounce priced by hand before there is a dollar rate has a lira price only.
+  const currencies: ReturnType<typeof currenciesOf> = item && !item.usd ? ['TRY'] : currenciesOf(itemId);
+  const currency = wanted && currencies.includes(wanted) ? wanted : currencies[0];
+  const listing = { itemId, currency };
+  const quote = useLiveQuote(listing);
+  const closes = useCloses(listing, range, quote);
+  const days = useMemo(() => changesNewestFirst(closes.currentData ?? []), [closes.currentData]);
+  const setAlarm = (
+    <Button
+      small={pane}
+      icon="notifications"
+      label={t('prices.setAlarm')}
+      onPress={() => signInFirst(() => navigation.navigate('AlarmEdit', listing))}
+      style={pane && { maxWidth: '50%' }}
+    />
+  );
+
+  return (
+    <ListScreen
+      pane={pane}
+      title={ITEMS[itemId].name[language]}
+      eyebrow={describeUnit(words, itemId)}
+      // The tabs float over a pane's foot, so its action is pinned at the top.
+      actions={pane ? setAlarm : <AlarmsButton />}
+      band={
+        <>
+          <Headline key={currency} {...listing} quote={quote} />
+          {currencies.length > 1 && (
+            <Segments
+              label={t('prices.currency')}
+              options={currencies.map((value) => ({ value, label: value }))}
+              value={currency}
+              onChange={setWanted}
+            />
+          )}
+        </>
+      }
+      before={
+        <>
+          <FreshnessBanner />
+          {quote && <LateBanner updatedAt={quote.updatedAt} />}
+          <Segments
+            label={t('prices.range')}
+            options={HISTORY_RANGES.map((value) => ({
+              value,
+              label: t(`prices.ranges.${value}.short`),
+              spokenLabel: t(`prices.ranges.${value}.long`),
+            }))}
+            value={range}
+            onChange={setRange}
+          />
+          <Loaded query={closes} skeleton={<TrendBones />}>
+            {(data) => <TrendPanel key={range} {...listing} range={range} closes={data} />}
+          </Loaded>
+          {quote && <DayFigures {...listing} quote={quote} />}
+          <Equivalents {...listing} />
+          <PriceNotice />
+        </>
+      }
+      items={days}
+      keyOf={(day) => day.date}
+      gap={0}
+      renderItem={(day, index) => (
+        <CloseRow {...listing} {...day} first={index === 0} last={index === days.length - 1} />
+      )}
+      onRefresh={() => Promise.all([dispatch(refreshPrices()), closes.refetch()])}
+      footer={!pane && <PinnedBar>{setAlarm}</PinnedBar>}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { DailyClose } from '@gold-shop/core/api/prices';
+import type { HistoryRange } from '@gold-shop/core/historyRanges';
+import { istanbulDay } from '@gold-shop/core/istanbul';
+import { withLivePrice } from '@gold-shop/core/priceTrend';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { historyApi } from '../../../api/history';
+import { useServerClock } from '../../../api/serverClock';
+import { useAppSelector } from '../../../store/hooks';
+import type { Listing, LiveQuote } from '../listing';
+
+interface Closes {
+  currentData?: readonly DailyClose[];
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): Promise<unknown>;
+}
+
+/** A range's daily closes, oldest first, ending in the live price. */
+export function useCloses(listing: Listing, range: HistoryRange, live: LiveQuote | undefined): Closes {
+  const today = useServerClock(istanbulDay);
+  const {
+    currentData: saved,
+    error,
+    isFetching,
+    refetch,
+  } = historyApi.useDailyClosesQuery({ ...listing, range, today });
+
+  const connected = useAppSelector((state) => state.prices.connection === 'up');
+  const retryIfFailed = useEffectEvent(() => {
+    if (error) void refetch();
+  });
+  useEffect(() => {
+    if (connected) retryIfFailed();
+  }, [connected]);
+
+  const currentData = useMemo(
+    () => (saved && live ? withLivePrice(saved, live, today) : saved),
+    [saved, live, today],
+  );
+  return { currentData, error, isFetching, refetch };
+}
