@@ -1,12 +1,28 @@
+import { randomInt } from 'node:crypto';
+import { createSocket } from 'node:dgram';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
+const binds = (socket) =>
+  once(socket, 'listening').then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * A port that stays free while this process lives. It lies below those that the system hands out by itself, and
+ * a UDP socket with the same number tells other test processes that it is spoken for.
+ */
 export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await new Promise((closed) => probe.close(closed));
-  return port;
+  for (;;) {
+    const port = randomInt(12_000, 32_000);
+    const claim = createSocket('udp4').bind(port, '127.0.0.1').unref();
+    if (await binds(claim)) {
+      const probe = createServer((socket) => socket.destroy()).listen(port, '127.0.0.1');
+      if (await binds(probe)) return once(probe.close(), 'close').then(() => port);
+    }
+    claim.close();
+  }
 }
 
 /** Calls the API over HTTP. Each call resolves to `{status, body, headers}`; a Buffer is sent as it is. */

@@ -6,7 +6,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
+import { startSandboxBank } from '../src/gateway/sandbox/bank';
 import { clientFor, freePort, ok } from './client';
 import { createPostgresDatabase, onPostgres } from './database';
 import { startMailbox } from './mailbox';
@@ -17,7 +18,28 @@ const CLI = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
 // As a loader, tsx leaves the command in one process, so a signal reaches the server itself.
 const LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
-/** Runs `gold-shop ...args` from source, with only the given settings. `exited` resolves to `{code, output}`. */
+/** The least that `serve` needs. */
+export const REQUIRED_SETTINGS = {
+  PUBLIC_URL: 'https://shop.example.test',
+  STAFF_EMAILS: STAFF_EMAIL,
+  SMTP_URL: 'smtp://mail.example.test',
+  MAIL_FROM: 'shop@example.test',
+};
+
+/** How a command ends when it refuses. */
+export const oneLine = (text) => ({ code: 1, output: expect.stringMatching(new RegExp(`^.*${text}.*\n$`)) });
+
+/** An empty folder that is removed after the test. */
+export async function scratchFolder() {
+  const folder = await mkdtemp(join(tmpdir(), 'gold-shop-'));
+  onTestFinished(() => rm(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/**
+ * Runs `gold-shop ...args` from source, with only the given settings, for no longer than the test.
+ * `exited` resolves to `{code, output}`.
+ */
 export function runCommand(args, { env, cwd }) {
   const child = spawn(process.execPath, ['--import', LOADER, CLI, ...args], {
     cwd,
@@ -27,7 +49,27 @@ export function runCommand(args, { env, cwd }) {
   for (const stream of [child.stdout, child.stderr])
     stream.setEncoding('utf8').on('data', (text) => (output += text));
   const exited = once(child, 'close').then(([code]) => ({ code, output }));
-  return { child, exited, output: () => output };
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await exited;
+  });
+  const printed = (text) => vi.waitFor(() => expect(output).toContain(text), 200_000);
+  return { child, exited, printed, output: () => output };
+}
+
+/** A sandbox bank for the length of the test, with the settings that point a shop process at it. */
+export async function startBank() {
+  const bank = await startSandboxBank();
+  onTestFinished(bank.close);
+  const { url, clientId, storeKey, apiUser, apiPassword } = bank.settings;
+  const env = {
+    GATEWAY_URL: url,
+    GATEWAY_CLIENT_ID: clientId,
+    GATEWAY_STORE_KEY: storeKey,
+    GATEWAY_API_USER: apiUser,
+    GATEWAY_API_PASSWORD: apiPassword,
+  };
+  return { bank, env };
 }
 
 async function untilHealthy(url, { child, exited }) {
@@ -46,9 +88,10 @@ async function untilHealthy(url, { child, exited }) {
  * It keeps its port and data across `kill` or `stop` and `start`, so clients stay usable.
  */
 export async function startShopProcess(settings = {}) {
-  const cwd = await mkdtemp(join(tmpdir(), 'gold-shop-'));
-  const mailbox = await startMailbox();
-  const postgres = onPostgres ? await createPostgresDatabase() : undefined;
+  const cwd = await scratchFolder();
+  const mailbox = await startMailbox(await freePort());
+  const postgres = onPostgres && !('DATABASE_URL' in settings) ? await createPostgresDatabase() : undefined;
+  onTestFinished(() => Promise.all([mailbox.close(), postgres?.drop()]));
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
@@ -68,16 +111,10 @@ export async function startShopProcess(settings = {}) {
     running.child.kill(signal);
     return running.exited;
   };
-  /** A killed server's lock on the embedded database lasts 10 seconds; `clearLock` skips that wait. */
-  const start = async ({ clearLock = false } = {}) => {
-    if (clearLock) await rm(join(env.DATA_DIR, 'lock'), { recursive: true, force: true });
+  const start = async () => {
     running = runCommand(['serve'], { env, cwd });
     await untilHealthy(url, running);
   };
-  onTestFinished(async () => {
-    await end('SIGKILL');
-    await Promise.all([mailbox.close(), postgres?.drop(), rm(cwd, { recursive: true, force: true })]);
-  });
   await start();
 
   const signedIn = (email) => signInByMail({ url, mailbox }, email);
@@ -94,6 +131,9 @@ export async function startShopProcess(settings = {}) {
     publish: (change = { references: REFERENCES }) =>
       ok(staff.post('/staff/prices', { confirm: true, ...change })),
     output: () => running.output(),
+    /** Another command with the same settings. */
+    run: (args, changed) => runCommand(args, { cwd, env: { ...env, ...changed } }).exited,
+    signal: (name) => running.child.kill(name),
     start,
     stop: () => end('SIGTERM'),
     kill: () => end('SIGKILL'),

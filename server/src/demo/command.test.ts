@@ -1,38 +1,15 @@
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { clientFor, freePort, ok } from '../../test/client';
 import { test as base } from '../../test/fixtures';
-import { runCommand } from '../../test/process';
+import { oneLine, REQUIRED_SETTINGS, runCommand, scratchFolder } from '../../test/process';
 import { claimDemoFolder } from './folder';
 import { SAMPLE_PRODUCTS } from './sampleProducts';
 
-const REAL_SHOP = {
-  PUBLIC_URL: 'http://127.0.0.1:3000',
-  STAFF_EMAILS: 'owner@example.test',
-  SMTP_URL: 'smtp://127.0.0.1:2525',
-  MAIL_FROM: 'shop@example.test',
-};
-
-const test = base.extend({
-  async cwd({}, provide) {
-    const folder = await mkdtemp(join(tmpdir(), 'gold-shop-demo-'));
-    await provide(folder);
-    await rm(folder, { recursive: true, force: true });
-  },
-});
-
-function run(args, options) {
-  const command = runCommand(args, options);
-  onTestFinished(() => void command.child.kill('SIGKILL'));
-  const printed = (text) => vi.waitFor(() => expect(command.output()).toContain(text), 200_000);
-  return { ...command, printed };
-}
-
-const oneLine = (text) => ({ code: 1, output: expect.stringMatching(new RegExp(`^.*${text}.*\n$`)) });
+const test = base.extend({ cwd: async ({}, provide) => provide(await scratchFolder()) });
 
 test('a real shop has no demo routes and no sample data', async ({ shop }) => {
   expect(shop.routes.filter(({ url }) => url.startsWith('/demo'))).toEqual([]);
@@ -46,8 +23,12 @@ test('a taken or malformed port gives one line, and leaves no folder', async ({ 
   onTestFinished(() => void occupant.close());
   const { port } = occupant.address();
 
-  expect(await run(['demo', '--port', `${port}`], { cwd }).exited).toEqual(oneLine(`Port ${port} is in use`));
-  expect(await run(['demo', '--port', 'many'], { cwd }).exited).toEqual(oneLine('--port'));
+  expect(await runCommand(['demo', '--port', `${port}`], { cwd }).exited).toEqual(
+    oneLine(`Port ${port} is in use`),
+  );
+  expect(await runCommand(['demo', '--port', 'many'], { cwd }).exited).toEqual(oneLine('--port'));
+  const serve = runCommand(['serve'], { cwd, env: { ...REQUIRED_SETTINGS, PORT: `${port}` } });
+  expect(await serve.exited).toEqual(oneLine(`Port ${port} is in use.*PORT`));
   expect(await readdir(cwd)).toEqual([]);
 });
 
@@ -55,12 +36,12 @@ test("the demo and a real shop refuse each other's folder", async ({ cwd }) => {
   await mkdir(join(cwd, 'real', 'database'), { recursive: true });
   await claimDemoFolder(join(cwd, 'trial'));
 
-  const demo = run(['demo', '--port', '0', '--data-dir', 'real'], { cwd });
+  const demo = runCommand(['demo', '--port', '0', '--data-dir', 'real'], { cwd });
   expect(await demo.exited).toEqual(oneLine("not the demo's"));
   expect(await readdir(join(cwd, 'real'))).toEqual(['database']);
-  const serve = run(['serve'], {
+  const serve = runCommand(['serve'], {
     cwd,
-    env: { ...REAL_SHOP, DATA_DIR: 'trial', PORT: `${await freePort()}` },
+    env: { ...REQUIRED_SETTINGS, DATA_DIR: 'trial', PORT: `${await freePort()}` },
   });
   expect(await serve.exited).toEqual(oneLine("DATA_DIR .* holds the demo's data"));
 });
@@ -71,11 +52,11 @@ test(
   async ({ cwd }) => {
     const port = await freePort();
     const env = {
-      ...REAL_SHOP,
+      ...REQUIRED_SETTINGS,
       DATA_DIR: 'real',
       DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/shop`,
     };
-    const start = () => run(['demo', '--port', `${port}`], { cwd, env });
+    const start = () => runCommand(['demo', '--port', `${port}`], { cwd, env });
 
     const killed = start();
     await killed.printed('First start');

@@ -9,7 +9,7 @@ import { buyBackAbovePrice } from '@gold-shop/core/productPrice';
 import { stockLevel } from '@gold-shop/core/sizes';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import { clientFor, ok } from '../../test/client';
+import { clientFor, freePort, ok } from '../../test/client';
 import { asBuyer, lineOf } from '../../test/ordering';
 import { openPage, pay, submit } from '../../test/payer';
 import { createClock } from '../../test/shop';
@@ -20,7 +20,7 @@ const clock = createClock();
 let dataDir, demo, visitor;
 
 async function start() {
-  demo = await startDemo({ port: 0, host: '127.0.0.1', dataDir, now: clock.now, feed: false });
+  demo = await startDemo({ port: await freePort(), host: '127.0.0.1', dataDir, now: clock.now, feed: false });
   visitor = clientFor(demo.url);
 }
 

@@ -1,0 +1,39 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
+import { onTestFinished } from 'vitest';
+import { freePort } from './client';
+
+/** Stands between the shop and the server at `target`, so that a test can cut the line. Use `url` in its place. */
+export async function startRelay(target) {
+  const url = new URL(target);
+  const upstream = { host: url.hostname, port: Number(url.port) };
+  url.host = `127.0.0.1:${await freePort()}`;
+  const sockets = new Set();
+  let tripwire;
+
+  const server = createServer({ noDelay: true }, (near) => {
+    const far = connect({ ...upstream, noDelay: true });
+    const hangUp = () => [near, far].forEach((socket) => sockets.delete(socket.destroy()));
+    for (const socket of [near, far]) sockets.add(socket.on('error', hangUp).on('close', hangUp));
+    near.on('data', (bytes) => (tripwire && bytes.includes(tripwire) ? hangUp() : far.write(bytes)));
+    far.pipe(near);
+  });
+  const drop = () => sockets.forEach((socket) => socket.destroy());
+  const up = () => once(server.listen(Number(url.port), '127.0.0.1'), 'listening');
+  const down = () => {
+    server.close();
+    drop();
+  };
+  onTestFinished(down);
+  await up();
+  return {
+    url: url.href,
+    up,
+    /** Ends the open connections and refuses new ones. */
+    down,
+    /** Ends the open connections only. */
+    drop,
+    /** From now on, ends any connection on which the shop sends `text`. */
+    dropAt: (text) => void (tripwire = text),
+  };
+}
