@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
+import type { BackupFlags } from './commands/backup';
 import type { DemoFlags } from './commands/demo';
 import { StartupError } from './runtime/startupError';
 
@@ -26,6 +27,19 @@ program
   .command('feed')
   .description('publish each JSON line of references read from standard input')
   .action(async () => (await import('./commands/feed')).feed());
+
+program
+  .command('backup <file>')
+  .description('save the embedded database with its images, also while the shop runs')
+  .option('--overwrite', 'replace the file if it exists')
+  .action(async (file: string, flags: BackupFlags) =>
+    (await import('./commands/backup')).backup(file, flags),
+  );
+
+program
+  .command('restore <file>')
+  .description("put a backup in place of a stopped shop's database, which is kept")
+  .action(async (file: string) => (await import('./commands/backup')).restore(file));
 
 try {
   await program.parseAsync();

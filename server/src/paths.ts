@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 // This file runs from server/src in a checkout, and from dist once bundled.
@@ -6,3 +7,7 @@ const beside = (path: string): string => fileURLToPath(new URL(path, import.meta
 
 export const MIGRATIONS_DIR = beside(bundled ? 'migrations' : '../migrations');
 export const WEB_APP_DIR = beside(bundled ? 'web' : '../../dist/web');
+
+/** The embedded database inside DATA_DIR, or with `role` a folder beside it. */
+export const databaseFolder = (dataDir: string, role?: string): string =>
+  join(dataDir, role ? `database.${role}` : 'database');

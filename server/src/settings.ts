@@ -35,6 +35,8 @@ export function isLoopback(hostname: string): boolean {
   return ['localhost', '[::1]', '::1'].includes(hostname) || /^127(\.\d+){3}$/.test(hostname);
 }
 
+export const isHttps = (address: string): boolean => new URL(address).protocol === 'https:';
+
 const urlOf = (...protocols: string[]): z.ZodString =>
   z.string().refine((text) => URL.canParse(text) && protocols.includes(new URL(text).protocol), {
     error: `must be an address starting with ${protocols.map((protocol) => `${protocol}//`).join(' or ')}`,
@@ -43,7 +45,7 @@ const urlOf = (...protocols: string[]): z.ZodString =>
 
 const origin = urlOf('https:', 'http:')
   .refine(
-    (text) => text.startsWith('https:') || isLoopback(new URL(text).hostname),
+    (text) => isHttps(text) || isLoopback(new URL(text).hostname),
     'must use https unless it is loopback',
   )
   .refine((text) => new URL(text).href === `${new URL(text).origin}/`, 'must be an origin, with no path')
@@ -56,23 +58,35 @@ const commaList = z.string().transform((text) =>
     .filter(Boolean),
 );
 
+const databaseEnvironment = z.object({
+  DATABASE_URL: urlOf('postgres:', 'postgresql:').optional(),
+  DATA_DIR: z.string().default('data'),
+});
+
+const LOOPBACK_RANGES = ['127.0.0.0/8', '::1'];
+const proxyRange = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges, or none')
+  .refine((range) => !range.endsWith('/0'), 'must not cover every address');
+
 const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(1).max(65_535).default(3000),
   PUBLIC_URL: origin,
-  DATABASE_URL: urlOf('postgres:', 'postgresql:').optional(),
-  DATA_DIR: z.string().default('data'),
   STAFF_EMAILS: commaList.refine(
     (emails) => emails.length > 0 && emails.every((email) => emailField.safeParse(email).success),
     'must be e-mail addresses separated by commas',
   ),
-  SMTP_URL: urlOf('smtp:', 'smtps:'),
+  SMTP_URL: urlOf('smtp:', 'smtps:').refine(
+    (text) => !/%(?![0-9a-f]{2})/i.test(text),
+    'must write a % in the user or password as %25',
+  ),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address'),
   PUBLISH_KEY: z.string().min(16, 'must have at least 16 characters').optional(),
   MAX_MOVE_PCT: z.coerce.number('must be a number').positive('must be above zero').default(5),
   TRUSTED_PROXIES: commaList
-    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be IP addresses or ranges')))
-    .default([]),
+    .transform((ranges) => ranges.filter((range) => range !== 'none'))
+    .pipe(z.array(proxyRange))
+    .optional(),
   LOG_LEVEL: z
     .enum(['error', 'warn', 'info', 'silent'], 'must be error, warn, info or silent')
     .default('info'),
@@ -109,6 +123,11 @@ function readGateway(env: Environment): GatewaySettings | undefined {
   };
 }
 
+export function readDatabaseSettings(env: Environment): Pick<Settings, 'databaseUrl' | 'dataDir'> {
+  const values = parse(databaseEnvironment, env);
+  return { databaseUrl: values.DATABASE_URL, dataDir: resolve(values.DATA_DIR) };
+}
+
 /** A real shop's settings. The first missing or wrong one is named in a StartupError. */
 export function readSettings(env: Environment): Settings {
   const values = parse(environment, env);
@@ -117,15 +136,15 @@ export function readSettings(env: Environment): Settings {
     host: values.HOST,
     port: values.PORT,
     publicUrl: values.PUBLIC_URL,
-    databaseUrl: values.DATABASE_URL,
-    dataDir: resolve(values.DATA_DIR),
+    ...readDatabaseSettings(env),
     staffEmails: values.STAFF_EMAILS.map((email) => emailField.parse(email)),
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     publishKey: values.PUBLISH_KEY,
     gateway: readGateway(env),
     maxMovePct: values.MAX_MOVE_PCT,
-    trustedProxies: values.TRUSTED_PROXIES,
+    // The server speaks no TLS, so an https address means a proxy, most often on this machine.
+    trustedProxies: values.TRUSTED_PROXIES ?? (isHttps(values.PUBLIC_URL) ? LOOPBACK_RANGES : []),
     logLevel: values.LOG_LEVEL,
   };
 }

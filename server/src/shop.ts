@@ -4,7 +4,8 @@ import type { Database } from './db/database';
 import { FEATURES } from './features';
 import { guardRoutes, type RouteEntry } from './http/access';
 import type { Api } from './http/api';
-import { createHttpServer } from './http/server';
+import { explainListenError } from './http/port';
+import { closeHttpServer, createHttpServer } from './http/server';
 import { serveWebApp } from './http/webApp';
 import { createMailer, type Mailer } from './mail/mailer';
 import { WEB_APP_DIR } from './paths';
@@ -27,6 +28,8 @@ interface ShopOptions {
   webAppDir?: string;
   /** In place of SMTP: the demo's on-screen mailbox. */
   mailer?: Mailer;
+  /** For a plugin that must see every route, such as the one that writes the OpenAPI document. */
+  beforeRoutes?(app: Api): Promise<void>;
 }
 
 const MAINTENANCE_INTERVAL_MS = 5 * 60_000;
@@ -34,7 +37,12 @@ const MAINTENANCE_INTERVAL_MS = 5 * 60_000;
 export async function createShop(
   settings: Settings,
   database: Database,
-  { now = () => new Date(), webAppDir = WEB_APP_DIR, mailer = createMailer(settings) }: ShopOptions = {},
+  {
+    now = () => new Date(),
+    webAppDir = WEB_APP_DIR,
+    mailer = createMailer(settings),
+    beforeRoutes,
+  }: ShopOptions = {},
 ): Promise<Shop> {
   const app = createHttpServer(settings, now);
   const { db, maintain } = database;
@@ -50,6 +58,7 @@ export async function createShop(
   });
   if (maintain) jobs.every('database upkeep', MAINTENANCE_INTERVAL_MS, maintain);
 
+  await beforeRoutes?.(app);
   const routes = guardRoutes(app, services);
   app.get(
     '/health',
@@ -70,11 +79,13 @@ export async function createShop(
     services,
     routes,
     async listen() {
-      await app.listen({ host: settings.host, port: settings.port });
+      await app
+        .listen({ host: settings.host, port: settings.port })
+        .catch((error: unknown) => explainListenError(error, settings));
       jobs.start();
     },
     async close() {
-      await app.close();
+      await closeHttpServer(app);
       await jobs.stop();
       mailer.close();
     },

@@ -1,9 +1,20 @@
-/** Runs `close` on Ctrl-C or SIGTERM, then exits. A second signal ends the process at once. */
+// Every acknowledged write is committed and every job resumes after a restart, so giving up loses nothing.
+const LONGEST_CLOSE_MS = 30_000;
+
+function giveUp(): void {
+  console.error('Stopped without waiting any longer for the database, the bank or the mail server.');
+  process.exit(1);
+}
+
+/** Runs `close` on Ctrl-C or SIGTERM, then exits. */
 export function closeOnSignal(close: () => Promise<void>): void {
-  const signals = ['SIGINT', 'SIGTERM'] as const;
+  let closing = false;
   const stop = (): void => {
-    for (const signal of signals) process.off(signal, stop);
+    // Under npm or npx one Ctrl-C arrives twice: from the terminal, and passed on.
+    if (closing) return;
+    closing = true;
+    setTimeout(giveUp, LONGEST_CLOSE_MS);
     void close().then(() => process.exit(0));
   };
-  for (const signal of signals) process.on(signal, stop);
+  process.on('SIGINT', stop).on('SIGTERM', stop);
 }

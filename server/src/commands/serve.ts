@@ -1,5 +1,6 @@
 import { openDatabase } from '../db/open';
 import { isDemoFolder } from '../demo/folder';
+import { availablePort } from '../http/port';
 import { StartupError } from '../runtime/startupError';
 import { readSettings } from '../settings';
 import { createShop } from '../shop';
@@ -12,12 +13,13 @@ export async function serve(): Promise<void> {
       `DATA_DIR ${settings.dataDir} holds the demo's data; a real shop needs its own folder.`,
     );
   }
+  await availablePort(settings);
   const database = await openDatabase(settings);
   const shop = await createShop(settings, database);
-  await shop.listen();
   closeOnSignal(async () => {
     await shop.close();
     await database.close();
   });
+  await shop.listen();
   if (!settings.gateway) shop.app.log.warn('Online payment is off: the GATEWAY_* settings are not set.');
 }

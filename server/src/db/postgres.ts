@@ -2,9 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { MIGRATIONS_DIR } from '../paths';
-import { StartupError } from '../runtime/startupError';
-import type { ChangeListener, Database } from './database';
+import { codeOf, StartupError } from '../runtime/startupError';
+import type { ChangeListener, Database, Queryable } from './database';
+import { MIGRATIONS, refuseNewerSchema } from './version';
 
 const HEARTBEAT_MS = 250;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -14,15 +14,34 @@ const ignore = (): void => {};
 
 async function migrateOnce(pool: pg.Pool): Promise<void> {
   const client = await pool.connect().catch((cause: Error) => {
-    throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message}`, { cause });
+    throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message || codeOf(cause)}`, { cause });
   });
   try {
     // Servers that start together take turns; the lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIR });
+    const db = drizzle({ client });
+    await refuseNewerSchema(db, 'DATABASE_URL');
+    await migrate(db, MIGRATIONS);
   } finally {
     client.release(true);
   }
+}
+
+/** Drizzle never returns a connection whose BEGIN failed, so outages would drain the pool for good. */
+function queryThrough(pool: pg.Pool): Queryable {
+  const sessions = new WeakMap<pg.PoolClient, Queryable>();
+  const db: Queryable = drizzle({ client: pool, casing: 'snake_case' });
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    const session = sessions.get(client) ?? drizzle({ client, casing: 'snake_case' });
+    sessions.set(client, session);
+    try {
+      return await session.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return db;
 }
 
 async function keepListening(
@@ -59,7 +78,9 @@ export async function openPostgres(url: string): Promise<Database> {
     max: 16,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    options: '-c jit=off',
+    keepAliveInitialDelayMillis: 10_000,
+    // A server that vanishes in mid-transaction must not keep its locks from the others.
+    options: '-c jit=off -c idle_in_transaction_session_timeout=30s',
   });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   await migrateOnce(pool);
@@ -67,7 +88,7 @@ export async function openPostgres(url: string): Promise<Database> {
   const closing = new AbortController();
   const listeners: Promise<void>[] = [];
   return {
-    db: drizzle({ client: pool, casing: 'snake_case' }),
+    db: queryThrough(pool),
     listen: (channel, listener) =>
       new Promise((listening) => {
         const onGap = (): void => {

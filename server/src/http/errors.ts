@@ -4,7 +4,7 @@ import { Refusal } from './refusal';
 
 // Network errors, and PostgreSQL's classes for a lost connection, a shutdown and too many connections.
 const OUTAGE =
-  /^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|08|57P|53)|Connection terminated|timeout exceeded|not queryable/;
+  /^(ECONN|ETIMEDOUT|EPIPE|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|08|57P|53)|Connection terminated|timeout exceeded|not queryable/;
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;

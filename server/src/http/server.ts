@@ -3,12 +3,39 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { loggerOptions } from '../runtime/logging';
-import type { Settings } from '../settings';
+import { isHttps, type Settings } from '../settings';
 import type { Api } from './api';
 import { sendError } from './errors';
 import { invalidBySchema, Refusal } from './refusal';
 
 const JSON_BODY_LIMIT = 512 * 1024;
+const CLOSING_GRACE_MS = 15_000;
+
+/** Says once that a proxy seems to be missing from the settings: all customers then share one sign-in limit. */
+function warnOfUntrustedProxy(app: Api): void {
+  let warned = false;
+  app.addHook('onRequest', (request, _reply, done) => {
+    if (
+      !warned &&
+      request.method === 'POST' &&
+      request.headers['x-forwarded-for'] &&
+      request.ips?.length === 1
+    ) {
+      warned = true;
+      app.log.warn('X-Forwarded-For was ignored. If your proxy sent it, add its address to TRUSTED_PROXIES.');
+    }
+    done();
+  });
+}
+
+/** Lets the requests under way finish. Their kept-alive connections would otherwise stay for another minute. */
+export async function closeHttpServer(app: Api): Promise<void> {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), CLOSING_GRACE_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
 
 /** Fastify with the shop's validation, error shape and headers, and no routes yet. */
 export function createHttpServer(settings: Settings, now: () => Date): Api {
@@ -40,5 +67,6 @@ export function createHttpServer(settings: Settings, now: () => Date): Api {
       .header('x-content-type-options', 'nosniff');
     done();
   });
+  if (isHttps(settings.publicUrl)) warnOfUntrustedProxy(app);
   return app;
 }

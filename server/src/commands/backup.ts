@@ -1,0 +1,34 @@
+import { existsSync } from 'node:fs';
+import { restoreBackup } from '../backup/restore';
+import { saveBackup } from '../backup/save';
+import { isDemoFolder } from '../demo/folder';
+import { StartupError } from '../runtime/startupError';
+import { readDatabaseSettings } from '../settings';
+
+export interface BackupFlags {
+  overwrite?: boolean;
+}
+
+function embeddedDataDir(): string {
+  const { databaseUrl, dataDir } = readDatabaseSettings(process.env);
+  if (!databaseUrl) return dataDir;
+  throw new StartupError('DATABASE_URL is set: use pg_dump and pg_restore, which cover the images too.');
+}
+
+export async function backup(file: string, { overwrite }: BackupFlags): Promise<void> {
+  const dataDir = embeddedDataDir();
+  // Typing "backup" for "restore" must not destroy the only good copy.
+  if (existsSync(file) && !overwrite) {
+    throw new StartupError(`${file} exists. Choose another name, or add --overwrite.`);
+  }
+  await saveBackup(dataDir, file);
+  console.log(`Saved ${dataDir} to ${file}`);
+}
+
+export async function restore(file: string): Promise<void> {
+  const dataDir = embeddedDataDir();
+  const kept = await restoreBackup(dataDir, file);
+  console.log(`Restored ${file} to ${dataDir}`);
+  if (kept) console.log(`The database it replaced is kept in ${kept}`);
+  if (isDemoFolder(dataDir)) console.log("This is the demo's data: only gold-shop demo opens it.");
+}
