@@ -5,5 +5,12 @@ const project = (name: string, timeout: number): { test: object } => ({
 });
 
 export default defineConfig({
-  test: { projects: [project('core', 20_000), project('server', 90_000), project('e2e', 180_000)] },
+  test: {
+    projects: [
+      project('core', 20_000),
+      project('server', 90_000),
+      project('e2e', 180_000),
+      project('faults', 1_200_000),
+    ],
+  },
 });
