@@ -99,6 +99,11 @@ export const productInputSchema = productFields
   });
 export type ProductInput = z.infer<typeof productInputSchema>;
 
+export const newProductSchema = productInputSchema.safeExtend({
+  id: idField.optional().describe('Chosen by the sender, so that a repeated request makes no second product'),
+});
+export type NewProduct = z.infer<typeof newProductSchema>;
+
 export const productChangeSchema = productFields
   .partial()
   .extend({ version: z.int().describe('The version the edit started from') });

@@ -1,4 +1,9 @@
-import { productInputSchema, type ProductChange, type ProductInput } from '@gold-shop/core/api/products';
+import {
+  productInputSchema,
+  type NewProduct,
+  type ProductChange,
+  type ProductInput,
+} from '@gold-shop/core/api/products';
 import { and, eq, exists, inArray, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
@@ -39,8 +44,8 @@ async function protectHeldPieces(tx: Queryable, current: ProductRecord, next: Pr
   const stockAfter = (diameter: number): number =>
     next.sizes?.find((size) => size.innerDiameterMm === diameter)?.stock ?? 0;
   const shortSizes = current.sizes.filter((size) => stockAfter(size.innerDiameterMm) < size.held);
-  const wholeProduct =
-    next.category === current.category ? (next.stock ?? 0) < current.held : piecesOf(current).held > 0;
+  const sameShelves = (next.category === 'bracelet') === (current.category === 'bracelet');
+  const wholeProduct = sameShelves ? (next.stock ?? 0) < current.held : piecesOf(current).held > 0;
   if (!wholeProduct && shortSizes.length === 0) return;
 
   const shortSizeIds = shortSizes.map((size) => size.id);
@@ -71,13 +76,20 @@ export async function lockProduct(tx: Queryable, id: string): Promise<ProductRec
   return readProduct(tx, id);
 }
 
-export async function createProduct(tx: Transaction, input: ProductInput, now: Date): Promise<ProductRecord> {
+/** Undefined when a product with the given id exists already. */
+export async function createProduct(
+  tx: Transaction,
+  input: NewProduct,
+  now: Date,
+): Promise<ProductRecord | undefined> {
   await claimImages(tx, input.images ?? [], now);
   const [row] = await tx
     .insert(products)
-    .values({ ...columnsOf(input), createdAt: now })
+    .values({ ...columnsOf(input), id: input.id, createdAt: now })
+    .onConflictDoNothing()
     .returning({ id: products.id });
-  const { id } = found(row, 'product');
+  if (!row) return undefined;
+  const { id } = row;
   await offerSizes(tx, id, input);
   tx.announce('products', [id]);
   return readProduct(tx, id);

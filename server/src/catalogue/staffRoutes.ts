@@ -1,13 +1,13 @@
 import { idParams } from '@gold-shop/core/api/fields';
 import {
+  newProductSchema,
   productChangeSchema,
-  productInputSchema,
   productQuerySchema,
   staffProductPageSchema,
   staffProductSchema,
 } from '@gold-shop/core/api/products';
 import type { Api } from '../http/api';
-import { Refusal } from '../http/refusal';
+import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { changeProduct, createProduct, lockProduct, readProduct } from './editing';
 import { staffView } from './records';
@@ -46,10 +46,14 @@ export function registerProductEditing(
 
   app.post(
     '/staff/products',
-    { config, schema: { summary: 'Create a product', body: productInputSchema, response } },
+    { config, schema: { summary: 'Create a product', body: newProductSchema, response } },
     async ({ body }) => {
       const { gramSell } = await openShowcase();
-      return staffView(await transact((tx) => createProduct(tx, body, now())), gramSell);
+      const created = await transact((tx) => createProduct(tx, body, now()));
+      if (created) return staffView(created, gramSell);
+      throw new Refusal('record_changed', 'A product with this id exists already.', {
+        current: staffView(await readProduct(db, found(body.id, 'product')), gramSell),
+      });
     },
   );
 

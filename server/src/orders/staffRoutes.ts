@@ -17,6 +17,12 @@ import { listOrders } from './records';
 import type { Settlement } from './settlement';
 import { staffChange } from './staffSteps';
 
+const stepRequestSchema = orderStepSchema.safeExtend({
+  from: staffOrderSchema.shape.status
+    .optional()
+    .describe('The status that staff saw; refused if the order has gone elsewhere since'),
+});
+
 export function registerStaffOrders(
   app: Api,
   services: Services,
@@ -32,15 +38,16 @@ export function registerStaffOrders(
     return staffOrderSchema.parse(toStaffOrder(found(items[0], 'order'), services));
   };
 
+  const changedMeanwhile = async (id: string): Promise<Refusal> =>
+    new Refusal('record_changed', 'The order changed in the meantime.', { current: await readOrder(id) });
+
   /** Staff need not wait for a bank that is down: a charge found later is reversed. */
   const cancelPending = async (id: string): Promise<void> => {
     await settlement.settle(id, { endAs: 'cancelled_by_shop' });
     const order = await book.change(id, (current) =>
       current.status === 'pending_payment' ? staffChange(current, { status: 'cancelled' }) : {},
     );
-    if (order.paidAt && order.status !== 'cancelled') {
-      throw new Refusal('record_changed', 'The order has just been paid.', { current: await readOrder(id) });
-    }
+    if (order.paidAt && order.status !== 'cancelled') throw await changedMeanwhile(id);
   };
 
   app.get(
@@ -71,12 +78,13 @@ export function registerStaffOrders(
       config,
       schema: {
         summary: 'Move an order to its next status, or cancel it',
-        body: orderStepSchema,
+        body: stepRequestSchema,
         ...oneOrder,
       },
     },
     async ({ params, body }) => {
       const { id, status } = await readOrder(params.id);
+      if (body.from && status !== body.from && status !== body.status) throw await changedMeanwhile(id);
       if (status === 'pending_payment' && body.status === 'cancelled') await cancelPending(id);
       else await book.change(id, (order) => staffChange(order, body));
       return readOrder(id);
