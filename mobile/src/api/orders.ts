@@ -1,10 +1,18 @@
 import type { Order, OrderPage, OrderTerms } from '@gold-shop/core/api/orders';
 import { shopApi } from './shopApi';
 
+export const ORDER_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: (page: OrderPage): number | null => page.next,
+};
+
+/** Query options: staff and the bank move an order on while its customer is looking. */
+export const FOLLOW_ORDERS = { pollingInterval: 15_000, skipPollingIfUnfocused: true };
+
 export const ordersApi = shopApi.injectEndpoints({
   endpoints: (build) => ({
     orders: build.infiniteQuery<OrderPage, void, number | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (page) => page.next },
+      infiniteQueryOptions: ORDER_PAGING,
       query: ({ pageParam }) => ({ url: '/orders', params: { before: pageParam } }),
       providesTags: ['Orders'],
     }),

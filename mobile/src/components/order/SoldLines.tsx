@@ -1,29 +1,30 @@
 import type { SoldLine } from '@gold-shop/core/api/orders';
-import { caratOf, totalOfLines } from '@gold-shop/core/productPrice';
-import { shopSize } from '@gold-shop/core/sizes';
+import { totalOfLines } from '@gold-shop/core/productPrice';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
+import { sizeText } from '../product/productWords';
 import { ValueRow } from '../ui/LedgerRows';
 import { Ledger } from '../ui/Panel';
 import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
+import { weightAndCarat } from './orderText';
 
 function Line({ line }: { line: SoldLine }): ReactElement {
-  const { t, format, language } = useWords();
+  const words = useWords();
+  const { t, format } = words;
   const mm = line.innerDiameterMm;
   return (
     <Column accessible style={styles.line}>
       <Txt variant="strong">{line.name}</Txt>
       {mm !== null && (
         <Txt variant="value" tone="link">
-          {t('orders.lineSize', { mm: format.number(mm), shopSize: shopSize(mm, language) })}
+          {t('orders.lineSize', { size: sizeText(words, mm) })}
         </Txt>
       )}
       <Txt variant="note" tone="secondary">
-        {t('common.grams', { grams: format.number(line.grams) })} ·{' '}
-        {t('common.carat', { carat: caratOf(line.purityMilli) })}
+        {weightAndCarat(words, line)}
       </Txt>
       <Row wrap justify="space-between">
         <Txt tone="secondary">

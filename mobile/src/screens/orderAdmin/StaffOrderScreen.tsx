@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import type { RouteProps } from '../../navigation/routes';
+import { OrderDesk } from './OrderDesk';
 
-export function StaffOrderScreen(): ReactElement {
-  return <Screen title="StaffOrder" />;
+export function StaffOrderScreen({ route }: RouteProps<'StaffOrder'>): ReactElement {
+  const { orderId } = route.params;
+  return <OrderDesk key={orderId} orderId={orderId} />;
 }

@@ -1,6 +1,37 @@
-import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import { useState, type ReactElement } from 'react';
+import { FOLLOW_STAFF_ORDERS, staffOrdersApi } from '../../api/staffOrders';
+import { useLeaveQuestion } from '../../components/form/useLeaveGuard';
+import { OrderBrowser } from '../../components/order/OrderBrowser';
+import { Empty } from '../../components/ui/Empty';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../navigation/routes';
+import { OrderDesk } from './OrderDesk';
+import { filterOf, QueueChips, type Queue } from './QueueChips';
 
-export function StaffOrdersScreen(): ReactElement {
-  return <Screen title="StaffOrders" />;
+export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): ReactElement {
+  const { t } = useWords();
+  const askToLeave = useLeaveQuestion();
+  const [queue, setQueue] = useState<Queue>('all');
+  const [paneUnsaved, setPaneUnsaved] = useState(false);
+  const query = staffOrdersApi.useStaffOrdersInfiniteQuery(filterOf(queue), FOLLOW_STAFF_ORDERS);
+  const empty =
+    queue === 'all'
+      ? { message: t('orders.admin.empty') }
+      : {
+          message: t('orders.admin.emptyFilter'),
+          action: { label: t('orders.admin.showAll'), onPress: () => setQueue('all') },
+        };
+  return (
+    <OrderBrowser
+      title={t('orders.admin.title')}
+      eyebrow={t('common.staff')}
+      query={query}
+      withRecipient
+      filters={<QueueChips value={queue} onChange={setQueue} />}
+      empty={<Empty icon="file-tray-outline" {...empty} />}
+      onOpen={(orderId) => navigation.navigate('StaffOrder', { orderId })}
+      renderPane={(orderId) => <OrderDesk key={orderId} orderId={orderId} pane onUnsaved={setPaneUnsaved} />}
+      mayLeavePane={paneUnsaved ? askToLeave : undefined}
+    />
+  );
 }

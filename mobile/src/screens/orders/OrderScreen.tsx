@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/Screen';
+import type { RouteProps } from '../../navigation/routes';
+import { OrderDetail } from './OrderDetail';
 
-export function OrderScreen(): ReactElement {
-  return <Screen title="Order" />;
+export function OrderScreen({ route }: RouteProps<'Order'>): ReactElement {
+  return <OrderDetail orderId={route.params.orderId} />;
 }

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import type { OrderFilter } from '../../api/staffOrders';
+import { Chips } from '../../components/ui/Choices';
+import { useWords } from '../../i18n/useWords';
+import { useLayout } from '../../theme/layout';
+
+// Those that need work come first.
+const QUEUES = [
+  'all',
+  'paid',
+  'preparing',
+  'shipped',
+  'refund_due',
+  'pending_payment',
+  'delivered',
+  'cancelled',
+  'payment_failed',
+] as const;
+export type Queue = (typeof QUEUES)[number];
+
+export function filterOf(queue: Queue): OrderFilter {
+  if (queue === 'all') return {};
+  return queue === 'refund_due' ? { refund: 'due' } : { status: queue };
+}
+
+export function QueueChips(choice: { value: Queue; onChange(queue: Queue): void }): ReactElement {
+  const { t } = useWords();
+  const { gutter } = useLayout();
+  const nameOf = (queue: Queue): string => {
+    if (queue === 'all') return t('orders.admin.all');
+    return queue === 'refund_due' ? t('orders.refunds.due') : t(`orders.statuses.${queue}`);
+  };
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ marginHorizontal: -gutter }}
+      contentContainerStyle={{ paddingHorizontal: gutter }}
+    >
+      <Chips
+        inLine
+        label={t('orders.admin.filter')}
+        options={QUEUES.map((value) => ({ value, label: nameOf(value) }))}
+        {...choice}
+      />
+    </ScrollView>
+  );
+}
