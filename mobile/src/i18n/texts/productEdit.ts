@@ -1,3 +1,147 @@
 import type { Texts } from '../pairs';
 
-export const productEdit = {} satisfies Texts;
+export const productEdit = {
+  list: {
+    title: ['Ürünler', 'Products'],
+    total: ['{{total}} ürün', 'Products: {{total}}'],
+    empty: ['Henüz ürün yok. İlk ürününüzü ekleyin.', 'No products yet. Add your first one.'],
+    noMatch: ['Bu adla bir ürün bulunamadı.', 'No product has that name.'],
+    stock: ['Stok {{stock}}', 'Stock {{stock}}'],
+    soldOut: ['Tükendi', 'Sold out'],
+    held: ['{{held}} ayrıldı', '{{held}} held'],
+  },
+  newTitle: ['Yeni ürün', 'New product'],
+  editTitle: ['Ürünü düzenle', 'Edit product'],
+  details: ['Ürün bilgileri', 'Details'],
+  fields: {
+    category: ['Kategori', 'Category'],
+    name: ['Ürün adı', 'Name'],
+    grams: ['Ağırlık', 'Weight'],
+    purityMilli: ['Milyem', 'Fineness'],
+    laborFeeTry: ['İşçilik', 'Labour fee'],
+    stock: ['Stok', 'Stock'],
+    visible: ['Katalogda göster', 'Show in the catalogue'],
+    images: ['Görseller', 'Images'],
+  },
+  carat: ['Ayar', 'Carat'],
+  gramUnit: ['gr', 'g'],
+  shown: ['Görünür', 'Shown'],
+  hidden: ['Gizli', 'Hidden'],
+  hiddenNote: [
+    'Gizli ürün satılmaz; verilmiş siparişler etkilenmez.',
+    'A hidden product cannot be bought. Existing orders are unaffected.',
+  ],
+  held: ['{{held}} adedi ödeme bekleyen siparişe ayrıldı', '{{held}} held for an order awaiting payment'],
+
+  images: {
+    add: ['Görsel ekle', 'Add images'],
+    note: [
+      'En çok {{max}} görsel, her biri en çok {{megabytes}} MB. İlki kapak olur. Konum ve kamera bilgisi silinir.',
+      'Up to {{max}} images of {{megabytes}} MB each. The first is the cover. Location and camera data are removed.',
+    ],
+    cover: ['Kapak', 'Cover'],
+    numbered: ['{{number}}. görsel', 'Image {{number}}'],
+    earlier: ['{{number}}. görseli öne al', 'Move image {{number}} earlier'],
+    later: ['{{number}}. görseli arkaya al', 'Move image {{number}} later'],
+    remove: ['{{number}}. görseli kaldır', 'Remove image {{number}}'],
+    uploading: ['Yükleniyor %{{percent}}', 'Uploading {{percent}}%'],
+    wait: ['Görseller yüklenince kaydedebilirsiniz.', 'You can save once the images are uploaded.'],
+    over_limit: [
+      'Görsel {{megabytes}} MB sınırını aşıyor.',
+      'The image is over the limit of {{megabytes}} MB.',
+    ],
+    expired: [
+      '{{number}}. görsel bir gün içinde kaydedilmediği için silindi. Kaldırıp yeniden ekleyin.',
+      'Image {{number}} was deleted after a day unsaved. Remove it and add it again.',
+    ],
+    no_room: [
+      'Eklenmedi: bir ürünün en çok {{max}} görseli olur.',
+      'Not added: a product has at most {{max}} images.',
+    ],
+  },
+
+  sizes: {
+    title: ['Ölçüler ve stok', 'Sizes and stock'],
+    none: ['Henüz ölçü yok. Tek tek ya da aralık olarak ekleyin.', 'No sizes yet. Add one, or a range.'],
+    stockOf: ['Stok, {{size}}', 'Stock, {{size}}'],
+    gramsOf: ['Ağırlık, {{size}}', 'Weight, {{size}}'],
+    optional: ['İsteğe bağlı', 'Optional'],
+    remove: ['{{size}} ölçüsünü kaldır', 'Remove {{size}}'],
+    way: ['Ölçü ekleme biçimi', 'How to add sizes'],
+    one: ['Tek ölçü', 'One size'],
+    range: ['Aralık', 'Range'],
+    size: ['Ölçü', 'Size'],
+    from: ['İlk ölçü', 'First size'],
+    to: ['Son ölçü', 'Last size'],
+    step: ['Adım', 'Step'],
+    pieces: ['Adet', 'Pieces'],
+    piecesEach: ['Her ölçüden', 'Pieces of each'],
+    example: ['62 ya da 6,2', '62 or 6.2'],
+    outOfRange: ['{{min}}–{{max}} mm olmalı', 'Must be {{min}}–{{max}} mm'],
+    willAdd: ['Eklenecek: {{sizes}} mm', 'Adds {{sizes}} mm'],
+    skipped: ['Zaten var, değişmedi: {{sizes}} mm', 'Already listed, left as it was: {{sizes}} mm'],
+    added: ['Eklendi: {{sizes}} mm', 'Added {{sizes}} mm'],
+    addOne: ['Ölçüyü ekle', 'Add the size'],
+    addRange: ['Ölçüleri ekle', 'Add the sizes'],
+    offSale: ['Satışta olmayan ölçüler', 'Sizes not on sale'],
+    leaving: [
+      'Kaydedince kaldırılır. Sipariş edildiyse silinmez, satıştan çekilir.',
+      'Goes when you save. If it was ever ordered, it is retired, not deleted.',
+    ],
+    retired: ['Satıştan çekildi; eski siparişlerde görünür.', 'Retired; earlier orders still show it.'],
+    stillHeld: [
+      'Ödeme bekleyen bir siparişe ayrıldığı için şimdi kaldırılamaz.',
+      'It cannot go while an order awaiting payment holds it.',
+    ],
+    putBack: ['Geri ekle', 'Put back'],
+    unadded: {
+      title: ['Yazdığınız ölçü eklenmedi', 'The size you typed is not added'],
+      body: ['Ürün bu ölçü olmadan kaydedilsin mi?', 'Save the product without it?'],
+      confirm: ['Eklemeden kaydet', 'Save without it'],
+    },
+  },
+
+  preview: {
+    title: ['Fiyat önizlemesi', 'Price preview'],
+    incomplete: [
+      'Fiyatı görmek için ağırlığı ve milyemi yazın.',
+      'Enter the weight and fineness to see the price.',
+    ],
+    unpublished: [
+      'Gram altın yayımlanınca fiyat burada görünür.',
+      'The price shows once gram gold is published.',
+    ],
+    gramSell: ['Gram altın satış', 'Gram gold, sell'],
+    gold: ['Altın değeri', 'Gold value'],
+    price: ['Fiyat', 'Price'],
+    loss: ['Fiyat, geri alış değerinin altında', 'The price is below the buy-back value'],
+    lossNote: [
+      '{{price}} fiyatla satılan bu parçayı geri alırken {{buyBack}} ödersiniz. İşçiliği en az {{gap}} artırın.',
+      'It sells for {{price}}, and you would pay {{buyBack}} to buy it back. Raise the labour fee by {{gap}} or more.',
+    ],
+    oddPurity: ['Milyem çok düşük görünüyor', 'The fineness looks too low'],
+    oddPurityNote: [
+      'Bu alana ayar değil milyem yazılır: 22 ayar için 916.',
+      'This field takes parts per thousand, not carats: 916 for 22 carat.',
+    ],
+  },
+
+  changed: {
+    title: [
+      'Siz düzenlerken bu ürün satıldı ya da değişti',
+      'This product was sold or edited in the meantime',
+    ],
+    body: [
+      'Yazdıklarınız duruyor; satılan parçalar stoktan düşüldü. Kontrol edip yeniden kaydedin.',
+      'What you typed is kept, less any pieces that were sold. Check it and save again.',
+    ],
+    short: ['Kaydedilmedi: ürün bu arada değişti.', 'Not saved: the product changed in the meantime.'],
+    values: ['Önce {{was}}, şimdi {{now}}', 'Was {{was}}, now {{now}}'],
+    kept: ['Formda sizin yazdığınız duruyor: {{typed}}', 'The form keeps yours: {{typed}}'],
+    adjusted: [
+      'Siz {{typed}} yazmıştınız; formda artık {{merged}}',
+      'You typed {{typed}}; the form now has {{merged}}',
+    ],
+    none: ['yok', 'none'],
+  },
+} satisfies Texts;

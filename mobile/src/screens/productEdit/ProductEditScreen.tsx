@@ -1,6 +1,22 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
+import { staffProductsApi } from '../../api/staffProducts';
+import { Loaded } from '../../components/Loaded';
+import { useTwoColumns } from '../../components/product/TwoColumns';
 import { Screen } from '../../components/Screen';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../navigation/routes';
+import { ProductEditor } from './ProductEditor';
 
-export function ProductEditScreen(): ReactElement {
-  return <Screen title="ProductEdit" />;
+export function ProductEditScreen({ route }: RouteProps<'ProductEdit'>): ReactElement {
+  const { t } = useWords();
+  const { measure } = useTwoColumns();
+  const productId = route.params?.productId;
+  const query = staffProductsApi.useStaffProductQuery(productId || skipToken);
+  if (!productId || query.currentData) return <ProductEditor key={productId} product={query.currentData} />;
+  return (
+    <Screen title={t('productEdit.editTitle')} eyebrow={t('common.staff')} measure={measure}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
 }

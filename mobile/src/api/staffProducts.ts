@@ -1,0 +1,54 @@
+import type {
+  NewProduct,
+  ProductChange,
+  StaffProduct,
+  StaffProductPage,
+  UploadedImage,
+} from '@gold-shop/core/api/products';
+import { shopApi } from './shopApi';
+
+const PRODUCTS_PER_PAGE = 30;
+// Past the two minutes in which the server waits for a body; the usual ten seconds would cut a photo short.
+const UPLOAD_TIMEOUT_MS = 150_000;
+
+export const staffProductsApi = shopApi.injectEndpoints({
+  endpoints: (build) => ({
+    staffProducts: build.infiniteQuery<StaffProductPage, string, number>({
+      infiniteQueryOptions: {
+        initialPageParam: 0,
+        getNextPageParam: ({ total }, _pages, offset) =>
+          offset + PRODUCTS_PER_PAGE < total ? offset + PRODUCTS_PER_PAGE : null,
+      },
+      query: ({ queryArg: q, pageParam: offset }) => ({
+        url: '/staff/products',
+        params: { q, offset, limit: PRODUCTS_PER_PAGE },
+      }),
+      providesTags: ['StaffProducts'],
+    }),
+    staffProduct: build.query<StaffProduct, string>({
+      query: (id) => `/staff/products/${id}`,
+      providesTags: ['StaffProducts'],
+      // A form never opens on remembered stock.
+      keepUnusedDataFor: 0,
+    }),
+    createProduct: build.mutation<StaffProduct, NewProduct>({
+      query: (data) => ({ method: 'POST', url: '/staff/products', data }),
+      invalidatesTags: ['StaffProducts', 'Products'],
+    }),
+    changeProduct: build.mutation<StaffProduct, ProductChange & { id: string }>({
+      query: ({ id, ...data }) => ({ method: 'PATCH', url: `/staff/products/${id}`, data }),
+      invalidatesTags: ['StaffProducts', 'Products', 'Favourites'],
+    }),
+    uploadImage: build.mutation<UploadedImage, { bytes: ArrayBuffer; onProgress(sent: number): void }>({
+      query: ({ bytes, onProgress }) => ({
+        method: 'POST',
+        url: '/staff/images',
+        data: bytes,
+        // Android sends no body without a type.
+        headers: { 'Content-Type': 'application/octet-stream' },
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+      }),
+    }),
+  }),
+});

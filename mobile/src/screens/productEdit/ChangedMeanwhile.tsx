@@ -1,0 +1,68 @@
+import type { ProductDraft, TypedNumber } from '@gold-shop/core/productDraft';
+import type { ReactElement } from 'react';
+import { mmText } from '../../components/product/productWords';
+import { SpokenBanner } from '../../components/product/SpokenBanner';
+import { Column } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords, type Words } from '../../i18n/useWords';
+import { SPACE } from '../../theme/metrics';
+import type { Collision } from './useProductForm';
+
+/** Each filled field's label, and its value in words. */
+function describeDraft(words: Words, draft: ProductDraft): Partial<Record<string, string>> {
+  const { t, format } = words;
+  const figure = (value: TypedNumber): string | undefined =>
+    value === null || Number.isNaN(value) ? undefined : format.number(value);
+  const figures = (['grams', 'purityMilli', 'laborFeeTry', 'stock'] as const).map((name) => [
+    t(`productEdit.fields.${name}`),
+    figure(draft[name]),
+  ]);
+  const sizes = draft.sizes.flatMap(({ innerDiameterMm, stock, grams }) => {
+    const size = mmText(words, innerDiameterMm);
+    return [
+      [t('productEdit.sizes.stockOf', { size }), figure(stock)],
+      [t('productEdit.sizes.gramsOf', { size }), figure(grams)],
+    ];
+  });
+  return {
+    [t('productEdit.fields.category')]: t(`catalogue.categories.${draft.category}`),
+    [t('productEdit.fields.name')]: draft.name,
+    [t('productEdit.fields.visible')]: t(draft.visible ? 'productEdit.shown' : 'productEdit.hidden'),
+    [t('productEdit.fields.images')]: figure(draft.images.length),
+    ...Object.fromEntries([...figures, ...sizes]),
+  };
+}
+
+export function ChangedMeanwhile({ collision }: { collision: Collision }): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const drafts = [collision.base, collision.current, collision.typed, collision.merged];
+  const described = drafts.map((draft) => describeDraft(words, draft));
+  const labels = [...new Set(described.flatMap(Object.keys))];
+
+  return (
+    <SpokenBanner
+      mood="caution"
+      title={t('productEdit.changed.title')}
+      message={t('productEdit.changed.body')}
+    >
+      {labels.map((label) => {
+        const [was, now, typed, merged] = described.map(
+          (values) => values[label] ?? t('productEdit.changed.none'),
+        );
+        if (was === now) return null;
+        return (
+          <Column key={label} accessible style={{ marginTop: SPACE.sm, alignSelf: 'stretch' }}>
+            <Txt variant="strong">{label}</Txt>
+            <Txt>{t('productEdit.changed.values', { was, now })}</Txt>
+            {typed !== was && (
+              <Txt variant="value" tone="caution">
+                {t(`productEdit.changed.${typed === merged ? 'kept' : 'adjusted'}`, { typed, merged })}
+              </Txt>
+            )}
+          </Column>
+        );
+      })}
+    </SpokenBanner>
+  );
+}

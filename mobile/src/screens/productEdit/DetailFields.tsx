@@ -1,0 +1,93 @@
+import { CATEGORIES } from '@gold-shop/core/catalogue';
+import { USUAL_PURITIES } from '@gold-shop/core/productDraft';
+import { caratOf } from '@gold-shop/core/productPrice';
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { FormNumber, FormText } from '../../components/form/FormFields';
+import { Chips, Segments } from '../../components/ui/Choices';
+import { SwitchRow } from '../../components/ui/LedgerRows';
+import { Ledger, Panel } from '../../components/ui/Panel';
+import { Section } from '../../components/ui/Section';
+import { Column } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import { FieldPair } from './FieldPair';
+import type { ProductForm } from './useProductForm';
+
+export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: number }): ReactElement {
+  const { t } = useWords();
+  const { control } = form;
+  // Whether a size is needed follows from these two.
+  const { field: category } = useController({ control, name: 'category', rules: { deps: 'sizes' } });
+  const { field: visible } = useController({ control, name: 'visible', rules: { deps: 'sizes' } });
+  const purityMilli = useWatch({ control, name: 'purityMilli' });
+  const carats = USUAL_PURITIES.map((value) => ({
+    value,
+    label: String(caratOf(value)),
+    spokenLabel: t('common.carat', { carat: caratOf(value) }),
+  }));
+  const number = (
+    name: 'grams' | 'laborFeeTry' | 'purityMilli',
+    places: number,
+    suffix: string,
+  ): ReactElement => (
+    <FormNumber
+      control={control}
+      name={name}
+      label={t(`productEdit.fields.${name}`)}
+      places={places}
+      suffix={suffix}
+    />
+  );
+
+  return (
+    <Section title={t('productEdit.details')}>
+      <Chips
+        label={t('productEdit.fields.category')}
+        options={CATEGORIES.map((value) => ({ value, label: t(`catalogue.categories.${value}`) }))}
+        value={category.value}
+        onChange={category.onChange}
+      />
+      <Panel>
+        <FormText control={control} name="name" label={t('productEdit.fields.name')} autoCapitalize="words" />
+        <FieldPair>
+          {number('grams', 3, t('productEdit.gramUnit'))}
+          {number('laborFeeTry', 2, '₺')}
+        </FieldPair>
+        <Column gap="xs">
+          <Txt variant="label" tone="secondary" aria-hidden>
+            {t('productEdit.carat')}
+          </Txt>
+          <Segments
+            label={t('productEdit.carat')}
+            options={carats}
+            value={purityMilli}
+            onChange={(value) =>
+              form.setValue('purityMilli', value, { shouldDirty: true, shouldValidate: true })
+            }
+          />
+        </Column>
+        <FieldPair>
+          {number('purityMilli', 0, '‰')}
+          {category.value !== 'bracelet' && (
+            <FormNumber
+              control={control}
+              name="stock"
+              label={t('productEdit.fields.stock')}
+              places={0}
+              hint={held > 0 ? t('productEdit.held', { held }) : undefined}
+            />
+          )}
+        </FieldPair>
+      </Panel>
+      <Ledger>
+        <SwitchRow
+          label={t('productEdit.fields.visible')}
+          note={t('productEdit.hiddenNote')}
+          value={visible.value}
+          onChange={visible.onChange}
+        />
+      </Ledger>
+    </Section>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ProductInput, StaffProduct } from '@gold-shop/core/api/products';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Keyboard, type ScrollView } from 'react-native';
+import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
+import { Screen } from '../../components/Screen';
+import { Column } from '../../components/ui/Stack';
+import { useWords } from '../../i18n/useWords';
+import { usePrompts } from '../../providers/Prompts';
+import { ChangedMeanwhile } from './ChangedMeanwhile';
+import { DetailFields } from './DetailFields';
+import { ImageFields } from './ImageFields';
+import { PricePreview } from './PricePreview';
+import { SaveBar } from './SaveBar';
+import { SizeFields } from './SizeFields';
+import { useImageUploads } from './useImageUploads';
+import { useProductForm } from './useProductForm';
+
+/** `product` follows the server, which keeps the held pieces current; the form starts from its first value. */
+export function ProductEditor({ product }: { product?: StaffProduct }): ReactElement {
+  const { t } = useWords();
+  const { confirm, toast } = usePrompts();
+  const { measure, columnWidth } = useTwoColumns();
+  const { form, record, failure, collision, send } = useProductForm(product);
+  const uploads = useImageUploads(form);
+  const isBracelet = useWatch({ control: form.control, name: 'category' }) === 'bracelet';
+  const [sizeTyped, setSizeTyped] = useState(false);
+  const sizeUnadded = isBracelet && sizeTyped;
+  const uploading = uploads.underWay.length > 0;
+  const leave = useLeaveGuard(form.formState.isDirty || uploading || sizeUnadded);
+  const scroller = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (collision) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [collision]);
+
+  const save = async (input: ProductInput): Promise<void> => {
+    Keyboard.dismiss();
+    const question = {
+      title: t('productEdit.sizes.unadded.title'),
+      body: t('productEdit.sizes.unadded.body'),
+      confirmLabel: t('productEdit.sizes.unadded.confirm'),
+    };
+    if (sizeUnadded && !(await confirm(question))) return;
+    if (!(await send(input))) return;
+    toast(t('common.saved'));
+    leave();
+  };
+
+  return (
+    <Screen
+      title={t(product ? 'productEdit.editTitle' : 'productEdit.newTitle')}
+      eyebrow={t('common.staff')}
+      measure={measure}
+      scrollRef={scroller}
+      footer={
+        <SaveBar form={form} failure={failure} uploading={uploading} onSave={form.handleSubmit(save)} />
+      }
+    >
+      {collision && <ChangedMeanwhile collision={collision} />}
+      <TwoColumns
+        first={
+          <Column gap="xl">
+            <DetailFields form={form} held={product?.held} />
+            <ImageFields form={form} uploads={uploads} width={columnWidth} />
+          </Column>
+        }
+        second={
+          <Column gap="xl">
+            {isBracelet && (
+              <SizeFields form={form} saved={record?.sizes} latest={product?.sizes} onTyping={setSizeTyped} />
+            )}
+            <PricePreview form={form} />
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}

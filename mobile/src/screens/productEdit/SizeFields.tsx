@@ -1,0 +1,129 @@
+import type { StaffProduct } from '@gold-shop/core/api/products';
+import { addSizes, sizeAt, type SizeDraft, type SizesAdded } from '@gold-shop/core/productDraft';
+import type { ReactElement } from 'react';
+import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FormNumber } from '../../components/form/FormFields';
+import { mmText, sizeText } from '../../components/product/productWords';
+import { FieldMessage } from '../../components/ui/FieldFrame';
+import { IconButton } from '../../components/ui/IconButton';
+import { Ledger } from '../../components/ui/Panel';
+import { Section } from '../../components/ui/Section';
+import { Column, Row } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import { SPACE } from '../../theme/metrics';
+import { FieldPair } from './FieldPair';
+import { SizeAdder } from './SizeAdder';
+import { SizesOffSale } from './SizesOffSale';
+import type { ProductForm } from './useProductForm';
+
+interface SizeRowProps {
+  form: ProductForm;
+  index: number;
+  mm: number;
+  held?: number;
+  onRemove(): void;
+}
+
+function SizeRow({ form: { control }, index, mm, held = 0, onRemove }: SizeRowProps): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const ownGrams = useWatch({ control, name: 'grams' });
+  const size = mmText(words, mm);
+  return (
+    <Column style={styles.row}>
+      <Row justify="space-between" style={styles.heading}>
+        <Column grow>
+          <Txt variant="lead">{sizeText(words, mm)}</Txt>
+          {held > 0 && (
+            <Txt variant="note" tone="caution">
+              {t('productEdit.held', { held })}
+            </Txt>
+          )}
+        </Column>
+        <IconButton
+          bare
+          icon="trash-outline"
+          tone="down"
+          label={t('productEdit.sizes.remove', { size })}
+          onPress={onRemove}
+        />
+      </Row>
+      <FieldPair>
+        <FormNumber
+          control={control}
+          name={`sizes.${index}.stock`}
+          label={t('productEdit.fields.stock')}
+          spokenLabel={t('productEdit.sizes.stockOf', { size })}
+          places={0}
+          selectTextOnFocus
+        />
+        <FormNumber
+          control={control}
+          name={`sizes.${index}.grams`}
+          label={t('productEdit.fields.grams')}
+          spokenLabel={t('productEdit.sizes.gramsOf', { size })}
+          places={3}
+          suffix={t('productEdit.gramUnit')}
+          placeholder={ownGrams ? format.editable(ownGrams) : undefined}
+          hint={t('productEdit.sizes.optional')}
+        />
+      </FieldPair>
+    </Column>
+  );
+}
+
+interface SizeFieldsProps {
+  form: ProductForm;
+  /** As the edit started from them. */
+  saved?: StaffProduct['sizes'];
+  /** As last read: orders hold pieces without changing a product's version. */
+  latest?: StaffProduct['sizes'];
+  onTyping(typing: boolean): void;
+}
+
+export function SizeFields({ form, saved = [], latest = [], onTyping }: SizeFieldsProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { fields, replace, remove } = useFieldArray({ control: form.control, name: 'sizes' });
+  const { errors } = useFormState({ control: form.control, name: 'sizes' });
+  const heldAt = (mm: number): number => sizeAt(latest, mm)?.held ?? 0;
+  const offSale = saved
+    .filter((size) => !sizeAt(fields, size.innerDiameterMm))
+    .map((size) => ({ ...size, held: heldAt(size.innerDiameterMm) }));
+
+  const add = (wanted: SizeDraft[]): SizesAdded => {
+    const added = addSizes(form.getValues('sizes'), wanted);
+    if (added.sizes) replace(added.sizes);
+    return added;
+  };
+
+  return (
+    <Section title={t('productEdit.sizes.title')}>
+      {fields.length === 0 ? (
+        <FieldMessage error={errors.sizes && t('problems.size_needed')} hint={t('productEdit.sizes.none')} />
+      ) : (
+        <Ledger>
+          {fields.map(({ id, innerDiameterMm: mm }, index) => (
+            <SizeRow
+              key={id}
+              form={form}
+              index={index}
+              mm={mm}
+              held={heldAt(mm)}
+              onRemove={() => remove(index)}
+            />
+          ))}
+        </Ledger>
+      )}
+      <SizeAdder onAdd={add} onTyping={onTyping} />
+      <SizesOffSale sizes={offSale} onPutBack={(size) => add([size])} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  heading: { marginRight: -SPACE.md },
+});

@@ -1,0 +1,10 @@
+import { priceDraft, type DraftPrices, type ProductDraft } from '@gold-shop/core/productDraft';
+import { useWatch } from 'react-hook-form';
+import { useAppSelector } from '../../store/hooks';
+import type { ProductForm } from './useProductForm';
+
+/** Follows every keystroke and every price refresh. */
+export function useDraftPrices({ control }: ProductForm): DraftPrices | undefined {
+  const board = useAppSelector((state) => state.prices.board?.items);
+  return priceDraft(board ?? [], useWatch({ control }) as ProductDraft);
+}
