@@ -18,6 +18,7 @@ const SOURCES = [
   'mobile/App.tsx',
   'mobile/index.ts',
   'mobile/app.json',
+  'mobile/metro.config.js',
   'mobile/src',
 ];
 
