@@ -29,14 +29,14 @@ test('a holding without a cost adds to the value and stays out of the profit', (
   expect(valuePortfolio([holding('ceyrek', 2, 5000), holding('gram', 1)], prices)).toEqual({
     total: { value: 29_298.77, gain: { cost: 10_000, profit: 12_424, percent: 124.24 } },
     unpriced: 0,
-    uncosted: 1,
+    costedValue: 22_424,
   });
   expect(valuePortfolio([holding('gram', 1)], prices).total).toEqual({ value: 6874.77 });
 });
 
 test('a holding without a price is neither worth zero nor a loss', () => {
   const silver = holding('gumus', 100, 90);
-  expect(valuePortfolio([silver], prices)).toEqual({ total: undefined, unpriced: 1, uncosted: 0 });
+  expect(valuePortfolio([silver], prices)).toEqual({ total: undefined, unpriced: 1 });
   expect(valuePortfolio([silver, holding('ceyrek', 1, 11_000)], prices).total.gain.profit).toBe(212);
 });
 

@@ -20,9 +20,10 @@ export interface Valuation {
 interface PortfolioValuation {
   /** Undefined while no holding has a price. */
   total?: Valuation;
-  /** How many holdings are left out of the value, and how many more out of the profit. */
+  /** The part of the value that the profit is about, when some holdings have no cost. */
+  costedValue?: number;
+  /** How many holdings are left out for want of a price. */
   unpriced: number;
-  uncosted: number;
 }
 
 type Prices = readonly Pick<PriceItem, 'id' | 'buy'>[];
@@ -51,7 +52,7 @@ export function valuePortfolio(holdings: readonly Holding[], prices: Prices): Po
   const gain = costed.length > 0 ? gainOf(valueOf(costed), cost) : undefined;
   return {
     total: priced.length > 0 ? { value: valueOf(priced), gain } : undefined,
+    costedValue: gain && costed.length < priced.length ? valueOf(costed) : undefined,
     unpriced: holdings.length - priced.length,
-    uncosted: priced.length - costed.length,
   };
 }

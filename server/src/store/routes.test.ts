@@ -8,7 +8,7 @@ test('store details are saved as people type them', async ({ shop }) => {
   await ok(
     shop.staff.patch('/staff/store', {
       iban: 'tr40 9999 9000 0000 0000 0000 42',
-      phones: ['0 (212) 555 00 00'],
+      phones: ['0 (212) 555 00 00', ' ', '+90 212 555 00 00'],
       hours: { mon: { open: '9', close: '18.30' }, sun: null },
     }),
   );
@@ -30,6 +30,14 @@ test('a wrong IBAN checksum is refused by field and nothing changes', async ({ s
     body: { code: 'invalid_input', fields: [{ field: 'iban', problem: 'iban' }] },
   });
   expect((await ok(shop.visitor.get('/store'))).name).toBe('');
+});
+
+test('a wrong time is blamed on its own field only', async ({ shop }) => {
+  const hours = { mon: { open: '25', close: '18' }, tue: { open: '18', close: '9' } };
+  expect((await shop.staff.patch('/staff/store', { hours })).body.fields).toEqual([
+    { field: 'hours.mon.open', problem: 'time_of_day' },
+    { field: 'hours.tue.close', problem: 'closes_before_opening' },
+  ]);
 });
 
 test('an edit that started before another one is refused with the current values', async ({ shop }) => {

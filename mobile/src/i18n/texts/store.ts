@@ -54,6 +54,8 @@ export const store = {
       'Fiyatların altında ve alarm e-postalarında görünür. Boş bırakırsanız hazır metin kullanılır.',
       'It shows under prices and in alarm e-mails. Left blank, the built-in wording is used.',
     ],
+    ownWording: ['Kendi metninizi yazın', 'Write your own wording'],
+    pasteLegal: ['Müşteriler bu metni ödemeden önce okuyabilir', 'Customers can read this before they pay'],
     preview: ['Önizleme', 'Preview'],
     builtInPreview: ['Önizleme · hazır metin', 'Preview · built-in wording'],
     changed: ['Siz düzenlerken şunlar değişti', 'These changed while you were editing'],

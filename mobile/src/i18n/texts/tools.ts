@@ -44,7 +44,8 @@ export const tools = {
     unitCost: ['Maliyet {{cost}} / {{unit}}', 'Cost {{cost}} / {{unit}}'],
     totalCost: ['Toplam maliyet', 'Total cost'],
     noCost: ['Maliyet girilmedi', 'No cost entered'],
-    uncosted: ['Maliyeti girilmeyenler hariç', 'Only holdings with a cost'],
+    costed: ['Maliyeti girilenler', 'Holdings with a cost'],
+    uncosted: ['Kâr ve zarar yalnızca bunlar için', 'Profit and loss count only these'],
     add: ['Birikim ekle', 'Add holding'],
     empty: [
       'Altınlarınızı ekleyin, bugün ne ettiklerini görün.',

@@ -63,4 +63,4 @@ export function StoreBand({ info }: { info: StoreInfo | undefined }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: 136, maxWidth: 260 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexBasis: 136, maxWidth: 260 } });

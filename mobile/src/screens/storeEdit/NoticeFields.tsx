@@ -31,6 +31,7 @@ function NoticeField({ form: { control }, language }: { form: StoreForm; languag
         control={control}
         name={name}
         label={t(`store.fields.${name}`)}
+        placeholder={t('store.edit.ownWording')}
         multiline
         error={tooLong ? problemText(words, { problem: 'too_long', limit: NOTICE_MAX_LENGTH }) : undefined}
       />

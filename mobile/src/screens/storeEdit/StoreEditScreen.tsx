@@ -41,13 +41,17 @@ function StoreEditor({ info, ...titles }: { info: StoreInfo; eyebrow: string; ti
       <HoursFields form={form} />
       <NoticeFields form={form} />
       <Section title={t('store.legal')}>
-        <FormText control={form.control} name="saleTerms" label={t('store.fields.saleTerms')} multiline />
-        <FormText
-          control={form.control}
-          name="privacyNotice"
-          label={t('store.fields.privacyNotice')}
-          multiline
-        />
+        {(['saleTerms', 'privacyNotice'] as const).map((name) => (
+          <FormText
+            key={name}
+            control={form.control}
+            name={name}
+            label={t(`store.fields.${name}`)}
+            placeholder={t('store.edit.pasteLegal')}
+            multiline
+            style={{ minHeight: 184 }}
+          />
+        ))}
       </Section>
     </Screen>
   );

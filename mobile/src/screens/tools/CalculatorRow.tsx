@@ -44,7 +44,7 @@ export function CalculatorRow({ row, position }: { row: KeyedCalcRow; position: 
         </Column>
       </Row>
       <Row style={styles.foot}>
-        <Row grow wrap style={styles.amounts}>
+        <Row grow wrap gap="lg" style={{ rowGap: 0 }}>
           {SIDES.map((side) => (
             <Txt key={side} variant="note" tone="secondary">
               {t(`common.sides.${side}`)} <Txt variant="value">{liraText(words, amounts?.[side])}</Txt>
@@ -66,5 +66,4 @@ export function CalculatorRow({ row, position }: { row: KeyedCalcRow; position: 
 const styles = StyleSheet.create({
   frame: { padding: SPACE.lg, paddingBottom: SPACE.xs },
   foot: { marginTop: -SPACE.sm, marginRight: -SPACE.md },
-  amounts: { columnGap: SPACE.lg, rowGap: 0 },
 });

@@ -63,7 +63,7 @@ export function Converter({ entry, onChange }: ConverterProps): ReactElement {
       title={t('common.tabs.Tools')}
       band={
         <ToolBand tool="converter" {...figure}>
-          <Txt tone="secondary">{note}</Txt>
+          <Txt tone="secondary">{sell === undefined ? t('tools.noPrice') : note}</Txt>
         </ToolBand>
       }
     >

@@ -12,10 +12,12 @@ import { useWords } from '../../i18n/useWords';
 import { gainTexts, liraText, quantityText, unitText } from './figureTexts';
 import { usePriceList, usePriceWarning } from './toolPrices';
 
+const AT_END = { marginLeft: 'auto' } as const;
+
 /** Two texts at the ends of a line; the second drops below when they do not fit. */
 function Line({ children }: PropsWithChildren): ReactElement {
   return (
-    <Row wrap justify="space-between" style={{ rowGap: 0 }}>
+    <Row wrap style={{ rowGap: 0 }}>
       {children}
     </Row>
   );
@@ -40,7 +42,9 @@ export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
                 {ITEMS[itemId].name[language]}{' '}
                 <Txt tone="secondary">· {quantityText(words, itemId, qty)}</Txt>
               </Txt>
-              <Txt variant="strong">{liraText(words, valuation?.value)}</Txt>
+              <Txt variant="strong" style={AT_END}>
+                {liraText(words, valuation?.value)}
+              </Txt>
             </Line>
             <Line>
               <Txt variant="note" tone="secondary">
@@ -52,7 +56,7 @@ export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
                     })}
               </Txt>
               {gain && (
-                <Txt variant="label" tone={gain.tone}>
+                <Txt variant="label" tone={gain.tone} style={AT_END}>
                   {gain.label} {gain.value}
                 </Txt>
               )}

@@ -39,7 +39,7 @@ export function Portfolio(): ReactElement {
   const { t } = words;
   const navigation = useNavigation();
   const holdings = useAppSelector((state) => state.portfolio.holdings);
-  const { total, unpriced, uncosted } = valuePortfolio(holdings, usePriceList());
+  const { total, costedValue, unpriced } = valuePortfolio(holdings, usePriceList());
   const add = { label: t('tools.portfolio.add'), onPress: () => navigation.navigate('HoldingEdit') };
 
   return (
@@ -76,9 +76,7 @@ export function Portfolio(): ReactElement {
       renderItem={(holding) => <HoldingCard holding={holding} />}
       after={
         <>
-          {total && (
-            <ValuationLedger {...total} gainNote={uncosted > 0 ? t('tools.portfolio.uncosted') : undefined} />
-          )}
+          {total && <ValuationLedger {...total} costedValue={costedValue} />}
           <Row align="flex-start">
             <Icon name="lock-closed-outline" size={18} tone="secondary" />
             <Column grow>

@@ -5,7 +5,11 @@ import { Ledger } from '../../components/ui/Panel';
 import { useWords } from '../../i18n/useWords';
 import { gainTexts } from './figureTexts';
 
-export function ValuationLedger({ value, gain, gainNote }: Valuation & { gainNote?: string }): ReactElement {
+export function ValuationLedger({
+  value,
+  gain,
+  costedValue,
+}: Valuation & { costedValue?: number }): ReactElement {
   const words = useWords();
   const { t, format } = words;
   return (
@@ -16,8 +20,15 @@ export function ValuationLedger({ value, gain, gainNote }: Valuation & { gainNot
         note={t('tools.portfolio.atBuy')}
         value={format.money(value)}
       />
+      {costedValue !== undefined && (
+        <ValueRow
+          label={t('tools.portfolio.costed')}
+          note={t('tools.portfolio.uncosted')}
+          value={format.money(costedValue)}
+        />
+      )}
       {gain && <ValueRow label={t('tools.portfolio.totalCost')} value={format.money(gain.cost)} />}
-      {gain && <ValueRow {...gainTexts(words, gain)} note={gainNote} />}
+      {gain && <ValueRow {...gainTexts(words, gain)} />}
     </Ledger>
   );
 }
