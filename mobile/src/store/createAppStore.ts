@@ -19,7 +19,7 @@ import { sessionSlice } from './session';
 const reducer = combineReducers({
   preferences: keptOnDevice(preferencesSlice, { newestWins: true }),
   session: keptOnDevice(sessionSlice, { only: ['user'], newestWins: true }),
-  prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'], newestWins: true }),
+  prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'], newestWins: true, cache: true }),
   cart: keptOnDevice(cartSlice),
   checkout: keptOnDevice(checkoutSlice),
   portfolio: keptOnDevice(portfolioSlice),

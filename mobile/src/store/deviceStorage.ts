@@ -12,8 +12,7 @@ import {
 
 const RETRY_MS = { first: 100, longest: 5000 };
 const writeFailureListeners = new Set<() => void>();
-/** The newest value of each key that the device has not taken yet. */
-const unwritten = new Map<string, string>();
+const newestValues = new Map<string, string>();
 
 export function onWriteFailure(listener: () => void): () => void {
   writeFailureListeners.add(listener);
@@ -50,22 +49,15 @@ function readPatiently(key: string): Promise<string | null> {
   });
 }
 
-/** A failed write is reported once, and tried again with the newest value until the device takes it. */
+/** A failed write rejects at once, and is then tried again until it succeeds or a newer one replaces it. */
 async function writePatiently(key: string, value: string): Promise<void> {
-  const alreadyWriting = unwritten.has(key);
-  unwritten.set(key, value);
-  if (alreadyWriting) return;
-
-  const writeNewest = async (): Promise<void> => {
-    for (let newest = unwritten.get(key); newest !== undefined; newest = unwritten.get(key)) {
-      await AsyncStorage.setItem(key, newest);
-      if (unwritten.get(key) === newest) unwritten.delete(key);
-    }
-  };
-  await writeNewest().catch(() => {
-    writeFailureListeners.forEach((listener) => listener());
-    return untilDone(writeNewest);
-  });
+  newestValues.set(key, value);
+  try {
+    await AsyncStorage.setItem(key, value);
+  } catch (error) {
+    void untilDone(async () => newestValues.get(key) === value && AsyncStorage.setItem(key, value));
+    throw error;
+  }
 }
 
 const storage: Storage = {
@@ -87,6 +79,8 @@ interface Keeping<State> {
   only?: (keyof State & string)[];
   /** A field set while a slow read is under way is newer than the saved one, and stays. Not for lists. */
   newestWins?: boolean;
+  /** A copy of the shop's data: the user is not told when it cannot be written. */
+  cache?: boolean;
   /** Keyed by the version each step leads to, from 2 on. The highest is the version written. */
   migrations?: MigrationManifest;
 }
@@ -94,7 +88,7 @@ interface Keeping<State> {
 /** Keeps a slice on the device under a key of its own, with a format version. */
 export function keptOnDevice<State extends object>(
   slice: { name: string; reducer: Reducer<State>; getInitialState(): State },
-  { only, newestWins, migrations = {} }: Keeping<State> = {},
+  { only, newestWins, cache, migrations = {} }: Keeping<State> = {},
 ): Reducer<State & { _persist?: PersistState }> {
   const setSinceLaunch = (state: State): object =>
     Object.fromEntries(
@@ -114,6 +108,7 @@ export function keptOnDevice<State extends object>(
       ...(newestWins && setSinceLaunch(current)),
     }),
     timeout: 0,
+    writeFailHandler: cache ? undefined : () => writeFailureListeners.forEach((listener) => listener()),
   };
   return persistReducer(config, slice.reducer) as Reducer<State & { _persist?: PersistState }>;
 }
