@@ -47,10 +47,7 @@ export const tools = {
     costed: ['Maliyeti girilenler', 'Holdings with a cost'],
     uncosted: ['Kâr ve zarar yalnızca bunlar için', 'Profit and loss count only these'],
     add: ['Birikim ekle', 'Add holding'],
-    empty: [
-      'Altınlarınızı ekleyin, bugün ne ettiklerini görün.',
-      'Add your gold to see what it is worth today.',
-    ],
+    empty: ['Altınınızı ekleyin, değerini görün.', 'Add your gold to see its value.'],
     private: [
       'Portföyünüz yalnızca bu cihazda tutulur. Uygulamayı silerseniz o da silinir.',
       'Your portfolio is kept only on this device. Deleting the app erases it.',

@@ -18,10 +18,15 @@ import { useDeviceActions } from '../../components/useDeviceActions';
 import { useWords } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
 
-export function ContactDetails({ info: { iban, phones, address } }: { info: StoreInfo }): ReactNode {
+export const hasContact = ({ iban, phones, address }: StoreInfo): boolean =>
+  [iban, address, ...phones].some(Boolean);
+export const hasHours = (hours: OpeningHours): boolean => Object.values(hours).some(Boolean);
+
+export function ContactDetails({ info }: { info: StoreInfo }): ReactNode {
   const { t } = useWords();
   const { copy, openLink } = useDeviceActions();
-  if (!iban && !address && phones.length === 0) return null;
+  if (!hasContact(info)) return null;
+  const { iban, phones, address } = info;
   return (
     <Section eyebrow={t('store.contact')}>
       <Ledger>
@@ -60,7 +65,7 @@ export function ContactDetails({ info: { iban, phones, address } }: { info: Stor
 export function WeekHours({ hours }: { hours: OpeningHours }): ReactNode {
   const { t } = useWords();
   const today = useServerClock((now) => weekdayOf(istanbulDay(now)));
-  if (!WEEKDAYS.some((weekday) => hours[weekday])) return null;
+  if (!hasHours(hours)) return null;
   return (
     <Section
       eyebrow={t('store.fields.hours')}

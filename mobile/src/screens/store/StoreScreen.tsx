@@ -3,11 +3,11 @@ import { useCallback, type ReactElement } from 'react';
 import { storeInfoApi } from '../../api/storeInfo';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
-import { Column, Row } from '../../components/ui/Stack';
+import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { useLayout } from '../../theme/layout';
 import { AccountLinks } from './AccountLinks';
-import { ContactDetails, LegalLinks, WeekHours } from './StoreDetails';
+import { ContactDetails, hasContact, hasHours, LegalLinks, WeekHours } from './StoreDetails';
 import { Settings } from './Settings';
 import { StoreBand } from './StoreBand';
 
@@ -19,6 +19,7 @@ export function StoreScreen(): ReactElement {
   // A tab stays mounted, and nobody should send money to an IBAN that has since been changed.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
+  const nothingEntered = info !== undefined && !hasContact(info) && !hasHours(info.hours);
   const details = (
     <Loaded query={query}>
       {(loaded) => (
@@ -41,25 +42,11 @@ export function StoreScreen(): ReactElement {
   return (
     <Screen
       title={t('common.tabs.Store')}
-      measure={wide ? 'wide' : 'narrow'}
+      measure={wide && !nothingEntered ? 'wide' : 'narrow'}
       band={<StoreBand info={info} />}
       onRefresh={refetch}
     >
-      {wide ? (
-        <Row gap="section" align="flex-start">
-          <Column grow gap="xl">
-            {details}
-          </Column>
-          <Column grow gap="xl">
-            {personal}
-          </Column>
-        </Row>
-      ) : (
-        <>
-          {details}
-          {personal}
-        </>
-      )}
+      {nothingEntered ? personal : <TwoColumns first={details} second={personal} />}
     </Screen>
   );
 }

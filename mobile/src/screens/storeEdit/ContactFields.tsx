@@ -7,7 +7,6 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Section } from '../../components/ui/Section';
 import { Column } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
-import { SPACE } from '../../theme/metrics';
 import type { StoreForm } from './storeValues';
 
 function PhoneFields({ form }: { form: StoreForm }): ReactElement {
@@ -18,7 +17,7 @@ function PhoneFields({ form }: { form: StoreForm }): ReactElement {
     form.setValue('phones', next, { shouldDirty: true });
   };
   return (
-    <Column>
+    <Column gap="xs">
       {phones.map((_, index) => {
         const label = t('store.edit.phone', { number: index + 1 });
         const remove = (): void => setPhones(phones.filter((_phone, other) => other !== index));
@@ -50,7 +49,7 @@ function PhoneFields({ form }: { form: StoreForm }): ReactElement {
           icon="add"
           label={t('store.edit.addPhone')}
           onPress={() => setPhones([...phones, ''])}
-          style={{ alignSelf: 'flex-start', marginTop: SPACE.xs }}
+          style={{ alignSelf: 'flex-start' }}
         />
       )}
     </Column>
@@ -62,7 +61,7 @@ export function ContactFields({ form }: { form: StoreForm }): ReactElement {
   const { control } = form;
   return (
     <Section title={t('store.contact')}>
-      <Column>
+      <Column gap="xs">
         <FormText control={control} name="name" label={t('store.fields.name')} autoCapitalize="words" />
         <FormText
           control={control}

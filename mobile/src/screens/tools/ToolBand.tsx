@@ -1,16 +1,13 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Segments } from '../../components/ui/Choices';
+import { FittedFigure } from '../../components/ui/FittedFigure';
 import { Tag } from '../../components/ui/Marks';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { TOOLS, type TabRoutes, type Tool } from '../../navigation/routes';
 import { useLayout } from '../../theme/layout';
-import { TYPE } from '../../theme/metrics';
-
-// The width of Poppins Bold's figures, in ems, with their marks averaged in.
-const FIGURE_WIDTH = 0.58;
 
 interface ToolBandProps {
   tool: Tool;
@@ -30,8 +27,7 @@ export function ToolBand({
 }: PropsWithChildren<ToolBandProps>): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Tools'>>();
-  const sizeThatFits = useLayout().contentWidth / (figure.length * FIGURE_WIDTH);
-  const fontSize = Math.min(TYPE.figure.fontSize, sizeThatFits);
+  const { contentWidth } = useLayout();
   return (
     <Column gap="lg">
       <Segments
@@ -45,13 +41,7 @@ export function ToolBand({
           <Txt variant="eyebrow" tone="secondary">
             {label}
           </Txt>
-          <Txt
-            variant="figure"
-            style={{ fontSize }}
-            maxFontSizeMultiplier={Math.min(1.2, sizeThatFits / fontSize)}
-          >
-            {figure}
-          </Txt>
+          <FittedFigure text={figure} room={contentWidth} />
         </Column>
         {children}
         {leftOut > 0 && (
