@@ -14,7 +14,7 @@ import { createJobs } from './runtime/jobs';
 import { createServices, type Services } from './services';
 import type { Settings } from './settings';
 
-export interface Shop {
+interface Shop {
   app: Api;
   services: Services;
   routes: readonly RouteEntry[];

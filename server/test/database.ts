@@ -11,7 +11,7 @@ import { MIGRATIONS_DIR } from '../src/paths';
 /** Set TEST_DATABASE_URL to run the suite on PostgreSQL; each test file then gets a database of its own. */
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 
-export async function adminQuery(text, values = []) {
+async function adminQuery(text, values = []) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   try {
