@@ -132,6 +132,8 @@ export const historyImportReplySchema = z.object({
   column: z.string(),
   first: seriesPoint.optional().describe('The earliest day read'),
   last: seriesPoint.optional().describe('The latest day read'),
+  low: z.number().optional(),
+  high: z.number().optional(),
   skippedLines: z.array(
     z.object({
       line: z.int(),

@@ -47,7 +47,9 @@ function delimiterOf(file: Buffer): string {
       skip_records_with_error: true,
       to_line: SAMPLE_LINES,
     });
-    return rows.filter((cells) => cells.length > 1 && cells.some(readWrittenDate)).length;
+    const split = rows.filter((cells) => cells.length > 1);
+    // Splitting anything at all settles a file without dates, which is then refused for that lack.
+    return split.filter((cells) => cells.some(readWrittenDate)).length + Math.sign(split.length);
   });
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
 }

@@ -31,8 +31,9 @@ const MAX_LENGTH = 48;
 const TIME = /(?:t|,? +)(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?(am|pm)? ?(?:z|utc|[+-]\d\d(?::?\d\d)?)?$/i;
 const YEAR_FIRST = /^((?:19|20)\d\d)(?:([-./])(\d\d?)\2(\d\d?)|(0[1-9]|1[0-2])([0-3]\d))$/;
 const YEAR_LAST = /^(\d\d?)([-./])(\d\d?)\2((?:19|20)?\d\d)$/;
-const DAY_THEN_NAME = /^(?<day>\d\d?)\.?[ -](?<name>[a-z]{3,})\.?,?[ -](?<year>(?:19|20)?\d\d)(?: [a-z]+)?$/;
-const NAME_THEN_DAY = /^(?:[a-z]+, )?(?<name>[a-z]{3,})\.? (?<day>\d\d?),? (?<year>(?:19|20)\d\d)$/;
+const DAY_THEN_NAME =
+  /^(?:[a-z]+,? )?(?<day>\d\d?)\.?[ -](?<name>[a-z]{3,})\.?,?[ -](?<year>(?:19|20)?\d\d)(?: [a-z]+)?$/;
+const NAME_THEN_DAY = /^(?:[a-z]+,? )?(?<name>[a-z]{3,})\.? (?<day>\d\d?),? (?<year>(?:19|20)\d\d)$/;
 
 function fullYear(digits = ''): number {
   const year = Number(digits);

@@ -18,8 +18,8 @@ export interface Layout {
   body: Row[];
   dateColumn: Column;
   valueColumn: Column;
-  /** How many columns the headings name; 0 in a file without headings. */
-  namedWidth: number;
+  /** Empty in a file without any. */
+  headings: string[];
   /** The decimal mark of the table as a whole. */
   decimalMark?: DecimalMark;
 }
@@ -81,7 +81,8 @@ function chooseColumn(columns: readonly Column[], { series, column }: HistoryImp
   const cause = column
     ? `No column of numbers is headed "${column}".`
     : `It is unclear which column holds ${series}.`;
-  throw new Refusal('column_unclear', `${cause} Set column to one of: ${names.join(', ')}.`, {
+  const remedy = names.some((name) => name.includes('\ufffd')) ? 'Save the file as CSV UTF-8, or set' : 'Set';
+  throw new Refusal('column_unclear', `${cause} ${remedy} column to one of: ${names.join(', ')}.`, {
     columns: names,
   });
 }
@@ -140,7 +141,7 @@ export function layoutOf(rows: Row[], query: HistoryImportQuery): Layout {
     body: rows.slice(headingAt + 1),
     dateColumn: columnAt(headings, dateIndex),
     valueColumn: chooseColumn(candidates, query),
-    namedWidth: headings.map(Boolean).lastIndexOf(true) + 1,
+    headings,
     decimalMark: decimalMarkOf(numbers.flat()),
   };
 }

@@ -13,6 +13,7 @@ export type WrittenNumber = Record<DecimalMark, number> & {
 const KEPT_PLACES = 6;
 const READ_PLACES = 8;
 const MAX_LENGTH = 40;
+const EXPONENT = /^\d+(?:[.,]\d+)?e[+-]?\d\d?$/i;
 const BLANK = /^(?:|[-–—.]+|nd|n\/?a|#n\/a|#yok|null|nan|none)$/i;
 
 export const isBlank = (cell: string): boolean => BLANK.test(cell);
@@ -26,6 +27,10 @@ function markProvedBy(text: string): DecimalMark | undefined {
 
 export function readWrittenNumber(cell: string): WrittenNumber | undefined {
   if (cell.length > MAX_LENGTH || cell.includes('%')) return undefined;
+  if (EXPONENT.test(cell)) {
+    const value = roundTo(Number(cell.replace(',', '.')), KEPT_PLACES);
+    return { comma: value, point: value };
+  }
   // Spreadsheets export binary noise, such as 50.119998931884766.
   const text = cell.replace(/([.,]\d{8})\d+/, '$1');
   // Read in the language that would take this cell's mark for grouping, so that any doubt shows.

@@ -28,6 +28,8 @@ test('past days are derived from the series they need, in whichever order those 
     column: 'Şimdi',
     first: { date: '2026-05-12', value: 2590 },
     last: { date: '2026-05-13', value: 2600 },
+    low: 2590,
+    high: 2600,
     skippedLines: [],
   });
   expect(await chart(shop, 'gram')).toEqual([]);

@@ -35,6 +35,12 @@ test.each([
     'readings through the day',
     'Time,XAUUSD\n2026-05-13 5:00 PM,4190\n2026-05-13 9:00 AM,4100\n2026-05-14 09:00,4200\n2026-05-14 17:00,4210.75',
   ],
+  [
+    'readings with the time in a column of its own',
+    'Tarih;Saat;Ons\n13.05.2026;17:00;4190\n13.05.2026;09:00;4100\n14.05.2026;17:00;4210,75',
+  ],
+  ['weekdays and exponents', 'Date;Close\nWed 13 May 2026;4.19E+03\nThu May 14 2026;4,21075e3'],
+  ['a column with no heading', 'Date,Close\n2026-05-13,4190.00,7\n2026-05-14,4210.75,8'],
 ])('reads gold from %s', async (_form, text) => {
   expect(await closes(text, 'xauUsd')).toEqual({ '2026-05-13': 4190, '2026-05-14': 4210.75 });
 });
@@ -73,6 +79,24 @@ test('every line left out has its number and reason', async () => {
     12: 'not_past',
     14: 'not_data',
   });
+});
+
+test.each([
+  'Date,Price,Change %\n2026-05-13,4,190.40,0.32%',
+  'Date,Close,Note\n2026-05-13,4190,40,',
+  'Date,Open,Close\n2026-05-13,4.170,10,4.190,40',
+])('a number that commas split in two is skipped, not cut short: %j', async (text) => {
+  expect(reasons(await read(text, 'xauUsd'))).toEqual([[2, 'bad_number']]);
+});
+
+test.each([
+  ['"Tarih","Şimdi"\n', /no column of dates/],
+  [
+    Buffer.from('Tarih;Düþük;Kapanýþ\n13.05.2026;45,1;45,2', 'latin1'),
+    /Save the file as CSV UTF-8, or set column/,
+  ],
+])('a refusal names its cause: %s', async (text, cause) => {
+  await expect(read(text)).rejects.toThrow(cause);
 });
 
 test("another series' column is never read in place of the one asked for", async () => {

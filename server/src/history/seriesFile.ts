@@ -39,6 +39,21 @@ async function mapInTurns<From, To>(items: readonly From[], convert: (item: From
 
 const cellOf = ({ cells }: Row, { index }: { index: number }): string => cells[index] ?? '';
 
+/** Some files give the time of day a column of its own, next to the date. */
+function momentOf(row: Row, { dateColumn }: Layout): string {
+  const next = cellOf(row, { index: dateColumn.index + 1 });
+  return cellOf(row, dateColumn) + (/^\d\d?(?::\d\d){1,2}(?: ?[ap]m)?$/i.test(next) ? ` ${next}` : '');
+}
+
+/** Unquoted in a comma-separated file, "50,18" becomes two cells and pushes the row past its headings. */
+function hasSplitNumber({ cells }: Row, { headings, valueColumn }: Layout): boolean {
+  const namedWidth = headings.map(Boolean).lastIndexOf(true) + 1;
+  const overflows = cells.length > headings.length || cells.slice(namedWidth).some(Boolean);
+  const joinsNext = (cell: string, index: number): unknown =>
+    cell && cells[index + 1] && readWrittenNumber(`${cell},${cells[index + 1]}`);
+  return namedWidth > 0 && overflows && cells.slice(0, valueColumn.index + 1).some(joinsNext);
+}
+
 /** A footnote or a total, as opposed to a day whose date is damaged or missing. */
 function isNote(dateCell: string, number: WrittenNumber | undefined): boolean {
   return number ? /^\D+$/.test(dateCell) : !/^\d/.test(dateCell);
@@ -99,25 +114,22 @@ export async function readSeriesFile(
 ): Promise<{ points: SeriesPoint[]; report: HistoryImportReply }> {
   const { rows, delimiter } = await readRows(file);
   const layout = layoutOf(rows, query);
-  const { body, dateColumn, valueColumn, namedWidth } = layout;
+  const { body, dateColumn, valueColumn } = layout;
   const entries = await mapInTurns(body, (row): Entry => ({
     row,
-    date: readWrittenDate(cellOf(row, dateColumn)),
+    date: readWrittenDate(momentOf(row, layout)) ?? readWrittenDate(cellOf(row, dateColumn)),
     number: readWrittenNumber(cellOf(row, valueColumn)),
   }));
   const orders = dateOrders(entries, layout, query.dateOrder);
   const mark = query.decimalMark ?? decimalMarkFor(entries, layout);
-
-  // Unquoted, "50,18" in a comma-separated file spills past the last heading and would read as 50.
-  const spills = ({ cells }: Row): boolean =>
-    delimiter === ',' && namedWidth > 0 && cells.slice(namedWidth).some((cell) => /^[\d.]+$/.test(cell));
 
   const readings = await mapInTurns(entries, ({ row, date, number }): Reading | SkipReason => {
     if (!date) return isNote(cellOf(row, dateColumn), number) ? 'not_data' : 'bad_date';
     const day = calendarDay(date, orders.get(date.separator) ?? 'dmy');
     if (!day) return 'bad_date';
     if (isBlank(cellOf(row, valueColumn))) return 'no_value';
-    if (!number || spills(row) || !referenceField.safeParse(number[mark]).success) return 'bad_number';
+    if (delimiter === ',' && hasSplitNumber(row, layout)) return 'bad_number';
+    if (!number || !referenceField.safeParse(number[mark]).success) return 'bad_number';
     return day < today ? { date: day, value: number[mark], seconds: date.seconds } : 'not_past';
   });
 
@@ -132,6 +144,7 @@ export async function readSeriesFile(
   }
   const points = [...closes].map(({ date, value }) => ({ date, value }));
   points.sort((one, other) => (one.date < other.date ? -1 : 1));
+  const values = Float64Array.from(points, ({ value }) => value).sort();
   return {
     points,
     report: {
@@ -140,6 +153,8 @@ export async function readSeriesFile(
       column: valueColumn.name,
       first: points[0],
       last: points.at(-1),
+      low: values[0],
+      high: values.at(-1),
       skippedLines,
     },
   };

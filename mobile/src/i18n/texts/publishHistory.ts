@@ -42,8 +42,8 @@ export const history = {
   ask: {
     column: ['Hangi sütun okunsun?', 'Which column should be read?'],
     columnHelp: [
-      'Başlıklardan, bu serinin kapanış fiyatının hangisi olduğu anlaşılmıyor.',
-      'The headings do not settle which one holds the closing price of this series.',
+      'Başlıklardan, bu serinin kapanış fiyatının hangisi olduğu anlaşılmıyor. Harfler bozuksa dosyayı CSV UTF-8 olarak kaydedin.',
+      'The headings do not settle which one holds the closing price of this series. If their letters look broken, save the file as CSV UTF-8.',
     ],
     dateOrder: ['Tarihlerde önce gün mü, ay mı?', 'Does the day or the month come first?'],
     dmy: ['Önce gün: 31/12', 'Day first: 31/12'],
@@ -62,6 +62,7 @@ export const history = {
   days: ['Gün sayısı', 'Days'],
   first: ['İlk gün, {{date}}', 'First, {{date}}'],
   last: ['Son gün, {{date}}', 'Last, {{date}}'],
+  range: ['En düşük – en yüksek', 'Low – high'],
   nothingRead: ['Dosyada aktarılabilecek gün yok.', 'The file has no day that can be imported.'],
   suspect: {
     title: ['Doğru seriyi mi seçtiniz?', 'Is this the right series?'],

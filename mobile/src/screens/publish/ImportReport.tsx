@@ -69,7 +69,7 @@ export function ImportReport({
 }): ReactElement {
   const { t, format } = useWords();
   const current = priceDeskApi.usePriceDeskQuery().data?.references[series]?.value;
-  const { column, imported, skipped, last } = report;
+  const { column, imported, skipped, last, low, high } = report;
 
   return (
     <>
@@ -101,6 +101,12 @@ export function ImportReport({
               )
             );
           })}
+          {low !== undefined && high !== undefined && (
+            <ValueRow
+              label={t('publish.history.range')}
+              value={`${format.number(low)} – ${format.number(high)}`}
+            />
+          )}
           <ValueRow label={t('publish.history.skipped')} value={format.number(skipped)} />
         </Ledger>
       </Section>
