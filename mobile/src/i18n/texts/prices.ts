@@ -66,6 +66,6 @@ export const prices = {
       '{{name}} sell price chart, {{range}}. From {{first}} on {{firstDay}} to {{last}} on {{lastDay}}, a change of {{change}}. Low {{low}}, high {{high}}',
     ],
     empty: ['Bu dönemde yayımlanmış fiyat yok.', 'No price was published in this range.'],
-    notLoaded: ['Grafik yüklenemedi. Sayfayı yenileyin.', 'The chart did not load. Reload the page.'],
+    notLoaded: ['Grafik yüklenemedi.', 'The chart did not load.'],
   },
 } satisfies Texts;

@@ -2,7 +2,7 @@ import type { DailyClose } from '@gold-shop/core/api/prices';
 import type { HistoryRange } from '@gold-shop/core/historyRanges';
 import { ITEMS, pricePlaces, type ItemId } from '@gold-shop/core/items';
 import { trendOf, type Trend } from '@gold-shop/core/priceTrend';
-import { lazy, Suspense, useState, type ReactElement } from 'react';
+import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Empty } from '../../../components/ui/Empty';
 import { Icon } from '../../../components/ui/Icon';
@@ -19,6 +19,7 @@ import type { Listing } from '../listing';
 import { Move } from '../Move';
 import { useDayName } from '../useDayName';
 import { PLOT_HEIGHT } from './geometry';
+import { Plot } from './laterPlot';
 import { useAlarmLines } from './useAlarmLines';
 
 const LINE_COLOURS: Partial<Record<ItemId, 'silver' | 'link'>> = {
@@ -28,18 +29,6 @@ const LINE_COLOURS: Partial<Record<ItemId, 'silver' | 'link'>> = {
 };
 const PANEL_INSET = SPACE.lg + 1;
 const PLOT_BONE = <Bone height={PLOT_HEIGHT + 36} />;
-
-function PlotMissing(): ReactElement {
-  return <Empty icon="cloud-offline-outline" message={useWords().t('prices.chart.notLoaded')} />;
-}
-
-// The chart library is large, so a browser fetches it only when a chart is first shown.
-const Plot = lazy(() =>
-  import('./Plot').then(
-    (loaded) => ({ default: loaded.Plot }),
-    () => ({ default: PlotMissing }),
-  ),
-);
 
 interface TrendPanelProps extends Listing {
   range: HistoryRange;
