@@ -103,7 +103,10 @@ export function ScreenFrame({
   const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
 
   const header = (
-    <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+    <View
+      style={straddle ? styles.raised : undefined}
+      onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+    >
       <View
         style={[
           styles.seam,
@@ -192,6 +195,8 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
+  // Lets a straddling card's shadow fall on the page.
+  raised: { zIndex: 1 },
   backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
   controls: { minHeight: TOUCH_TARGET + 2 * SPACE.md, paddingVertical: SPACE.md },
   seam: {
