@@ -1,10 +1,12 @@
+import { isDelayed } from '@gold-shop/core/freshness';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useServerClock } from '../../api/serverClock';
 import { storeInfoApi } from '../../api/storeInfo';
 import { useWords } from '../../i18n/useWords';
 import { announce } from '../../platform/feedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useFreshness } from '../../store/priceHooks';
+import { useFreshness, usePrice } from '../../store/priceHooks';
 import { refreshPrices } from '../../store/prices';
 import { useOpeningText } from '../store/useOpeningText';
 import { Button } from '../ui/Button';
@@ -39,7 +41,9 @@ function StaleBanner({ freshness }: { freshness: keyof typeof ICONS }): ReactEle
   const { t } = useWords();
   const lastUpdate = useLastUpdate();
   const isFocused = useIsFocused();
-  const title = t(`notice.${freshness}`);
+  const updatedAt = usePrice('gram')?.updatedAt;
+  const isOld = useServerClock((now) => updatedAt !== undefined && isDelayed(updatedAt, now));
+  const title = t(`notice.${freshness === 'offline' && isOld ? 'offlineAndDelayed' : freshness}`);
   useEffect(() => {
     if (isFocused) announce(title);
   }, [isFocused, title]);

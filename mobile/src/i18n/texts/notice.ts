@@ -42,6 +42,7 @@ export const notice = {
   },
   delayed: ['Fiyatlar gecikmeli', 'Prices delayed'],
   offline: ['Çevrim dışı', 'Offline'],
+  offlineAndDelayed: ['Çevrim dışı · Fiyatlar gecikmeli', 'Offline · Prices delayed'],
   unpublished: ['Henüz fiyat yayımlanmadı', 'No prices published yet'],
   comingSoon: [
     'Mağaza yayımladığında burada görünecek.',
