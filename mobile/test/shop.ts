@@ -45,7 +45,7 @@ export async function openShop(settings = {}) {
     visitor: clientFor(url),
     staff: await signedIn('staff@example.test', 'staff'),
     customer: (email = 'customer@example.test') => signedIn(email, 'customer'),
-    /** Without an argument, gram gold then sells at 2,969.30. */
+    /** Without an argument, gram gold then sells at 2,969.31. */
     publish: ask('publish'),
     /** Time passes for the shop and the phone alike. */
     async pass(ms) {

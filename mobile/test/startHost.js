@@ -2,6 +2,11 @@ const { fork } = require('node:child_process');
 const { once } = require('node:events');
 
 module.exports = async () => {
-  globalThis.shopHost = fork(require.resolve('../../server/test/host.ts'), { execArgv: ['--import', 'tsx'] });
+  // Screens behave the same on either database, and an embedded one needs no clean-up.
+  const env = { ...process.env, TEST_DATABASE_URL: '' };
+  globalThis.shopHost = fork(require.resolve('../../server/test/host.ts'), {
+    env,
+    execArgv: ['--import', 'tsx'],
+  });
   [process.env.SHOP_HOST_URL] = await once(globalThis.shopHost, 'message');
 };

@@ -6,9 +6,6 @@ import { createTestDatabase } from './database';
 import { pay, reachBank } from './payer';
 import { createClock, startShop } from './shop';
 
-// Screens behave the same on either database, and an embedded one needs no clean-up.
-delete process.env.TEST_DATABASE_URL;
-
 const workers = new Map();
 
 const COMMANDS = {

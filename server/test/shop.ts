@@ -6,7 +6,7 @@ import { startMailbox } from './mailbox';
 
 export const STAFF_EMAIL = 'staff@example.test';
 export const PUBLISH_KEY = 'publish-key-for-tests';
-/** Gram gold sells at 2,969.30 with these. */
+/** Gram gold sells at 2,969.31 with these. */
 export const REFERENCES = { xauUsd: 2600, usdTry: 35, eurTry: 36.5, xagUsd: 30 };
 
 /** Real time, which a test can push forward or set. */
