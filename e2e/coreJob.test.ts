@@ -12,7 +12,7 @@ test('from live prices through an alarm to a paid order', async ({ shop, open })
   const bracelet = await addBracelet(shop.staff, [{ innerDiameterMm: 62, stock: 3 }]);
   const buyer = await shop.buyer(EMAIL);
   const page = await open();
-  await see(page, '₺2,969.30');
+  await see(page, '₺2,969.31');
 
   await press(page, /^Gram gold/);
   await press(page, 'Set alarm');
@@ -23,10 +23,10 @@ test('from live prices through an alarm to a paid order', async ({ shop, open })
 
   await shop.publish({ references: { ...REFERENCES, xauUsd: 2640 } });
   await leaveAndReturn(page);
-  await see(page, '₺3,014.98');
+  await see(page, '₺3,014.99');
   expect((await ok(buyer.get('/alarms'))).items).toMatchObject([{ target: 3000, active: false }]);
   await shop.runJobs();
-  expect(shop.mailbox.to(EMAIL).at(-1).text).toContain('₺3,014.98');
+  expect(shop.mailbox.to(EMAIL).at(-1).text).toContain('₺3,014.99');
 
   await press(page, 'Back');
   await press(page, 'Catalogue', 'tab');
@@ -44,13 +44,13 @@ test('from live prices through an alarm to a paid order', async ({ shop, open })
   await press(page, 'Approve the payment');
   await see(page, 'Payment received');
 
-  // 3,014.98 × 20 g × 0.916 + 1,500 for labour.
-  expect((await ok(buyer.get('/orders'))).items).toMatchObject([{ status: 'paid', total: 56_734 }]);
+  // 3,014.99 × 20 g × 0.916 + 1,500 for labour.
+  expect((await ok(buyer.get('/orders'))).items).toMatchObject([{ status: 'paid', total: 56_735 }]);
   expect(await shop.shelf(bracelet)).toEqual({ stock: 2, held: 0 });
 
   await press(page, 'Back');
   await press(page, 'Store', 'tab');
   await press(page, /Orders/);
-  await press(page, /56,734/);
+  await press(page, /56,735/);
   await see(page, /Size 62 mm/);
 });

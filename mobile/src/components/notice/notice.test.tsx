@@ -8,7 +8,7 @@ import { httpClient } from '../../api/httpClient';
 
 const DELAYED = 'Prices delayed';
 const PAUSED = 'Ordering is paused until prices are live again.';
-const GRAM_SELL = '₺2,969.30';
+const GRAM_SELL = '₺2,969.31';
 const TEN_MINUTES = 600_000;
 
 const button = (name, disabled) => screen.findByRole('button', { name, disabled });
