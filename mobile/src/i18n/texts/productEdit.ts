@@ -65,7 +65,10 @@ export const productEdit = {
     none: ['Henüz ölçü yok. Tek tek ya da aralık olarak ekleyin.', 'No sizes yet. Add one, or a range.'],
     stockOf: ['Stok, {{size}}', 'Stock, {{size}}'],
     gramsOf: ['Ağırlık, {{size}}', 'Weight, {{size}}'],
-    optional: ['İsteğe bağlı', 'Optional'],
+    optional: [
+      'Ağırlığı boş bırakılan ölçü, ürünün ağırlığıyla satılır.',
+      "A size with no weight of its own is sold at the product's.",
+    ],
     remove: ['{{size}} ölçüsünü kaldır', 'Remove {{size}}'],
     way: ['Ölçü ekleme biçimi', 'How to add sizes'],
     one: ['Tek ölçü', 'One size'],
@@ -119,6 +122,11 @@ export const productEdit = {
       '{{price}} fiyatla satılan bu parçayı geri alırken {{buyBack}} ödersiniz. İşçiliği en az {{gap}} artırın.',
       'It sells for {{price}}, and you would pay {{buyBack}} to buy it back. Raise the labour fee by {{gap}} or more.',
     ],
+    saleStarts: [
+      'Kaydettiğiniz anda müşteriler bu fiyattan satın alabilir.',
+      'Customers can buy at this price as soon as you save.',
+    ],
+    sellAnyway: ['Yine de satışa koy', 'Sell it anyway'],
     oddPurity: ['Milyem çok düşük görünüyor', 'The fineness looks too low'],
     oddPurityNote: [
       'Bu alana ayar değil milyem yazılır: 22 ayar için 916.',

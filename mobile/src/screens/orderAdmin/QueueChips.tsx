@@ -24,13 +24,23 @@ export function filterOf(queue: Queue): OrderFilter {
   return queue === 'refund_due' ? { refund: 'due' } : { status: queue };
 }
 
-export function QueueChips(choice: { value: Queue; onChange(queue: Queue): void }): ReactElement {
+interface QueueChipsProps {
+  value: Queue;
+  onChange(queue: Queue): void;
+  /** All in view, for a large screen, where a mouse could not scroll them. */
+  wrap: boolean;
+}
+
+export function QueueChips({ wrap, ...choice }: QueueChipsProps): ReactElement {
   const { t } = useWords();
   const { gutter } = useLayout();
   const nameOf = (queue: Queue): string => {
     if (queue === 'all') return t('orders.admin.all');
     return queue === 'refund_due' ? t('orders.refunds.due') : t(`orders.statuses.${queue}`);
   };
+  const options = QUEUES.map((value) => ({ value, label: nameOf(value) }));
+  const chips = <Chips inLine={!wrap} label={t('orders.admin.filter')} options={options} {...choice} />;
+  if (wrap) return chips;
   return (
     <ScrollView
       horizontal
@@ -38,12 +48,7 @@ export function QueueChips(choice: { value: Queue; onChange(queue: Queue): void 
       style={{ marginHorizontal: -gutter }}
       contentContainerStyle={{ paddingHorizontal: gutter }}
     >
-      <Chips
-        inLine
-        label={t('orders.admin.filter')}
-        options={QUEUES.map((value) => ({ value, label: nameOf(value) }))}
-        {...choice}
-      />
+      {chips}
     </ScrollView>
   );
 }

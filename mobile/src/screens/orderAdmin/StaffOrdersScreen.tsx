@@ -5,11 +5,13 @@ import { OrderBrowser } from '../../components/order/OrderBrowser';
 import { Empty } from '../../components/ui/Empty';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';
+import { useLayout } from '../../theme/layout';
 import { OrderDesk } from './OrderDesk';
 import { filterOf, QueueChips, type Queue } from './QueueChips';
 
 export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): ReactElement {
   const { t } = useWords();
+  const { wide } = useLayout();
   const askToLeave = useLeaveQuestion();
   const [queue, setQueue] = useState<Queue>('all');
   const [paneUnsaved, setPaneUnsaved] = useState(false);
@@ -27,7 +29,7 @@ export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): Re
       eyebrow={t('common.staff')}
       query={query}
       withRecipient
-      filters={<QueueChips value={queue} onChange={setQueue} />}
+      filters={<QueueChips wrap={wide} value={queue} onChange={setQueue} />}
       empty={<Empty icon="file-tray-outline" {...empty} />}
       onOpen={(orderId) => navigation.navigate('StaffOrder', { orderId })}
       renderPane={(orderId) => <OrderDesk key={orderId} orderId={orderId} pane onUnsaved={setPaneUnsaved} />}

@@ -4,11 +4,11 @@ import { caratOf } from '@gold-shop/core/productPrice';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormNumber, FormText } from '../../components/form/FormFields';
-import { Chips, Segments } from '../../components/ui/Choices';
+import { Segments, Tile } from '../../components/ui/Choices';
 import { SwitchRow } from '../../components/ui/LedgerRows';
 import { Ledger, Panel } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
-import { Column } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { FieldPair } from './FieldPair';
@@ -42,12 +42,20 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
 
   return (
     <Section title={t('productEdit.details')}>
-      <Chips
-        label={t('productEdit.fields.category')}
-        options={CATEGORIES.map((value) => ({ value, label: t(`catalogue.categories.${value}`) }))}
-        value={category.value}
-        onChange={category.onChange}
-      />
+      <Row wrap align="stretch" role="radiogroup" aria-label={t('productEdit.fields.category')}>
+        {CATEGORIES.map((value) => (
+          <Tile
+            key={value}
+            selected={value === category.value}
+            onSelect={() => category.onChange(value)}
+            style={{ flexGrow: 1, flexBasis: '45%' }}
+          >
+            <Txt variant={value === category.value ? 'strong' : 'value'}>
+              {t(`catalogue.categories.${value}`)}
+            </Txt>
+          </Tile>
+        ))}
+      </Row>
       <Panel>
         <FormText control={control} name="name" label={t('productEdit.fields.name')} autoCapitalize="words" />
         <FieldPair>

@@ -35,14 +35,24 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
     if (collision) scroller.current?.scrollTo({ y: 0, animated: false });
   }, [collision]);
 
-  const save = async (input: ProductInput): Promise<void> => {
-    Keyboard.dismiss();
-    const question = {
+  const mayDropSize = (): Promise<boolean> =>
+    confirm({
       title: t('productEdit.sizes.unadded.title'),
       body: t('productEdit.sizes.unadded.body'),
       confirmLabel: t('productEdit.sizes.unadded.confirm'),
-    };
-    if (sizeUnadded && !(await confirm(question))) return;
+    });
+  const maySellDespite = (warning: string): Promise<boolean> =>
+    confirm({
+      title: warning,
+      body: t('productEdit.preview.saleStarts'),
+      confirmLabel: t('productEdit.preview.sellAnyway'),
+      destructive: true,
+    });
+
+  const save = async (input: ProductInput, warning?: string): Promise<void> => {
+    Keyboard.dismiss();
+    if (sizeUnadded && !(await mayDropSize())) return;
+    if (warning && input.visible && !(await maySellDespite(warning))) return;
     if (!(await send(input))) return;
     toast(t('common.saved'));
     leave();
@@ -55,7 +65,12 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
       measure={measure}
       scrollRef={scroller}
       footer={
-        <SaveBar form={form} failure={failure} uploading={uploading} onSave={form.handleSubmit(save)} />
+        <SaveBar
+          form={form}
+          failure={failure}
+          uploading={uploading}
+          onSave={(warning) => void form.handleSubmit((input) => save(input, warning))()}
+        />
       }
     >
       {collision && <ChangedMeanwhile collision={collision} />}

@@ -14,7 +14,8 @@ interface SaveBarProps {
   form: ProductForm;
   failure?: Failure;
   uploading: boolean;
-  onSave(): void;
+  /** `warning` is what speaks against the price, if anything does. */
+  onSave(warning?: string): void;
 }
 
 /** The form is long, so whatever stops a save or speaks against it is repeated here. */
@@ -22,6 +23,9 @@ export function SaveBar({ form, failure, uploading, onSave }: SaveBarProps): Rea
   const { t, format } = useWords();
   const { errors, isSubmitting } = useFormState({ control: form.control });
   const prices = useDraftPrices(form);
+  const warning = prices?.oddPurity
+    ? t('productEdit.preview.oddPurity')
+    : prices?.loss && t('productEdit.preview.loss');
 
   const line = (tone: Tone, text: string): ReactElement => (
     <Txt variant="label" tone={tone}>
@@ -34,8 +38,7 @@ export function SaveBar({ form, failure, uploading, onSave }: SaveBarProps): Rea
     if (Object.keys(errors).length > 0) return line('down', t('errors.invalid_input'));
     if (failure?.code === 'record_changed') return line('caution', t('productEdit.changed.short'));
     if (failure && !failure.fields) return <FailureBanner error={failure} />;
-    if (prices?.oddPurity) return line('caution', t('productEdit.preview.oddPurity'));
-    return prices?.loss && line('caution', t('productEdit.preview.loss'));
+    return warning && line('caution', warning);
   };
 
   return (
@@ -44,7 +47,12 @@ export function SaveBar({ form, failure, uploading, onSave }: SaveBarProps): Rea
       figure={prices && format.lira(prices.price)}
       note={note()}
     >
-      <Button label={t('common.save')} busy={isSubmitting} disabled={uploading} onPress={onSave} />
+      <Button
+        label={t('common.save')}
+        busy={isSubmitting}
+        disabled={uploading}
+        onPress={() => onSave(warning)}
+      />
     </PinnedBar>
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { weightAndCarat } from '../../components/order/orderText';
 import { ProductImage } from '../../components/product/ProductImage';
 import { mmText } from '../../components/product/productWords';
-import { Icon } from '../../components/ui/Icon';
 import { Tag } from '../../components/ui/Marks';
 import { Panel } from '../../components/ui/Panel';
 import { Column, Row } from '../../components/ui/Stack';
@@ -47,7 +46,6 @@ export function ShelfCard({ product, onPress }: { product: StaffProduct; onPress
             {held > 0 && <Tag mood="caution" label={t('productEdit.list.held', { held })} />}
           </Row>
         </Column>
-        <Icon name="chevron-forward" size={18} tone="secondary" />
       </Panel>
     </Touch>
   );

@@ -1,10 +1,11 @@
 import type { StaffProduct } from '@gold-shop/core/api/products';
 import { addSizes, sizeAt, type SizeDraft, type SizesAdded } from '@gold-shop/core/productDraft';
+import { shopSize } from '@gold-shop/core/sizes';
 import type { ReactElement } from 'react';
-import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { useFieldArray, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormNumber } from '../../components/form/FormFields';
-import { mmText, sizeText } from '../../components/product/productWords';
+import { mmText } from '../../components/product/productWords';
 import { FieldMessage } from '../../components/ui/FieldFrame';
 import { IconButton } from '../../components/ui/IconButton';
 import { Ledger } from '../../components/ui/Panel';
@@ -28,48 +29,52 @@ interface SizeRowProps {
 
 function SizeRow({ form: { control }, index, mm, held = 0, onRemove }: SizeRowProps): ReactElement {
   const words = useWords();
-  const { t, format } = words;
-  const ownGrams = useWatch({ control, name: 'grams' });
+  const { t, language } = words;
   const size = mmText(words, mm);
   return (
     <Column style={styles.row}>
-      <Row justify="space-between" style={styles.heading}>
-        <Column grow>
-          <Txt variant="lead">{sizeText(words, mm)}</Txt>
-          {held > 0 && (
-            <Txt variant="note" tone="caution">
-              {t('productEdit.held', { held })}
-            </Txt>
-          )}
+      <Row gap="xs" align="flex-start">
+        <Column accessible style={styles.size}>
+          <Txt variant="lead">{size}</Txt>
+          <Txt variant="note" tone="secondary">
+            {shopSize(mm, language)}
+          </Txt>
         </Column>
-        <IconButton
-          bare
-          icon="trash-outline"
-          tone="down"
-          label={t('productEdit.sizes.remove', { size })}
-          onPress={onRemove}
-        />
+        <Column grow>
+          <FieldPair>
+            <FormNumber
+              control={control}
+              name={`sizes.${index}.stock`}
+              label={t('productEdit.fields.stock')}
+              spokenLabel={t('productEdit.sizes.stockOf', { size })}
+              places={0}
+              selectTextOnFocus
+            />
+            <FormNumber
+              control={control}
+              name={`sizes.${index}.grams`}
+              label={t('productEdit.fields.grams')}
+              spokenLabel={t('productEdit.sizes.gramsOf', { size })}
+              places={3}
+              suffix={t('productEdit.gramUnit')}
+            />
+          </FieldPair>
+        </Column>
+        <Column style={styles.lowered}>
+          <IconButton
+            bare
+            icon="trash-outline"
+            tone="down"
+            label={t('productEdit.sizes.remove', { size })}
+            onPress={onRemove}
+          />
+        </Column>
       </Row>
-      <FieldPair>
-        <FormNumber
-          control={control}
-          name={`sizes.${index}.stock`}
-          label={t('productEdit.fields.stock')}
-          spokenLabel={t('productEdit.sizes.stockOf', { size })}
-          places={0}
-          selectTextOnFocus
-        />
-        <FormNumber
-          control={control}
-          name={`sizes.${index}.grams`}
-          label={t('productEdit.fields.grams')}
-          spokenLabel={t('productEdit.sizes.gramsOf', { size })}
-          places={3}
-          suffix={t('productEdit.gramUnit')}
-          placeholder={ownGrams ? format.editable(ownGrams) : undefined}
-          hint={t('productEdit.sizes.optional')}
-        />
-      </FieldPair>
+      {held > 0 && (
+        <Txt variant="note" tone="caution" style={styles.held}>
+          {t('productEdit.held', { held })}
+        </Txt>
+      )}
     </Column>
   );
 }
@@ -88,6 +93,7 @@ export function SizeFields({ form, saved = [], latest = [], onTyping }: SizeFiel
   const { t } = words;
   const { fields, replace, remove } = useFieldArray({ control: form.control, name: 'sizes' });
   const { errors } = useFormState({ control: form.control, name: 'sizes' });
+  const isEmpty = fields.length === 0;
   const heldAt = (mm: number): number => sizeAt(latest, mm)?.held ?? 0;
   const offSale = saved
     .filter((size) => !sizeAt(fields, size.innerDiameterMm))
@@ -101,9 +107,11 @@ export function SizeFields({ form, saved = [], latest = [], onTyping }: SizeFiel
 
   return (
     <Section title={t('productEdit.sizes.title')}>
-      {fields.length === 0 ? (
-        <FieldMessage error={errors.sizes && t('problems.size_needed')} hint={t('productEdit.sizes.none')} />
-      ) : (
+      <FieldMessage
+        error={isEmpty ? errors.sizes && t('problems.size_needed') : undefined}
+        hint={t(`productEdit.sizes.${isEmpty ? 'none' : 'optional'}`)}
+      />
+      {!isEmpty && (
         <Ledger>
           {fields.map(({ id, innerDiameterMm: mm }, index) => (
             <SizeRow
@@ -124,6 +132,8 @@ export function SizeFields({ form, saved = [], latest = [], onTyping }: SizeFiel
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
-  heading: { marginRight: -SPACE.md },
+  row: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
+  size: { minWidth: 62, marginTop: SPACE.md },
+  lowered: { marginTop: SPACE.lg },
+  held: { marginBottom: SPACE.md, marginRight: SPACE.lg },
 });
