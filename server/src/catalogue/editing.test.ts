@@ -133,3 +133,18 @@ test('a held size cannot be lowered or removed, and the refusal names only its o
     held: 3,
   });
 });
+
+test('a held piece does not block a move between categories without sizes', async ({ shop }) => {
+  const { product } = await pendingOrder(shop);
+  expect(await ok(edit(shop, product, { category: 'adornment' }))).toMatchObject({ stock: 5, held: 1 });
+});
+
+test('creating under the same id twice makes one product, and the refusal carries it', async ({ shop }) => {
+  const id = crypto.randomUUID();
+  const product = await addProduct(shop.staff, { id });
+  expect(await shop.staff.post('/staff/products', { ...product, stock: 9 })).toMatchObject({
+    status: 409,
+    body: { code: 'record_changed', current: { id, stock: 5 } },
+  });
+  expect((await ok(shop.staff.get('/staff/products'))).items).toEqual([product]);
+});

@@ -114,3 +114,14 @@ test('lists are newest first, paged and filtered', async ({ shop }) => {
     { id: order.id, customerEmail: buyer.email, lines: order.lines },
   ]);
 });
+
+test('a step from a status that the order has left is refused, unless it only repeats', async ({ shop }) => {
+  const { order } = await pendingOrder(shop);
+  await pay(order);
+  expect(await shop.step(order, 'cancelled', { from: 'pending_payment' })).toMatchObject({
+    status: 409,
+    body: { code: 'record_changed', current: { status: 'paid', refund: 'none' } },
+  });
+  const prepared = await ok(shop.step(order, 'preparing', { from: 'paid' }));
+  expect(await ok(shop.step(order, 'preparing', { from: 'paid' }))).toEqual(prepared);
+});
