@@ -4,7 +4,14 @@ import { ADDRESS, pendingOrder, test } from '../../test/ordering';
 
 test('an address is saved as people type it', async ({ shop }) => {
   const user = await shop.signedIn('buyer@example.test');
-  for (const phone of ['0 (532) 000 00 00', '532-000-0000', '+90 532 000 00 00', '0090 5320000000']) {
+  const fromContacts = '\u202d0532\u00a0000\u201100\u201100\u202c';
+  for (const phone of [
+    fromContacts,
+    '0 (532) 000 00 00',
+    '532-000-0000',
+    '+90 532 000 00 00',
+    '0090 5320000000',
+  ]) {
     const saved = await ok(
       user.post('/addresses', { ...ADDRESS, phone, city: ' SANLIURFA', postcode: undefined }),
     );
