@@ -25,8 +25,13 @@ export interface Listing {
 /** Bounds the remembered filter results by their total length: about 4 MB. */
 const MAX_REMEMBERED_MATCHES = 500_000;
 
+/** A final k softens before a suffix, so "Nişan Yüzüğü" is also listed under "yüzük". */
+function searchTextOf(name: string): string {
+  return foldForSearch(name).replace(/\b([a-z]*[aeiou])g[iu]\b/g, '$1k $&');
+}
+
 function toEntry(record: ProductRecord): Entry {
-  return { record, searchText: foldForSearch(record.name), diameters: diametersInStock(record) };
+  return { record, searchText: searchTextOf(record.name), diameters: diametersInStock(record) };
 }
 
 function filtersAlike(a: Entry, b: Entry): boolean {

@@ -7,6 +7,7 @@ import { test } from '../../test/fixtures';
 import { addBracelet, addProduct } from '../../test/ordering';
 
 const namesAt = async (client, path) => (await ok(client.get(path))).items.map(({ name }) => name);
+const search = (shop, q) => namesAt(shop.visitor, `/products?${new URLSearchParams({ q })}`);
 const edit = (shop, { id, version }, change) =>
   ok(shop.staff.patch(`/staff/products/${id}`, { version, ...change }));
 const gramAt = (sell) => ({ overrides: { gram: { buy: sell - 50, sell } } });
@@ -14,13 +15,22 @@ const gramAt = (sell) => ({ overrides: { gram: { buy: sell - 50, sell } } });
 test('search ignores case, Turkish letters and word order, and has no wildcards', async ({ shop }) => {
   await addBracelet(shop.staff, undefined, { name: 'İnce Bilezik' });
   await addProduct(shop.staff, { name: 'Çeyrek Altın' });
-  const search = (q) => namesAt(shop.visitor, `/products?${new URLSearchParams({ q })}`);
 
-  for (const q of ['ince', 'BİLEZİK', 'BILEZIK', 'bile']) expect(await search(q)).toEqual(['İnce Bilezik']);
+  for (const q of ['ince', 'BİLEZİK', 'BILEZIK', 'bile'])
+    expect(await search(shop, q)).toEqual(['İnce Bilezik']);
   for (const q of ['ALTIN', 'ceyrek altin', ' altın  çeyrek '])
-    expect(await search(q)).toEqual(['Çeyrek Altın']);
-  for (const q of ['%', '_', '.*', 'ince altın']) expect(await search(q)).toEqual([]);
-  expect(await search('')).toHaveLength(2);
+    expect(await search(shop, q)).toEqual(['Çeyrek Altın']);
+  for (const q of ['%', '_', '.*', 'ince altın']) expect(await search(shop, q)).toEqual([]);
+  expect(await search(shop, '')).toHaveLength(2);
+});
+
+test('a search for a plain word finds the name that softens its last letter', async ({ shop }) => {
+  await addProduct(shop.staff, { name: 'NİŞAN YÜZÜĞÜ' });
+  await addBracelet(shop.staff, undefined, { name: 'Trabzon Bileziği, hasır' });
+
+  for (const q of ['yüzük', 'nisan yuzugu']) expect(await search(shop, q)).toEqual(['NİŞAN YÜZÜĞÜ']);
+  for (const q of ['hasır bilezik', 'Bileziği,'])
+    expect(await search(shop, q)).toEqual(['Trabzon Bileziği, hasır']);
 });
 
 test('pages run newest first, and filters combine', async ({ shop }) => {
