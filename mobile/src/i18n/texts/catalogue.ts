@@ -6,9 +6,9 @@ const sizes = {
   centimetres: ['{{cm}} cm', '{{cm}} cm'],
   required: ['Sepete eklemek için önce bir ölçü seçin.', 'Choose a size before adding this to your cart.'],
   find: ['Ölçümü bul', 'Find my size'],
-  mine: ['Ölçüm', 'My size'],
-  mineIs: ['Ölçüm: {{size}}', 'My size: {{size}}'],
-  saveMine: ['{{size}} ölçüm olarak kaydedilsin', 'Save {{size}} as my size'],
+  mine: ['Ölçünüz', 'My size'],
+  mineIs: ['Ölçünüz: {{size}}', 'My size: {{size}}'],
+  saveMine: ['Ölçümü {{size}} olarak kaydet', 'Save {{size}} as my size'],
   savedMine: ['Ölçünüz bu cihaza kaydedildi', 'Your size is saved on this device'],
   clearMine: ['Ölçümü sil', 'Clear my size'],
   clearedMine: ['Ölçünüz silindi', 'Your size is cleared'],
@@ -30,13 +30,13 @@ const guide = {
   method: ['Ölçme yöntemi', 'How to measure'],
   unit: ['Birim', 'Unit'],
   bangle: {
-    name: ['Bilezikten', 'From a bangle'],
+    name: ['Bileziğimden', 'From a bangle'],
     drawing: [
       'Cetvelin üzerinde bir bilezik. Ölçü iç kenardan iç kenara alınır.',
       'A bangle on a ruler, measured from inner edge to inner edge.',
     ],
     first: [
-      'Size iyi gelen yuvarlak bir bileziği cetvelin üzerine koyun.',
+      'Kolunuza tam olan yuvarlak bir bileziği cetvelin üzerine koyun.',
       'Lay a round bangle that fits you on a ruler.',
     ],
     second: [
@@ -47,7 +47,7 @@ const guide = {
     switchTo: ['Bileziğin iç çapını ölçtüm', 'I measured a bangle'],
   },
   hand: {
-    name: ['Elden', 'From my hand'],
+    name: ['El çevremden', 'From my hand'],
     drawing: [
       'Başparmağı serçe parmağa bastırılmış bir el. Mezura en geniş yerinden sarılı.',
       'A hand with the thumb pressed to the little finger, and a tape round its widest part.',
@@ -103,7 +103,7 @@ const guide = {
   usual: ['Size uygun ölçü: {{size}}.', 'The size to look for is {{size}}.'],
   choose: ['{{size}} ölçüsünü seç', 'Choose {{size}}'],
   enterMeasure: ['Ölçünüzü girin', 'Enter your measure'],
-  nothingToChoose: ['Seçilecek ölçü yok', 'No size to choose'],
+  measureAgain: ['Başka bir ölçü girin', 'Try another measure'],
   ask: ['WhatsApp’tan mağazaya sor', 'Ask the shop on WhatsApp'],
   askAboutSize: [
     'Merhaba, “{{name}}” için {{size}} ölçüsü hakkında bilgi almak istiyorum.',

@@ -45,7 +45,7 @@ export function FlagBanner({
     return <Banner mood="down" title={title} message={t('catalogue.cart.noAlternatives')} />;
   return (
     <Banner mood="down" title={title} message={t('catalogue.cart.alternatives')}>
-      <Row wrap style={{ alignSelf: 'stretch', marginTop: SPACE.sm }}>
+      <Row wrap gap="xs" style={{ alignSelf: 'stretch', marginTop: SPACE.sm }}>
         {alternatives.map(({ id, innerDiameterMm }) => (
           <Button
             key={id}
@@ -53,7 +53,7 @@ export function FlagBanner({
             kind="outline"
             label={mmText(words, innerDiameterMm)}
             onPress={() => onAlternative(id)}
-            style={{ paddingHorizontal: SPACE.md }}
+            style={{ flexGrow: 1, paddingHorizontal: SPACE.xs }}
           />
         ))}
       </Row>

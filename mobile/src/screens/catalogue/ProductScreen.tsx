@@ -20,8 +20,8 @@ import { usePurchase } from './product/usePurchase';
 import { useScrollTo } from './product/useScrollTo';
 import { WithProduct } from './WithProduct';
 
-// On a phone the picture leaves the first sizes in view.
-const GALLERY_HEIGHT = { narrow: 0.68, wide: 0.85 };
+// As a share of its width. Above the picker it leaves the first sizes in view.
+const GALLERY_HEIGHT = { abovePicker: 0.68, full: 0.85 };
 
 interface ProductDetailProps {
   product: Product;
@@ -82,7 +82,9 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
               key={columnWidth}
               product={product}
               width={columnWidth}
-              height={Math.round(columnWidth * GALLERY_HEIGHT[measure])}
+              height={Math.round(
+                columnWidth * GALLERY_HEIGHT[isBracelet && measure === 'narrow' ? 'abovePicker' : 'full'],
+              )}
             />
             {measure === 'wide' && facts}
           </>

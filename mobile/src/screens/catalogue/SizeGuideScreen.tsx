@@ -1,7 +1,7 @@
 import type { Product } from '@gold-shop/core/api/products';
 import { adviseSize, orderableMatch, ownDiameter, type Measure } from '@gold-shop/core/sizes';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 import { mmText } from '../../components/product/productWords';
 import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
 import { useMySize } from '../../components/product/useMySize';
@@ -41,10 +41,10 @@ function SizeGuide({
   const { t, format } = words;
   const layout = useTwoColumns();
   const mySizeMm = useMySize();
+  const field = useRef<TextInput>(null);
   const [entry, setEntry] = useState<Entry>({ method: 'bangle', unit: 'cm', value: null });
   const change = (part: Partial<Entry>): void => setEntry((current) => ({ ...current, ...part }));
   const { method, unit } = entry;
-  const inUnit = (value: number): string => `${format.number(value)} ${unit}`;
 
   const measure = { ...entry, value: entry.value ?? NaN };
   const advice = adviseSize(measure, product.sizes);
@@ -52,7 +52,7 @@ function SizeGuide({
   const ownMm = ownDiameter(advice);
   const paused = useSettled(measure.value, TYPING_PAUSE_MS) === measure.value;
   const shown = advice.kind !== 'implausible' || paused ? advice : undefined;
-  const example = inUnit(EXAMPLES[method][unit]);
+  const example = `${format.number(EXAMPLES[method][unit])} ${unit}`;
 
   return (
     <Screen
@@ -62,15 +62,18 @@ function SizeGuide({
       footer={
         // It rides on the keyboard, so the answer is in view while the figure is typed.
         <PinnedBar note={shown && adviceSummary(words, shown)}>
-          <Button
-            label={
-              match
-                ? t('catalogue.guide.choose', { size: mmText(words, match.size.innerDiameterMm) })
-                : t(ownMm === undefined ? 'catalogue.guide.enterMeasure' : 'catalogue.guide.nothingToChoose')
-            }
-            disabled={!match}
-            onPress={() => match && onChoose(match.size.id)}
-          />
+          {match ? (
+            <Button
+              label={t('catalogue.guide.choose', { size: mmText(words, match.size.innerDiameterMm) })}
+              onPress={() => onChoose(match.size.id)}
+            />
+          ) : (
+            <Button
+              kind="outline"
+              label={t(ownMm === undefined ? 'catalogue.guide.enterMeasure' : 'catalogue.guide.measureAgain')}
+              onPress={() => field.current?.focus()}
+            />
+          )}
         </PinnedBar>
       }
     >
@@ -83,10 +86,7 @@ function SizeGuide({
               value={method}
               onChange={(next) => change({ method: next })}
             />
-            <HowToMeasure
-              method={method}
-              reading={ownMm === undefined ? `? ${unit}` : inUnit(measure.value)}
-            />
+            <HowToMeasure method={method} reading={example} />
           </>
         }
         second={
@@ -94,6 +94,7 @@ function SizeGuide({
             <Row gap="lg" align="flex-start">
               <Column grow>
                 <NumberField
+                  ref={field}
                   label={t(`catalogue.guide.${method}.field`)}
                   hint={t('catalogue.guide.example', { measure: example })}
                   places={2}

@@ -5,7 +5,7 @@ import { usePalette } from '../../../theme/PaletteContext';
 import { FOIL, ON_FOIL } from '../../../theme/palettes';
 
 interface DrawingProps {
-  /** The measure, written where it is read off. */
+  /** An example measure, written where it is read off. */
   reading: string;
 }
 

@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
   arrow: { position: 'absolute', borderRadius: RADIUS.pill },
   dots: {
     position: 'absolute',
-    bottom: SPACE.sm,
-    alignSelf: 'center',
+    right: SPACE.md,
+    bottom: SPACE.md,
     padding: SPACE.xs,
     borderRadius: RADIUS.pill,
     pointerEvents: 'none',

@@ -21,7 +21,7 @@ function OwnSizeMissing({ sizes, mySizeMm }: Pick<Product, 'sizes'> & { mySizeMm
   const nextUp = orderableMatch(adviseSize({ method: 'bangle', value: mySizeMm, unit: 'mm' }, sizes));
   const lack = t(own ? 'catalogue.sizes.mineSoldOut' : 'catalogue.sizes.mineNotOffered');
   const offer = nextUp && t('catalogue.sizes.nextUp', { size: mmText(words, nextUp.size.innerDiameterMm) });
-  return <Banner message={offer ? `${lack} ${offer}` : lack} />;
+  return <Banner title={lack} message={offer} />;
 }
 
 interface SizePickerProps {
