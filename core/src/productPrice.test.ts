@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buyBackAbovePrice, caratOf, listPrice, totalOfLines, unitPrice } from './productPrice';
+import {
+  buyBackAbovePrice,
+  caratOf,
+  goldPartOf,
+  listPrice,
+  totalOfLines,
+  unitPrice,
+  weightRange,
+} from './productPrice';
 
 const seeded = { seed: 916, numRuns: 500 };
 const BANGLE = { grams: 20, purityMilli: 916, laborFeeTry: 1500 };
@@ -88,4 +96,20 @@ describe('selling below the buy-back price', () => {
   test('nothing is said before gram gold is published', () => {
     expect(buyBackAbovePrice([], quarter)).toBeNull();
   });
+});
+
+test('weight and price follow the chosen size, and the sizes in stock until then', () => {
+  const sizes = [
+    { grams: 18, stock: 0 },
+    { grams: null, stock: 1 },
+    { grams: 22, stock: 1 },
+  ];
+  const product = { grams: 20, purityMilli: 916, laborFeeTry: 1500, sizes };
+  expect(weightRange(product)).toEqual([20, 22]);
+  expect(weightRange(product, sizes[2])).toEqual([22, 22]);
+  expect(listPrice(3000, product, sizes[2])).toEqual({ price: 61_956, varies: false });
+});
+
+test('the gold and a labour fee with kuruş add up to the unit price', () => {
+  expect(goldPartOf(3085, { laborFeeTry: 99.9 })).toBe(2985.1);
 });

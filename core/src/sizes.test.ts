@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { adviseSize, expandSizeRange, readDiameter, shopSize, stockLevel } from './sizes';
+import {
+  adviseSize,
+  expandSizeRange,
+  orderableMatch,
+  ownDiameter,
+  plausibleRange,
+  readDiameter,
+  shopSize,
+  stockLevel,
+} from './sizes';
 
 const seeded = { seed: 62, numRuns: 500 };
 const diameter = fc.integer({ min: 400, max: 900 }).map((tenths) => tenths / 10);
@@ -171,5 +180,30 @@ describe('the size guide', () => {
       }),
       seeded,
     );
+  });
+});
+
+describe('acting on the advice', () => {
+  const adviceFor = (mm, sizes) => adviseSize({ method: 'bangle', value: mm, unit: 'mm' }, offer(sizes));
+
+  test.each([
+    [{ 62: 1, 64: 1 }, 62, 62],
+    [{ 62: 0, 64: 1 }, 64, 62],
+    [{ 60: 1, 62: 0 }, undefined, 62],
+    [{ 61: 1, 62: 1 }, 61, 61],
+    [{ 66: 1 }, 66, 62],
+    [{ 58: 1 }, undefined, 62],
+  ])('60.5 mm with stock %o orders %s and remembers %s', (sizes, toOrder, toRemember) => {
+    expect(orderableMatch(adviceFor(60.5, sizes))?.size.innerDiameterMm).toBe(toOrder);
+    expect(ownDiameter(adviceFor(60.5, sizes))).toBe(toRemember);
+  });
+
+  test.each([
+    ['bangle', 'cm', [4, 9]],
+    ['hand', 'cm', [12.6, 28.2]],
+    ['hand', 'mm', [126, 282]],
+  ])('both ends of the range told for a %s in %s are accepted', (method, unit, range) => {
+    expect(plausibleRange({ method, unit })).toEqual(range);
+    for (const value of range) expect(adviseSize({ method, unit, value }, USUAL).kind).toBe('nothing_fits');
   });
 });

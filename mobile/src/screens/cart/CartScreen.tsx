@@ -6,13 +6,14 @@ import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
 import { useCheckoutBlock } from '../../components/notice/useCheckoutBlock';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
-import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
 import { ValueRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { LedgerBones } from '../../components/ui/Skeleton';
+import { Column } from '../../components/ui/Stack';
+import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { useSignInFirst } from '../../session/useSignInFirst';
 import { useAppDispatch, useRestored } from '../../store/hooks';
@@ -69,11 +70,10 @@ function CartSummary({ cart }: { cart: CheckedCart }): ReactElement {
 export function CartScreen(): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const { measure } = useTwoColumns();
   const restored = useRestored('cart');
   const offline = useFreshness() === 'offline';
   const cart = useCheckedCart();
-  const frame = { eyebrow: t('catalogue.cart.eyebrow'), title: t('common.cart'), measure };
+  const frame = { eyebrow: t('catalogue.cart.eyebrow'), title: t('common.cart'), measure: 'wide' } as const;
 
   if (!restored || cart.lines.length === 0) {
     return (
@@ -96,9 +96,17 @@ export function CartScreen(): ReactElement {
       {/* Offline, the banner above says the same, and its retry brings the products back too. */}
       {!offline && <FailureBanner error={cart.error} onRetry={cart.refetch} />}
       <TwoColumns
-        first={cart.lines.map((entry, index) => (
-          <CartLineCard key={`${entry.line.productId} ${entry.line.sizeId}`} entry={entry} index={index} />
-        ))}
+        first={
+          <Column gap="md">
+            {cart.lines.map((entry, index) => (
+              <CartLineCard
+                key={`${entry.line.productId} ${entry.line.sizeId}`}
+                entry={entry}
+                index={index}
+              />
+            ))}
+          </Column>
+        }
         second={<CartSummary cart={cart} />}
       />
     </Screen>

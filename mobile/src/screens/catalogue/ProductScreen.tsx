@@ -7,8 +7,9 @@ import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
 import { gramsText } from '../../components/product/productWords';
 import { SpokenBanner } from '../../components/product/SpokenBanner';
-import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
+import { useTwoColumns } from '../../components/product/TwoColumns';
 import { Screen } from '../../components/Screen';
+import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';
 import { Heart } from './Heart';
@@ -33,6 +34,7 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
   const words = useWords();
   const { t } = words;
   const { measure, columnWidth } = useTwoColumns();
+  const wide = measure === 'wide';
   const [scrollRef, pickerRef, scrollToPicker] = useScrollTo();
   const [refusals, setRefusals] = useState(0);
   const isBracelet = product.category === 'bracelet';
@@ -82,11 +84,9 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
               key={columnWidth}
               product={product}
               width={columnWidth}
-              height={Math.round(
-                columnWidth * GALLERY_HEIGHT[isBracelet && measure === 'narrow' ? 'abovePicker' : 'full'],
-              )}
+              height={Math.round(columnWidth * GALLERY_HEIGHT[isBracelet && !wide ? 'abovePicker' : 'full'])}
             />
-            {measure === 'wide' && facts}
+            {wide && facts}
           </>
         }
         second={
@@ -104,7 +104,7 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
             {product.stock > 0 && <QuantityRow purchase={purchase} />}
             <PriceBreakdown product={product} size={size} />
             <PriceNotice />
-            {measure === 'narrow' && facts}
+            {!wide && facts}
           </>
         }
       />

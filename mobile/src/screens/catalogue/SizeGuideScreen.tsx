@@ -3,7 +3,6 @@ import { adviseSize, orderableMatch, ownDiameter, type Measure } from '@gold-sho
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { mmText } from '../../components/product/productWords';
-import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
 import { useMySize } from '../../components/product/useMySize';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
@@ -11,6 +10,7 @@ import { Segments } from '../../components/ui/Choices';
 import { NumberField } from '../../components/ui/NumberField';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Column, Row } from '../../components/ui/Stack';
+import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';
 import { TYPE } from '../../theme/metrics';
@@ -39,7 +39,6 @@ function SizeGuide({
 }): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const layout = useTwoColumns();
   const mySizeMm = useMySize();
   const field = useRef<TextInput>(null);
   const [entry, setEntry] = useState<Entry>({ method: 'bangle', unit: 'cm', value: null });
@@ -56,7 +55,7 @@ function SizeGuide({
 
   return (
     <Screen
-      measure={layout.measure}
+      measure="wide"
       eyebrow={product.name}
       title={t('catalogue.guide.title')}
       footer={
@@ -79,7 +78,7 @@ function SizeGuide({
     >
       <TwoColumns
         first={
-          <>
+          <Column gap="lg">
             <Segments
               label={t('catalogue.guide.method')}
               options={METHODS.map((value) => ({ value, label: t(`catalogue.guide.${value}.name`) }))}
@@ -87,10 +86,10 @@ function SizeGuide({
               onChange={(next) => change({ method: next })}
             />
             <HowToMeasure method={method} reading={example} />
-          </>
+          </Column>
         }
         second={
-          <>
+          <Column gap="lg">
             <Row gap="lg" align="flex-start">
               <Column grow>
                 <NumberField
@@ -118,7 +117,7 @@ function SizeGuide({
             {shown?.kind === 'recommended' && <Recommendation advice={shown} />}
             <MySize candidateMm={ownMm} />
             <AskTheShop name={product.name} sizeMm={ownMm ?? mySizeMm} />
-          </>
+          </Column>
         }
       />
     </Screen>
