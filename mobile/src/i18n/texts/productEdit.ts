@@ -67,7 +67,7 @@ export const productEdit = {
     gramsOf: ['Ağırlık, {{size}}', 'Weight, {{size}}'],
     optional: [
       'Ağırlığı boş bırakılan ölçü, ürünün ağırlığıyla satılır.',
-      "A size with no weight of its own is sold at the product's.",
+      "Leave a size's weight empty to use the product's.",
     ],
     remove: ['{{size}} ölçüsünü kaldır', 'Remove {{size}}'],
     way: ['Ölçü ekleme biçimi', 'How to add sizes'],

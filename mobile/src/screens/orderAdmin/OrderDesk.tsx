@@ -105,7 +105,7 @@ export function OrderDesk({ orderId, pane, onUnsaved }: OrderDeskProps): ReactEl
         </Banner>
       )}
       <OrderNews order={order} forStaff />
-      <PackingList lines={order.lines} />
+      <PackingList order={order} />
       <Recipient order={order} />
       {next === 'shipped' ? (
         <ShipmentFields form={form} aside={correction} />

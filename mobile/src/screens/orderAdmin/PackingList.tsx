@@ -1,4 +1,4 @@
-import type { SoldLine } from '@gold-shop/core/api/orders';
+import type { Order, SoldLine } from '@gold-shop/core/api/orders';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { weightAndCarat } from '../../components/order/orderText';
@@ -43,12 +43,12 @@ function PackingLine({ line }: { line: SoldLine }): ReactElement {
 }
 
 /** What goes in the parcel, with quantity and size large enough to read from across the counter. */
-export function PackingList({ lines }: { lines: SoldLine[] }): ReactElement {
+export function PackingList({ order: { lines, status } }: { order: Order }): ReactElement {
   const { t, format } = useWords();
   const pieces = format.number(lines.reduce((total, line) => total + line.qty, 0));
   return (
     <Section
-      eyebrow={t('orders.admin.packing')}
+      eyebrow={t(status === 'paid' || status === 'preparing' ? 'orders.admin.packing' : 'orders.lines')}
       aside={
         <Txt variant="label" tone="secondary">
           {t('orders.admin.pieces', { pieces })}

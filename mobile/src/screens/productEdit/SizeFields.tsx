@@ -35,7 +35,9 @@ function SizeRow({ form: { control }, index, mm, held = 0, onRemove }: SizeRowPr
     <Column style={styles.row}>
       <Row gap="xs" align="flex-start">
         <Column accessible style={styles.size}>
-          <Txt variant="lead">{size}</Txt>
+          <Txt variant="strong" tone="link">
+            {size}
+          </Txt>
           <Txt variant="note" tone="secondary">
             {shopSize(mm, language)}
           </Txt>
@@ -133,7 +135,7 @@ export function SizeFields({ form, saved = [], latest = [], onTyping }: SizeFiel
 
 const styles = StyleSheet.create({
   row: { paddingLeft: SPACE.lg, paddingTop: SPACE.md },
-  size: { minWidth: 62, marginTop: SPACE.md },
+  size: { minWidth: 66, marginTop: SPACE.lg },
   lowered: { marginTop: SPACE.lg },
   held: { marginBottom: SPACE.md, marginRight: SPACE.lg },
 });
