@@ -38,9 +38,15 @@ export interface Charge {
   settled: boolean;
 }
 
-/** The bank's own word on an order. `none` covers both an unknown order and one still under way. */
+/**
+ * The bank's own word on an order. `none` covers both an unknown order and one still under way.
+ * A void is always whole; `refunded` is the amount of a refund, which may not be.
+ */
 export type BankRecord =
-  Charge | { state: 'declined'; reason: EndReason } | { state: 'none' } | { state: 'reversed' };
+  | Charge
+  | { state: 'declined'; reason: EndReason }
+  | { state: 'none' }
+  | { state: 'reversed'; refunded?: number };
 
 /** The bank gave no usable answer, so what happened there is unknown. `code` is safe to log. */
 export class BankError extends Error {

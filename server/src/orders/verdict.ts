@@ -54,7 +54,11 @@ function judgePending(order: Judged, record: BankRecord, endAs?: EndReason): Ord
 }
 
 function judgeEnded(order: Judged, record: BankRecord): OrderChange {
-  if (record.state === 'reversed') return order.refund === 'due' ? { refund: 'done' } : {};
+  if (record.state === 'reversed') {
+    // A part refunded in the bank's own panel leaves the rest owed.
+    const isWhole = (record.refunded ?? order.total) >= order.total || order.endReason === 'wrong_amount';
+    return order.refund === 'due' && isWhole ? { refund: 'done' } : {};
+  }
   if (!isCharge(record)) return {};
   // The bank's status can lag behind a reversal that it has confirmed.
   const alreadyReturned = order.refund === 'done' && record.reference === order.paymentRef;

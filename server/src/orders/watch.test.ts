@@ -171,3 +171,18 @@ test('a reversal whose reply is lost is looked up, not sent again', async ({ sho
   expect((await buyer.read(order)).refund).toBe('done');
   expect(reversals(shop.bank)).toEqual(['Void']);
 });
+
+test("a refund made in the bank's own panel counts only if it is whole", async ({ shop }) => {
+  const { buyer, order } = await pendingOrder(shop);
+  await pay(order);
+  const atBank = Object.assign(shop.bank.ledger.get(order.id), { state: 'refunded', kurus: 10_000 });
+  await ok(shop.step(order, 'cancelled'));
+  await shop.wait(MINUTE);
+  expect((await buyer.read(order)).refund).toBe('due');
+  expect(await shop.subjectsFor(buyer.email)).not.toContain('ödemeniz iade edildi');
+
+  atBank.kurus = order.total * 100;
+  await shop.wait(MINUTE);
+  expect((await buyer.read(order)).refund).toBe('done');
+  expect(reversals(shop.bank)).toEqual([]);
+});

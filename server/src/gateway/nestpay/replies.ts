@@ -30,13 +30,17 @@ export function refusedBy({ Response, ProcReturnCode, Extra }: ApiReply): BankEr
   return new BankError(`${Response} ${ProcReturnCode} ${Extra.ERRORCODE}`.trim().slice(0, 60));
 }
 
-function toCharge(state: Charge['state'], extra: ApiReply['Extra']): Charge {
+function amountOf(extra: ApiReply['Extra']): number {
   const kurus = [extra.CAPTURE_AMT, extra.ORIG_TRANS_AMT].find((amount) => !/^0*$/.test(amount));
   if (!kurus || !/^\d+$/.test(kurus)) throw new BankError('unreadable amount');
+  return roundTo(new Big(kurus).div(100), 2);
+}
+
+function toCharge(state: Charge['state'], extra: ApiReply['Extra']): Charge {
   return {
     state,
     reference: extra.TRANS_ID,
-    amount: roundTo(new Big(kurus).div(100), 2),
+    amount: amountOf(extra),
     security: securityOf(extra.MDSTATUS),
     settled: extra.TRANS_STAT === 'S',
   };
@@ -52,7 +56,7 @@ export function toBankRecord(orderId: string, reply: ApiReply): BankRecord {
 
   const completed = (state === 'C' || state === 'S') && extra.PROC_RET_CD === '00';
   if (type === 'C') {
-    if (completed) return { state: 'reversed' };
+    if (completed) return { state: 'reversed', refunded: amountOf(extra) };
     // The refund did not stand, so the sale still does.
     if (state === 'D' || state === 'V') return { ...toCharge('charged', extra), settled: true };
   } else {
