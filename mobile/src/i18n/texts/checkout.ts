@@ -2,7 +2,6 @@ import type { Texts } from '../pairs';
 
 export const checkout = {
   title: ['Siparişi tamamla', 'Checkout'],
-  emptyCart: ['Sepetiniz boş.', 'Your cart is empty.'],
   toCatalogue: ['Kataloğa dön', 'Back to the catalogue'],
   toCart: ['Sepete dön', 'Back to the cart'],
   toShop: ['Mağazaya ulaşın', 'Contact the shop'],
@@ -25,8 +24,12 @@ export const checkout = {
     'The address you chose has been deleted. Check the delivery address and try again.',
   ],
   safeToRepeat: [
-    'Kartınızdan para çekilmedi. Güvenle tekrar deneyebilirsiniz.',
-    'Nothing was charged. It is safe to try again.',
+    'Bu denemede para çekilmedi. Güvenle tekrar deneyebilirsiniz.',
+    'This attempt charged nothing. It is safe to try again.',
+  ],
+  unfinished: [
+    'Sonuçlanmamış bir ödemeniz var. Gerçekleşmediyse bu sipariş onun yerine geçer.',
+    'You have an unfinished payment. Unless it went through, this order replaces it.',
   ],
   lock: {
     fixed: ['Bu tutar 60 saniye boyunca sabittir', 'This total is fixed for 60 seconds'],
@@ -41,8 +44,8 @@ export const checkout = {
   renewal: {
     title: ['Yeni tutarı onaylayın', 'Confirm the new total'],
     body: [
-      'Süre dolduğu için tutar güncel altın fiyatıyla yeniden hesaplandı.',
-      'The time ran out, so the total was worked out again at the current gold price.',
+      'Önceki tutar artık geçerli olmadığı için güncel altın fiyatıyla yeniden hesaplandı.',
+      'The old total no longer holds, so it was worked out again at the current gold price.',
     ],
     before: ['Önceki tutar', 'Old total'],
     after: ['Yeni tutar', 'New total'],
@@ -72,9 +75,6 @@ export const checkout = {
   },
   legal: {
     heading: ['Ödemeden önce okuyun', 'Read before you pay'],
-    saleTerms: ['Satış koşulları', 'Sale terms'],
-    privacyNotice: ['Aydınlatma metni', 'Privacy notice'],
-    asSold: ['Sipariş anındaki metin', 'As when the order was placed'],
     none: ['Mağaza bu metni girmemiş.', 'The shop has not entered this text.'],
   },
   bank: {
@@ -92,7 +92,6 @@ export const checkout = {
     stay: ['Hayır, devam et', 'No, carry on'],
   },
   result: {
-    order: ['Sipariş #{{number}}', 'Order #{{number}}'],
     missing: ['Sipariş bulunamadı', 'Order not found'],
     titles: {
       checking: ['Ödemeniz kontrol ediliyor', 'Checking your payment'],
@@ -120,24 +119,13 @@ export const checkout = {
     paid: ['Teşekkür ederiz, siparişiniz mağazaya ulaştı.', 'Thank you. Your order has reached the shop.'],
     next: [
       'Durumunu Siparişlerim’den izleyebilirsiniz. Kargoya verildiğinde e-posta göndeririz.',
-      'You can follow it under Orders. We e-mail you when it ships.',
+      'You can follow it under My orders. We will write when it ships.',
     ],
-    refunds: {
-      none: [
-        'Kartınızdan para çekilmedi. Banka sonradan çekerse tutar kendiliğinden iade edilir.',
-        'Nothing was charged. Should the bank charge you late, the money is returned automatically.',
-      ],
-      due: [
-        'İade bekleniyor: kartınızdan çekilen tutarın tamamı geri ödenecek.',
-        'Refund due: everything that was charged to your card will be returned.',
-      ],
-      done: [
-        'Çekilen tutar kartınıza iade edildi. Hesabınıza yansıması birkaç gün sürebilir.',
-        'The charge was returned to your card. It can take a few days to show.',
-      ],
-    },
+    notCharged: [
+      'Kartınızdan para çekilmedi. Banka sonradan çekerse tutar kendiliğinden iade edilir.',
+      'Nothing was charged. Should the bank charge you late, the money is returned automatically.',
+    ],
     cartKept: ['Sepetiniz olduğu gibi duruyor.', 'Your cart is kept.'],
-    paidTotal: ['Ödenen tutar', 'Total paid'],
     toBank: ['Bankaya devam et', 'Continue to the bank'],
     viewOrder: ['Siparişi görüntüle', 'View order'],
     view: ['Göster', 'View'],

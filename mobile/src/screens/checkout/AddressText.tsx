@@ -1,17 +1,16 @@
 import type { AddressFields } from '@gold-shop/core/api/addresses';
 import { displayPhone } from '@gold-shop/core/phone';
 import type { ReactElement } from 'react';
+import { postalLines } from '../../components/order/orderText';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 
 export function AddressText({ address }: { address: AddressFields }): ReactElement {
-  const { fullName, line, postcode, district, city, phone } = address;
   return (
     <Column>
-      <Txt variant="strong">{fullName}</Txt>
-      <Txt>{line}</Txt>
-      <Txt>{`${postcode} ${district} / ${city}`.trim()}</Txt>
-      <Txt tone="secondary">{displayPhone(phone)}</Txt>
+      <Txt variant="strong">{address.fullName}</Txt>
+      <Txt>{postalLines(address)}</Txt>
+      <Txt tone="secondary">{displayPhone(address.phone)}</Txt>
     </Column>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { addressesApi } from '../../api/addresses';
 import { useServerClock } from '../../api/serverClock';
@@ -7,14 +6,15 @@ import { Loaded } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { useCheckoutBlock } from '../../components/notice/useCheckoutBlock';
 import { SoldLines } from '../../components/order/SoldLines';
+import { BrowsePrompt } from '../../components/product/BrowsePrompt';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
-import { Empty } from '../../components/ui/Empty';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
 import { Bone, LedgerBones } from '../../components/ui/Skeleton';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
+import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
 import type { CartLine } from '../../store/cart';
 import { useAppSelector } from '../../store/hooks';
@@ -24,10 +24,12 @@ import { Countdown, hasExpired } from './Countdown';
 import { LegalLinks } from './LegalLinks';
 import { RefusalBanner } from './RefusalBanner';
 import { RenewalSheet } from './RenewalSheet';
+import { UnfinishedPayment } from './UnfinishedPayment';
 import { useOrdering } from './useOrdering';
 
 function Review({ lines }: { lines: CartLine[] }): ReactElement {
-  const { t, format } = useWords();
+  const words = useWords();
+  const { t, format } = words;
   const block = useCheckoutBlock();
   const wanted = lines.map(({ productId, sizeId, qty }) => ({ productId, sizeId, qty }));
   const { quote, oldTotal, failure, busy, lock, pay, closeRenewal } = useOrdering(
@@ -47,7 +49,9 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
     disabled: !quote || !address || !upToDate || block !== undefined,
     onPress: () => address && pay(address),
   };
-  const whyOff = block ?? (addresses.currentData && !address ? t('checkout.addressNeeded') : undefined);
+  const unread = addresses.error ?? (store.currentData ? undefined : store.error);
+  const noAddress = addresses.currentData && !address ? t('checkout.addressNeeded') : undefined;
+  const whyOff = block ?? (unread ? failureText(words, unread) : noAddress);
   const terms = store.currentData?.saleTerms ? ` ${t('checkout.acceptsTerms')}` : '';
   const note = (
     <Txt variant="note" tone={whyOff ? 'caution' : 'secondary'}>
@@ -90,6 +94,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
       }
     >
       <FreshnessBanner />
+      <UnfinishedPayment />
       {!quote && !block && refusal}
       <Section eyebrow={t('checkout.delivery')}>
         <Loaded query={addresses} skeleton={<LedgerBones rows={1} />}>
@@ -119,24 +124,14 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
 
 export function CheckoutScreen(): ReactElement {
   const { t } = useWords();
-  const navigation = useNavigation();
   const restored = useCheckoutRestored();
   const lines = useAppSelector((state) => state.cart.lines);
   // A total belongs to the lines it was locked for, so other lines start afresh.
   if (restored && lines.length > 0) return <Review key={JSON.stringify(lines)} lines={lines} />;
 
-  const toCatalogue = (): void => navigation.navigate('Tabs', { screen: 'Catalogue' }, { pop: true });
   return (
     <Screen title={t('checkout.title')}>
-      {restored ? (
-        <Empty
-          icon="bag-outline"
-          message={t('checkout.emptyCart')}
-          action={{ label: t('checkout.toCatalogue'), onPress: toCatalogue }}
-        />
-      ) : (
-        <LedgerBones />
-      )}
+      {restored ? <BrowsePrompt icon="bag-outline" message={t('catalogue.cart.empty')} /> : <LedgerBones />}
     </Screen>
   );
 }

@@ -24,7 +24,7 @@ export function LegalLinks({ texts }: { texts: OrderTerms }): ReactNode {
           <LinkRow
             key={kind}
             icon={icon}
-            label={t(`checkout.legal.${kind}`)}
+            label={t(`orders.terms.${kind}`)}
             onPress={() => navigation.navigate('LegalText', { kind })}
           />
         ))}

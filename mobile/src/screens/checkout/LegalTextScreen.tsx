@@ -22,8 +22,8 @@ export function LegalTextScreen({ route }: RouteProps<'LegalText'>): ReactElemen
 
   return (
     <ListScreen
-      eyebrow={orderId ? t('checkout.legal.asSold') : current.currentData?.name}
-      title={t(`checkout.legal.${kind}`)}
+      eyebrow={orderId ? t('orders.terms.asSold') : current.currentData?.name}
+      title={t(`orders.terms.${kind}`)}
       items={paragraphs}
       keyOf={([position]) => String(position)}
       renderItem={([, paragraph]) => <Txt selectable>{paragraph}</Txt>}

@@ -63,7 +63,7 @@ export function PaymentResultScreen({ route, navigation }: RouteProps<'PaymentRe
   const isPending = order.status === 'pending_payment';
   return (
     <Screen
-      eyebrow={t('checkout.result.order', { number: order.number })}
+      eyebrow={t('orders.numbered', { number: order.number })}
       title={title}
       band={outcome === 'paid' && <Txt variant="figure">{format.lira(order.total)}</Txt>}
       footer={
@@ -99,7 +99,7 @@ export function PaymentResultScreen({ route, navigation }: RouteProps<'PaymentRe
         <SoldLines
           lines={order.lines}
           total={order.total}
-          totalLabel={outcome === 'paid' ? t('checkout.result.paidTotal') : undefined}
+          totalLabel={outcome === 'paid' ? t('orders.paidTotal') : undefined}
         />
       </Section>
       {(isPending || outcome === 'paid') && order.addressSnapshot && (

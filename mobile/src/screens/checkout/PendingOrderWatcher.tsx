@@ -47,13 +47,10 @@ function AttemptWatch({ attempt }: { attempt: Attempt }): null {
     if (!wasShown.current) return show();
     if (isPending) return;
     const outcome = outcomeOf(order);
-    toast(
-      `${t('checkout.result.order', { number: order.number })}: ${t(`checkout.result.titles.${outcome}`)}`,
-      {
-        failed: outcome !== 'paid',
-        action: { label: t('checkout.result.view'), onPress: show },
-      },
-    );
+    toast(`${t('orders.numbered', { number: order.number })}: ${t(`checkout.result.titles.${outcome}`)}`, {
+      failed: outcome !== 'paid',
+      action: { label: t('checkout.result.view'), onPress: show },
+    });
   });
 
   useEffect(() => {

@@ -29,7 +29,10 @@ function explain({ t, format }: Words, order: Order, outcome: Outcome): [what: s
   const reason = order.endReason
     ? t(`orders.endReasons.${order.endReason}`)
     : t(`orders.statuses.${order.status}`);
-  return [reason, t(`checkout.result.refunds.${order.refund}`)];
+  return [
+    reason,
+    t(order.refund === 'none' ? 'checkout.result.notCharged' : `orders.refundNotes.${order.refund}`),
+  ];
 }
 
 /** What became of a payment, and of the customer's money. */
