@@ -27,6 +27,8 @@ export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   });
 
   return () => {
+    // A double tap on Save leaves once.
+    if (saved.current) return;
     saved.current = true;
     navigation.goBack();
   };
