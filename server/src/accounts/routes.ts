@@ -9,6 +9,7 @@ import {
 } from '@gold-shop/core/api/accounts';
 import { emptyReply } from '@gold-shop/core/api/fields';
 import { eq } from 'drizzle-orm';
+import { withdrawAlarmMail } from '../alarms/channels';
 import { sessions, users } from '../db/schema/accounts';
 import { callerOf, type Caller } from '../http/access';
 import type { Api } from '../http/api';
@@ -81,9 +82,11 @@ export function registerAccounts(app: Api, services: Services): void {
     async (request) => {
       const caller = callerOf(request);
       if (Object.keys(request.body).length === 0) return toProfile(caller);
-      const [user] = await transact((tx) =>
-        tx.update(users).set(request.body).where(eq(users.id, caller.id)).returning(),
-      );
+      const [user] = await transact(async (tx) => {
+        const changed = await tx.update(users).set(request.body).where(eq(users.id, caller.id)).returning();
+        if (request.body.alarmEmails === false) await withdrawAlarmMail(tx, caller.id);
+        return changed;
+      });
       return toProfile({ ...caller, ...user });
     },
   );

@@ -1,4 +1,6 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { outbox } from '../db/schema/mail';
 
 /**
  * The server's side of the app's PushChannel. A channel stores messages inside the publish and delivers
@@ -33,3 +35,8 @@ const email: PushChannel = {
 };
 
 export const PUSH_CHANNELS: readonly PushChannel[] = [deviceInbox, email];
+
+/** Mail can wait days for a mail server, and should not outlast the user's turning it off. */
+export async function withdrawAlarmMail(tx: Queryable, userId: string): Promise<void> {
+  await tx.delete(outbox).where(and(eq(outbox.userId, userId), eq(outbox.kind, ALARM_MAIL)));
+}

@@ -5,6 +5,7 @@ import { clientFor, ok } from '../../test/client';
 import { test as base } from '../../test/fixtures';
 import { REFERENCES } from '../../test/shop';
 import { inbox } from '../db/schema/alarms';
+import { outbox } from '../db/schema/mail';
 import { INBOX_LIFE_MS, MAX_DEVICES } from './devices';
 
 const test = base.extend({
@@ -121,4 +122,18 @@ test('with alarm e-mails off, only the device is told', async ({ shop, user }) =
   await shop.runJobs();
   expect(await phone.messages()).toHaveLength(1);
   expect(shop.mailbox.messages).toEqual([]);
+});
+
+test('turning alarm e-mails off withdraws those still waiting, and no other mail', async ({ shop, user }) => {
+  const other = await shop.signedIn('other@example.test');
+  await ok(other.post('/alarms', ABOVE_3000));
+  shop.mailbox.refusing = true;
+  const note = shop.services.outbox.define('note', async () => ({ subject: 'Note', text: 'Hello' }));
+  await shop.services.transact((tx) => note.queue(tx, { userId: user.userId }, {}));
+  await publishGramSell(shop, 3010);
+  await ok(user.patch('/account', { alarmEmails: false }));
+  expect(await shop.db.select().from(outbox).orderBy(outbox.id)).toMatchObject([
+    { kind: 'note', userId: user.userId },
+    { kind: 'alarm', userId: other.userId },
+  ]);
 });
