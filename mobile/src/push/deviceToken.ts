@@ -1,4 +1,4 @@
-import { randomSecret } from '../platform/randomSecret';
+import { randomId } from '../platform/randomId';
 import { secureStorage } from '../platform/secureStorage';
 
 const KEY = 'device-token';
@@ -7,7 +7,7 @@ const KEY = 'device-token';
 export const deviceToken = {
   read: (): Promise<string | null> => secureStorage.read(KEY),
   async create(): Promise<string> {
-    const token = randomSecret();
+    const token = randomId();
     await secureStorage.write(KEY, token);
     return token;
   },

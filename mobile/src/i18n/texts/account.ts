@@ -5,7 +5,7 @@ export const account = {
   roles: { customer: ['Müşteri hesabı', 'Customer account'], staff: ['Personel hesabı', 'Staff account'] },
   signOut: ['Çıkış yap', 'Sign out'],
   signOutNote: [
-    'Bu cihaza alarm bildirimi gelmez. Sepetiniz, portföyünüz ve hesaplamalarınız cihazda kalır.',
+    'Çıkınca bu cihaza alarm bildirimi gelmez. Sepetiniz, portföyünüz ve hesaplamalarınız cihazda kalır.',
     'This device stops getting alarm notifications. Your cart, portfolio and calculator stay on it.',
   ],
   signedOut: ['Çıkış yaptınız', 'You are signed out'],

@@ -9,10 +9,10 @@ import { Panel } from '../../components/ui/Panel';
 import { Column, Row } from '../../components/ui/Stack';
 import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
-import { useWords, type Words } from '../../i18n/useWords';
+import { useWords } from '../../i18n/useWords';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { useWatchedPrice } from './useWatchedPrice';
-import { distanceText, watchedText } from './wording';
+import { priceNowText, standingText, watchedText } from './wording';
 
 interface AlarmCardProps {
   alarm: Alarm;
@@ -20,13 +20,6 @@ interface AlarmCardProps {
   error: unknown;
   onOpen(): void;
   onSwitch(active: boolean): void;
-}
-
-function standingText(words: Words, alarm: Alarm, price: number | undefined): string {
-  const { t, format } = words;
-  if (price === undefined) return t('alarms.unpublished');
-  const now = t('alarms.priceNow', { price: format.price(price, alarm.itemId, alarm.currency) });
-  return `${now} · ${alarm.active ? distanceText(words, alarm, price) : t('alarms.inactive')}`;
 }
 
 export function AlarmCard({ alarm, error, onOpen, onSwitch }: AlarmCardProps): ReactElement {
@@ -54,7 +47,9 @@ export function AlarmCard({ alarm, error, onOpen, onSwitch }: AlarmCardProps): R
           </Row>
         </Column>
         <Txt variant="note" tone="secondary">
-          {standingText(words, alarm, price)}
+          {active
+            ? standingText(words, alarm, price)
+            : `${priceNowText(words, alarm, price)} · ${t('alarms.inactive')}`}
         </Txt>
         {lastFiredAt !== null && lastFiredPrice !== null && (
           <Tag

@@ -9,6 +9,7 @@ import { PriceNotice } from '../../components/notice/PriceNotice';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
 import { IconButton } from '../../components/ui/IconButton';
+import { Panel } from '../../components/ui/Panel';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
@@ -16,9 +17,11 @@ import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';
 import { usePrompts } from '../../providers/Prompts';
 import { askPermissionOnce } from '../../push/permission';
-import { AlarmSentence } from './AlarmSentence';
+import { useAppDispatch } from '../../store/hooks';
+import { refreshPrices } from '../../store/prices';
 import { LivePrice } from './LivePrice';
 import { RefusalBanner } from './RefusalBanner';
+import { Standing } from './Standing';
 import { TargetFields } from './TargetFields';
 import { useAlarmForm, type AlarmDraft } from './useAlarmForm';
 import { WatchedFields } from './WatchedFields';
@@ -28,6 +31,7 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation<RouteProps<'AlarmEdit'>['navigation']>();
+  const dispatch = useAppDispatch();
   const { confirm, toast } = usePrompts();
   const alarmForm = useAlarmForm(initial);
   const { form, draft, complete } = alarmForm;
@@ -62,8 +66,11 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
       const alarm = { ...condition, active: true };
       const reply = await (id ? changeAlarm({ id, ...alarm }) : createAlarm(alarm));
       settle(reply.error, t('alarms.edit.saved'));
+      if (reply.error) return;
+      // A refresh also binds a device that was offline at launch, before the user closes the app.
+      void dispatch(refreshPrices());
       // The alarm is saved whatever the answer, and the list's banner offers the question again.
-      if (reply.data) askPermissionOnce().catch(() => {});
+      askPermissionOnce().catch(() => {});
     })();
   const askAndDelete = async (alarm: Alarm): Promise<void> => {
     const agreed = await confirm({
@@ -78,7 +85,7 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
   const note = error ? (
     <RefusalBanner error={error} onRetarget={existing ? undefined : saveAs} />
   ) : (
-    complete && <AlarmSentence alarm={complete} />
+    <Standing {...alarmForm} />
   );
   return (
     <Screen
@@ -108,9 +115,12 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
       <Column gap="md">
         <WatchedFields {...alarmForm} />
         <TargetFields {...alarmForm} />
-        <Txt variant="note" tone="secondary">
-          {t('alarms.edit.firesOnce')}
-        </Txt>
+        <Panel>
+          {complete && <Txt variant="strong">{sentenceText(words, complete)}</Txt>}
+          <Txt variant="note" tone="secondary">
+            {t('alarms.edit.firesOnce')}
+          </Txt>
+        </Panel>
       </Column>
       <PriceNotice />
     </Screen>

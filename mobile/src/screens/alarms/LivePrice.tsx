@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { serverNow } from '../../api/serverClock';
+import { FittedFigure } from '../../components/ui/FittedFigure';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { usePrice } from '../../store/priceHooks';
+import { useLayout } from '../../theme/layout';
 import { useWatchedPrice, type Watched } from './useWatchedPrice';
 import { watchedText } from './wording';
 
@@ -11,12 +13,13 @@ import { watchedText } from './wording';
 export function LivePrice({ watched }: { watched: Watched }): ReactElement {
   const words = useWords();
   const { t, format } = words;
+  const { contentWidth } = useLayout();
   const item = usePrice(watched.itemId);
   const price = useWatchedPrice(watched);
   if (!item || price === undefined) return <Txt tone="secondary">{t('alarms.unpublished')}</Txt>;
   return (
     <Column accessible>
-      <Txt variant="figure">{format.price(price, watched.itemId, watched.currency)}</Txt>
+      <FittedFigure text={format.price(price, watched.itemId, watched.currency)} room={contentWidth} />
       <Txt variant="note" tone="secondary">
         {`${watchedText(words, watched)} · ${format.moment(item.updatedAt, serverNow())}`}
       </Txt>

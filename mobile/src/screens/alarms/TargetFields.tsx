@@ -1,4 +1,4 @@
-import { isPastTarget, shortcutTarget, TARGET_SHORTCUT_PERCENTS } from '@gold-shop/core/alarmRules';
+import { shortcutTarget, TARGET_SHORTCUT_PERCENTS } from '@gold-shop/core/alarmRules';
 import { DIRECTIONS } from '@gold-shop/core/api/alarms';
 import { pricePlaces } from '@gold-shop/core/items';
 import type { ReactElement } from 'react';
@@ -10,13 +10,10 @@ import { Column, Row } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { FONT, SPACE, TYPE } from '../../theme/metrics';
 import type { AlarmForm } from './useAlarmForm';
-import { useWatchedPrice } from './useWatchedPrice';
 
 /** Where the price has to go: direction and target, with shortcuts from the live price. */
-export function TargetFields({ form, draft, complete, change }: AlarmForm): ReactElement {
+export function TargetFields({ form, draft, price, isPast, change }: AlarmForm): ReactElement {
   const { t } = useWords();
-  const price = useWatchedPrice(draft);
-  const isPast = complete !== undefined && price !== undefined && isPastTarget(complete, price);
   const opposite = draft.direction === 'above' ? 'below' : 'above';
 
   return (

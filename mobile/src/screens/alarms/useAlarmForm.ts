@@ -1,8 +1,10 @@
+import { isPastTarget } from '@gold-shop/core/alarmRules';
 import { alarmInputSchema, type AlarmCondition } from '@gold-shop/core/api/alarms';
 import type { Currency, ItemId } from '@gold-shop/core/items';
 import { useRef } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { useWatchedPrice } from './useWatchedPrice';
 
 export type AlarmDraft = Omit<AlarmCondition, 'target'> & { target: number | null };
 
@@ -11,6 +13,9 @@ export interface AlarmForm {
   draft: AlarmDraft;
   /** The draft, once it is an alarm that could be saved. */
   complete: AlarmCondition | undefined;
+  /** The live figure that the draft watches, and whether it is past the target already. */
+  price: number | undefined;
+  isPast: boolean;
   change(fields: Partial<AlarmDraft>): void;
   watchInstead(itemId: ItemId, currency: Currency): void;
 }
@@ -18,6 +23,8 @@ export interface AlarmForm {
 export function useAlarmForm(initial: AlarmDraft): AlarmForm {
   const form = useSchemaForm<AlarmDraft, AlarmCondition>(alarmInputSchema, initial);
   const draft = { ...initial, ...useWatch({ control: form.control }) };
+  const complete = alarmInputSchema.safeParse(draft).data;
+  const price = useWatchedPrice(draft);
   const targetsSetAside = useRef(new Map<string, number | null>());
 
   const change = (fields: Partial<AlarmDraft>): void => {
@@ -29,7 +36,9 @@ export function useAlarmForm(initial: AlarmDraft): AlarmForm {
   return {
     form,
     draft,
-    complete: alarmInputSchema.safeParse(draft).data,
+    complete,
+    price,
+    isPast: complete !== undefined && price !== undefined && isPastTarget(complete, price),
     change,
     // A target means nothing for another price. It comes back if the user does.
     watchInstead(itemId, currency) {

@@ -2,11 +2,9 @@ import { distanceToTarget, isPastTarget } from '@gold-shop/core/alarmRules';
 import type { AlarmCondition } from '@gold-shop/core/api/alarms';
 import { ITEMS } from '@gold-shop/core/items';
 import type { Words } from '../../i18n/useWords';
+import type { Watched } from './useWatchedPrice';
 
-export function watchedText(
-  { t, language }: Words,
-  { itemId, side }: Pick<AlarmCondition, 'itemId' | 'side'>,
-): string {
+export function watchedText({ t, language }: Words, { itemId, side }: Watched): string {
   return `${ITEMS[itemId].name[language]} · ${t(`common.sides.${side}`)}`;
 }
 
@@ -17,11 +15,22 @@ export function sentenceText({ t, format, language }: Words, alarm: AlarmConditi
   });
 }
 
-export function distanceText({ t, format }: Words, alarm: AlarmCondition, price: number): string {
-  if (isPastTarget(alarm, price)) return t('alarms.waitsForCrossing');
+function distanceText({ t, format }: Words, alarm: AlarmCondition, price: number): string {
+  if (isPastTarget(alarm, price)) return t('alarms.pastTarget');
   const { amount, percent } = distanceToTarget(alarm.target, price);
   return t('alarms.distance', {
     amount: format.price(Math.abs(amount), alarm.itemId, alarm.currency),
     percent: format.percent(percent),
   });
+}
+
+export function priceNowText({ t, format }: Words, watched: Watched, price: number | undefined): string {
+  if (price === undefined) return t('alarms.unpublished');
+  return t('alarms.priceNow', { price: format.price(price, watched.itemId, watched.currency) });
+}
+
+/** The live price, and how far it is from the target. */
+export function standingText(words: Words, alarm: AlarmCondition, price: number | undefined): string {
+  const now = priceNowText(words, alarm, price);
+  return price === undefined ? now : `${now} · ${distanceText(words, alarm, price)}`;
 }

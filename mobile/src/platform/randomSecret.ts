@@ -1,1 +1,0 @@
-export { randomUUID as randomSecret } from 'expo-crypto';
