@@ -1,5 +1,5 @@
 import { SIDES, type Side } from '@gold-shop/core/items';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { Change } from '../../components/ui/Marks';
 import { Column, Row } from '../../components/ui/Stack';
@@ -49,18 +49,15 @@ export function QuoteHeading({ title }: { title: string }): ReactElement {
 }
 
 interface QuoteLineProps extends Record<Side, string> {
+  title: ReactNode;
+  note?: ReactNode;
   changePct?: number;
   /** A second quote of the item above. */
   beneath?: boolean;
 }
 
-/** Buy, sell and change in right-aligned columns. Its children say what is quoted. */
-export function QuoteLine({
-  changePct,
-  beneath,
-  children,
-  ...figures
-}: PropsWithChildren<QuoteLineProps>): ReactElement {
+/** Buy, sell and change in right-aligned columns. */
+export function QuoteLine({ changePct, beneath, title, note, ...figures }: QuoteLineProps): ReactElement {
   const { t } = useWords();
   const { stacked, inset, figure } = useColumns();
   const frame = [inset, styles.line, beneath && styles.beneath];
@@ -77,7 +74,8 @@ export function QuoteLine({
   if (stacked) {
     return (
       <Column style={frame}>
-        {children}
+        {title}
+        {note}
         {SIDES.map((side) => (
           <Row key={side} wrap justify="space-between">
             <Txt variant="note" tone="secondary">
@@ -91,14 +89,19 @@ export function QuoteLine({
     );
   }
   return (
-    <Row align="flex-start" style={frame}>
-      <Column grow>{children}</Column>
-      {price('buy')}
-      <Column align="flex-end" style={figure}>
-        {price('sell')}
+    <Column style={frame}>
+      <Row>
+        <Column grow>{title}</Column>
+        {price('buy')}
+        <Column align="flex-end" style={figure}>
+          {price('sell')}
+        </Column>
+      </Row>
+      <Row>
+        <Column grow>{note}</Column>
         {change}
-      </Column>
-    </Row>
+      </Row>
+    </Column>
   );
 }
 

@@ -15,20 +15,18 @@ import { Flash } from '../Flash';
 import { QuoteLine, useColumns } from '../QuoteLine';
 import { useAge } from '../useAge';
 
-function LateMark({ moment }: { moment: string | null }): ReactElement {
+function Stamp({ moment, late }: ReturnType<typeof useAge>): ReactElement {
   const { t } = useWords();
   // When the whole board is late, the banner has said so.
-  const alone = useFreshness() === 'live';
+  const lateAlone = useFreshness() === 'live' && late;
   return (
-    <>
-      <Row gap="xs">
-        <Icon name="time-outline" size={13} tone="caution" />
-        <Txt variant="note" tone="caution" style={styles.shrink}>
-          {moment}
-        </Txt>
-      </Row>
-      {alone && <Tag mood="caution" label={t('prices.states.delayed')} />}
-    </>
+    <Row wrap gap="xs">
+      {late && <Icon name="time-outline" size={13} tone="caution" />}
+      <Txt variant="note" tone={late ? 'caution' : 'secondary'}>
+        {moment}
+      </Txt>
+      {lateAlone && <Tag mood="caution" label={t('prices.states.delayed')} />}
+    </Row>
   );
 }
 
@@ -82,16 +80,17 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
             sell={written(sell, currency)}
             changePct={changePct}
             beneath={index > 0}
-          >
-            {index === 0 && title}
-            {index === 0 && late ? (
-              <LateMark moment={moment} />
-            ) : (
-              <Txt variant="note" tone="secondary">
-                {index === 0 ? moment : t(`prices.quotedIn.${currency}`)}
-              </Txt>
-            )}
-          </QuoteLine>
+            title={
+              index === 0 ? (
+                title
+              ) : (
+                <Txt variant="note" tone="secondary">
+                  {t(`prices.quotedIn.${currency}`)}
+                </Txt>
+              )
+            }
+            note={index === 0 && <Stamp moment={moment} late={late} />}
+          />
         </View>
       ))}
       {!item && (
@@ -107,7 +106,6 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
 });
 
 const styles = StyleSheet.create({
-  shrink: { flexShrink: 1 },
   spine: { position: 'absolute', top: 0, bottom: 0, left: 0, width: SPACE.xs },
   missing: { paddingVertical: SPACE.lg },
 });

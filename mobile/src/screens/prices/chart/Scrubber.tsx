@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 const DRAG_FROM = 4;
+const TAP_SLACK = 10;
 
 /**
  * Reports where its parent is tapped or dragged along, and leaves a vertical drag to the page.
@@ -18,6 +19,9 @@ export function Scrubber({ onPoint }: { onPoint(x: number): void }): ReactElemen
     onPoint(start.current.locationX + nativeEvent.pageX - start.current.pageX);
   const isSideways = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): boolean =>
     Math.abs(pageX - start.current.pageX) > Math.max(DRAG_FROM, Math.abs(pageY - start.current.pageY));
+  const reportTap = (event: GestureResponderEvent): void => {
+    if (Math.abs(event.nativeEvent.pageY - start.current.pageY) <= TAP_SLACK) report(event);
+  };
   const takeOver = (event: GestureResponderEvent): boolean => {
     report(event);
     // Tells Android's scroller to keep out for the rest of the drag.
@@ -37,7 +41,7 @@ export function Scrubber({ onPoint }: { onPoint(x: number): void }): ReactElemen
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderGrant={begin}
-        onResponderRelease={report}
+        onResponderRelease={reportTap}
       />
     </View>
   );

@@ -40,12 +40,13 @@ export const CloseRow = memo(function CloseRow({
           buy={format.price(day.buy, itemId, currency)}
           sell={format.price(day.sell, itemId, currency)}
           changePct={day.changePct}
-        >
-          <Txt variant="value">{dayName}</Txt>
-          <Txt variant="note" tone="secondary">
-            {t(`common.weekdays.${weekdayOf(day.date)}`)}
-          </Txt>
-        </QuoteLine>
+          title={<Txt variant="value">{dayName}</Txt>}
+          note={
+            <Txt variant="note" tone="secondary">
+              {t(`common.weekdays.${weekdayOf(day.date)}`)}
+            </Txt>
+          }
+        />
       </View>
     </Column>
   );
