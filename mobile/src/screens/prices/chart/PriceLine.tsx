@@ -36,6 +36,8 @@ export const PriceLine = memo(function PriceLine({ points, width, color }: Price
       hideAxesAndRules
       hideDataPoints
       disableScroll
+      // Even unanimated, the library sets timers by this duration and never clears them.
+      animationDuration={0}
       color={color}
       thickness={2}
       strokeLinecap="round"
