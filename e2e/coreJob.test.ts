@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { ok } from '../server/test/client';
 import { addBracelet, addProduct } from '../server/test/ordering';
 import { REFERENCES } from '../server/test/shop';
-import { gone, leaveAndReturn, press, see, signIn, type } from './support/actions';
+import { control, gone, leaveAndReturn, press, see, signIn, type } from './support/actions';
 import { test } from './support/fixtures';
 
 const EMAIL = 'customer@example.test';
@@ -28,6 +28,8 @@ test('from live prices through an alarm to a paid order', async ({ shop, open })
   await shop.runJobs();
   expect(shop.mailbox.to(EMAIL).at(-1).text).toContain('₺3,014.99');
 
+  await press(page, 'Back');
+  await control(page, 'Set alarm').waitFor();
   await press(page, 'Back');
   await press(page, 'Catalogue', 'tab');
   await see(page, 'Külçe Altın');
