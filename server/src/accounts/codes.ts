@@ -25,7 +25,7 @@ interface Claimant {
   challenge?: string;
 }
 
-export interface IssuedCode {
+interface IssuedCode {
   challenge: string;
   serial: number;
   code: string;

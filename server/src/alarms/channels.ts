@@ -6,7 +6,7 @@ import { outbox } from '../db/schema/mail';
  * The server's side of the app's PushChannel. A channel stores messages inside the publish and delivers
  * them afterwards, so a push vendor would be one more entry that queues rows for a job of its own.
  */
-export interface PushChannel {
+interface PushChannel {
   name: string;
   /** A statement that stores the rows of `messages`: (user_id, id, message), the last an AlarmMessage. */
   send(messages: SQL, at: SQL): SQL;

@@ -5,7 +5,7 @@ import { takeTurn } from '../db/locks';
 import type { Transaction } from '../runtime/changes';
 import { PUSH_CHANNELS } from './channels';
 
-export interface PriceMove {
+interface PriceMove {
   itemId: ItemId;
   currency: Currency;
   side: Side;

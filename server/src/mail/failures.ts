@@ -1,5 +1,5 @@
 /** `address`: no retry can help. `letter`: this one failed for now. `server`: so would any other. */
-export type MailFailure = 'address' | 'letter' | 'server';
+type MailFailure = 'address' | 'letter' | 'server';
 
 interface SmtpError {
   code?: string;
