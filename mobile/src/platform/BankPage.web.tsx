@@ -12,7 +12,8 @@ function startAfresh({ persisted }: PageTransitionEvent): void {
 export function BankPage({ paymentUrl, placeholder }: BankPageProps): ReactElement {
   useEffect(() => {
     window.addEventListener('pageshow', startAfresh);
-    window.location.assign(paymentUrl + FROM_WEB_APP);
+    // The path alone, which tells the shop under which of its names the session is kept.
+    window.location.assign(new URL(paymentUrl).pathname + FROM_WEB_APP);
     return () => window.removeEventListener('pageshow', startAfresh);
   }, [paymentUrl]);
   return <View style={{ flex: 1 }}>{placeholder}</View>;

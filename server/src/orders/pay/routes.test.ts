@@ -41,3 +41,16 @@ test('an order whose reply was lost is found by its quote, by its owner alone', 
   expect(await find(buyer, (await ok(buyer.quote(lineOf(product)))).id)).toEqual([]);
   expect(await find(await shop.buyer('other@example.test'), order.quoteId)).toEqual([]);
 });
+
+test('a trial shop opened as localhost is returned to there, and a real one at its own address', async ({
+  shop,
+  openServer,
+}) => {
+  const { order } = await pendingOrder(shop);
+  const path = new URL(fromWebApp(order).paymentUrl).pathname;
+  const real = await openServer({ settings: { publicUrl: 'https://shop.example' } });
+  expect((await openPage(real.url + path)).form.fields.okUrl).toBe('https://shop.example/pay/return/web');
+
+  const alias = shop.url.replace('127.0.0.1', 'localhost');
+  expect((await pay({ paymentUrl: alias + path })).url).toBe(`${alias}/app/orders/${order.id}/result`);
+});

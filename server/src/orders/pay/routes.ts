@@ -18,6 +18,12 @@ const config = { access: 'public' } as const;
 const inWebApp = (orderId?: string): string => `/app/${resultScreen(orderId)}`;
 const onResultPage = (orderId?: string): string => PAYMENT_RESULT_PATH + (orderId ? `?order=${orderId}` : '');
 
+/** A browser keeps its session by name, and a trial shop is opened as localhost as often as by its address. */
+function originFor(host: string, publicUrl: string): string {
+  const isTrialAlias = publicUrl.startsWith('http:') && /^(localhost|127\.0\.0\.1)(:\d+)?$/.test(host);
+  return isTrialAlias ? `http://${host}` : publicUrl;
+}
+
 /** The way to the bank and back. A browser that left the web app takes one of its own, which ends there again. */
 function registerRoundTrip(
   app: Api,
@@ -38,14 +44,14 @@ function registerRoundTrip(
         params: z.object({ id: z.string() }),
       },
     },
-    async ({ params }, reply) => {
+    async ({ params, host }, reply) => {
       const [order, { name }] = [await orderNamed(db, params.id), await store.get()];
       if (order && isPayable(order, now())) {
         const form = gateway.paymentForm({
           orderId: order.id,
           amount: order.total,
           language: order.language,
-          returnUrl: settings.publicUrl + RETURN_PATH + suffix,
+          returnUrl: originFor(host, settings.publicUrl) + RETURN_PATH + suffix,
           callbackUrl: settings.publicUrl + CALLBACK_PATH,
         });
         return sendPage(reply, paymentPage(name, order, form));
