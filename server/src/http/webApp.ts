@@ -9,7 +9,6 @@ const PAGE_POLICY = [
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data: blob:",
   "connect-src 'self' data: blob:",
-  "frame-src 'self' https: http:",
   "frame-ancestors 'none'",
   "base-uri 'none'",
 ].join('; ');
