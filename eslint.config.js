@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**', 'bench/**'];
@@ -19,6 +20,11 @@ export default defineConfig([
     rules: { 'import/no-named-as-default-member': 'off', 'import/namespace': 'off' },
   },
   { files: ['**/*.{ts,tsx}'], ignores: ['mobile/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [imports.flatConfigs.typescript],
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
   {
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: node },
