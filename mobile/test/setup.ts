@@ -1,6 +1,6 @@
 import { configure } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
-import { resetSystem } from './notifications';
+import * as mockSystem from './notifications';
 import { phone as mockPhone, resetPhone } from './phone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -32,9 +32,9 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(async (key, value) => void mockPhone.keychain.set(key, value)),
   deleteItemAsync: jest.fn(async (key) => void mockPhone.keychain.delete(key)),
 }));
-jest.mock('expo-notifications', () => jest.requireActual('./notifications').notificationsModule);
-jest.mock('expo-task-manager', () => jest.requireActual('./notifications').taskManagerModule);
-jest.mock('expo-background-task', () => jest.requireActual('./notifications').backgroundTaskModule);
+jest.mock('expo-notifications', () => mockSystem.notificationsModule);
+jest.mock('expo-task-manager', () => mockSystem.taskManagerModule);
+jest.mock('expo-background-task', () => mockSystem.backgroundTaskModule);
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -52,6 +52,6 @@ beforeEach(async () => {
   // Replies come from a real server whenever they come, so updates cannot all be wrapped in act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
-  resetSystem();
+  mockSystem.resetSystem();
   await resetPhone();
 });
