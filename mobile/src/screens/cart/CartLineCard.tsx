@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ProductImage } from '../../components/product/ProductImage';
 import { gramsText, mmText, sizeText } from '../../components/product/productWords';
+import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { Panel } from '../../components/ui/Panel';
@@ -61,23 +62,17 @@ interface SizeRowProps {
 function SizeRow({ mm, subject, onChange }: SizeRowProps): ReactElement {
   const words = useWords();
   const { t } = words;
+  const label = t('catalogue.cart.changeSize');
   return (
-    <Touch
-      aria-label={`${t('catalogue.cart.changeSize')}: ${subject}`}
-      disabled={!onChange}
-      onPress={onChange}
-      style={[styles.size, { borderColor: usePalette().rule }]}
-    >
+    <Row wrap style={[styles.size, { borderColor: usePalette().rule }]}>
       <Icon name="resize-outline" size={16} tone="secondary" />
       <Txt variant="value" style={styles.grow}>
         {mm === null ? t('catalogue.sizes.title') : sizeText(words, mm)}
       </Txt>
       {onChange && (
-        <Txt variant="label" tone="link">
-          {t('catalogue.cart.changeSize')}
-        </Txt>
+        <Button kind="link" label={label} spokenLabel={`${label}: ${subject}`} onPress={onChange} />
       )}
-    </Touch>
+    </Row>
   );
 }
 
@@ -147,14 +142,12 @@ export function CartLineCard({ entry, index }: { entry: CheckedLine; index: numb
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1 },
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   image: { width: 68, height: 68, borderRadius: RADIUS.control },
   size: {
-    minHeight: TOUCH_TARGET,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
+    minHeight: TOUCH_TARGET + 2,
+    alignContent: 'center',
     paddingHorizontal: SPACE.md,
     borderWidth: 1,
     borderRadius: RADIUS.control,

@@ -19,6 +19,8 @@ import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { Heart } from './Heart';
 
+const unbreakable = (text: string): string => text.replace(/ /g, '\u00a0');
+
 /** Worked out here from gram gold, so a refresh redraws this line and fetches no product. */
 function LivePrice({ product, size }: { product: Product; size?: ProductSize }): ReactElement {
   const { t, format } = useWords();
@@ -60,6 +62,10 @@ export const ProductCard = memo(function ProductCard({ product, sizeMm }: Produc
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const size = product.sizes.find(({ innerDiameterMm }) => innerDiameterMm === sizeMm);
+  const facts = [
+    gramsText(words, ...weightRange(product, size)),
+    t('common.carat', { carat: caratOf(product.purityMilli) }),
+  ];
 
   const open = (): void => {
     // The product's screen draws this copy at once, while it asks for a fresh one.
@@ -83,8 +89,7 @@ export const ProductCard = memo(function ProductCard({ product, sizeMm }: Produc
               {product.name}
             </Txt>
             <Txt variant="note" tone="secondary">
-              {gramsText(words, ...weightRange(product, size))} ·{' '}
-              {t('common.carat', { carat: caratOf(product.purityMilli) })}
+              {facts.map(unbreakable).join(' · ')}
             </Txt>
             <SizeSpan sizes={product.sizes} />
           </Column>
