@@ -6,7 +6,7 @@ import { test } from './support/fixtures';
 
 const NAMES =
   'Pure gold,Gram gold,22 carat,Quarter,Half,Full,Ata,Gremse,Gold ounce,Silver,US dollar,Euro'.split(',');
-const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}, `) });
+const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name} `) });
 const chartOf = (page) => page.getByRole('img', { name: /sell price chart/ });
 
 /** Opens a year's chart of the ounce in dollars at 360 pt. The last of `sells` is today's. */
@@ -70,6 +70,7 @@ test('acceptance check 1: a fresh install shows buy, sell and change for every i
   const card = await page.getByRole('button', { name: /^GRAM GOLD · SELL/ }).innerText();
   expect(card).toMatch(/₺3,028\.99.*\$85\.47.*€83\.62/s);
   await see(page, /Prices are for information only/);
+  expect(await row(page, 'Gram gold').getAttribute('aria-description')).toContain('sell ₺3,028.99');
 });
 
 test('the chart library is fetched only once a chart is opened', async ({ open }) => {

@@ -8,6 +8,7 @@ import { Row } from '../../../components/ui/Stack';
 import { Touch } from '../../../components/ui/Touch';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
+import { spokenAs } from '../../../platform/spokenAs';
 import { useFreshness, usePrice } from '../../../store/priceHooks';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
@@ -66,7 +67,7 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
 
   return (
     <Touch
-      aria-label={spoken.filter(Boolean).join(', ')}
+      {...spokenAs(spoken.filter(Boolean).join(', '))}
       aria-expanded={chosen}
       onPress={() => onOpen(id)}
       style={chosen && { backgroundColor: linkWash }}
