@@ -3,9 +3,9 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
-import { TwoColumns, useTwoColumns } from '../../components/product/TwoColumns';
+import { useTwoColumns } from '../../components/product/TwoColumns';
 import { Screen } from '../../components/Screen';
-import { Column } from '../../components/ui/Stack';
+import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { usePrompts } from '../../providers/Prompts';
 import { ChangedMeanwhile } from './ChangedMeanwhile';
@@ -76,18 +76,18 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
       {collision && <ChangedMeanwhile collision={collision} />}
       <TwoColumns
         first={
-          <Column gap="xl">
+          <>
             <DetailFields form={form} held={product?.held} />
             <ImageFields form={form} uploads={uploads} width={columnWidth} />
-          </Column>
+          </>
         }
         second={
-          <Column gap="xl">
+          <>
             {isBracelet && (
               <SizeFields form={form} saved={record?.sizes} latest={product?.sizes} onTyping={setSizeTyped} />
             )}
             <PricePreview form={form} />
-          </Column>
+          </>
         }
       />
     </Screen>
