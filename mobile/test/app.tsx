@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../App';
 import { phone, saveSlice } from './phone';
 
@@ -14,6 +14,8 @@ export async function launchApp({ at = '', user, language = phone.language } = {
   if (user) await rememberUser(user);
   render(<App />);
   await screen.findAllByRole('heading');
+  // A press that comes before the first frame's effects have run does not navigate.
+  await act(async () => {});
 }
 
 /** Presses a control once it is there and enabled. */
