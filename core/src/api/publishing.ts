@@ -137,7 +137,15 @@ export const historyImportReplySchema = z.object({
   skippedLines: z.array(
     z.object({
       line: z.int(),
-      reason: z.enum(['no_value', 'not_data', 'bad_date', 'bad_number', 'not_past', 'repeated_day']),
+      reason: z.enum([
+        'no_value',
+        'not_data',
+        'missing_cell',
+        'bad_date',
+        'bad_number',
+        'not_past',
+        'repeated_day',
+      ]),
       text: z.string(),
     }),
   ),

@@ -20,6 +20,8 @@ export interface Layout {
   valueColumn: Column;
   /** Empty in a file without any. */
   headings: string[];
+  /** In a row with fewer cells, another column's number may stand in the value's place. */
+  leastCells: number;
   /** The decimal mark of the table as a whole. */
   decimalMark?: DecimalMark;
 }
@@ -105,6 +107,15 @@ function columnAt(headings: readonly string[], index: number): Column {
   return { index, name: isUnique ? label : `${label} #${index + 1}`.trim(), words: wordsOf(heading) };
 }
 
+function leastCellsOf(rows: readonly Row[], headings: readonly string[], numeric: readonly Column[]): number {
+  if (numeric.length < 2) return 0;
+  const widths = rows.map(({ cells }) => cells.length).sort((one, other) => one - other);
+  const usual = widths[widths.length >> 1] ?? 0;
+  if (headings.length === 0) return usual;
+  const headed = numeric.filter(({ index }) => headings[index]).map(({ index }) => index + 1);
+  return Math.max(Math.min(usual, headings.length), ...headed);
+}
+
 const unreadable = (lack: string): Refusal =>
   new Refusal(
     'file_unreadable',
@@ -142,6 +153,7 @@ export function layoutOf(rows: Row[], query: HistoryImportQuery): Layout {
     dateColumn: columnAt(headings, dateIndex),
     valueColumn: chooseColumn(candidates, query),
     headings,
+    leastCells: leastCellsOf(dataRows, headings, candidates),
     decimalMark: decimalMarkOf(numbers.flat()),
   };
 }

@@ -90,6 +90,29 @@ test.each([
 });
 
 test.each([
+  'Tarih;Dolar;Euro\n13.05.2026;45,1;52,3\n14.05.2026;52,4',
+  'Tarih;Dolar;Euro;\n13.05.2026;45,1;52,3;\n14.05.2026;52,4;',
+  'Date,Open,Close,Volume,Note\n2026-05-13,45.0,45.1,900,a\n2026-05-14,45.2,800,b',
+  'Date,Close,Note,Volume\n2026-05-13,45.1,a,900\n2026-05-14,800',
+])('a row that lacks a cell is skipped, not read from the next column: %j', async (text) => {
+  const result = await read(text);
+  expect(result.points).toEqual([{ date: '2026-05-13', value: 45.1 }]);
+  expect(reasons(result)).toEqual([[3, 'missing_cell']]);
+});
+
+test('without headings, the other rows show that a cell is missing', async () => {
+  const result = await read('13.05.2026;45,1;52,3\n14.05.2026;52,4', 'usdTry', { column: '#2' });
+  expect(reasons(result)).toEqual([[2, 'missing_cell']]);
+});
+
+test.each([
+  'Date,Close,Note\n2026-05-12,45.0,a\n2026-05-13,45.1,b\n2026-05-14,45.2',
+  'Date,Open,Close,Note\n2026-05-12,1,45.0,a\n2026-05-13,1,45.1\n2026-05-14,1,45.2',
+])('rows may leave out a closing note: %j', async (text) => {
+  expect(Object.values(await closes(text))).toEqual([45, 45.1, 45.2]);
+});
+
+test.each([
   ['"Tarih","Şimdi"\n', /no column of dates/],
   [
     Buffer.from('Tarih;Düþük;Kapanýþ\n13.05.2026;45,1;45,2', 'latin1'),

@@ -39,6 +39,8 @@ async function mapInTurns<From, To>(items: readonly From[], convert: (item: From
 
 const cellOf = ({ cells }: Row, { index }: { index: number }): string => cells[index] ?? '';
 
+const lacksCell = ({ cells }: Row, { leastCells }: Layout): boolean => cells.length < leastCells;
+
 /** Some files give the time of day a column of its own, next to the date. */
 function momentOf(row: Row, { dateColumn }: Layout): string {
   const next = cellOf(row, { index: dateColumn.index + 1 });
@@ -83,7 +85,7 @@ function dateOrders(
 }
 
 function decimalMarkFor(entries: readonly Entry[], layout: Layout): DecimalMark {
-  const dated = entries.filter(({ date }) => date);
+  const dated = entries.filter(({ date, row }) => date && !lacksCell(row, layout));
   const numbers = dated.map(({ number }) => number);
   const mark = numbers.some((number) => number?.proves) ? decimalMarkOf(numbers) : layout.decimalMark;
   const doubtful = dated.find(({ number }) => number?.comma !== number?.point)?.row;
@@ -128,6 +130,7 @@ export async function readSeriesFile(
     const day = calendarDay(date, orders.get(date.separator) ?? 'dmy');
     if (!day) return 'bad_date';
     if (isBlank(cellOf(row, valueColumn))) return 'no_value';
+    if (lacksCell(row, layout)) return 'missing_cell';
     if (delimiter === ',' && hasSplitNumber(row, layout)) return 'bad_number';
     if (!number || !referenceField.safeParse(number[mark]).success) return 'bad_number';
     return day < today ? { date: day, value: number[mark], seconds: date.seconds } : 'not_past';

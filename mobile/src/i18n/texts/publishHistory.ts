@@ -78,6 +78,7 @@ export const history = {
   reasons: {
     no_value: ['o günün fiyatı yok', 'no price for that day'],
     not_data: ['veri satırı değil', 'not a row of data'],
+    missing_cell: ['satırda eksik hücre var', 'the row lacks a cell'],
     bad_date: ['tarih okunamadı', 'the date cannot be read'],
     bad_number: ['fiyat geçerli değil', 'the price is not valid'],
     not_past: ['geçmiş bir gün değil', 'not a past day'],
