@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -8,12 +9,25 @@ import { MIGRATIONS, refuseNewerSchema } from './version';
 
 const HEARTBEAT_MS = 250;
 const CONNECT_TIMEOUT_MS = 5000;
+const SILENCE_LIMIT_MS = 20_000;
+// PostgreSQL would otherwise keep the session of a vanished host, and its locks, for over two hours.
+const PROBE_CLIENTS = '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3';
 
 // A broken connection also fails the query that uses it, which is where it is reported.
 const ignore = (): void => {};
 
-async function migrateOnce(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((cause: Error) => {
+/** pg's own query_timeout leaves the connection open, so the rollback and every later user would wait on it. */
+function socketEndedBySilence(limitMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(limitMs, () =>
+    socket.destroy(Object.assign(new Error('The database went silent'), { code: 'ETIMEDOUT' })),
+  );
+}
+
+/** On a connection of its own, because a migration may rightly be silent for long. */
+async function migrateOnce(connection: pg.ClientConfig): Promise<void> {
+  const client = new pg.Client(connection).on('error', ignore);
+  await client.connect().catch((cause: Error) => {
     throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message || codeOf(cause)}`, { cause });
   });
   try {
@@ -23,7 +37,7 @@ async function migrateOnce(pool: pg.Pool): Promise<void> {
     await refuseNewerSchema(db, 'DATABASE_URL');
     await migrate(db, MIGRATIONS);
   } finally {
-    client.release(true);
+    await client.end();
   }
 }
 
@@ -45,14 +59,14 @@ function queryThrough(pool: pg.Pool): Queryable {
 }
 
 async function keepListening(
-  url: string,
+  connection: pg.ClientConfig,
   channel: string,
   listener: ChangeListener,
   stop: AbortSignal,
 ): Promise<void> {
   while (!stop.aborted) {
     const client = new pg.Client({
-      connectionString: url,
+      ...connection,
       connectionTimeoutMillis: 2000,
       query_timeout: 2000,
     });
@@ -72,18 +86,24 @@ async function keepListening(
   }
 }
 
-export async function openPostgres(url: string): Promise<Database> {
-  const pool = new pg.Pool({
+export async function openPostgres(url: string, silenceLimitMs = SILENCE_LIMIT_MS): Promise<Database> {
+  const patient: pg.ClientConfig = {
     connectionString: url,
-    max: 16,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    // A server that vanishes in mid-transaction must not keep its locks from the others.
-    options: '-c jit=off -c idle_in_transaction_session_timeout=30s',
-  });
+    options: PROBE_CLIENTS,
+  };
+  await migrateOnce(patient);
+
+  const connection: pg.ClientConfig = {
+    ...patient,
+    stream: () => socketEndedBySilence(silenceLimitMs),
+    // A server that vanishes in mid-transaction loses its locks before those who wait for them give up.
+    options: `${PROBE_CLIENTS} -c jit=off -c idle_in_transaction_session_timeout=${silenceLimitMs / 2}`,
+  };
+  const pool = new pg.Pool({ ...connection, max: 16 });
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  await migrateOnce(pool);
 
   const closing = new AbortController();
   const listeners: Promise<void>[] = [];
@@ -95,7 +115,7 @@ export async function openPostgres(url: string): Promise<Database> {
           listener.onGap();
           listening();
         };
-        listeners.push(keepListening(url, channel, { ...listener, onGap }, closing.signal));
+        listeners.push(keepListening(connection, channel, { ...listener, onGap }, closing.signal));
       }),
     async close() {
       closing.abort();
