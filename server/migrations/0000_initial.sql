@@ -270,7 +270,7 @@ CREATE INDEX "device_tokens_user_id_index" ON "device_tokens" USING btree ("user
 CREATE INDEX "device_tokens_session_hash_index" ON "device_tokens" USING btree ("session_hash");--> statement-breakpoint
 CREATE INDEX "inbox_fired_at_index" ON "inbox" USING btree ("fired_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "product_sizes_product_id_inner_diameter_mm_index" ON "product_sizes" USING btree ("product_id","inner_diameter_mm");--> statement-breakpoint
-CREATE INDEX "outbox_due_at_id_index" ON "outbox" USING btree ("due_at","id");--> statement-breakpoint
+CREATE INDEX "outbox_sending_order" ON "outbox" USING btree ((kind = 'alarm'),"due_at","id");--> statement-breakpoint
 CREATE INDEX "outbox_user_id_index" ON "outbox" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "order_lines_size_id_index" ON "order_lines" USING btree ("size_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint

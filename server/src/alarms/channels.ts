@@ -1,6 +1,6 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { outbox } from '../db/schema/mail';
+import { ALARM_MAIL, outbox } from '../db/schema/mail';
 
 /**
  * The server's side of the app's PushChannel. A channel stores messages inside the publish and delivers
@@ -11,8 +11,6 @@ interface PushChannel {
   /** A statement that stores the rows of `messages`: (user_id, id, message), the last an AlarmMessage. */
   send(messages: SQL, at: SQL): SQL;
 }
-
-export const ALARM_MAIL = 'alarm';
 
 const deviceInbox: PushChannel = {
   name: 'inbox',

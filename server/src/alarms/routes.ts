@@ -6,10 +6,10 @@ import {
 } from '@gold-shop/core/api/alarms';
 import { emptyReply, idParams, listOf } from '@gold-shop/core/api/fields';
 import { callerOf } from '../http/access';
+import { ALARM_MAIL } from '../db/schema/mail';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { addAlarm, changeAlarm, listAlarms, removeAlarm } from './book';
-import { ALARM_MAIL } from './channels';
 import { registerDevices } from './deviceRoutes';
 import { alarmLetter } from './letter';
 

@@ -4,7 +4,7 @@ import { freePort, ok } from '../../test/client';
 import { test } from '../../test/fixtures';
 import { startMailbox } from '../../test/mailbox';
 import { startScriptedSmtp } from '../../test/smtp';
-import { outbox } from '../db/schema/mail';
+import { ALARM_MAIL, outbox } from '../db/schema/mail';
 import { POOLED_CONNECTIONS } from './mailer';
 import { LEASE_MS, leaseNext, retryLater } from './queue';
 
@@ -165,4 +165,15 @@ test('a stalled burst holds up neither a sign-in code nor a publish', async ({ o
   open();
   await shop.runJobs();
   expect(shop.smtp.messages).toHaveLength(51);
+});
+
+test('order mail goes before alarm mail that was queued earlier', async ({ shop }) => {
+  const now = shop.clock.now();
+  const mail = (kind, dueAt) => ({ kind, payload: {}, queuedAt: dueAt, dueAt });
+  const burst = Array(50).fill(mail(ALARM_MAIL, new Date(now.getTime() - 60_000)));
+  const leased = await shop.services.transact(async (tx) => {
+    await tx.insert(outbox).values([...burst, mail('order', now)]);
+    return [await leaseNext(tx, now), await leaseNext(tx, now)];
+  });
+  expect(leased.map(({ kind }) => kind)).toEqual(['order', ALARM_MAIL]);
 });

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { outbox } from '../db/schema/mail';
+import { ALARMS_LAST, outbox } from '../db/schema/mail';
 
 export type QueuedMail = typeof outbox.$inferSelect;
 
@@ -16,7 +16,7 @@ export async function leaseNext(db: Queryable, now: Date): Promise<QueuedMail | 
     .select({ id: outbox.id })
     .from(outbox)
     .where(and(lte(outbox.dueAt, now), or(isNull(outbox.leasedUntil), lte(outbox.leasedUntil, now))))
-    .orderBy(outbox.dueAt, outbox.id)
+    .orderBy(ALARMS_LAST, outbox.dueAt, outbox.id)
     .limit(1)
     .for('update', { skipLocked: true });
   const [mail] = await db
