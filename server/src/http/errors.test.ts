@@ -18,6 +18,31 @@ test.for([
   expect(reply).toMatchObject({ status: 400, body: shape('invalid_input') });
 });
 
+test.for(['application/json', 'application/x-www-form-urlencoded'])(
+  'a call that needs no body may still declare %s',
+  async (type, { shop }) => {
+    const [leaving, deleting] = [
+      await shop.signedIn('a@example.test'),
+      await shop.signedIn('b@example.test'),
+    ];
+    const headers = { 'content-type': type };
+    expect((await leaving.post('/auth/sign-out', undefined, headers)).status).toBe(204);
+    expect((await deleting.delete('/account', undefined, headers)).status).toBe(204);
+  },
+);
+
+test.for(['text/plain', 'application/x-www-form-urlencoded'])(
+  'JSON sent as %s is told which header to set',
+  async (type, { shop }) => {
+    const reply = await shop.visitor.post(
+      '/auth/code',
+      { email: 'a@example.test' },
+      { 'content-type': type },
+    );
+    expect([reply.status, reply.body.message]).toEqual([400, expect.stringContaining('application/json')]);
+  },
+);
+
 test('an unknown route or method is a 404 in the error shape', async ({ shop }) => {
   for (const reply of [await shop.visitor.get('/nowhere'), await shop.visitor.delete('/prices')]) {
     expect([reply.status, reply.body]).toEqual([404, shape('not_found')]);

@@ -28,6 +28,22 @@ function warnOfUntrustedProxy(app: Api): void {
   });
 }
 
+/** Scripts often send the JSON content type with every call, also those that have no body. */
+function acceptJsonOrNothing(app: Api): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (request, body, done) =>
+    done(
+      body.length === 0 || request.is404
+        ? null
+        : new Refusal('invalid_input', 'Send the body as JSON, with Content-Type: application/json.'),
+    ),
+  );
+}
+
 /** Lets the requests under way finish. Their kept-alive connections would otherwise stay for another minute. */
 export async function closeHttpServer(app: Api): Promise<void> {
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
@@ -55,6 +71,7 @@ export function createHttpServer(settings: Settings, now: () => Date): Api {
     const result = schema.safeParse(input);
     return result.success ? { value: result.data } : { error: invalidBySchema(result.error) };
   });
+  acceptJsonOrNothing(app);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
