@@ -43,6 +43,7 @@ export const ERROR_STATUS = {
   callback_invalid: 400,
   step_not_allowed: 409,
   review_needed: 409,
+  refund_not_at_bank: 409,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -34,5 +34,9 @@ export const staffOrdersApi = shopApi.injectEndpoints({
       },
       invalidatesTags: ['StaffOrders', 'Orders', 'StaffProducts', 'Products'],
     }),
+    recordRefund: build.mutation<StaffOrder, string>({
+      query: (id) => ({ method: 'POST', url: `/staff/orders/${id}/refunded`, data: {} }),
+      invalidatesTags: ['StaffOrders', 'Orders'],
+    }),
   }),
 });

@@ -21,7 +21,7 @@ function occasionsOf(before: OrderRow, after: OrderRow): Occasions {
   if (after.refund === 'due' && before.refund !== 'due') {
     return { customer: became === 'cancelled' ? 'cancelled' : 'chargeReturned', staff: 'staffReversal' };
   }
-  if (after.refund === 'done' && before.refund !== 'done') return { customer: 'refunded' };
+  if (before.refund === 'due' && after.refund !== 'due') return { customer: 'refunded' };
   // A customer who left the bank's page or ordered afresh needs no letter about it.
   const ownDoing = after.endReason === 'abandoned' || after.endReason === 'replaced';
   return became === 'cancelled' && !ownDoing ? { customer: 'cancelled' } : {};

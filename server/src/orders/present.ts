@@ -17,6 +17,7 @@ export function isPayable(order: OrderRow, now: Date): boolean {
 export function toOrder(order: OrderRecord, { now, settings }: Shop): Order {
   return {
     ...order,
+    refund: order.refund === 'by_hand' ? 'done' : order.refund,
     paymentUrl: isPayable(order, now()) ? `${settings.publicUrl}${PAYMENT_PAGE_PATH}/${order.id}` : null,
     hasTerms: order.termsHash !== null,
     createdAt: order.createdAt.toISOString(),

@@ -19,6 +19,8 @@ export interface Settlement {
   end(id: string, reason: EndReason): Promise<OrderRecord>;
   /** Gives back the charge that `settle` has just found. Only the holder of the order's lease may. */
   refundIfDue(settled: Settled): Promise<OrderRecord>;
+  /** Takes staff's word that the refunds in the bank's panel add up, since the bank shows only one. Moves no money. */
+  recordRefundByHand(id: string): Promise<void>;
 }
 
 export function createSettlement(
@@ -54,6 +56,21 @@ export function createSettlement(
       return reversed
         ? book.change(order.id, () => ({ refund: 'done', paymentRef: record.reference }))
         : order;
+    },
+
+    async recordRefundByHand(id) {
+      const { record } = await settle(id);
+      await book.change(id, ({ refund }) => {
+        if (refund === 'none') throw new Refusal('step_not_allowed', 'No refund is due on this order.');
+        if (refund !== 'due') return {};
+        if (!record)
+          throw new Refusal('bank_unavailable', 'The bank cannot be reached to check the refund. Try again.');
+        if (record.state === 'reversed') return { refund: 'by_hand' };
+        throw new Refusal(
+          'refund_not_at_bank',
+          'The bank shows no refund, so the server keeps trying its own. Do not repay the customer another way.',
+        );
+      });
     },
   };
 }

@@ -90,4 +90,17 @@ export function registerStaffOrders(
       return readOrder(id);
     },
   );
+
+  app.post(
+    '/staff/orders/:id/refunded',
+    {
+      config,
+      schema: { summary: "Record that a due refund was completed in the bank's panel", ...oneOrder },
+    },
+    async ({ params }) => {
+      const { id } = await readOrder(params.id);
+      await settlement.recordRefundByHand(id);
+      return readOrder(id);
+    },
+  );
 }

@@ -54,6 +54,7 @@ function judgePending(order: Judged, record: BankRecord, endAs?: EndReason): Ord
 }
 
 function judgeEnded(order: Judged, record: BankRecord): OrderChange {
+  if (order.refund === 'by_hand') return {};
   if (record.state === 'reversed') {
     // A part refunded in the bank's own panel leaves the rest owed.
     const isWhole = (record.refunded ?? order.total) >= order.total || order.endReason === 'wrong_amount';

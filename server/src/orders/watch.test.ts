@@ -186,3 +186,34 @@ test("a refund made in the bank's own panel counts only if it is whole", async (
   expect((await buyer.read(order)).refund).toBe('done');
   expect(reversals(shop.bank)).toEqual([]);
 });
+
+test('staff close a refund made in parts, and nothing is ever sent back on top of it', async ({ shop }) => {
+  const { buyer, order } = await pendingOrder(shop);
+  await pay(order);
+  const atBank = Object.assign(shop.bank.ledger.get(order.id), { state: 'refunded', kurus: 10_000 });
+  await ok(shop.step(order, 'cancelled'));
+  const record = () => ok(shop.staff.post(`/staff/orders/${order.id}/refunded`));
+  expect(await Promise.all([record(), record()])).toMatchObject([{ refund: 'done' }, { refund: 'done' }]);
+  expect((await ok(shop.staff.get('/staff/orders?refund=due'))).items).toEqual([]);
+
+  Object.assign(atBank, { state: 'charged', reference: 'another', kurus: order.total * 100 });
+  await shop.wait(DAY);
+  expect(reversals(shop.bank)).toEqual([]);
+  expect(timeline(await buyer.read(order)).slice(2)).toEqual(['cancelled', 'refund_due', 'refunded']);
+  expect(
+    (await shop.subjectsFor(buyer.email)).filter((subject) => subject === 'ödemeniz iade edildi'),
+  ).toHaveLength(1);
+});
+
+test('staff cannot close a refund that is not due, or that the bank does not show', async ({ shop }) => {
+  const { buyer, order } = await pendingOrder(shop);
+  const refusal = async () => (await shop.staff.post(`/staff/orders/${order.id}/refunded`)).body.code;
+  await pay(order);
+  expect(await refusal()).toBe('step_not_allowed');
+  shop.bank.quirks.refusesReversals = true;
+  await ok(shop.step(order, 'cancelled'));
+  expect(await refusal()).toBe('refund_not_at_bank');
+  shop.bank.quirks.down = true;
+  expect(await refusal()).toBe('bank_unavailable');
+  expect((await buyer.read(order)).refund).toBe('due');
+});

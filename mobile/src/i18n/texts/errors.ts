@@ -97,5 +97,9 @@ export const errors = {
   ],
   callback_invalid: ['Bankanın yanıtı doğrulanamadı.', "The bank's answer could not be verified."],
   step_not_allowed: ['Sipariş bu duruma geçirilemez.', 'The order cannot move to that status.'],
+  refund_not_at_bank: [
+    'Bankada iade görünmüyor; otomatik iade denenmeye devam ediyor. Müşteriye başka yoldan ödeme yapmayın.',
+    'The bank shows no refund, so the automatic one is still being tried. Do not repay the customer another way.',
+  ],
   review_needed: ['Önce bu ödemeyi bankayla doğrulayın.', 'Check this payment with the bank first.'],
 } satisfies Record<Failure['code'], Texts[string]>;

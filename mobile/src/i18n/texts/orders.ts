@@ -162,6 +162,15 @@ export const orders = {
       ],
       confirm: ['Evet, gönderilebilir', 'Yes, it may ship'],
     },
+    refundByHand: {
+      action: ['Banka panelinden iade ettim', "I refunded it in the bank's panel"],
+      title: ['Tutarın tamamı iade edildi mi?', 'Has the whole amount gone back?'],
+      body: [
+        'Paneldeki iadelerin toplamı {{total}} olmalı. Sipariş iade edildi sayılır ve müşteriye bildirilir; karta başka iade yapılmaz. Bu işlem geri alınamaz.',
+        'The refunds in the panel must add up to {{total}}. The order then reads refunded, the customer is told, and nothing more goes to the card. This cannot be undone.',
+      ],
+      confirm: ['Evet, tamamı iade edildi', 'Yes, all of it'],
+    },
     refundNotes: {
       due: [
         'Banka iadeyi henüz onaylamadı. Onaylanana kadar kendiliğinden yeniden denenir.',

@@ -17,6 +17,7 @@ import { PinnedBar } from '../../components/ui/PinnedBar';
 import { useWords } from '../../i18n/useWords';
 import { BankReferences, Recipient } from './OrderParties';
 import { PackingList } from './PackingList';
+import { RefundByHand } from './RefundByHand';
 import { ShipmentFields } from './ShipmentFields';
 import { useOrderSteps } from './useOrderSteps';
 
@@ -105,6 +106,7 @@ export function OrderDesk({ orderId, pane, onUnsaved }: OrderDeskProps): ReactEl
         </Banner>
       )}
       <OrderNews order={order} forStaff />
+      {order.refund === 'due' && <RefundByHand order={order} />}
       <PackingList order={order} />
       <Recipient order={order} />
       {next === 'shipped' ? (

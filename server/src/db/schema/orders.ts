@@ -59,7 +59,8 @@ export const orders = pgTable(
     endReason: text().$type<EndReason>(),
     events: jsonb().$type<OrderEvent[]>().notNull().default([]),
     paymentRef: text(),
-    refund: text().$type<Order['refund']>().notNull().default('none'),
+    /** `by_hand` shows as done, and is final: whatever the bank says later, nothing more is sent back. */
+    refund: text().$type<Order['refund'] | 'by_hand'>().notNull().default('none'),
     needsReview: boolean().notNull().default(false),
     /** What the bank's signed results have said, kept for the status query that decides. */
     postedSecurity: text().$type<Security>(),
