@@ -70,6 +70,7 @@ test("the board is gzipped on request, and a 304 still carries the server's cloc
   ];
   expect([plain, gzipped].map(({ headers }) => headers.get('content-encoding'))).toEqual([null, 'gzip']);
   expect(gzipped.body).toEqual(plain.body);
+  expect(plain.headers.get('cache-control')).toBe('no-store');
 
   const cached = { 'if-none-match': plain.headers.get('etag') };
   const askedAt = shop.clock.now().getTime();

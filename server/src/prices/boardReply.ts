@@ -29,8 +29,9 @@ const RELOAD_PATIENCE_MS = 2000;
 function prepare(board: PriceBoard): PreparedBoard {
   const bytes = Buffer.from(JSON.stringify(board));
   const tag = `"${createHash('sha256').update(bytes).digest('base64url').slice(0, 22)}"`;
-  // no-cache: a client may keep the body but must ask each time, which also brings the server's clock.
-  const shared = { etag: `W/${tag}`, 'cache-control': 'no-cache', vary: 'accept-encoding' };
+  // no-store: after a 304, a cache may hand back the stored reply's clock, and old prices would look live.
+  // The ETag is for clients that keep the board themselves.
+  const shared = { etag: `W/${tag}`, 'cache-control': 'no-store', vary: 'accept-encoding' };
   const withBody = (body: Buffer, extra?: OutgoingHttpHeaders): Variant => ({
     status: 200,
     body,
