@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+function subscribe(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Android can start the app as "background" and bring it to the front before any effect has subscribed. */
 export function useForeground(): boolean {
-  const [inFront, setInFront] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => setInFront(state !== 'background'));
-    return () => subscription.remove();
-  }, []);
-  return inFront;
+  return useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
 }
