@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
+import { LIST_KEYBOARD_DISMISSAL } from '../platform/keyboard';
 import { SPACE } from '../theme/metrics';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Column, Row } from './ui/Stack';
@@ -43,6 +44,7 @@ export function ListScreen<Item>({
       {({ header, pageStyle, endPadding, scrollProps }) => (
         <FlatList
           {...scrollProps}
+          keyboardDismissMode={LIST_KEYBOARD_DISMISSAL}
           data={rows}
           keyExtractor={(row) => row.map(keyOf).join()}
           onEndReached={onEndReached}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../../platform/keyboard';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { OnBand, usePalette } from '../../theme/PaletteContext';
 import { Button, type Action } from './Button';
@@ -31,7 +32,7 @@ export function Toast({
     action?.onPress();
   };
   return (
-    <View style={[styles.host, { bottom: bottom + LIFT }]}>
+    <AboveKeyboard style={[styles.host, { bottom: bottom + LIFT }]}>
       <OnBand>
         <Row
           gap="md"
@@ -48,7 +49,7 @@ export function Toast({
           {action && <Button kind="link" label={action.label} onPress={act} />}
         </Row>
       </OnBand>
-    </View>
+    </AboveKeyboard>
   );
 }
 
