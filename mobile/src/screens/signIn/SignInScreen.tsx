@@ -42,6 +42,8 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
 
   const finish = async (session: SignIn): Promise<void> => {
     await dispatch(beginSession(session));
+    // Left while the code was being checked: going back now would close another screen.
+    if (!navigation.isFocused()) return;
     const waiting = takeWaitingAction();
     navigation.goBack();
     waiting?.();

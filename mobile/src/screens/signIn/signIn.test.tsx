@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { setItemAsync } from 'expo-secure-store';
 import { gone, launchApp, press, signInOnScreen, type } from '../../../test/app';
 import { phone } from '../../../test/phone';
 import { goOffline, openShop } from '../../../test/shop';
@@ -34,6 +35,28 @@ test('a wrong address, a lost connection and a wrong code each say so and keep w
   await press('Continue');
   await screen.findByText('The code is wrong or has expired.');
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(wrong);
+});
+
+test('a sign-in that ends after its screen was left closes no other screen', async () => {
+  const shop = await openShop();
+  await launchApp({ at: 'orders' });
+  await press('Sign in');
+  await type('E-mail', 'customer@example.test');
+  await press('Send code');
+  await screen.findByLabelText('6-digit code');
+  await type('6-digit code', await shop.codeFor('customer@example.test'));
+  let keepToken;
+  setItemAsync.mockImplementationOnce(
+    (key, value) => new Promise((kept) => (keepToken = () => kept(phone.keychain.set(key, value)))),
+  );
+  await press('Continue');
+  await waitFor(() => expect(keepToken).toBeDefined());
+  await press('Back');
+  await screen.findByText(NEEDS_SIGN_IN);
+
+  await act(async () => keepToken());
+  await gone(NEEDS_SIGN_IN);
+  expect(await screen.findByRole('heading', { name: /orders/i })).toBeVisible();
 });
 
 test('a 401 leads to sign-in and back', async () => {
