@@ -44,16 +44,18 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
   const maySellDespite = (warning: string): Promise<boolean> =>
     confirm({
       title: warning,
-      body: t('productEdit.preview.saleStarts'),
+      body:
+        t('productEdit.preview.saleStarts') +
+        (sizeUnadded ? ` ${t('productEdit.sizes.unadded.title')}.` : ''),
       confirmLabel: t('productEdit.preview.sellAnyway'),
       destructive: true,
     });
 
   const save = async (input: ProductInput, warning?: string): Promise<void> => {
     Keyboard.dismiss();
-    if (sizeUnadded && !(await mayDropSize())) return;
-    if (warning && input.visible && !(await maySellDespite(warning))) return;
-    if (!(await send(input))) return;
+    // One question at most: iOS may refuse a sheet while another is closing.
+    const agreed = await (warning && input.visible ? maySellDespite(warning) : !sizeUnadded || mayDropSize());
+    if (!agreed || !(await send(input))) return;
     toast(t('common.saved'));
     leave();
   };

@@ -120,3 +120,13 @@ test('a size that was added but not saved is not lost without a question', async
   await press('Back');
   expect(await screen.findByText('Your changes are not saved')).toBeOnTheScreen();
 });
+
+test('a doubtful price and a size that was not added share one question', async () => {
+  await openEditor({ ...RING, category: 'bracelet', sizes: [{ innerDiameterMm: 60, stock: 1 }] });
+  await type('Fineness', '22');
+  await type('Size', '64');
+  await press('Save');
+  await screen.findByText(/as soon as you save\. The size you typed is not added\./);
+  await press('Sell it anyway');
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+});
