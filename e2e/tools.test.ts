@@ -69,3 +69,22 @@ test('a quantity typed key by key stays as typed', async ({ shop, open }) => {
   expect(await field.inputValue()).toBe('1.200,5');
   await see(page, lira(1200.5 * gram.sell));
 });
+
+test("two tabs of one browser keep each other's holdings", async ({ open }) => {
+  const first = await open({ at: 'tools?tool=portfolio' });
+  const second = await first.context().newPage();
+  await second.goto(first.url());
+  await control(second, 'Add holding').waitFor();
+  for (const [page, quantity] of [
+    [first, '3'],
+    [second, '7'],
+  ]) {
+    await press(page, 'Add holding');
+    await type(page, 'Quantity', quantity);
+    await press(page, 'Save');
+    await see(second, `Gram gold · ${quantity} g`);
+  }
+  await see(first, 'Gram gold · 7 g');
+  const { holdings } = JSON.parse(await first.evaluate("localStorage['persist:portfolio']"));
+  expect(JSON.parse(holdings)).toMatchObject([{ qty: 3 }, { qty: 7 }]);
+});

@@ -7,10 +7,11 @@ import {
 } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { shopApi } from '../api/shopApi';
+import { onSavedByOtherTab } from '../platform/otherTabs';
 import { calculatorSlice } from './calculator';
 import { cartSlice } from './cart';
 import { checkoutSlice } from './checkout';
-import { keptOnDevice } from './deviceStorage';
+import { keptOnDevice, savedByOtherTab } from './deviceStorage';
 import { portfolioSlice } from './portfolio';
 import { preferencesSlice } from './preferences';
 import { pricesSlice } from './prices';
@@ -20,10 +21,10 @@ const reducer = combineReducers({
   preferences: keptOnDevice(preferencesSlice, { newestWins: true }),
   session: keptOnDevice(sessionSlice, { only: ['user'], newestWins: true }),
   prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'], newestWins: true, cache: true }),
-  cart: keptOnDevice(cartSlice),
+  cart: keptOnDevice(cartSlice, { followsOtherTabs: true }),
   checkout: keptOnDevice(checkoutSlice),
-  portfolio: keptOnDevice(portfolioSlice),
-  calculator: keptOnDevice(calculatorSlice),
+  portfolio: keptOnDevice(portfolioSlice, { followsOtherTabs: true }),
+  calculator: keptOnDevice(calculatorSlice, { followsOtherTabs: true }),
   [shopApi.reducerPath]: shopApi.reducer,
 });
 
@@ -53,5 +54,6 @@ export function createAppStore(): AppStore {
       ),
   });
   const persistor = persistStore(store);
+  onSavedByOtherTab((key, saved) => store.dispatch(savedByOtherTab({ key, saved })));
   return store;
 }

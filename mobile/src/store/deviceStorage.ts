@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Reducer } from '@reduxjs/toolkit';
+import { createAction, type Reducer } from '@reduxjs/toolkit';
 import {
   createMigrate,
+  KEY_PREFIX,
   persistReducer,
   type MigrationManifest,
   type PersistConfig,
@@ -29,9 +30,16 @@ async function untilDone<Result>(attempt: () => Promise<Result>): Promise<Result
   }
 }
 
+export const savedByOtherTab = createAction<{ key: string; saved: string }>('storage/savedByOtherTab');
+
+function fieldsOf(saved: string): { _persist?: PersistState } {
+  const fields = Object.entries(JSON.parse(saved) as Record<string, string>);
+  return Object.fromEntries(fields.map(([name, value]) => [name, JSON.parse(value) as unknown]));
+}
+
 function isReadable(saved: string): boolean {
   try {
-    Object.values(JSON.parse(saved) as Record<string, string>).forEach((field) => JSON.parse(field));
+    fieldsOf(saved);
     return true;
   } catch {
     return false;
@@ -81,6 +89,8 @@ interface Keeping<State> {
   newestWins?: boolean;
   /** A copy of the shop's data: the user is not told when it cannot be written. */
   cache?: boolean;
+  /** Takes over what another browser tab saves, which its own next write would otherwise undo. */
+  followsOtherTabs?: boolean;
   /** Keyed by the version each step leads to, from 2 on. The highest is the version written. */
   migrations?: MigrationManifest;
 }
@@ -88,7 +98,7 @@ interface Keeping<State> {
 /** Keeps a slice on the device under a key of its own, with a format version. */
 export function keptOnDevice<State extends object>(
   slice: { name: string; reducer: Reducer<State>; getInitialState(): State },
-  { only, newestWins, cache, migrations = {} }: Keeping<State> = {},
+  { only, newestWins, cache, followsOtherTabs, migrations = {} }: Keeping<State> = {},
 ): Reducer<State & { _persist?: PersistState }> {
   const setSinceLaunch = (state: State): object =>
     Object.fromEntries(
@@ -110,5 +120,11 @@ export function keptOnDevice<State extends object>(
     timeout: 0,
     writeFailHandler: cache ? undefined : () => writeFailureListeners.forEach((listener) => listener()),
   };
-  return persistReducer(config, slice.reducer) as Reducer<State & { _persist?: PersistState }>;
+  const kept = persistReducer(config, slice.reducer) as Reducer<State & { _persist?: PersistState }>;
+  if (!followsOtherTabs) return kept;
+  return (state, action) => {
+    if (!savedByOtherTab.match(action) || !state?._persist?.rehydrated) return kept(state, action);
+    const fields = action.payload.key === KEY_PREFIX + slice.name ? fieldsOf(action.payload.saved) : {};
+    return fields._persist?.version === config.version ? { ...state, ...fields } : state;
+  };
 }
