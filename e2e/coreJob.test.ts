@@ -52,7 +52,7 @@ test('from live prices through an alarm to a paid order', async ({ shop, open })
 
   await press(page, 'Back');
   await press(page, 'Store', 'tab');
-  await press(page, /Orders/);
+  await press(page, /My orders/);
   await press(page, /56,735/);
   await see(page, /Size 62 mm/);
 });

@@ -35,7 +35,7 @@ test('staff set gram sell to 3,010 by hand, which keeps the spread, and clear it
 }) => {
   const page = await open({ at: 'staff', user: shop.staff });
   await press(page, /Publish prices/);
-  await press(page, /^Gram gold,/);
+  await press(page, /^Gram gold /);
   await control(page, 'Manual sell, Gram gold', 'textbox').pressSequentially('3,010');
   await press(page, 'Publish');
   await see(page, 'Nothing changed yet');

@@ -74,12 +74,8 @@ export async function furnish(staff, buyer, bracelet) {
   return { screens, indicative, saved, order };
 }
 
-export async function untilLoaded(page) {
-  await page.getByRole('heading').first().waitFor();
-  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-}
-
 export async function visit(page, at) {
   await page.goto(new URL(`/app/${at}`, page.url()).href, { waitUntil: 'networkidle' });
-  await untilLoaded(page);
+  await page.getByRole('heading').first().waitFor();
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
 }

@@ -42,6 +42,9 @@ const [wallClock, monotonicClock] = [Date.now, process.hrtime.bigint];
 Date.now = () => wallClock() + mockPhone.elapsedMs + mockPhone.clockSkewMs;
 performance.now = () => Number(monotonicClock() / 1000n) / 1000 + mockPhone.elapsedMs;
 
+// The preset's own asks Jest for the time, which fails for a frame that comes after the last test.
+globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), 0);
+
 Linking.getInitialURL = async () => mockPhone.launchUrl;
 AppState.addEventListener = (_event, listener) => {
   mockPhone.appStateListeners.add(listener);

@@ -1,5 +1,5 @@
 import type { Product, ProductPage, ProductQuery } from '@gold-shop/core/api/products';
-import { itemsOf, shopApi } from './shopApi';
+import { itemsOf, pagedByOffset, shopApi } from './shopApi';
 
 export type CatalogueFilter = Pick<ProductQuery, 'category' | 'q' | 'size'>;
 
@@ -12,11 +12,7 @@ const PAGE_SIZE = 60;
 export const productsApi = shopApi.injectEndpoints({
   endpoints: (build) => ({
     catalogue: build.infiniteQuery<ProductPage, CatalogueFilter, number>({
-      infiniteQueryOptions: {
-        initialPageParam: 0,
-        getNextPageParam: ({ total }, _pages, offset) =>
-          offset + PAGE_SIZE < total ? offset + PAGE_SIZE : null,
-      },
+      infiniteQueryOptions: pagedByOffset(PAGE_SIZE),
       query: ({ queryArg, pageParam }) => ({
         url: '/products',
         params: { ...queryArg, limit: PAGE_SIZE, offset: pageParam },

@@ -1,4 +1,4 @@
-import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { createApi, type BaseQueryFn, type InfiniteQueryConfigOptions } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import { sessionExpired, type SessionState } from '../store/session';
 import { toFailure, type Failure } from './failure';
@@ -50,4 +50,12 @@ export const shopApi = createApi({
 /** For `transformResponse`: the API's lists are `{items}`. */
 export function itemsOf<Item>(reply: { items: Item[] }): Item[] {
   return reply.items;
+}
+
+/** For `infiniteQueryOptions`, where a list is paged by `limit` and `offset`. */
+export function pagedByOffset(limit: number): InfiniteQueryConfigOptions<{ total: number }, number, unknown> {
+  return {
+    initialPageParam: 0,
+    getNextPageParam: ({ total }, _pages, offset) => (offset + limit < total ? offset + limit : null),
+  };
 }

@@ -5,7 +5,7 @@ import type {
   StaffProductPage,
   UploadedImage,
 } from '@gold-shop/core/api/products';
-import { shopApi } from './shopApi';
+import { pagedByOffset, shopApi } from './shopApi';
 
 const PRODUCTS_PER_PAGE = 30;
 // Past the two minutes in which the server waits for a body; the usual ten seconds would cut a photo short.
@@ -14,11 +14,7 @@ const UPLOAD_TIMEOUT_MS = 150_000;
 export const staffProductsApi = shopApi.injectEndpoints({
   endpoints: (build) => ({
     staffProducts: build.infiniteQuery<StaffProductPage, string, number>({
-      infiniteQueryOptions: {
-        initialPageParam: 0,
-        getNextPageParam: ({ total }, _pages, offset) =>
-          offset + PRODUCTS_PER_PAGE < total ? offset + PRODUCTS_PER_PAGE : null,
-      },
+      infiniteQueryOptions: pagedByOffset(PRODUCTS_PER_PAGE),
       query: ({ queryArg: q, pageParam: offset }) => ({
         url: '/staff/products',
         params: { q, offset, limit: PRODUCTS_PER_PAGE },

@@ -1,10 +1,9 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { failureText } from '../i18n/failureText';
 import { useWords } from '../i18n/useWords';
-import { announce } from '../platform/feedback';
 import { Button } from './ui/Button';
-import { Banner } from './ui/Marks';
 import { LedgerBones } from './ui/Skeleton';
+import { SpokenBanner } from './ui/SpokenBanner';
 
 /** A failed request, in words, with a way to try again. Nothing while there is no error. */
 export function FailureBanner({
@@ -13,18 +12,14 @@ export function FailureBanner({
   children,
 }: PropsWithChildren<{ error: unknown; onRetry?(): unknown }>): ReactNode {
   const words = useWords();
-  const message = error ? failureText(words, error) : undefined;
-  useEffect(() => {
-    if (message) announce(message);
-  }, [message]);
-  if (!message) return null;
+  if (!error) return null;
   return (
-    <Banner mood="down" message={message}>
+    <SpokenBanner mood="down" message={failureText(words, error)}>
       {onRetry && (
         <Button kind="link" icon="refresh" label={words.t('common.retry')} onPress={() => void onRetry()} />
       )}
       {children}
-    </Banner>
+    </SpokenBanner>
   );
 }
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../i18n/useWords';
 import { AboveKeyboard } from '../platform/keyboard';
 import { useShopFacts } from '../store/priceHooks';
-import { useLayout } from '../theme/layout';
+import { PaneWidth, useLayout } from '../theme/layout';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { OnBand, usePalette } from '../theme/PaletteContext';
 import { BandGradient } from './ui/BandGradient';
@@ -62,7 +62,8 @@ function Titles({ eyebrow, title }: Pick<FrameProps, 'eyebrow' | 'title'>): Reac
   );
 }
 
-function DemoRibbon(): ReactNode {
+/** A detail pane carries on its neighbour's ribbon, without the words. */
+function DemoRibbon({ blank }: { blank: boolean }): ReactNode {
   const { t } = useWords();
   const { sunken } = usePalette();
   if (!useShopFacts()?.demo) return null;
@@ -74,7 +75,7 @@ function DemoRibbon(): ReactNode {
       maxFontSizeMultiplier={1.2}
       style={{ backgroundColor: sunken, paddingVertical: 2 }}
     >
-      {t('common.demo')}
+      {blank ? ' ' : t('common.demo')}
     </Txt>
   );
 }
@@ -91,6 +92,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout(measure);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const paneWidth = useContext(PaneWidth);
   const [titleGone, setTitleGone] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(BACKDROP_SLACK);
@@ -134,7 +136,7 @@ export function ScreenFrame({
       <BandGradient style={[styles.backdrop, { height: headerHeight + BACKDROP_SLACK }]} />
       <OnBand>
         <View style={{ paddingTop: insets.top }}>
-          <DemoRibbon />
+          <DemoRibbon blank={Boolean(pane) && paneWidth !== undefined} />
           <Row style={[styles.controls, { paddingHorizontal: gutter }]}>
             {!titleInBar && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
             <Column grow>
@@ -197,7 +199,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   // Lets a straddling card's shadow fall on the page.
   raised: { zIndex: 1 },
-  backdrop: { position: 'absolute', top: 0, left: 0, right: 0 },
+  // Contrast checkers look behind a scroller's centre for the colour under its text.
+  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, minHeight: '62%' },
   controls: { minHeight: TOUCH_TARGET + 2 * SPACE.md, paddingVertical: SPACE.md },
   seam: {
     position: 'absolute',

@@ -8,6 +8,7 @@ import { Txt } from '../components/ui/Txt';
 import { useWords } from '../i18n/useWords';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
+import { bandPalette } from '../theme/palettes';
 import type { TabRoutes } from './routes';
 
 const ICONS = {
@@ -43,13 +44,14 @@ function Tab({
 
 /** Floats over the page, and reports its height so that screens keep clear of it. */
 export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { rule } = bandPalette(usePalette());
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.host, { paddingBottom: Math.max(insets.bottom, SPACE.md) }]}
     >
-      <BandGradient role="tablist" style={styles.capsule}>
+      <BandGradient role="tablist" style={[styles.capsule, { borderColor: rule }]}>
         {state.routes.map((route, index) => (
           <Tab
             key={route.key}
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 420,
     flexDirection: 'row',
+    borderWidth: 1,
     borderRadius: RADIUS.card,
     boxShadow: '0 6px 20px rgba(28, 18, 12, 0.3)',
   },

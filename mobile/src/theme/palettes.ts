@@ -68,7 +68,7 @@ export const DARK: Palette = {
   caution: '#F0CE8E',
   upWash: '#24331F',
   downWash: '#44211F',
-  cautionWash: '#43320F',
+  cautionWash: '#402D16',
   linkWash: '#422B1B',
   gold: '#C2A06B',
   silver: '#A9AEB6',

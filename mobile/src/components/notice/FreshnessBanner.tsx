@@ -1,7 +1,5 @@
-import { isDelayed } from '@gold-shop/core/freshness';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { useServerClock } from '../../api/serverClock';
 import { storeInfoApi } from '../../api/storeInfo';
 import { useWords } from '../../i18n/useWords';
 import { announce } from '../../platform/feedback';
@@ -12,6 +10,7 @@ import { useOpeningText } from '../store/useOpeningText';
 import { Button } from '../ui/Button';
 import { Banner } from '../ui/Marks';
 import { Txt } from '../ui/Txt';
+import { useAge } from './useAge';
 import { useLastUpdate } from './useLastUpdate';
 
 const ICONS = {
@@ -41,9 +40,8 @@ function StaleBanner({ freshness }: { freshness: keyof typeof ICONS }): ReactEle
   const { t } = useWords();
   const lastUpdate = useLastUpdate();
   const isFocused = useIsFocused();
-  const updatedAt = usePrice('gram')?.updatedAt;
-  const isOld = useServerClock((now) => updatedAt !== undefined && isDelayed(updatedAt, now));
-  const title = t(`notice.${freshness === 'offline' && isOld ? 'offlineAndDelayed' : freshness}`);
+  const { late } = useAge(usePrice('gram')?.updatedAt);
+  const title = t(`notice.${freshness === 'offline' && late ? 'offlineAndDelayed' : freshness}`);
   useEffect(() => {
     if (isFocused) announce(title);
   }, [isFocused, title]);

@@ -10,7 +10,7 @@ import { usePalette } from '../../theme/PaletteContext';
 import { Tile } from '../ui/Choices';
 import { Txt } from '../ui/Txt';
 import { gramsText, mmText, stockText } from './productWords';
-import { SpokenBanner } from './SpokenBanner';
+import { SpokenBanner } from '../ui/SpokenBanner';
 import { useMySize } from './useMySize';
 
 const STOCK_TONES = { in_stock: 'up', last_few: 'link', sold_out: 'secondary' } as const;

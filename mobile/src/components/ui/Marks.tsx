@@ -9,6 +9,7 @@ import { Txt } from './Txt';
 
 export type Mood = 'link' | 'up' | 'down' | 'caution';
 
+const EDGE_ALPHA = '38';
 const MOOD_ICONS: Record<Mood, IconName> = {
   link: 'information-circle-outline',
   up: 'checkmark-circle-outline',
@@ -66,10 +67,14 @@ export function Banner({
   message,
   children,
 }: PropsWithChildren<BannerProps>): ReactElement {
+  const palette = usePalette();
   return (
     <View
       role={mood === 'down' || mood === 'caution' ? 'alert' : undefined}
-      style={[styles.banner, { backgroundColor: usePalette()[`${mood}Wash`] }]}
+      style={[
+        styles.banner,
+        { backgroundColor: palette[`${mood}Wash`], borderColor: palette[mood] + EDGE_ALPHA },
+      ]}
     >
       <Icon name={icon} tone={mood} />
       <Column grow align="flex-start">
@@ -99,6 +104,7 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
+    borderWidth: 1,
     borderRadius: RADIUS.tile,
   },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useLayout } from '../../theme/layout';
+import { SPACE } from '../../theme/metrics';
 import { Column } from './Stack';
 
 /** Side by side in a wide window, otherwise one under the other. Turning a tablet keeps their state. */
@@ -15,4 +16,11 @@ export function TwoColumns({ first, second }: { first: ReactNode; second: ReactN
       </Column>
     </Column>
   );
+}
+
+/** The `measure` for a screen of TwoColumns, and the width that each column then has. */
+export function useTwoColumns(): { measure: 'narrow' | 'wide'; columnWidth: number } {
+  const measure = useLayout().wide ? 'wide' : 'narrow';
+  const { contentWidth } = useLayout(measure);
+  return { measure, columnWidth: measure === 'wide' ? (contentWidth - SPACE.xl) / 2 : contentWidth };
 }

@@ -4,7 +4,7 @@ import { unitPrice } from '@gold-shop/core/productPrice';
 import { useState, type ReactElement } from 'react';
 import { mmText } from '../../components/product/productWords';
 import { SizeTiles } from '../../components/product/SizeTiles';
-import { SpokenBanner } from '../../components/product/SpokenBanner';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { Row } from '../../components/ui/Stack';

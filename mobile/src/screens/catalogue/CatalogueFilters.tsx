@@ -1,43 +1,15 @@
 import { CATEGORIES } from '@gold-shop/core/catalogue';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
 import { productsApi, type CatalogueFilter } from '../../api/products';
 import { mmText } from '../../components/product/productWords';
 import { useMySize } from '../../components/product/useMySize';
-import { Chips, type ChoiceProps } from '../../components/ui/Choices';
+import { ChipRail } from '../../components/ui/ChipRail';
+import type { ChoiceProps } from '../../components/ui/Choices';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import { useLayout } from '../../theme/layout';
-import { SPACE } from '../../theme/metrics';
-import { usePalette } from '../../theme/PaletteContext';
 
 export type ChipFilter = Omit<CatalogueFilter, 'q'>;
-
-/** One row of chips that scrolls from edge to edge. It fades out, so that it never seems to end with a chip. */
-function ChipRail<Value>(choice: ChoiceProps<Value>): ReactElement {
-  const { gutter } = useLayout('wide');
-  const { page } = usePalette();
-  return (
-    <View style={{ marginHorizontal: -gutter }}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: gutter }}
-      >
-        <Chips inLine {...choice} />
-      </ScrollView>
-      <LinearGradient
-        colors={[`${page}00`, page]}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 0 }}
-        style={[styles.fade, { width: gutter + SPACE.sm }]}
-      />
-    </View>
-  );
-}
 
 function SizeFilter({
   value,
@@ -91,7 +63,3 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps): R
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, pointerEvents: 'none' },
-});

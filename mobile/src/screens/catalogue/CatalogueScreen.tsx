@@ -12,8 +12,8 @@ import { useWords } from '../../i18n/useWords';
 import { useSignInFirst } from '../../session/useSignInFirst';
 import { CatalogueFilters, type ChipFilter } from './CatalogueFilters';
 import { ProductGrid } from './ProductGrid';
-import { SearchBox } from './SearchBox';
-import { useSettled } from './useSettled';
+import { SearchBox } from '../../components/product/SearchBox';
+import { useSettled } from '../../components/useSettled';
 
 const SEARCH_PAUSE_MS = 250;
 

@@ -19,7 +19,7 @@ import { adviceSummary } from './guide/adviceSummary';
 import { AskTheShop } from './guide/AskTheShop';
 import { HowToMeasure } from './guide/HowToMeasure';
 import { MySize } from './MySize';
-import { useSettled } from './useSettled';
+import { useSettled } from '../../components/useSettled';
 import { WithProduct } from './WithProduct';
 
 type Entry = Omit<Measure, 'value'> & { value: number | null };

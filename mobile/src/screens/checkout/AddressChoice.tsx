@@ -10,7 +10,7 @@ import { useWords } from '../../i18n/useWords';
 import { addressChosen } from '../../store/checkout';
 import { useAppDispatch } from '../../store/hooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
-import { AddressText } from './AddressText';
+import { AddressText } from '../../components/order/AddressText';
 
 interface AddressChoiceProps {
   addresses: Address[];

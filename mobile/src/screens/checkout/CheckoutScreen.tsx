@@ -21,7 +21,7 @@ import { useAppSelector } from '../../store/hooks';
 import { AddressChoice } from './AddressChoice';
 import { useCheckoutRestored } from './attempts';
 import { Countdown, hasExpired } from './Countdown';
-import { LegalLinks } from './LegalLinks';
+import { LegalLinks } from '../../components/order/LegalLinks';
 import { RefusalBanner } from './RefusalBanner';
 import { RenewalSheet } from './RenewalSheet';
 import { UnfinishedPayment } from './UnfinishedPayment';

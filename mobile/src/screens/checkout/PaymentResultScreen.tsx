@@ -16,7 +16,7 @@ import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';
 import { announce } from '../../platform/feedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { AddressText } from './AddressText';
+import { AddressText } from '../../components/order/AddressText';
 import { followOrder, selectAttemptFor, useCheckoutRestored } from './attempts';
 import { CancelSheet } from './CancelSheet';
 import { outcomeOf } from './outcome';

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Failure } from '../../api/failure';
 import { Button, type Action } from '../../components/ui/Button';
-import { Banner } from '../../components/ui/Marks';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
-import { announce } from '../../platform/feedback';
 import type { CartLine } from '../../store/cart';
 
 interface RefusalBannerProps {
@@ -38,13 +37,12 @@ export function RefusalBanner({ failure, lines, onRetry }: RefusalBannerProps): 
   const action = wayForward();
   const reason = failureText(words, failure) + (action ? '' : ` ${t('checkout.safeToRepeat')}`);
   const message = failure.code === 'not_found' ? t('checkout.addressGone') : reason;
-  useEffect(() => announce(message), [message]);
 
   const mm = line?.innerDiameterMm;
   const size = mm ? ` · ${t('common.millimetres', { mm: format.number(mm) })}` : '';
   return (
-    <Banner mood="down" title={line && line.name + size} message={message}>
+    <SpokenBanner mood="down" title={line && line.name + size} message={message}>
       {action && <Button kind="link" {...action} />}
-    </Banner>
+    </SpokenBanner>
   );
 }

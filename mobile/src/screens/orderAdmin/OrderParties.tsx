@@ -1,4 +1,5 @@
 import type { StaffOrder } from '@gold-shop/core/api/orders';
+import { dialUrl } from '@gold-shop/core/links';
 import { displayPhone } from '@gold-shop/core/phone';
 import type { ReactElement } from 'react';
 import { CopyRow } from '../../components/order/CopyRow';
@@ -23,7 +24,7 @@ export function Recipient({ order }: { order: StaffOrder }): ReactElement {
             label={displayPhone(address.phone)}
             note={t('orders.admin.call')}
             endIcon="call-outline"
-            onPress={() => openLink(`tel:${address.phone}`)}
+            onPress={() => openLink(dialUrl(address.phone))}
           />
           {customerEmail && <CopyRow label={t('orders.admin.email')} value={customerEmail} />}
         </Ledger>

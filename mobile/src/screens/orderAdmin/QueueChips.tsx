@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 import type { OrderFilter } from '../../api/staffOrders';
+import { ChipRail } from '../../components/ui/ChipRail';
 import { Chips } from '../../components/ui/Choices';
 import { useWords } from '../../i18n/useWords';
-import { useLayout } from '../../theme/layout';
 
 // Those that need work come first.
 const QUEUES = [
@@ -33,22 +32,11 @@ interface QueueChipsProps {
 
 export function QueueChips({ wrap, ...choice }: QueueChipsProps): ReactElement {
   const { t } = useWords();
-  const { gutter } = useLayout();
   const nameOf = (queue: Queue): string => {
     if (queue === 'all') return t('orders.admin.all');
     return queue === 'refund_due' ? t('orders.refunds.due') : t(`orders.statuses.${queue}`);
   };
   const options = QUEUES.map((value) => ({ value, label: nameOf(value) }));
-  const chips = <Chips inLine={!wrap} label={t('orders.admin.filter')} options={options} {...choice} />;
-  if (wrap) return chips;
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={{ paddingHorizontal: gutter }}
-    >
-      {chips}
-    </ScrollView>
-  );
+  const Choice = wrap ? Chips : ChipRail;
+  return <Choice label={t('orders.admin.filter')} options={options} {...choice} />;
 }

@@ -1,11 +1,11 @@
 import type { Order } from '@gold-shop/core/api/orders';
-import { displayPhone } from '@gold-shop/core/phone';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FOLLOW_ORDERS, ordersApi } from '../../api/orders';
+import { AddressText } from '../../components/order/AddressText';
 import { OrderFrame } from '../../components/order/OrderFrame';
 import { OrderNews } from '../../components/order/OrderNews';
-import { postalLines, totalLabel } from '../../components/order/orderText';
+import { totalLabel } from '../../components/order/orderText';
 import { OrderTimeline } from '../../components/order/OrderTimeline';
 import { Shipment } from '../../components/order/Shipment';
 import { SoldLines } from '../../components/order/SoldLines';
@@ -14,7 +14,6 @@ import { Button } from '../../components/ui/Button';
 import { Panel } from '../../components/ui/Panel';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
-import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 
 function Particulars({ order }: { order: Order }): ReactElement {
@@ -30,10 +29,8 @@ function Particulars({ order }: { order: Order }): ReactElement {
       <OrderTimeline events={order.events} />
       {address && (
         <Section eyebrow={words.t('orders.address')}>
-          <Panel accessible style={{ gap: 2 }}>
-            <Txt variant="strong">{address.fullName}</Txt>
-            <Txt tone="secondary">{postalLines(address)}</Txt>
-            <Txt tone="secondary">{displayPhone(address.phone)}</Txt>
+          <Panel accessible>
+            <AddressText address={address} />
           </Panel>
         </Section>
       )}

@@ -1,7 +1,7 @@
 import type { ProductDraft, TypedNumber } from '@gold-shop/core/productDraft';
 import type { ReactElement } from 'react';
 import { mmText } from '../../components/product/productWords';
-import { SpokenBanner } from '../../components/product/SpokenBanner';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords, type Words } from '../../i18n/useWords';

@@ -5,7 +5,7 @@ import { useController, type FieldError } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { fieldErrorText } from '../../components/form/useSchemaForm';
 import { ProductImage } from '../../components/product/ProductImage';
-import { SpokenBanner } from '../../components/product/SpokenBanner';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Button } from '../../components/ui/Button';
 import { FieldMessage } from '../../components/ui/FieldFrame';
 import { IconButton } from '../../components/ui/IconButton';

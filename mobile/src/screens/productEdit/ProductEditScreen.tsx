@@ -2,7 +2,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { staffProductsApi } from '../../api/staffProducts';
 import { Loaded } from '../../components/Loaded';
-import { useTwoColumns } from '../../components/product/TwoColumns';
+import { useTwoColumns } from '../../components/ui/TwoColumns';
 import { Screen } from '../../components/Screen';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';

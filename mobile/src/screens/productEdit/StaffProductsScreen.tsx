@@ -9,8 +9,8 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../navigation/routes';
 import { useLayout } from '../../theme/layout';
-import { SearchBox } from '../catalogue/SearchBox';
-import { useSettled } from '../catalogue/useSettled';
+import { SearchBox } from '../../components/product/SearchBox';
+import { useSettled } from '../../components/useSettled';
 import { ShelfCard } from './ShelfCard';
 
 const TYPING_PAUSE_MS = 250;

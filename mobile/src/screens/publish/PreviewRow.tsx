@@ -1,16 +1,16 @@
 import { percentChange } from '@gold-shop/core/decimal';
-import { isDelayed } from '@gold-shop/core/freshness';
 import { ITEMS, pricePlaces, SIDES, type ItemId, type Side } from '@gold-shop/core/items';
 import type { PlannedPrice } from '@gold-shop/core/publishPlan';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServerClock } from '../../api/serverClock';
+import { useAge } from '../../components/notice/useAge';
 import { Icon } from '../../components/ui/Icon';
 import { Change, Tag } from '../../components/ui/Marks';
 import { Column, Row } from '../../components/ui/Stack';
 import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { spokenAs } from '../../platform/spokenAs';
 import { SPACE } from '../../theme/metrics';
 import type { PublishForm } from './usePublishForm';
 
@@ -69,7 +69,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
   const applies: Record<keyof typeof TAG_MOODS, unknown> = {
     manual: after?.source === 'manual',
     ageing: plan.desk.overrides[id]?.ageing,
-    late: useServerClock((now) => after !== undefined && isDelayed(after.updatedAt, now)),
+    late: useAge(after?.updatedAt).late,
     largeMove: plan.concerns.some((concern) => concern.kind === 'large_move' && concern.itemId === id),
     faulty: (form.attempted || !open) && form.hasProblemIn(id),
   };
@@ -90,7 +90,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
   ];
 
   return (
-    <Touch aria-label={spoken.join(', ')} aria-expanded={open} onPress={onPress} style={styles.row}>
+    <Touch {...spokenAs(spoken.join(', '))} aria-expanded={open} onPress={onPress} style={styles.row}>
       <Row wrap gap="xs" align="flex-start" justify="flex-end">
         <Column style={styles.name}>
           <Row gap="xs">

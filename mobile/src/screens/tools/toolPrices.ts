@@ -1,7 +1,6 @@
 import type { PriceItem } from '@gold-shop/core/api/prices';
-import { isDelayed } from '@gold-shop/core/freshness';
 import type { ItemId } from '@gold-shop/core/items';
-import { serverNow, useServerClock } from '../../api/serverClock';
+import { useAge } from '../../components/notice/useAge';
 import { useWords } from '../../i18n/useWords';
 import { useAppSelector } from '../../store/hooks';
 import { useFreshness, usePrice } from '../../store/priceHooks';
@@ -13,11 +12,11 @@ export function usePriceList(): PriceItem[] {
 
 /** What the banner does not say: that this one item has no price, or an old one among live ones. */
 export function usePriceWarning(itemId: ItemId): string | undefined {
-  const { t, format } = useWords();
+  const { t } = useWords();
   const price = usePrice(itemId);
   const othersLive = useFreshness() === 'live';
-  const late = useServerClock((now) => price !== undefined && isDelayed(price.updatedAt, now));
+  const { moment, late } = useAge(price?.updatedAt);
   if (!price) return t('tools.noPrice');
   if (!late || !othersLive) return undefined;
-  return t('tools.latePrice', { moment: format.moment(price.updatedAt, serverNow()) });
+  return t('tools.latePrice', { moment });
 }

@@ -12,7 +12,7 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { mmText, rangeText, sizeText, stockText } from '../../../components/product/productWords';
-import { SpokenBanner } from '../../../components/product/SpokenBanner';
+import { SpokenBanner } from '../../../components/ui/SpokenBanner';
 import { Button } from '../../../components/ui/Button';
 import { Panel } from '../../../components/ui/Panel';
 import { Tag } from '../../../components/ui/Marks';

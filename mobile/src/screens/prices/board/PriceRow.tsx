@@ -14,7 +14,7 @@ import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 import { Flash } from '../Flash';
 import { QuoteLine, useColumns } from '../QuoteLine';
-import { useAge } from '../useAge';
+import { useAge } from '../../../components/notice/useAge';
 
 function Stamp({ moment, late }: ReturnType<typeof useAge>): ReactElement {
   const { t } = useWords();

@@ -4,7 +4,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { useFreshness, usePrice, useShopFacts } from '../../../store/priceHooks';
-import { useAge } from '../useAge';
+import { useAge } from '../../../components/notice/useAge';
 import { useBoardState } from '../useBoardState';
 
 /** Whose prices these are, and how fresh. */

@@ -9,7 +9,7 @@ import { useLayout } from '../../../theme/layout';
 import { TYPE } from '../../../theme/metrics';
 import { BigFigure } from '../BigFigure';
 import type { Listing, LiveQuote } from '../listing';
-import { useAge } from '../useAge';
+import { useAge } from '../../../components/notice/useAge';
 import { useBoardState } from '../useBoardState';
 
 const CHANGE_PILL_WIDTH = 92;

@@ -1,9 +1,9 @@
 import type { AddressFields } from '@gold-shop/core/api/addresses';
 import { displayPhone } from '@gold-shop/core/phone';
 import type { ReactElement } from 'react';
-import { postalLines } from '../../components/order/orderText';
-import { Column } from '../../components/ui/Stack';
-import { Txt } from '../../components/ui/Txt';
+import { postalLines } from './orderText';
+import { Column } from '../ui/Stack';
+import { Txt } from '../ui/Txt';
 
 export function AddressText({ address }: { address: AddressFields }): ReactElement {
   return (

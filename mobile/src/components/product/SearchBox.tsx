@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { Icon } from '../../components/ui/Icon';
-import { IconButton } from '../../components/ui/IconButton';
-import { Row } from '../../components/ui/Stack';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';

@@ -1,6 +1,6 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { announce } from '../../platform/feedback';
-import { Banner } from '../ui/Marks';
+import { Banner } from './Marks';
 
 /** A banner that a phone's screen reader speaks as it appears or changes. */
 export function SpokenBanner(props: ComponentProps<typeof Banner>): ReactElement {
