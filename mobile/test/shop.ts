@@ -53,10 +53,9 @@ export async function openShop(settings = {}) {
       phone.elapsedMs += ms;
     },
     ...Object.fromEntries(
-      ['setTime', 'runJobs', 'mailTo', 'codeFor', 'pay', 'reachBank', 'ledger'].map((name) => [
-        name,
-        ask(name),
-      ]),
+      ['setTime', 'runJobs', 'mailTo', 'codeFor', 'pay', 'reachBank', 'refundInPanel', 'ledger'].map(
+        (name) => [name, ask(name)],
+      ),
     ),
   };
 }

@@ -29,6 +29,8 @@ const COMMANDS = {
   codeFor: ({ shop }, email) => shop.mailbox.codeFor(email),
   pay: async (_worker, order, outcome) => (await pay(order, outcome)).url,
   reachBank: async (_worker, order) => (await reachBank(order)).page.url,
+  refundInPanel: ({ bank }, order, kurus) =>
+    Object.assign(bank.ledger.get(order.id), { state: 'refunded', kurus }),
   ledger: ({ bank }) => [...bank.ledger.values()],
 };
 

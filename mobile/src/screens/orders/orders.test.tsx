@@ -69,6 +69,20 @@ test('an order paid while staff were confirming its cancellation is left paid', 
   expect(await buyer.get(`/orders/${order.id}`)).toMatchObject({ status: 'paid', refund: 'none' });
 });
 
+test("staff close a refund that they made in parts in the bank's panel", async () => {
+  const { shop, buyer, place } = await shopWithBuyer();
+  const order = await place();
+  await shop.pay(order);
+  await shop.refundInPanel(order, 10_000);
+  await shop.staff.patch(`/staff/orders/${order.id}`, { status: 'cancelled' });
+  await launchApp({ at: `staff/orders/${order.id}`, user: shop.staff });
+  await press("I refunded it in the bank's panel");
+  expect((await buyer.get(`/orders/${order.id}`)).refund).toBe('due');
+  await press('Yes, all of it');
+  await screen.findAllByText('Refunded');
+  expect((await buyer.get(`/orders/${order.id}`)).refund).toBe('done');
+});
+
 test('on a tablet, another order takes the pane only after a question about typed text', async () => {
   const { shop, place } = await shopWithBuyer();
   const replaced = await place();
