@@ -1,7 +1,7 @@
 import type { FieldProblem } from './api/problems';
 import type { Concern, PriceDesk, PublishRequest, References } from './api/publishing';
-import { fitsPlaces, movedMoreThan, percentChange } from './decimal';
-import { ITEM_IDS, pricePlaces, SIDES, type ItemId } from './items';
+import { movedMoreThan, percentChange } from './decimal';
+import { ITEM_IDS, SIDES, type ItemId } from './items';
 import { derivePrice, referenceProduct, SERIES, seriesUsedBy, type Series } from './pricing';
 import {
   implausibleRatios,
@@ -128,14 +128,6 @@ function requestProblems(desk: DeskState, request: PublishRequest, nowMs: number
     if (asOf < latestAsOf(desk.references)) problems.push({ field, problem: 'time_out_of_order' });
     // Phones and the database disagree about dates this early, and no source sends one on purpose.
     else if (asOf < 0) problems.push({ field, problem: 'invalid' });
-  }
-  for (const id of ITEM_IDS) {
-    const [override, limit] = [request.overrides?.[id], pricePlaces(id)];
-    for (const side of SIDES) {
-      if (override && !fitsPlaces(override[side], limit)) {
-        problems.push({ field: `overrides.${id}.${side}`, problem: 'too_many_decimals', limit });
-      }
-    }
   }
   return problems;
 }

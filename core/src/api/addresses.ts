@@ -30,5 +30,5 @@ export const addressSnapshotSchema = z.object({
   postcode: z.string(),
 });
 
-export const addressSchema = addressSnapshotSchema.extend({ id: idField });
+export const addressSchema = addressSnapshotSchema.extend({ id: idField, userId: idField });
 export type Address = z.infer<typeof addressSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fitsPlaces } from '../decimal';
+import { roundTo } from '../decimal';
 import { CURRENCIES, currenciesOf, ITEM_IDS, pricePlaces, SIDES } from '../items';
 import { idField, instantField } from './fields';
 import { failsAs } from './problems';
@@ -24,10 +24,10 @@ export const alarmInputSchema = condition
     (alarm) => currenciesOf(alarm.itemId).includes(alarm.currency),
     failsAs('currency_not_quoted', 'currency'),
   )
-  .superRefine(({ itemId, target }, context) => {
-    const limit = pricePlaces(itemId);
-    if (fitsPlaces(target, limit)) return;
-    context.addIssue({ code: 'custom', message: 'too_many_decimals', path: ['target'], params: { limit } });
+  .overwrite((alarm) => ({ ...alarm, target: roundTo(alarm.target, pricePlaces(alarm.itemId)) }))
+  .refine(({ target }) => target > 0, {
+    ...failsAs('not_positive', 'target'),
+    when: ({ issues }) => issues.length === 0,
   });
 export type AlarmInput = z.input<typeof alarmInputSchema>;
 

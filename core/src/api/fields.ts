@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fitsPlaces } from '../decimal';
+import { roundTo } from '../decimal';
 import { failsAs } from './problems';
 
 export const idField = z.uuid();
@@ -23,11 +23,9 @@ export function lineField(max: number): z.ZodString {
   return textField(max).refine((text) => !/[\r\n]/.test(text), failsAs('invalid'));
 }
 
+/** Rounds, because a script's arithmetic gives figures such as 300.29999999999995. */
 export function decimalField(places: number): z.ZodNumber {
-  return z.number().refine((value) => fitsPlaces(value, places), {
-    ...failsAs('too_many_decimals'),
-    params: { limit: places },
-  });
+  return z.number().overwrite((value) => roundTo(value, places));
 }
 
 export function listOf<Item extends z.ZodType>(item: Item): z.ZodObject<{ items: z.ZodArray<Item> }> {

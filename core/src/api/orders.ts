@@ -65,6 +65,7 @@ export type OrderEvent = z.infer<typeof orderEvent>;
 export const orderSchema = z.object({
   id: idField,
   number: z.int().describe('The short number people quote'),
+  userId: idField.nullable().describe('null once the account is deleted'),
   status,
   endReason: endReason.nullable().describe('Why it failed or was cancelled'),
   refund: z.enum(['none', 'due', 'done']),
@@ -119,8 +120,8 @@ export type StaffOrderPage = z.infer<typeof staffOrderPageSchema>;
 export const orderStepSchema = z
   .object({
     status,
-    carrier: lineField(60).optional(),
-    trackingNo: lineField(60).optional(),
+    carrier: lineField(60).nullish(),
+    trackingNo: lineField(60).nullish(),
     reviewed: z.boolean().optional().describe('Staff checked a flagged payment with the bank'),
   })
   .refine((step) => step.status !== 'shipped' || Boolean(step.carrier), failsAs('required', 'carrier'))

@@ -88,6 +88,7 @@ function classify(issue: z.core.$ZodIssue): Omit<FieldProblem, 'field'> {
   }
 }
 
-export function describeProblem({ field, problem, limit }: FieldProblem): string {
-  return `${field || 'The request'} ${PROBLEM_TEXTS[problem].replace('{limit}', String(limit))}`;
+export function describeProblem({ field, problem, limit }: FieldProblem, expected?: string): string {
+  const text = expected ? `must be ${expected}` : PROBLEM_TEXTS[problem].replace('{limit}', String(limit));
+  return `${field || 'The request'} ${text}`;
 }

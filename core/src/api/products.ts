@@ -4,7 +4,7 @@ import { decimalField, idField, lineField } from './fields';
 import { failsAs } from './problems';
 
 const category = z.enum(CATEGORIES);
-const grams = decimalField(3).positive().max(10_000);
+const grams = decimalField(4).positive().max(10_000);
 const stock = z.int().min(0).max(1_000_000);
 export const diameterField = decimalField(1).min(DIAMETER_MM.min).max(DIAMETER_MM.max);
 

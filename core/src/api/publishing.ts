@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { CURRENCIES, ITEM_IDS, SIDES } from '../items';
+import { roundTo } from '../decimal';
+import { CURRENCIES, ITEM_IDS, pricePlaces, SIDES } from '../items';
 import { SERIES } from '../pricing';
-import { decimalField, instantField, lineField } from './fields';
+import { instantField, lineField } from './fields';
 import { priceBoardSchema } from './prices';
 import { failsAs } from './problems';
 
@@ -9,8 +10,8 @@ const MAX_CONCERNS = 100;
 
 const itemId = z.enum(ITEM_IDS);
 export const referenceField = z.number().positive().max(1_000_000);
-const marginPct = decimalField(4).min(-50).max(100);
-const overridePrice = decimalField(4).positive().max(1_000_000_000);
+const marginPct = z.number().min(-50).max(100);
+const overridePrice = z.number().positive().max(1_000_000_000);
 
 // Strict, because a misspelt `asOf` would let an old tick pass as new.
 export const referencesSchema = z.strictObject({
@@ -55,6 +56,14 @@ export const publishRequestSchema = z.strictObject({
   margins: z.partialRecord(itemId, marginSchema).optional(),
   overrides: z
     .partialRecord(itemId, overrideSchema.nullable())
+    .overwrite((overrides) => {
+      for (const id of ITEM_IDS) {
+        const [override, places] = [overrides[id], pricePlaces(id)];
+        if (override)
+          overrides[id] = { buy: roundTo(override.buy, places), sell: roundTo(override.sell, places) };
+      }
+      return overrides;
+    })
     .optional()
     .describe('null clears an override; sending it again reconfirms it'),
   confirm: z.boolean().optional().describe('Accepts whatever needs confirmation'),

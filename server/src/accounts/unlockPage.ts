@@ -31,7 +31,7 @@ export function unlockUrl(publicUrl: string, key: string, language: Language): s
 
 function sendPage(reply: FastifyReply, language: Language, state: 'ask' | 'done' | 'expired'): FastifyReply {
   const words = WORDING[language];
-  const form = `<form method="post" enctype="text/plain"><button>${words.button}</button></form>`;
+  const form = `<form method="post"><button>${words.button}</button></form>`;
   return reply
     .type('text/html; charset=utf-8')
     .header(

@@ -18,6 +18,7 @@ test('an address is saved as people type it', async ({ shop }) => {
     expect(saved).toEqual({
       ...ADDRESS,
       id: saved.id,
+      userId: user.userId,
       phone: '+905320000000',
       city: 'Şanlıurfa',
       postcode: '',

@@ -75,7 +75,7 @@ test.for([
   [{ target: 0 }, 'target', 'not_positive'],
   [{ target: -5 }, 'target', 'not_positive'],
   [{ target: '3000' }, 'target', 'not_a_number'],
-  [{ target: 3000.001 }, 'target', 'too_many_decimals'],
+  [{ target: 0.001 }, 'target', 'not_positive'],
   [{ currency: 'USD' }, 'currency', 'currency_not_quoted'],
   [{ itemId: 'platinum' }, 'itemId', 'unknown'],
 ])('%j is refused on saving and on editing', async ([change, field, problem], { user }) => {

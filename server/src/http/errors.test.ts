@@ -4,6 +4,7 @@ import { json } from 'node:stream/consumers';
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { test } from '../../test/fixtures';
+import { REFERENCES } from '../../test/shop';
 
 const shape = (code) => ({ code, message: expect.stringMatching(/\w/) });
 
@@ -42,6 +43,20 @@ test.for(['text/plain', 'application/x-www-form-urlencoded'])(
     expect([reply.status, reply.body.message]).toEqual([400, expect.stringContaining('application/json')]);
   },
 );
+
+test('a refusal says what the field takes', async ({ shop: { staff } }) => {
+  const publish = (change) => staff.post('/staff/prices', { references: { ...REFERENCES, ...change } });
+  for (const [call, message] of [
+    [staff.get('/prices/gram/history?range=2W'), 'range must be one of: 1W, 1M, 3M, 1Y.'],
+    [staff.get('/products/1'), 'id must be a UUID.'],
+    [staff.post('/alarms'), 'The request must be a JSON object.'],
+    [staff.post('/auth/verify', { code: 123456 }), 'email is required; code must be a string.'],
+    [publish({ xagUsd: null }), 'references.xagUsd must be a number.'],
+    [publish({ asOf: '2026-12-30T09:30:00' }), 'references.asOf must be a time with its zone'],
+  ]) {
+    expect((await call).body.message).toContain(message);
+  }
+});
 
 test('an unknown route or method is a 404 in the error shape', async ({ shop }) => {
   for (const reply of [await shop.visitor.get('/nowhere'), await shop.visitor.delete('/prices')]) {

@@ -2,7 +2,7 @@
 // renaming or dropping one fails a test. Adding more is free.
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
-import { ADDRESS, test } from '../../test/ordering';
+import { addProduct, ADDRESS, pendingOrder, test } from '../../test/ordering';
 import { pay } from '../../test/payer';
 import { REFERENCES } from '../../test/shop';
 import { signInByMail } from '../../test/signIn';
@@ -141,4 +141,38 @@ test('store details keep their shape', async ({ shop: { visitor, staff } }) => {
   await ok(staff.patch('/staff/store', details));
   await gives(visitor.get('/store'), details);
   await gives(visitor.get('/prices'), { notice: { tr: details.disclaimer, en: details.disclaimerEn } });
+});
+
+test("figures straight from a script's arithmetic are taken", async ({ shop: { staff, publish } }) => {
+  const { items } = await publish({
+    margins: { gremse: { buyPct: 0.1 + 0.2, sellPct: 2.123449 } },
+    overrides: { gram: { buy: 2900.1 + 0.2, sell: 2999.005 }, usd: { buy: 35.00004, sell: 35.12345 } },
+  });
+  expect(Object.fromEntries(items.map((item) => [item.id, item]))).toMatchObject({
+    gremse: { sell: Number(((2600 / 31.1035) * 35 * 17.54 * 0.916 * 1.02123449).toFixed(2)) },
+    gram: { buy: 2900.3, sell: 2999.01 },
+    usd: { buy: 35, sell: 35.1235 },
+  });
+  const alarm = await ok(
+    staff.post('/alarms', { itemId: 'gram', side: 'sell', direction: 'above', target: 2999.01 * 1.01 }),
+  );
+  expect(alarm.target).toBe(3029);
+  await gives(staff.patch(`/alarms/${alarm.id}`, { target: 3100.125 }), { target: 3100.13 });
+  expect(await addProduct(staff, { grams: 31.1035, laborFeeTry: 100.1 * 3 })).toMatchObject({
+    grams: 31.1035,
+    laborFeeTry: 300.3,
+  });
+});
+
+test('orders and addresses name their user, and an order can be sent back with a new status', async ({
+  shop,
+}) => {
+  const { buyer, order } = await pendingOrder(shop);
+  await pay(order);
+  const { userId } = buyer;
+  await gives(buyer.get('/addresses'), { items: [{ userId }] });
+  await gives(shop.staff.patch(`/staff/orders/${order.id}`, { ...order, status: 'preparing' }), {
+    userId,
+    status: 'preparing',
+  });
 });

@@ -17,11 +17,30 @@ const MAX_FIELDS_REPORTED = 20;
 
 export function invalidInput(...problems: FieldProblem[]): Refusal {
   const fields = problems.slice(0, MAX_FIELDS_REPORTED);
-  return new Refusal('invalid_input', `${fields.map(describeProblem).join('; ')}.`, { fields });
+  return new Refusal('invalid_input', `${fields.map((field) => describeProblem(field)).join('; ')}.`, {
+    fields,
+  });
+}
+
+const FORMATS: Record<string, string> = {
+  uuid: 'a UUID',
+  datetime: 'a time with its zone, such as 2026-12-30T09:30:00Z',
+};
+
+/** What a script should have sent, for the mistakes that the app's forms cannot make. */
+function expectationOf(issue: z.core.$ZodIssue): string | undefined {
+  if (issue.code === 'invalid_value') return `one of: ${issue.values.join(', ')}`;
+  if (issue.code === 'invalid_format') return FORMATS[issue.format];
+  if (issue.code !== 'invalid_type' || issue.expected === 'int') return undefined;
+  if (issue.path.length > 0 && issue.message.endsWith('undefined')) return undefined;
+  if (issue.expected === 'array') return 'a list';
+  return ['object', 'record'].includes(issue.expected) ? 'a JSON object' : `a ${issue.expected}`;
 }
 
 export function invalidBySchema(error: z.ZodError): Refusal {
-  return invalidInput(...error.issues.slice(0, MAX_FIELDS_REPORTED).map(problemOf));
+  const issues = error.issues.slice(0, MAX_FIELDS_REPORTED);
+  const sentences = issues.map((issue) => describeProblem(problemOf(issue), expectationOf(issue)));
+  return new Refusal('invalid_input', `${sentences.join('; ')}.`, { fields: issues.map(problemOf) });
 }
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {

@@ -11,7 +11,11 @@ export function staffChange(
 ): OrderChange {
   const moves = status !== order.status;
   if (moves && !STAFF_STEPS[order.status].includes(status)) {
-    throw new Refusal('step_not_allowed', `An order that is ${order.status} cannot become ${status}.`);
+    const allowed = STAFF_STEPS[order.status].join(', ') || 'none';
+    throw new Refusal(
+      'step_not_allowed',
+      `An order that is ${order.status} cannot become ${status}. Next steps: ${allowed}.`,
+    );
   }
   if (status === 'cancelled') {
     if (!moves) return {};
