@@ -23,6 +23,7 @@ export default defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     extends: [imports.flatConfigs.typescript],
+    settings: { 'import/ignore': ['node_modules'] },
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   {

@@ -7,7 +7,7 @@ interface Threshold {
   target: number;
 }
 
-export interface Distance {
+interface Distance {
   /** Target minus price: positive while the price has to rise. */
   amount: number;
   percent: number;

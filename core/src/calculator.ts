@@ -11,7 +11,7 @@ export interface CalcRow {
   qty: number | null;
 }
 
-export type SideAmounts = Record<Side, number>;
+type SideAmounts = Record<Side, number>;
 type Prices = readonly Pick<PriceItem, 'id' | Side>[];
 
 /** Undefined for a row that is blank, outside the limits or without a price. */

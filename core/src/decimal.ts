@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-export type Amount = Big | number;
+type Amount = Big | number;
 
 /** The one rounding step of a calculation: half up, from decimals to the plain number the API carries. */
 export function roundTo(value: Amount, places: number): number {

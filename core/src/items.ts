@@ -17,7 +17,7 @@ export const ITEM_IDS = [
 export type ItemId = (typeof ITEM_IDS)[number];
 
 export const ITEM_GROUPS = ['gold', 'coin', 'fx_metal'] as const;
-export type ItemGroup = (typeof ITEM_GROUPS)[number];
+type ItemGroup = (typeof ITEM_GROUPS)[number];
 
 export const CURRENCIES = ['TRY', 'USD'] as const;
 export type Currency = (typeof CURRENCIES)[number];

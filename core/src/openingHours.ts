@@ -5,7 +5,7 @@ export type Weekday = (typeof WEEKDAYS)[number];
 
 export type OpeningHours = Partial<Record<Weekday, { open: string; close: string } | null>>;
 
-export type OpeningState =
+type OpeningState =
   { open: true; closesAt: string } | { open: false; opensAt: string; weekday: Weekday; inDays: number };
 
 export function weekdayOf(day: string): Weekday {

@@ -24,7 +24,7 @@ export interface PublishDraft {
   renewSilver?: boolean;
 }
 
-export interface DraftReading {
+interface DraftReading {
   /** The parts of the draft that are valid. */
   request: PublishRequest;
   problems: FieldProblem[];

@@ -8,7 +8,7 @@ export const SIZE_STEP_MM = 2;
 
 const LAST_FEW = 3;
 
-export type DiameterReading =
+type DiameterReading =
   | { mm: number; problem?: undefined }
   | { mm?: undefined; problem: 'required' | 'not_a_number' | 'too_many_decimals' | 'out_of_range' };
 
@@ -36,7 +36,7 @@ export function shopSize(mm: number, language: Language = 'tr'): string {
     .replace('.', DECIMAL_MARK[language]);
 }
 
-export type SizeRange =
+type SizeRange =
   | { diameters: number[]; problem?: undefined }
   | { diameters?: undefined; problem: 'out_of_range' | 'bad_step' | 'too_many' };
 
@@ -54,7 +54,7 @@ export function expandSizeRange(fromMm: number, toMm: number, stepMm: number = S
   };
 }
 
-export type StockLevel = 'in_stock' | 'last_few' | 'sold_out';
+type StockLevel = 'in_stock' | 'last_few' | 'sold_out';
 
 export function stockLevel(available: number): StockLevel {
   if (available <= 0) return 'sold_out';

@@ -3,7 +3,7 @@ import { App } from '../App';
 import { phone, saveSlice } from './phone';
 
 /** Leaves the phone as it is after `user` has signed in. */
-export async function rememberUser({ token, userId, email, role }) {
+async function rememberUser({ token, userId, email, role }) {
   phone.keychain.set('session-token', token);
   await saveSlice('session', { user: { userId, email, role } });
 }

@@ -90,7 +90,7 @@ export const staffOrderSchema = orderSchema.extend({
 });
 export type StaffOrder = z.infer<typeof staffOrderSchema>;
 
-export const orderQuerySchema = z.object({
+const orderQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(20),
   before: z.coerce
     .number()

@@ -6,7 +6,7 @@ import { failsAs } from './problems';
 const category = z.enum(CATEGORIES);
 const grams = decimalField(4).positive().max(10_000);
 const stock = z.int().min(0).max(1_000_000);
-export const diameterField = decimalField(1).min(DIAMETER_MM.min).max(DIAMETER_MM.max);
+const diameterField = decimalField(1).min(DIAMETER_MM.min).max(DIAMETER_MM.max);
 
 const productSize = z.object({
   id: idField,

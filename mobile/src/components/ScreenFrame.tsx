@@ -34,7 +34,7 @@ export interface FrameProps {
 }
 
 /** What a scroller needs to stand in the frame. */
-export interface FrameParts {
+interface FrameParts {
   header: ReactElement;
   /** For everything that scrolls below the header. */
   pageStyle: ViewStyle;

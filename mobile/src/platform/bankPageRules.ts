@@ -1,7 +1,7 @@
 import { PAYMENT_RESULT_PATH, PHONE_APP_ROOT } from '@gold-shop/core/payment';
 
 /** What becomes of an address that the bank's page wants to open. */
-export type Passage = { to: 'view' | 'result' | 'nowhere' } | { to: 'system'; url: string };
+type Passage = { to: 'view' | 'result' | 'nowhere' } | { to: 'system'; url: string };
 
 const NOWHERE: Passage = { to: 'nowhere' };
 const NOT_AN_APP = ['http', 'about', 'file', 'javascript', 'data', 'blob', 'content', 'intent'];
