@@ -1,7 +1,7 @@
 import type { FieldProblem } from './api/problems';
 import type { Concern, PriceDesk, PublishRequest, References } from './api/publishing';
 import { movedMoreThan, percentChange } from './decimal';
-import { ITEM_IDS, SIDES, type ItemId } from './items';
+import { ITEM_IDS, type ItemId } from './items';
 import { derivePrice, referenceProduct, SERIES, seriesUsedBy, type Series } from './pricing';
 import {
   implausibleRatios,

@@ -173,8 +173,8 @@ export const orders = {
     },
     refundNotes: {
       due: [
-        'Banka iadeyi henüz onaylamadı. Onaylanana kadar kendiliğinden yeniden denenir.',
-        'The bank has not confirmed the refund yet. It is retried until it does.',
+        'Banka iadeyi henüz onaylamadı. Kendiliğinden yeniden denenir. Bir kısmını banka panelinden iade ettiyseniz kalanını da oradan iade edin.',
+        "The bank has not confirmed the refund yet, so it is being retried. If you refunded a part in the bank's panel, return the rest there too.",
       ],
       done: [
         'Banka, tutarın müşterinin kartına iadesini onayladı.',

@@ -59,7 +59,7 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
       <Panel>
         <FormText control={control} name="name" label={t('productEdit.fields.name')} autoCapitalize="words" />
         <FieldPair>
-          {number('grams', 3, t('productEdit.gramUnit'))}
+          {number('grams', 4, t('productEdit.gramUnit'))}
           {number('laborFeeTry', 2, '₺')}
         </FieldPair>
         <Column gap="xs">

@@ -57,7 +57,7 @@ function SizeRow({ form: { control }, index, mm, held = 0, onRemove }: SizeRowPr
               name={`sizes.${index}.grams`}
               label={t('productEdit.fields.grams')}
               spokenLabel={t('productEdit.sizes.gramsOf', { size })}
-              places={3}
+              places={4}
               suffix={t('productEdit.gramUnit')}
             />
           </FieldPair>
