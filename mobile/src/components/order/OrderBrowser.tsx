@@ -32,7 +32,7 @@ interface OrderBrowserProps {
   /** Where the window is too narrow for a detail pane. */
   onOpen(orderId: string): void;
   renderPane(orderId: string): ReactElement;
-  /** Asked before the pane gives way to another order. */
+  /** Set while the pane holds typed text, and asked before it gives way to another order. */
   mayLeavePane?(): Promise<boolean>;
 }
 
@@ -87,7 +87,8 @@ export function OrderBrowser({ query, ...props }: OrderBrowserProps): ReactEleme
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
     />
   );
-  if (!wide || (pages && !paneId)) return list;
+  // A pane with typed text stays when the tablet is turned.
+  if ((!wide && !props.mayLeavePane) || (pages && !paneId)) return list;
   const detail = paneId ? props.renderPane(paneId) : <Screen pane title={t('orders.order')} />;
   return <Panes list={list} detail={detail} />;
 }

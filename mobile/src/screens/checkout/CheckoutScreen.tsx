@@ -21,7 +21,7 @@ import { useAppSelector } from '../../store/hooks';
 import { AddressChoice } from './AddressChoice';
 import { useCheckoutRestored } from './attempts';
 import { Countdown, hasExpired } from './Countdown';
-import { LegalLinks } from '../../components/order/LegalLinks';
+import { LegalLinks } from '../../components/store/LegalLinks';
 import { RefusalBanner } from './RefusalBanner';
 import { RenewalSheet } from './RenewalSheet';
 import { UnfinishedPayment } from './UnfinishedPayment';
@@ -110,7 +110,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
         </Section>
       )}
       <Loaded query={store} skeleton={null}>
-        {(texts) => <LegalLinks texts={texts} />}
+        {(texts) => <LegalLinks heading={t('checkout.legal.heading')} texts={texts} />}
       </Loaded>
       {quote && oldTotal !== undefined && (
         <RenewalSheet quote={quote} oldTotal={oldTotal} onClose={closeRenewal}>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { launchApp, press, type } from '../../../test/app';
 import { resizeWindow } from '../../../test/phone';
@@ -91,6 +91,7 @@ test('on a tablet, another order takes the pane only after a question about type
   await launchApp({ at: 'staff/orders', user: shop.staff });
   await press('Start preparing');
   await type('Tracking number', '123');
+  for (const width of [744, 1180]) act(() => resizeWindow(width, 820));
   await press(`Order #${replaced.number}`);
   await press('Cancel');
   expect(await screen.findByLabelText('Tracking number')).toHaveDisplayValue('123');

@@ -4,7 +4,6 @@ import { istanbulDay } from '@gold-shop/core/istanbul';
 import { dialUrl, mapSearchUrl } from '@gold-shop/core/links';
 import { WEEKDAYS, weekdayOf, type OpeningHours } from '@gold-shop/core/openingHours';
 import { displayPhone } from '@gold-shop/core/phone';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { useServerClock } from '../../api/serverClock';
@@ -91,27 +90,6 @@ export function WeekHours({ hours }: { hours: OpeningHours }): ReactNode {
             </Row>
           );
         })}
-      </Ledger>
-    </Section>
-  );
-}
-
-export function LegalLinks({ info }: { info: StoreInfo }): ReactNode {
-  const { t } = useWords();
-  const navigation = useNavigation();
-  const entered = (['saleTerms', 'privacyNotice'] as const).filter((kind) => info[kind]);
-  if (entered.length === 0) return null;
-  return (
-    <Section eyebrow={t('store.legal')}>
-      <Ledger>
-        {entered.map((kind) => (
-          <LinkRow
-            key={kind}
-            icon="document-text-outline"
-            label={t(`store.fields.${kind}`)}
-            onPress={() => navigation.navigate('LegalText', { kind })}
-          />
-        ))}
       </Ledger>
     </Section>
   );

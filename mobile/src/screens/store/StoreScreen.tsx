@@ -3,11 +3,12 @@ import { useCallback, type ReactElement } from 'react';
 import { storeInfoApi } from '../../api/storeInfo';
 import { Loaded } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
+import { LegalLinks } from '../../components/store/LegalLinks';
 import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { useLayout } from '../../theme/layout';
 import { AccountLinks } from './AccountLinks';
-import { ContactDetails, hasContact, hasHours, LegalLinks, WeekHours } from './StoreDetails';
+import { ContactDetails, hasContact, hasHours, WeekHours } from './StoreDetails';
 import { Settings } from './Settings';
 import { StoreBand } from './StoreBand';
 
@@ -35,7 +36,7 @@ export function StoreScreen(): ReactElement {
     <>
       <Settings />
       <AccountLinks />
-      {info && <LegalLinks info={info} />}
+      {info && <LegalLinks heading={t('store.legal')} texts={info} />}
     </>
   );
 

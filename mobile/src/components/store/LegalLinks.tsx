@@ -12,13 +12,21 @@ const DOCUMENTS = [
 ] as const;
 
 /** Links to the legal texts that staff have entered; with `orderId`, as it was sold under them. */
-export function LegalLinks({ texts, orderId }: { texts: OrderTerms; orderId?: string }): ReactNode {
+export function LegalLinks({
+  heading,
+  texts,
+  orderId,
+}: {
+  heading: string;
+  texts: OrderTerms;
+  orderId?: string;
+}): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const entered = DOCUMENTS.filter(([kind]) => texts[kind]);
   if (entered.length === 0) return null;
   return (
-    <Section eyebrow={t(orderId ? 'orders.terms.title' : 'checkout.legal.heading')}>
+    <Section eyebrow={heading}>
       <Ledger>
         {entered.map(([kind, icon]) => (
           <LinkRow
