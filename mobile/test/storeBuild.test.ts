@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
-import { devNull } from 'node:os';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Platform } from 'react-native';
 
@@ -36,7 +37,11 @@ test('the native project asks only for the permissions in use, and keeps its dat
 });
 
 test.each(['', 'http://localhost:3000'])('a release build with the address "%s" is refused', (address) => {
-  const args = ['export:embed', '--platform', Platform.OS, '--dev', 'false', '--bundle-output', devNull];
+  // Expo deletes whatever is at the output's path before it starts.
+  const folder = mkdtempSync(join(tmpdir(), 'gold-shop-'));
+  const output = join(folder, 'bundle.js');
+  const args = ['export:embed', '--platform', Platform.OS, '--dev', 'false', '--bundle-output', output];
   const { status, stderr } = expo(args, { EXPO_PUBLIC_API_URL: address });
+  rmSync(folder, { recursive: true });
   expect([status, stderr]).toEqual([1, expect.stringContaining('EXPO_PUBLIC_API_URL must be')]);
 });
