@@ -27,7 +27,7 @@ interface Ordering {
 
 // A repeated request returns the order of the first one, with the address that was chosen then.
 const isPayableTo = (order: Order, address: Address): boolean =>
-  order.paymentUrl !== null && shallowEqual({ ...order.addressSnapshot, id: address.id }, address);
+  order.paymentUrl !== null && shallowEqual({ ...address, ...order.addressSnapshot }, address);
 
 /** Locks a total for these lines and orders it. The total never changes without the customer being asked. */
 export function useOrdering(lines: QuoteRequest['lines'], isBlocked: boolean): Ordering {
