@@ -80,7 +80,9 @@ export function createListing(): Listing {
     const key = [audience, query.category, query.size, query.q].join('|');
     const known = remembered.get(key);
     if (known) return known;
-    const candidates = query.q ? (names ??= indexNames(ordered))(wordsOf(query)) : ordered;
+    const candidates = query.q
+      ? (names ??= indexNames(ordered, newestFirst)).candidatesFor(wordsOf(query))
+      : ordered;
     const entries = candidates.filter(filterFor(audience, query));
     remembered.set(key, entries);
     return entries;
@@ -92,7 +94,7 @@ export function createListing(): Listing {
       let filtersChanged = false;
       for (const entry of records.map(toEntry)) {
         const known = byId.get(entry.record.id);
-        if (known?.searchText !== entry.searchText) names = undefined;
+        const isNewName = known?.searchText !== entry.searchText;
         filtersChanged ||= !known || !filtersAlike(known, entry);
         // Updated in place, so most sales leave the remembered results valid.
         if (known) Object.assign(known, entry);
@@ -100,6 +102,7 @@ export function createListing(): Listing {
           byId.set(entry.record.id, entry);
           ordered.push(entry);
         }
+        if (isNewName) names?.add(known ?? entry);
       }
       if (ordered.length > countBefore) ordered.sort(newestFirst);
       if (!filtersChanged) return;
