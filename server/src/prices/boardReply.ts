@@ -31,7 +31,7 @@ function prepare(board: PriceBoard): PreparedBoard {
   const tag = `"${createHash('sha256').update(bytes).digest('base64url').slice(0, 22)}"`;
   // no-store: after a 304, a cache may hand back the stored reply's clock, and old prices would look live.
   // The ETag is for clients that keep the board themselves.
-  const shared = { etag: `W/${tag}`, 'cache-control': 'no-store', vary: 'accept-encoding' };
+  const shared = { etag: `W/${tag}`, 'cache-control': 'no-store' };
   const withBody = (body: Buffer, extra?: OutgoingHttpHeaders): Variant => ({
     status: 200,
     body,
