@@ -61,7 +61,7 @@ test('a cancelled order shows its refund as due, then done, to staff and custome
   expect((await buyer.read(order)).status).toBe('paid');
   await press(desk, 'Cancel the order');
   await press(desk, 'Yes, cancel it');
-  await see(desk, 'The bank has not confirmed the refund yet.');
+  await see(desk, 'The bank has not confirmed the refund yet, so it is being retried.');
   await press(desk, 'Refund due', 'radio');
   await card(desk, order).waitFor();
   const page = await open({ at: 'orders', user: buyer, size: 'tablet' });
