@@ -1,17 +1,9 @@
-import type { Currency, ItemId, Side } from '@gold-shop/core/items';
+import type { PriceMove } from '@gold-shop/core/publishConcerns';
 import { sql, type SQL } from 'drizzle-orm';
 import { selectRows, type Queryable } from '../db/database';
 import { takeTurn } from '../db/locks';
 import type { Transaction } from '../runtime/changes';
 import { PUSH_CHANNELS } from './channels';
-
-interface PriceMove {
-  itemId: ItemId;
-  currency: Currency;
-  side: Side;
-  previous: number;
-  current: number;
-}
 
 /** Firing locks many alarms in no set order, so whoever else changes several at once waits here first. */
 export function takeFiringTurn(tx: Queryable): Promise<void> {

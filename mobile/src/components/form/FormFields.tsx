@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
 import { useWords } from '../../i18n/useWords';
 import { NumberField, type NumberFieldProps } from '../ui/NumberField';
 import { TextField, type TextFieldProps } from '../ui/TextField';
@@ -10,16 +16,19 @@ interface Binding<Values extends FieldValues, Output> {
   name: Path<Values>;
 }
 
+function useBoundField<Values extends FieldValues, Output>(
+  binding: Binding<Values, Output>,
+): ControllerRenderProps<Values> & { error: string | undefined } {
+  const { field, fieldState } = useController(binding);
+  return { ...field, error: fieldErrorText(useWords(), fieldState.error) };
+}
+
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: Binding<Values, Output> & TextFieldProps): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  const error = fieldErrorText(useWords(), fieldState.error);
+  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
   return (
     <TextField
       {...props}
@@ -38,11 +47,7 @@ export function FormNumber<Values extends FieldValues, Output>({
   name,
   ...props
 }: Binding<Values, Output> & Omit<NumberFieldProps, 'value' | 'onChange'>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  const error = fieldErrorText(useWords(), fieldState.error);
+  const { ref, value, onChange, onBlur, error } = useBoundField({ control, name });
   return (
     <NumberField
       {...props}
