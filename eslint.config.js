@@ -12,6 +12,19 @@ const node = {
   fetch: 'readonly',
 };
 
+/** In each list, a folder may import only the folders before it. */
+const LAYERS = {
+  'core/src': 'common accounts prices shop alarms tools catalogue orders api',
+  'server/src':
+    'db runtime http mail spreadsheet gateway shopInfo alarms prices history catalogue addresses orders accounts live monitoring feed openapi demo backup commands',
+  'mobile/src': 'theme i18n platform api store components providers push session screens navigation',
+};
+
+const layerZones = Object.entries(LAYERS).flatMap(([root, names]) => {
+  const folders = names.split(' ').map((name) => `${root}/${name}`);
+  return folders.slice(0, -1).map((target, index) => ({ target, from: folders.slice(index + 1) }));
+});
+
 export default defineConfig([
   { ignores: ['**/dist/**', '**/.expo/**', 'data*/**'] },
   {
@@ -35,6 +48,7 @@ export default defineConfig([
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layerZones }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -1,4 +1,4 @@
-import { ITEM_IDS } from '@gold-shop/core/items';
+import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { expect } from 'vitest';
 import { ABOVE_3000, alarmMailsTo, publishGramSell } from '../server/test/alarms';
 import { clientFor, ok } from '../server/test/client';

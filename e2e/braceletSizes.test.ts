@@ -7,20 +7,20 @@ test('a size goes from staff, through the guide, onto a paid order that no later
   shop,
   open,
 }) => {
-  const desk = await open({ at: 'staff/products', user: shop.staff, size: 'landscape' });
-  await press(desk, 'New product');
-  await type(desk, 'Name', 'Ajda Bilezik');
-  await type(desk, 'Weight', '10');
-  await type(desk, 'Labour fee', '500');
-  await press(desk, 'Range', 'radio');
-  await type(desk, 'First size', '5,8');
-  await see(desk, '= 58 mm');
-  await type(desk, 'Last size', '68');
-  await type(desk, 'Pieces of each', '2');
-  await press(desk, 'Add the sizes');
-  await type(desk, 'Weight, 62 mm', '11');
-  await press(desk, 'Save');
-  await see(desk, 'Stock 12');
+  const pricing = await open({ at: 'staff/products', user: shop.staff, size: 'landscape' });
+  await press(pricing, 'New product');
+  await type(pricing, 'Name', 'Ajda Bilezik');
+  await type(pricing, 'Weight', '10');
+  await type(pricing, 'Labour fee', '500');
+  await press(pricing, 'Range', 'radio');
+  await type(pricing, 'First size', '5,8');
+  await see(pricing, '= 58 mm');
+  await type(pricing, 'Last size', '68');
+  await type(pricing, 'Pieces of each', '2');
+  await press(pricing, 'Add the sizes');
+  await type(pricing, 'Weight, 62 mm', '11');
+  await press(pricing, 'Save');
+  await see(pricing, 'Stock 12');
 
   const page = await open({ at: 'catalogue', user: await shop.buyer() });
   await press(page, /^Ajda Bilezik/);
@@ -38,15 +38,15 @@ test('a size goes from staff, through the guide, onto a paid order that no later
   await press(page, 'Approve the payment');
   await see(page, 'Payment received');
 
-  await leaveAndReturn(desk);
-  await press(desk, /^Ajda Bilezik.*Stock 11/);
-  expect(await control(desk, 'Stock, 62 mm', 'textbox').inputValue()).toBe('1');
-  await type(desk, 'Name', 'Yeni Bilezik');
-  await press(desk, '18 carat', 'radio');
-  await press(desk, 'Remove 62 mm');
-  await press(desk, 'Save');
-  await press(desk, /^Yeni Bilezik.*Stock 10/);
-  await see(desk, 'Retired; earlier orders still show it.');
+  await leaveAndReturn(pricing);
+  await press(pricing, /^Ajda Bilezik.*Stock 11/);
+  expect(await control(pricing, 'Stock, 62 mm', 'textbox').inputValue()).toBe('1');
+  await type(pricing, 'Name', 'Yeni Bilezik');
+  await press(pricing, '18 carat', 'radio');
+  await press(pricing, 'Remove 62 mm');
+  await press(pricing, 'Save');
+  await press(pricing, /^Yeni Bilezik.*Stock 10/);
+  await see(pricing, 'Retired; earlier orders still show it.');
   const [{ sizes }] = (await ok(shop.visitor.get('/products'))).items;
   expect(sizes.map(({ innerDiameterMm, grams }) => [innerDiameterMm, grams])).toEqual(
     [58, 60, 64, 66, 68].map((mm) => [mm, null]),

@@ -1,4 +1,4 @@
-import { formatterFor } from '@gold-shop/core/format';
+import { formatterFor } from '@gold-shop/core/common/format';
 import { expect } from 'vitest';
 import { ok } from '../server/test/client';
 import { addBracelet, lineOf } from '../server/test/ordering';

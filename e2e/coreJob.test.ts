@@ -48,7 +48,7 @@ test('from live prices through an alarm to a paid order', async ({ shop, open })
 
   // 3,014.99 × 20 g × 0.916 + 1,500 for labour.
   expect((await ok(buyer.get('/orders'))).items).toMatchObject([{ status: 'paid', total: 56_735 }]);
-  expect(await shop.shelf(bracelet)).toEqual({ stock: 2, held: 0 });
+  expect(await shop.stockOf(bracelet)).toEqual({ stock: 2, held: 0 });
 
   await press(page, 'Back');
   await press(page, 'Store', 'tab');

@@ -1,4 +1,4 @@
-import { BUILT_IN_NOTICE } from '@gold-shop/core/notice';
+import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import { expect } from 'vitest';
 import { addBracelet, addProduct, lineOf, MINUTE } from '../server/test/ordering';
 import { control, gone, leaveAndReturn, see, shown } from './support/actions';

@@ -17,22 +17,22 @@ test('acceptance check 9: shipping without a tracking number is rejected; with b
   await pay(order);
   await ok(shop.staff.patch('/staff/store', { saleTerms: 'Later terms.' }));
 
-  const desk = await open({ at: 'staff/orders', user: shop.staff });
-  await card(desk, order).click();
-  await see(desk, '62 mm (6.2)');
-  expect(await control(desk, 'Mark as shipped').count()).toBe(0);
-  await press(desk, 'Start preparing');
-  await press(desk, 'Aras Kargo', 'radio');
-  await press(desk, 'Mark as shipped');
-  await see(desk, 'This is required');
+  const pricing = await open({ at: 'staff/orders', user: shop.staff });
+  await card(pricing, order).click();
+  await see(pricing, '62 mm (6.2)');
+  expect(await control(pricing, 'Mark as shipped').count()).toBe(0);
+  await press(pricing, 'Start preparing');
+  await press(pricing, 'Aras Kargo', 'radio');
+  await press(pricing, 'Mark as shipped');
+  await see(pricing, 'This is required');
   expect((await buyer.read(order)).status).toBe('preparing');
 
-  await type(desk, 'Tracking number', 'AR 123456');
-  await press(desk, 'Mark as shipped');
-  await see(desk, 'Mark as delivered');
-  expect(await control(desk, 'Cancel the order').count()).toBe(0);
-  await press(desk, 'Back');
-  await card(desk, order).getByText('Shipped').waitFor();
+  await type(pricing, 'Tracking number', 'AR 123456');
+  await press(pricing, 'Mark as shipped');
+  await see(pricing, 'Mark as delivered');
+  expect(await control(pricing, 'Cancel the order').count()).toBe(0);
+  await press(pricing, 'Back');
+  await card(pricing, order).getByText('Shipped').waitFor();
 
   const page = await open({ at: 'orders', user: buyer });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -55,25 +55,25 @@ test('a cancelled order shows its refund as due, then done, to staff and custome
   const { buyer, order } = await pendingOrder(shop);
   await pay(order);
   shop.bank.quirks.refusesReversals = true;
-  const desk = await open({ at: 'staff/orders', user: shop.staff, size: 'landscape' });
-  await press(desk, 'Cancel the order');
-  await press(desk, 'Keep the order');
+  const pricing = await open({ at: 'staff/orders', user: shop.staff, size: 'landscape' });
+  await press(pricing, 'Cancel the order');
+  await press(pricing, 'Keep the order');
   expect((await buyer.read(order)).status).toBe('paid');
-  await press(desk, 'Cancel the order');
-  await press(desk, 'Yes, cancel it');
-  await see(desk, 'The bank has not confirmed the refund yet, so it is being retried.');
-  await press(desk, 'Refund due', 'radio');
-  await card(desk, order).waitFor();
+  await press(pricing, 'Cancel the order');
+  await press(pricing, 'Yes, cancel it');
+  await see(pricing, 'The bank has not confirmed the refund yet, so it is being retried.');
+  await press(pricing, 'Refund due', 'radio');
+  await card(pricing, order).waitFor();
   const page = await open({ at: 'orders', user: buyer, size: 'tablet' });
   await see(page, 'Everything charged is being returned');
 
   shop.bank.quirks.refusesReversals = false;
   await shop.wait(MINUTE);
-  for (const viewer of [desk, page]) {
+  for (const viewer of [pricing, page]) {
     await leaveAndReturn(viewer);
     await see(viewer, 'The bank has confirmed the refund');
   }
-  await see(desk, 'No orders have this status.');
+  await see(pricing, 'No orders have this status.');
 });
 
 test('a flagged payment ships only after staff have checked it', async ({ shop, open }) => {
@@ -83,16 +83,16 @@ test('a flagged payment ships only after staff have checked it', async ({ shop, 
   await ok(buyer.post(`/orders/${order.id}/check`, {}));
   await ok(shop.step(order, 'preparing'));
 
-  const desk = await open({ at: `staff/orders/${order.id}`, user: shop.staff });
-  await type(desk, 'Carrier', 'Courier');
-  await type(desk, 'Tracking number', '77');
-  await press(desk, 'Mark as shipped');
-  await see(desk, 'Check this payment with the bank first.');
-  await press(desk, 'I checked with the bank');
-  await press(desk, 'Yes, it may ship');
-  await gone(desk, 'I checked with the bank');
-  await press(desk, 'Mark as shipped');
-  await see(desk, 'Mark as delivered');
+  const pricing = await open({ at: `staff/orders/${order.id}`, user: shop.staff });
+  await type(pricing, 'Carrier', 'Courier');
+  await type(pricing, 'Tracking number', '77');
+  await press(pricing, 'Mark as shipped');
+  await see(pricing, 'Check this payment with the bank first.');
+  await press(pricing, 'I checked with the bank');
+  await press(pricing, 'Yes, it may ship');
+  await gone(pricing, 'I checked with the bank');
+  await press(pricing, 'Mark as shipped');
+  await see(pricing, 'Mark as delivered');
   expect(await buyer.read(order)).toMatchObject({ status: 'shipped', trackingNo: '77' });
 });
 

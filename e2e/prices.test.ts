@@ -1,4 +1,4 @@
-import { addDays, istanbulDay } from '@gold-shop/core/istanbul';
+import { addDays, istanbulDay } from '@gold-shop/core/common/istanbul';
 import { expect } from 'vitest';
 import { ok } from '../server/test/client';
 import { leaveAndReturn, press, see, shown } from './support/actions';

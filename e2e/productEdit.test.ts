@@ -1,4 +1,4 @@
-import { IMAGE_MAX_BYTES } from '@gold-shop/core/catalogue';
+import { IMAGE_MAX_BYTES } from '@gold-shop/core/catalogue/catalogue';
 import sharp from 'sharp';
 import { expect } from 'vitest';
 import { ok } from '../server/test/client';

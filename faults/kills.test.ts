@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test, vi } from 'vitest';
 import { openDatabase } from '../server/src/db/open';
-import { orders } from '../server/src/db/schema/orders';
 import { products } from '../server/src/db/schema/catalogue';
+import { orders } from '../server/src/db/schema/orders';
 import { publishes } from '../server/src/db/schema/prices';
 import { ok } from '../server/test/client';
 import { onPostgres } from '../server/test/database';

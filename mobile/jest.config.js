@@ -15,6 +15,7 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
   roots: ['<rootDir>/src', '<rootDir>/test'],
+  testPathIgnorePatterns: ['\\.unit\\.test\\.ts$'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED.join('|')})`,

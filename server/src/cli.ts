@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import type { BackupFlags } from './commands/backup';
 import type { DemoFlags } from './commands/demo';
-import { StartupError } from './runtime/startupError';
+import { StartupError } from './startupError';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 

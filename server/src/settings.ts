@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
-import { emailField } from '@gold-shop/core/api/accounts';
+import { emailField } from '@gold-shop/core/accounts/schemas';
 import { z } from 'zod';
-import { StartupError } from './runtime/startupError';
+import { StartupError } from './startupError';
 
 export interface GatewaySettings {
   url: string;

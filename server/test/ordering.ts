@@ -69,7 +69,7 @@ function withOrdering(shop, bank) {
       asBuyer(await shop.signedIn(email), address),
     step: (order, status, fields = {}) =>
       shop.staff.patch(`/staff/orders/${order.id}`, { status, ...fields }),
-    async shelf(product) {
+    async stockOf(product) {
       const { stock, held } = await ok(shop.staff.get(`/staff/products/${product.id}`));
       return { stock, held };
     },

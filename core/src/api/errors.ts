@@ -1,5 +1,5 @@
-import type { Concern } from './publishing';
-import type { FieldProblem } from './problems';
+import type { FieldProblem } from '../common/problems';
+import type { Concern } from '../prices/publishSchemas';
 
 /** Every refusal, with its HTTP status. The app translates by code. */
 export const ERROR_STATUS = {
@@ -46,6 +46,9 @@ export const ERROR_STATUS = {
   refund_not_at_bank: 409,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
+
+/** A request can also get no reply at all. */
+export type FailureCode = ErrorCode | 'offline' | 'timeout';
 
 export interface ErrorDetails {
   /** `invalid_input`: each refused field. */

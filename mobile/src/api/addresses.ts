@@ -1,4 +1,4 @@
-import type { Address, AddressFields } from '@gold-shop/core/api/addresses';
+import type { Address, AddressFields } from '@gold-shop/core/orders/addressSchemas';
 import { itemsOf, shopApi } from './shopApi';
 
 export const addressesApi = shopApi.injectEndpoints({

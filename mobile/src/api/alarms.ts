@@ -1,4 +1,4 @@
-import type { Alarm, AlarmChange, AlarmInput, DeviceTokenInput } from '@gold-shop/core/api/alarms';
+import type { Alarm, AlarmChange, AlarmInput, DeviceTokenInput } from '@gold-shop/core/alarms/schemas';
 import { itemsOf, shopApi } from './shopApi';
 
 export const alarmsApi = shopApi.injectEndpoints({

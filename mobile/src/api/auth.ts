@@ -5,7 +5,7 @@ import type {
   ProfileChange,
   SignIn,
   VerifyRequest,
-} from '@gold-shop/core/api/accounts';
+} from '@gold-shop/core/accounts/schemas';
 import { shopApi } from './shopApi';
 
 export const authApi = shopApi.injectEndpoints({

@@ -1,4 +1,4 @@
-import type { Order, OrderPage, OrderRequest, Quote, QuoteRequest } from '@gold-shop/core/api/orders';
+import type { Order, OrderPage, OrderRequest, Quote, QuoteRequest } from '@gold-shop/core/orders/schemas';
 import { shopApi } from './shopApi';
 
 export const checkoutApi = shopApi.injectEndpoints({

@@ -1,9 +1,9 @@
-import type { ErrorCode, ErrorDetails } from '@gold-shop/core/api/errors';
+import type { ErrorDetails, FailureCode } from '@gold-shop/core/api/errors';
 import { isAxiosError } from 'axios';
 
 /** The one shape of a failed request: the server's refusal, or no answer at all. */
 export interface Failure extends ErrorDetails {
-  code: ErrorCode | 'offline' | 'timeout';
+  code: FailureCode;
 }
 
 const hasCode = (value: unknown): value is Failure =>

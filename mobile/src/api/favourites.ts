@@ -1,4 +1,4 @@
-import type { Product } from '@gold-shop/core/api/products';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { itemsOf, shopApi } from './shopApi';
 
 export const favouritesApi = shopApi.injectEndpoints({

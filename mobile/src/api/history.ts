@@ -1,6 +1,6 @@
-import type { DailyClose } from '@gold-shop/core/api/prices';
-import type { HistoryRange } from '@gold-shop/core/historyRanges';
-import type { Currency, ItemId } from '@gold-shop/core/items';
+import type { HistoryRange } from '@gold-shop/core/prices/historyRanges';
+import type { Currency, ItemId } from '@gold-shop/core/prices/items';
+import type { DailyClose } from '@gold-shop/core/prices/schemas';
 import { itemsOf, shopApi } from './shopApi';
 
 interface HistoryRequest {

@@ -1,4 +1,4 @@
-import type { Order, OrderPage, OrderTerms } from '@gold-shop/core/api/orders';
+import type { Order, OrderPage, OrderTerms } from '@gold-shop/core/orders/schemas';
 import { shopApi } from './shopApi';
 
 export const ORDER_PAGING = {

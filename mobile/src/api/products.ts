@@ -1,4 +1,4 @@
-import type { Product, ProductPage, ProductQuery } from '@gold-shop/core/api/products';
+import type { Product, ProductPage, ProductQuery } from '@gold-shop/core/catalogue/schemas';
 import { itemsOf, pagedByOffset, shopApi } from './shopApi';
 
 export type CatalogueFilter = Pick<ProductQuery, 'category' | 'q' | 'size'>;

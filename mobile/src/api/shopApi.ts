@@ -1,8 +1,8 @@
 import { createApi, type BaseQueryFn, type InfiniteQueryConfigOptions } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import { sessionExpired, type SessionState } from '../store/session';
 import { toFailure, type Failure } from './failure';
 import { httpClient } from './httpClient';
+import { sessionExpired } from './sessionExpired';
 import { sessionToken } from './sessionToken';
 
 type Call = string | (AxiosRequestConfig & { url: string });
@@ -11,7 +11,7 @@ const PUBLIC_PATH = /^\/(prices|products|product-sizes|store|demo|auth\/(code|ve
 
 const callShop: BaseQueryFn<Call, unknown, Failure> = async (call, { dispatch, getState }) => {
   const request = typeof call === 'string' ? { url: call } : call;
-  const userNow = (): SessionState['user'] => (getState() as { session: SessionState }).session.user;
+  const userNow = (): object | null => (getState() as { session: { user: object | null } }).session.user;
   const user = PUBLIC_PATH.test(request.url) ? null : userNow();
   try {
     // A keychain that cannot be read throws here: the call fails, and the user stays signed in.
@@ -34,13 +34,13 @@ export const PRIVATE_TAGS = [
   'Orders',
   'StaffProducts',
   'StaffOrders',
-  'PriceDesk',
+  'Pricing',
 ] as const;
 
 /** Each resource adds its endpoints in a file of its own. */
 export const shopApi = createApi({
   baseQuery: callShop,
-  tagTypes: [...PRIVATE_TAGS, 'Products', 'History', 'Store', 'Demo'],
+  tagTypes: [...PRIVATE_TAGS, 'Products', 'History', 'ShopInfo', 'Demo'],
   // Cached data is drawn at once, and checked whenever a screen opens or the app returns.
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,

@@ -1,4 +1,4 @@
-import type { OrderStep, StaffOrder, StaffOrderPage, StaffOrderQuery } from '@gold-shop/core/api/orders';
+import type { OrderStep, StaffOrder, StaffOrderPage, StaffOrderQuery } from '@gold-shop/core/orders/schemas';
 import { FOLLOW_ORDERS, ORDER_PAGING } from './orders';
 import { shopApi } from './shopApi';
 

@@ -4,7 +4,7 @@ import type {
   StaffProduct,
   StaffProductPage,
   UploadedImage,
-} from '@gold-shop/core/api/products';
+} from '@gold-shop/core/catalogue/schemas';
 import { pagedByOffset, shopApi } from './shopApi';
 
 const PRODUCTS_PER_PAGE = 30;

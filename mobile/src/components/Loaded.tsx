@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { failureText } from '../i18n/failureText';
 import { useWords } from '../i18n/useWords';
+import { failureText } from './failureText';
 import { Button } from './ui/Button';
 import { LedgerBones } from './ui/Skeleton';
 import { SpokenBanner } from './ui/SpokenBanner';

@@ -1,7 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useWords } from '../i18n/useWords';
 import { openOutside } from '../platform/links';
-import { usePrompts } from '../providers/Prompts';
+import { usePrompts } from './Prompts';
 
 interface DeviceActions {
   copy(text: string): void;

@@ -1,4 +1,4 @@
-import type { Language } from '@gold-shop/core/language';
+import type { Language } from '@gold-shop/core/common/language';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -15,8 +15,8 @@ import { prices } from './texts/prices';
 import { problems } from './texts/problems';
 import { productEdit } from './texts/productEdit';
 import { publish } from './texts/publish';
+import { shop } from './texts/shop';
 import { signIn } from './texts/signIn';
-import { store } from './texts/store';
 import { tools } from './texts/tools';
 
 const TEXTS = {
@@ -33,7 +33,7 @@ const TEXTS = {
   checkout,
   orders,
   tools,
-  store,
+  shop,
   account,
 };
 

@@ -1,5 +1,5 @@
-import { formatterFor, type Formatter } from '@gold-shop/core/format';
-import type { Language } from '@gold-shop/core/language';
+import { formatterFor, type Formatter } from '@gold-shop/core/common/format';
+import type { Language } from '@gold-shop/core/common/language';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { i18n } from './i18n';

@@ -3,13 +3,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWords } from '../i18n/useWords';
 import { AlarmListener } from '../push/AlarmListener';
+import type { StackRoutes } from '../routes';
 import { PendingOrderWatcher } from '../screens/checkout/PendingOrderWatcher';
 import { SessionKeeper } from '../session/SessionKeeper';
 import { useShopFacts } from '../store/priceHooks';
 import { usePalette } from '../theme/PaletteContext';
-import { laterScreen } from './laterScreen';
+import { lazyScreen } from './lazyScreen';
 import { linking, PUSHED_ROUTES } from './linking';
-import type { StackRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -34,7 +34,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {PUSHED_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} component={laterScreen(name)} />
+          <Stack.Screen key={name} name={name} component={lazyScreen(name)} />
         ))}
       </Stack.Navigator>
       {/* These navigate by themselves, so they wait for the navigator. */}

@@ -6,10 +6,10 @@ import { Icon } from '../components/ui/Icon';
 import { Touch } from '../components/ui/Touch';
 import { Txt } from '../components/ui/Txt';
 import { useWords } from '../i18n/useWords';
+import type { TabRoutes } from '../routes';
 import { RADIUS, SPACE } from '../theme/metrics';
 import { usePalette } from '../theme/PaletteContext';
 import { bandPalette } from '../theme/palettes';
-import type { TabRoutes } from './routes';
 
 const ICONS = {
   Prices: 'trending-up',

@@ -1,7 +1,7 @@
-import { ITEM_IDS, type ItemId } from '@gold-shop/core/items';
+import { ITEM_IDS, type ItemId } from '@gold-shop/core/prices/items';
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
-import type { PushedRoute, StackRoutes } from './routes';
+import type { PushedRoute, StackRoutes } from '../routes';
 
 // A link is typed by anyone; what it names ends up in API paths.
 const itemId = (text: string): ItemId => ITEM_IDS.find((id) => id === text) ?? 'gram';
@@ -39,7 +39,7 @@ const PUSHED_PATHS = {
   ProductEdit: { path: 'staff/products/edit', parse },
   StaffOrders: 'staff/orders',
   StaffOrder: { path: 'staff/orders/:orderId', parse },
-  StoreEdit: 'staff/store',
+  ShopEdit: 'staff/store',
 } satisfies Required<Omit<PathConfigMap<StackRoutes>, 'Tabs'>>;
 
 export const PUSHED_ROUTES = Object.keys(PUSHED_PATHS) as PushedRoute[];

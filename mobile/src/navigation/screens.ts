@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { PushedRoute, RouteProps } from '../routes';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlarmEditScreen } from '../screens/alarms/AlarmEditScreen';
 import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
@@ -21,14 +22,13 @@ import { ProductEditScreen } from '../screens/productEdit/ProductEditScreen';
 import { StaffProductsScreen } from '../screens/productEdit/StaffProductsScreen';
 import { HistoryImportScreen } from '../screens/publish/HistoryImportScreen';
 import { PricePublishScreen } from '../screens/publish/PricePublishScreen';
+import { ShopScreen } from '../screens/shop/ShopScreen';
+import { ShopEditScreen } from '../screens/shopEdit/ShopEditScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
-import { StoreScreen } from '../screens/store/StoreScreen';
-import { StoreEditScreen } from '../screens/storeEdit/StoreEditScreen';
 import { HoldingEditScreen } from '../screens/tools/HoldingEditScreen';
 import { ToolsScreen } from '../screens/tools/ToolsScreen';
 import { guarded } from '../session/guarded';
-import type { PushedRoute, RouteProps } from './routes';
 
 const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   SignIn: SignInScreen,
@@ -55,14 +55,14 @@ const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   ProductEdit: guarded('staff', ProductEditScreen),
   StaffOrders: guarded('staff', StaffOrdersScreen),
   StaffOrder: guarded('staff', StaffOrderScreen),
-  StoreEdit: guarded('staff', StoreEditScreen),
+  ShopEdit: guarded('staff', ShopEditScreen),
 };
 
-const TABS = { Catalogue: CatalogueScreen, Tools: ToolsScreen, Store: StoreScreen };
+const TABS = { Catalogue: CatalogueScreen, Tools: ToolsScreen, Store: ShopScreen };
 
 /** Every screen but Prices, which the app opens on. */
-export type LaterRoute = PushedRoute | keyof typeof TABS;
+export type LazyRoute = PushedRoute | keyof typeof TABS;
 
-export function screenOf(name: LaterRoute): ComponentType {
+export function screenOf(name: LazyRoute): ComponentType {
   return { ...PUSHED, ...TABS }[name] as ComponentType;
 }

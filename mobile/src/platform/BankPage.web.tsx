@@ -1,4 +1,4 @@
-import { FROM_WEB_APP } from '@gold-shop/core/payment';
+import { FROM_WEB_APP } from '@gold-shop/core/orders/payment';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { BankPageProps } from './BankPage';

@@ -1,5 +1,5 @@
-import type { Profile } from '@gold-shop/core/api/accounts';
-import type { Language } from '@gold-shop/core/language';
+import type { Profile } from '@gold-shop/core/accounts/schemas';
+import type { Language } from '@gold-shop/core/common/language';
 import { Appearance } from 'react-native';
 
 export interface SystemLook {

@@ -1,4 +1,4 @@
-import { PAYMENT_RESULT_PATH, PHONE_APP_ROOT } from '@gold-shop/core/payment';
+import { PAYMENT_RESULT_PATH, PHONE_APP_ROOT } from '@gold-shop/core/orders/payment';
 
 /** What becomes of an address that the bank's page wants to open. */
 type Passage = { to: 'view' | 'result' | 'nowhere' } | { to: 'system'; url: string };

@@ -1,10 +1,10 @@
-import { CURRENCIES, ITEM_IDS } from '@gold-shop/core/items';
+import { CURRENCIES, ITEM_IDS } from '@gold-shop/core/prices/items';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '../i18n/i18n';
-import type { Notifier, PriceLink } from '../push/types';
+import type { Notifier, PriceLink } from './notifierTypes';
 
 const CHANNEL_ID = 'price-alarms';
 const ASKED_KEY = 'notification-permission-asked';

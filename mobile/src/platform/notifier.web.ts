@@ -1,4 +1,4 @@
-import type { Notifier, PriceLink } from '../push/types';
+import type { Notifier, PriceLink } from './notifierTypes';
 
 const PERMISSIONS = { granted: 'granted', default: 'unasked', denied: 'blocked' } as const;
 const isSupported = window.isSecureContext && 'Notification' in window;

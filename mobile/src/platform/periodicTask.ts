@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import type { PeriodicTask } from '../push/types';
+import type { PeriodicTask } from './notifierTypes';
 
 const TASK_NAME = 'alarm-inbox';
 // The shortest that Android allows. iOS takes it as a hint.

@@ -1,4 +1,4 @@
-import type { PeriodicTask } from '../push/types';
+import type { PeriodicTask } from './notifierTypes';
 
 // Browsers run a hidden tab's timers about once a minute, and a closed tab's never.
 const INTERVAL_MS = 60_000;

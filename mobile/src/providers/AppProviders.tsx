@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { PromptsProvider } from '../components/Prompts';
 import { KeyboardRoot } from '../platform/keyboard';
 import type { AppStore } from '../store/createAppStore';
 import { CrashBoundary } from './CrashBoundary';
 import { LaunchGate } from './LaunchGate';
 import { LookProvider } from './LookProvider';
 import { PricePoller } from './PricePoller';
-import { PromptsProvider } from './Prompts';
 
 export function AppProviders({ store, children }: PropsWithChildren<{ store: AppStore }>): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { assumeClockOffset } from '../api/serverClock';
 import { shopApi } from '../api/shopApi';
+import { useForeground } from '../platform/useForeground';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { refreshPrices } from '../store/prices';
-import { useForeground } from './useForeground';
 
 const REFRESH_MS = 15_000;
 

@@ -1,15 +1,15 @@
-import { alarmNotice } from '@gold-shop/core/alarmText';
+import { alarmNotice } from '@gold-shop/core/alarms/alarmText';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactNode } from 'react';
 import { serverNow } from '../api/serverClock';
 import { shopApi } from '../api/shopApi';
+import { usePrompts } from '../components/Prompts';
 import { useWords } from '../i18n/useWords';
 import { notifier } from '../platform/notifier';
-import { usePrompts } from '../providers/Prompts';
-import { useForeground } from '../providers/useForeground';
+import type { PriceLink } from '../platform/notifierTypes';
+import { useForeground } from '../platform/useForeground';
 import { useAppDispatch, useAppSelector, useRestored, useUser } from '../store/hooks';
 import { pushChannel } from './pushChannel';
-import type { PriceLink } from './types';
 import { useInboxDrain } from './useInboxDrain';
 
 /** Lives as long as one session. */

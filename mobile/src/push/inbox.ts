@@ -1,12 +1,12 @@
-import { alarmNotice } from '@gold-shop/core/alarmText';
-import type { AlarmMessage } from '@gold-shop/core/api/alarms';
-import type { Language } from '@gold-shop/core/language';
+import { alarmNotice } from '@gold-shop/core/alarms/alarmText';
+import type { AlarmMessage } from '@gold-shop/core/alarms/schemas';
+import type { Language } from '@gold-shop/core/common/language';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { httpClient } from '../api/httpClient';
 import { serverNow } from '../api/serverClock';
 import { notifier } from '../platform/notifier';
 import { deviceToken } from './deviceToken';
-import { inTurn } from './turns';
+import { withInboxLock } from './inboxLock';
 import type { MessageListener } from './types';
 
 // The ids already shown. The server repeats a message until an acknowledgement gets through.
@@ -60,7 +60,7 @@ async function tell(waiting: AlarmMessage[], language: Language, signal: AbortSi
 
 /** Shows each waiting alarm once, then acknowledges it. */
 export function drainInbox(language: Language): Promise<void> {
-  return inTurn(async (signal) => {
+  return withInboxLock(async (signal) => {
     const token = await deviceToken.read();
     if (!token) return;
     const request = { signal, headers: { Authorization: `Bearer ${token}` } };

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { notifier } from '../platform/notifier';
-import { useForeground } from '../providers/useForeground';
+import type { PushPermission } from '../platform/notifierTypes';
+import { useForeground } from '../platform/useForeground';
 import { useAppSelector } from '../store/hooks';
-import type { PushPermission } from './types';
 
 const answerListeners = new Set<() => void>();
 

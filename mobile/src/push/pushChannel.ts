@@ -2,13 +2,13 @@ import { notifier } from '../platform/notifier';
 import { periodicTask } from '../platform/periodicTask';
 import { deviceToken } from './deviceToken';
 import { onMessage } from './inbox';
-import { abortTurns, inTurn } from './turns';
+import { abortInboxWork, withInboxLock } from './inboxLock';
 import type { PushChannel } from './types';
 
 /** Push with no vendor: the device fetches its inbox and raises the notifications itself. */
 export const pushChannel: PushChannel = {
   register: () =>
-    inTurn(async () => {
+    withInboxLock(async () => {
       const token = (await deviceToken.read()) ?? (await deviceToken.create());
       // Where the system refuses background work, the open app and the e-mail still deliver.
       await periodicTask.schedule().catch(() => {});
@@ -16,8 +16,8 @@ export const pushChannel: PushChannel = {
     }).catch(() => null),
 
   unregister() {
-    abortTurns();
-    return inTurn(async () => {
+    abortInboxWork();
+    return withInboxLock(async () => {
       await Promise.allSettled([periodicTask.cancel(), notifier.dismissAll()]);
       await deviceToken.remove();
     });

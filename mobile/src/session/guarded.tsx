@@ -1,4 +1,4 @@
-import type { Role } from '@gold-shop/core/api/accounts';
+import type { Role } from '@gold-shop/core/accounts/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentType, ReactElement } from 'react';
 import { Screen } from '../components/Screen';

@@ -1,4 +1,4 @@
-import type { SignIn } from '@gold-shop/core/api/accounts';
+import type { SignIn } from '@gold-shop/core/accounts/schemas';
 import { authApi } from '../api/auth';
 import { sessionToken } from '../api/sessionToken';
 import { PRIVATE_TAGS, shopApi } from '../api/shopApi';

@@ -1,4 +1,4 @@
-import type { CalcRow } from '@gold-shop/core/calculator';
+import type { CalcRow } from '@gold-shop/core/tools/calculator';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export type KeyedCalcRow = CalcRow & { id: number };

@@ -1,5 +1,5 @@
-import { countPieces, piecesLike } from '@gold-shop/core/cartRules';
-import { MAX_CART_LINES } from '@gold-shop/core/catalogue';
+import { MAX_CART_LINES } from '@gold-shop/core/catalogue/catalogue';
+import { countPieces, piecesLike } from '@gold-shop/core/orders/cartRules';
 import * as fc from 'fast-check';
 import { addedToCart, cartSlice, purchased, removalUndone, removedFromCart, sizeChanged } from './cart';
 

@@ -1,5 +1,5 @@
-import { isSameLine, type LineKey, type Pieces } from '@gold-shop/core/cartRules';
-import { MAX_CART_LINES } from '@gold-shop/core/catalogue';
+import { MAX_CART_LINES } from '@gold-shop/core/catalogue/catalogue';
+import { isSameLine, type LineKey, type Pieces } from '@gold-shop/core/orders/cartRules';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface CartLine extends Pieces {

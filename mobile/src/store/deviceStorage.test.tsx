@@ -1,4 +1,4 @@
-import { ITEM_IDS } from '@gold-shop/core/items';
+import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createSlice } from '@reduxjs/toolkit';
 import { screen, waitFor } from '@testing-library/react-native';

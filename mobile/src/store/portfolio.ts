@@ -1,4 +1,4 @@
-import type { Holding } from '@gold-shop/core/holding';
+import type { Holding } from '@gold-shop/core/tools/holding';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const initialState: { holdings: Holding[] } = { holdings: [] };

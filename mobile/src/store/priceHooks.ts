@@ -1,6 +1,6 @@
-import type { PriceBoard, PriceItem } from '@gold-shop/core/api/prices';
-import { freshnessOf, type Freshness } from '@gold-shop/core/freshness';
-import type { ItemId } from '@gold-shop/core/items';
+import { freshnessOf, type Freshness } from '@gold-shop/core/prices/freshness';
+import type { ItemId } from '@gold-shop/core/prices/items';
+import type { PriceBoard, PriceItem } from '@gold-shop/core/prices/schemas';
 import { useServerClock } from '../api/serverClock';
 import type { RootState } from './createAppStore';
 import { useAppSelector } from './hooks';

@@ -1,4 +1,4 @@
-import type { PriceBoard } from '@gold-shop/core/api/prices';
+import type { PriceBoard } from '@gold-shop/core/prices/schemas';
 import { createAsyncThunk, createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { httpClient } from '../api/httpClient';

@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { DAY_MS } from '@gold-shop/core/istanbul';
-import type { Language } from '@gold-shop/core/language';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
+import type { Language } from '@gold-shop/core/common/language';
 import { and, desc, eq, gt, lt, lte, or, sum, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { signInCodes as codes } from '../db/schema/accounts';
 import { Refusal } from '../http/refusal';
 import { hashSecret, randomToken, sameSecret } from '../runtime/secrets';
@@ -36,7 +36,7 @@ const dayBefore = (now: Date): Date => new Date(now.getTime() - DAY_MS);
 const issuedWithin = (minutes: number, now: Date): SQL =>
   gt(codes.createdAt, new Date(now.getTime() - minutes * 60_000));
 const salted = (challenge: string, code: string): string => hashSecret(`${challenge}:${code}`);
-const takeAddressTurn = (tx: Queryable, email: string): Promise<void> => takeTurn(tx, `sign-in as ${email}`);
+const takeAddressTurn = (tx: Queryable, email: string): Promise<void> => takeLock(tx, `sign-in as ${email}`);
 
 async function isBeingGuessedAt(tx: Queryable, email: string, now: Date): Promise<boolean> {
   const [row] = await tx
@@ -51,7 +51,7 @@ export async function issueCode(
   { email, requester, language }: Claimant & { language?: Language },
   now: Date,
 ): Promise<IssuedCode> {
-  await takeTurn(tx, `codes for ${requester}`);
+  await takeLock(tx, `codes for ${requester}`);
   const recent = await tx
     .select({ email: codes.email })
     .from(codes)

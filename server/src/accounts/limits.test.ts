@@ -1,4 +1,4 @@
-import { DAY_MS } from '@gold-shop/core/istanbul';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
 import { test } from '../../test/fixtures';

@@ -6,8 +6,8 @@ import {
   signInSchema,
   verifyRequestSchema,
   type Profile,
-} from '@gold-shop/core/api/accounts';
-import { emptyReply } from '@gold-shop/core/api/fields';
+} from '@gold-shop/core/accounts/schemas';
+import { emptyReply } from '@gold-shop/core/common/fields';
 import { eq } from 'drizzle-orm';
 import { withdrawAlarmMail } from '../alarms/channels';
 import { sessions, users } from '../db/schema/accounts';

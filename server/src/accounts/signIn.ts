@@ -1,25 +1,25 @@
-import type { CodeReply, CodeRequest, SignIn, VerifyRequest } from '@gold-shop/core/api/accounts';
+import type { CodeReply, CodeRequest, SignIn, VerifyRequest } from '@gold-shop/core/accounts/schemas';
 import { sessions, users } from '../db/schema/accounts';
 import { roleOf } from '../http/access';
 import { found, invalidInput, Refusal } from '../http/refusal';
 import { mailFailureOf } from '../mail/failures';
 import { hashSecret, randomToken } from '../runtime/secrets';
 import type { Services } from '../services';
-import { codeLetter } from './codeLetter';
+import { codeEmail } from './codeEmail';
 import { issueCode, redeemCode, voidCode, voidEarlierCodes, withdrawCode } from './codes';
 import { unlockUrl } from './unlockPage';
 
 /** Never looks at accounts, so neither the reply nor its timing tells whether one exists. */
 export async function mailCode(
-  { db, transact, now, mailer, store, settings, log }: Services,
+  { db, transact, now, mailer, shopInfo, settings, log }: Services,
   request: CodeRequest & { requester: string },
 ): Promise<CodeReply> {
   const { email, language = 'tr' } = request;
-  const shopName = (await store.get()).name;
+  const shopName = (await shopInfo.get()).name;
   const issued = await transact((tx) => issueCode(tx, request, now()));
   const link = issued.unlockKey && unlockUrl(settings.publicUrl, issued.unlockKey, language);
   try {
-    await mailer.sendNow(email, codeLetter({ code: issued.code, language, shopName, unlockUrl: link }));
+    await mailer.sendNow(email, codeEmail({ code: issued.code, language, shopName, unlockUrl: link }));
   } catch (err) {
     if (mailFailureOf(err) === 'address') {
       await voidCode(db, issued);

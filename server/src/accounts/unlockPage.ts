@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@gold-shop/core/language';
+import { LANGUAGES, type Language } from '@gold-shop/core/common/language';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/api';

@@ -1,8 +1,8 @@
-import { addressInputSchema, addressSchema } from '@gold-shop/core/api/addresses';
-import { emptyReply, idParams, listOf } from '@gold-shop/core/api/fields';
+import { emptyReply, idParams, listOf } from '@gold-shop/core/common/fields';
+import { addressInputSchema, addressSchema } from '@gold-shop/core/orders/addressSchemas';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { addresses } from '../db/schema/addresses';
 import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
@@ -33,7 +33,7 @@ export function registerAddresses(app: Api, { db, transact, now }: Services): vo
     (request) =>
       transact(async (tx) => {
         const userId = callerOf(request).id;
-        await takeTurn(tx, `addresses ${userId}`);
+        await takeLock(tx, `addresses ${userId}`);
         if ((await tx.$count(addresses, ownedBy(request))) >= MAX_ADDRESSES) {
           throw new Refusal('address_limit', `You can keep ${MAX_ADDRESSES} addresses. Delete one first.`);
         }

@@ -1,4 +1,4 @@
-import { BUILT_IN_NOTICE } from '@gold-shop/core/notice';
+import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import { expect } from 'vitest';
 import { ABOVE_3000, alarmMailsTo, publishGramSell, registerDevice } from '../../test/alarms';
 import { clientFor, ok } from '../../test/client';

@@ -1,5 +1,5 @@
-import { acknowledgementSchema, alarmMessageSchema, deviceTokenSchema } from '@gold-shop/core/api/alarms';
-import { emptyReply, listOf } from '@gold-shop/core/api/fields';
+import { acknowledgementSchema, alarmMessageSchema, deviceTokenSchema } from '@gold-shop/core/alarms/schemas';
+import { emptyReply, listOf } from '@gold-shop/core/common/fields';
 import { bearerOf, callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';

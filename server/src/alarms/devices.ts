@@ -1,8 +1,8 @@
-import { MAX_INBOX_PAGE, type AlarmMessage, type DeviceTokenInput } from '@gold-shop/core/api/alarms';
-import { DAY_MS } from '@gold-shop/core/istanbul';
+import { MAX_INBOX_PAGE, type AlarmMessage, type DeviceTokenInput } from '@gold-shop/core/alarms/schemas';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
 import { and, desc, eq, gt, inArray, lte, ne } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { sessions } from '../db/schema/accounts';
 import { deviceTokens, inbox } from '../db/schema/alarms';
 import { signInFirst, type Caller } from '../http/access';
@@ -22,7 +22,7 @@ export async function bindDevice(
   now: Date,
 ): Promise<void> {
   const tokenHash = hashSecret(token);
-  await takeTurn(tx, `device ${tokenHash}`);
+  await takeLock(tx, `device ${tokenHash}`);
   await lockOwner(tx, userId);
   const [session] = await tx
     .select()

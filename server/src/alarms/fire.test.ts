@@ -1,4 +1,4 @@
-import { crosses } from '@gold-shop/core/alarmRules';
+import { crosses } from '@gold-shop/core/alarms/alarmRules';
 import { eq, sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect } from 'vitest';

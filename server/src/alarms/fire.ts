@@ -1,13 +1,13 @@
-import type { PriceMove } from '@gold-shop/core/publishConcerns';
+import type { PriceMove } from '@gold-shop/core/prices/publishConcerns';
 import { sql, type SQL } from 'drizzle-orm';
 import { selectRows, type Queryable } from '../db/database';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import type { Transaction } from '../runtime/changes';
 import { PUSH_CHANNELS } from './channels';
 
 /** Firing locks many alarms in no set order, so whoever else changes several at once waits here first. */
 export function takeFiringTurn(tx: Queryable): Promise<void> {
-  return takeTurn(tx, 'alarm firing');
+  return takeLock(tx, 'alarm firing');
 }
 
 /**

@@ -3,20 +3,20 @@ import {
   alarmInputSchema,
   alarmSchema,
   type AlarmMessage,
-} from '@gold-shop/core/api/alarms';
-import { emptyReply, idParams, listOf } from '@gold-shop/core/api/fields';
-import { callerOf } from '../http/access';
+} from '@gold-shop/core/alarms/schemas';
+import { emptyReply, idParams, listOf } from '@gold-shop/core/common/fields';
 import { ALARM_MAIL } from '../db/schema/mail';
+import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
-import { addAlarm, changeAlarm, listAlarms, removeAlarm } from './book';
 import { registerDevices } from './deviceRoutes';
-import { alarmLetter } from './letter';
+import { alarmEmail } from './email';
+import { addAlarm, changeAlarm, listAlarms, removeAlarm } from './queries';
 
 export function registerAlarms(app: Api, services: Services): void {
-  const { db, transact, now, outbox, store } = services;
+  const { db, transact, now, outbox, shopInfo } = services;
   outbox.define<AlarmMessage>(ALARM_MAIL, async (message, language) =>
-    alarmLetter(message, language, await store.get(), now()),
+    alarmEmail(message, language, await shopInfo.get(), now()),
   );
   registerDevices(app, services);
 

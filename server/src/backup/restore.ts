@@ -12,7 +12,7 @@ import { orders } from '../db/schema/orders';
 import { refuseNewerSchema } from '../db/version';
 import { copyDemoFiles, isDemoFolder } from '../demo/folder';
 import { databaseFolder } from '../paths';
-import { codeOf, StartupError } from '../runtime/startupError';
+import { codeOf, StartupError } from '../startupError';
 
 /** The gzip checksum covers every byte, so a changed or cut-off file ends here. */
 async function checkArchive(file: string): Promise<void> {

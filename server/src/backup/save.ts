@@ -9,7 +9,7 @@ import { syncPath } from '../db/durableFiles';
 import { openFolder } from '../db/embedded';
 import { copyDemoFiles } from '../demo/folder';
 import { databaseFolder } from '../paths';
-import { codeOf, StartupError } from '../runtime/startupError';
+import { codeOf, StartupError } from '../startupError';
 
 /** The file gets its name only once it is whole and on the disk. */
 async function writeArchive(folder: string, file: string): Promise<void> {

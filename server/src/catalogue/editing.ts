@@ -3,7 +3,7 @@ import {
   type NewProduct,
   type ProductChange,
   type ProductInput,
-} from '@gold-shop/core/api/products';
+} from '@gold-shop/core/catalogue/schemas';
 import { and, eq, exists, inArray, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
@@ -44,8 +44,8 @@ async function protectHeldPieces(tx: Queryable, current: ProductRecord, next: Pr
   const stockAfter = (diameter: number): number =>
     next.sizes?.find((size) => size.innerDiameterMm === diameter)?.stock ?? 0;
   const shortSizes = current.sizes.filter((size) => stockAfter(size.innerDiameterMm) < size.held);
-  const sameShelves = (next.category === 'bracelet') === (current.category === 'bracelet');
-  const wholeProduct = sameShelves ? (next.stock ?? 0) < current.held : piecesOf(current).held > 0;
+  const sameStock = (next.category === 'bracelet') === (current.category === 'bracelet');
+  const wholeProduct = sameStock ? (next.stock ?? 0) < current.held : piecesOf(current).held > 0;
   if (!wholeProduct && shortSizes.length === 0) return;
 
   const shortSizeIds = shortSizes.map((size) => size.id);

@@ -1,5 +1,5 @@
-import { emptyReply, idField, listOf } from '@gold-shop/core/api/fields';
-import { productSchema } from '@gold-shop/core/api/products';
+import { productSchema } from '@gold-shop/core/catalogue/schemas';
+import { emptyReply, idField, listOf } from '@gold-shop/core/common/fields';
 import { and, desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { favourites } from '../db/schema/catalogue';
@@ -7,11 +7,11 @@ import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import type { Services } from '../services';
-import type { OpenShowcase } from './showcase';
+import type { ReadCatalogue } from './pricedCatalogue';
 
 const params = z.object({ productId: idField });
 
-export function registerFavourites(app: Api, { db, now }: Services, openShowcase: OpenShowcase): void {
+export function registerFavourites(app: Api, { db, now }: Services, readCatalogue: ReadCatalogue): void {
   app.get(
     '/favourites',
     {
@@ -27,8 +27,8 @@ export function registerFavourites(app: Api, { db, now }: Services, openShowcase
         .from(favourites)
         .where(eq(favourites.userId, callerOf(request).id))
         .orderBy(desc(favourites.createdAt), favourites.productId);
-      const { listing, priced } = await openShowcase();
-      return { items: rows.flatMap(({ productId }) => listing.visibleProduct(productId) ?? []).map(priced) };
+      const { cache, priced } = await readCatalogue();
+      return { items: rows.flatMap(({ productId }) => cache.visibleProduct(productId) ?? []).map(priced) };
     },
   );
 
@@ -39,8 +39,8 @@ export function registerFavourites(app: Api, { db, now }: Services, openShowcase
       schema: { summary: 'Add a favourite', params, response: { 204: emptyReply } },
     },
     async (request, reply) => {
-      const { listing } = await openShowcase();
-      const { id: productId } = found(listing.visibleProduct(request.params.productId), 'product');
+      const { cache } = await readCatalogue();
+      const { id: productId } = found(cache.visibleProduct(request.params.productId), 'product');
       await db
         .insert(favourites)
         .values({ userId: callerOf(request).id, productId, createdAt: now() })

@@ -1,6 +1,6 @@
-import { idParams } from '@gold-shop/core/api/fields';
-import { uploadedImageSchema } from '@gold-shop/core/api/products';
-import { IMAGE_MAX_BYTES, thumbnailPath } from '@gold-shop/core/catalogue';
+import { IMAGE_MAX_BYTES, thumbnailPath } from '@gold-shop/core/catalogue/catalogue';
+import { uploadedImageSchema } from '@gold-shop/core/catalogue/schemas';
+import { idParams } from '@gold-shop/core/common/fields';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { encodeImage, IMAGE_TYPE } from './imageEncoding';

@@ -1,4 +1,4 @@
-import { idField } from '@gold-shop/core/api/fields';
+import { idField } from '@gold-shop/core/common/fields';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { images, products } from '../db/schema/catalogue';

@@ -1,5 +1,5 @@
-import type { Product, StaffProduct } from '@gold-shop/core/api/products';
-import { listPrice, unitPrice } from '@gold-shop/core/productPrice';
+import { listPrice, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import type { Product, StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import { eq, inArray } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { productPageSchema } from '@gold-shop/core/api/products';
+import { productPageSchema } from '@gold-shop/core/catalogue/schemas';
 import { expect, vi } from 'vitest';
 import { ok } from '../../test/client';
 import { onPostgres } from '../../test/database';

@@ -1,18 +1,18 @@
-import { idParams, listOf } from '@gold-shop/core/api/fields';
 import {
   productPageSchema,
   productQuerySchema,
   productSchema,
   type Product,
   type ProductPage,
-} from '@gold-shop/core/api/products';
+} from '@gold-shop/core/catalogue/schemas';
+import { idParams, listOf } from '@gold-shop/core/common/fields';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import type { Services } from '../services';
 import { registerFavourites } from './favouriteRoutes';
 import { registerImages } from './imageRoutes';
-import { watchShowcase, type OpenShowcase } from './showcase';
+import { watchCatalogue, type ReadCatalogue } from './pricedCatalogue';
 import { registerProductEditing } from './staffRoutes';
 
 const config = { access: 'public' } as const;
@@ -29,7 +29,7 @@ function pageJson({ items, total }: ProductPage): string {
   return `{"items":[${items.map(productJson).join()}],"total":${total}}`;
 }
 
-function registerBrowsing(app: Api, openShowcase: OpenShowcase): void {
+function registerBrowsing(app: Api, readCatalogue: ReadCatalogue): void {
   app.get(
     '/products',
     {
@@ -42,8 +42,8 @@ function registerBrowsing(app: Api, openShowcase: OpenShowcase): void {
       serializerCompiler: () => pageJson,
     },
     async ({ query }) => {
-      const { listing, priced } = await openShowcase();
-      const { records, total } = listing.page('customer', query);
+      const { cache, priced } = await readCatalogue();
+      const { records, total } = cache.page('customer', query);
       return { items: records.map(priced), total };
     },
   );
@@ -56,8 +56,8 @@ function registerBrowsing(app: Api, openShowcase: OpenShowcase): void {
       serializerCompiler: () => productJson,
     },
     async ({ params }) => {
-      const { listing, priced } = await openShowcase();
-      return priced(found(listing.visibleProduct(params.id), 'product'));
+      const { cache, priced } = await readCatalogue();
+      return priced(found(cache.visibleProduct(params.id), 'product'));
     },
   );
 
@@ -67,14 +67,14 @@ function registerBrowsing(app: Api, openShowcase: OpenShowcase): void {
       config,
       schema: { summary: 'Bracelet diameters in stock, in mm', response: { 200: listOf(z.number()) } },
     },
-    async () => ({ items: (await openShowcase()).listing.diametersOnOffer() }),
+    async () => ({ items: (await readCatalogue()).cache.diametersOnOffer() }),
   );
 }
 
 export async function registerCatalogue(app: Api, services: Services): Promise<void> {
-  const openShowcase = watchShowcase(services);
-  registerBrowsing(app, openShowcase);
-  registerProductEditing(app, services, openShowcase);
-  registerFavourites(app, services, openShowcase);
+  const readCatalogue = watchCatalogue(services);
+  registerBrowsing(app, readCatalogue);
+  registerProductEditing(app, services, readCatalogue);
+  registerFavourites(app, services, readCatalogue);
   await registerImages(app, services);
 }

@@ -1,17 +1,17 @@
-import { idParams } from '@gold-shop/core/api/fields';
 import {
   newProductSchema,
   productChangeSchema,
   productQuerySchema,
   staffProductPageSchema,
   staffProductSchema,
-} from '@gold-shop/core/api/products';
+} from '@gold-shop/core/catalogue/schemas';
+import { idParams } from '@gold-shop/core/common/fields';
 import type { Api } from '../http/api';
 import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { changeProduct, createProduct, lockProduct, readProduct } from './editing';
+import type { ReadCatalogue } from './pricedCatalogue';
 import { staffView } from './records';
-import type { OpenShowcase } from './showcase';
 
 const config = { access: 'staff' } as const;
 const response = { 200: staffProductSchema };
@@ -19,7 +19,7 @@ const response = { 200: staffProductSchema };
 export function registerProductEditing(
   app: Api,
   { db, transact, now }: Services,
-  openShowcase: OpenShowcase,
+  readCatalogue: ReadCatalogue,
 ): void {
   app.get(
     '/staff/products',
@@ -32,8 +32,8 @@ export function registerProductEditing(
       },
     },
     async ({ query }) => {
-      const { listing, gramSell } = await openShowcase();
-      const { records, total } = listing.page('staff', query);
+      const { cache, gramSell } = await readCatalogue();
+      const { records, total } = cache.page('staff', query);
       return { items: records.map((record) => staffView(record, gramSell)), total };
     },
   );
@@ -41,14 +41,14 @@ export function registerProductEditing(
   app.get(
     '/staff/products/:id',
     { config, schema: { summary: 'A product, for editing', params: idParams, response } },
-    async ({ params }) => staffView(await readProduct(db, params.id), (await openShowcase()).gramSell),
+    async ({ params }) => staffView(await readProduct(db, params.id), (await readCatalogue()).gramSell),
   );
 
   app.post(
     '/staff/products',
     { config, schema: { summary: 'Create a product', body: newProductSchema, response } },
     async ({ body }) => {
-      const { gramSell } = await openShowcase();
+      const { gramSell } = await readCatalogue();
       const created = await transact((tx) => createProduct(tx, body, now()));
       if (created) return staffView(created, gramSell);
       throw new Refusal('record_changed', 'A product with this id exists already.', {
@@ -64,7 +64,7 @@ export function registerProductEditing(
       schema: { summary: 'Edit or hide a product', params: idParams, body: productChangeSchema, response },
     },
     async ({ params, body }) => {
-      const { gramSell } = await openShowcase();
+      const { gramSell } = await readCatalogue();
       return transact(async (tx) => {
         const current = await lockProduct(tx, params.id);
         if (body.version !== current.version) {

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { restoreBackup } from '../backup/restore';
 import { saveBackup } from '../backup/save';
 import { isDemoFolder } from '../demo/folder';
-import { StartupError } from '../runtime/startupError';
 import { readDatabaseSettings } from '../settings';
+import { StartupError } from '../startupError';
 
 export interface BackupFlags {
   overwrite?: boolean;

@@ -1,7 +1,7 @@
 import { createPublisher } from '../feed/publisher';
 import { relayTicks } from '../feed/relay';
-import { StartupError } from '../runtime/startupError';
 import { isLoopback } from '../settings';
+import { StartupError } from '../startupError';
 
 function required(name: string): string {
   const value = process.env[name]?.trim();

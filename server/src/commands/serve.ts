@@ -1,9 +1,9 @@
 import { openDatabase } from '../db/open';
 import { isDemoFolder } from '../demo/folder';
 import { availablePort } from '../http/port';
-import { StartupError } from '../runtime/startupError';
 import { readSettings } from '../settings';
 import { createShop } from '../shop';
+import { StartupError } from '../startupError';
 import { closeOnSignal } from './lifecycle';
 
 export async function serve(): Promise<void> {

@@ -7,7 +7,7 @@ import { connect, createServer, type Socket } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { lock } from 'proper-lockfile';
-import { codeOf, StartupError } from '../runtime/startupError';
+import { codeOf, StartupError } from '../startupError';
 
 export interface Ownership {
   /** Calls `answer` for each process that connects and writes. Only those who may enter the folder can. */

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import { codeOf, StartupError } from '../runtime/startupError';
+import { codeOf, StartupError } from '../startupError';
 import type { ChangeListener, Database, Queryable } from './database';
 import { MIGRATIONS, refuseNewerSchema } from './version';
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { MIGRATIONS_DIR } from '../paths';
-import { StartupError } from '../runtime/startupError';
+import { StartupError } from '../startupError';
 import { selectRows, type Queryable } from './database';
 
 export const MIGRATIONS = { migrationsFolder: MIGRATIONS_DIR };

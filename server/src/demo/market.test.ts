@@ -1,5 +1,5 @@
-import { ITEMS } from '@gold-shop/core/items';
-import { derivePrice, SERIES } from '@gold-shop/core/pricing';
+import { ITEMS } from '@gold-shop/core/prices/items';
+import { derivePrice, SERIES } from '@gold-shop/core/prices/pricing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { ALARM_LINE, dailyCloses, nextTick, OPENING } from './market';

@@ -1,12 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { storeChangeSchema } from '@gold-shop/core/api/store';
-import { CATEGORIES } from '@gold-shop/core/catalogue';
-import { DAY_MS } from '@gold-shop/core/istanbul';
-import { ITEM_IDS } from '@gold-shop/core/items';
-import { buyBackAbovePrice } from '@gold-shop/core/productPrice';
-import { stockLevel } from '@gold-shop/core/sizes';
+import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
+import { buyBackAbovePrice } from '@gold-shop/core/catalogue/productPrice';
+import { stockLevel } from '@gold-shop/core/catalogue/sizes';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
+import { ITEM_IDS } from '@gold-shop/core/prices/items';
+import { shopChangeSchema } from '@gold-shop/core/shop/schemas';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { clientFor, freePort, ok } from '../../test/client';
@@ -59,9 +59,10 @@ test('it opens with every price, a year of history, and a label that says demo',
 });
 
 test('its store details are labelled, and pass the rules of the form that edits them', async () => {
-  const store = await ok(visitor.get('/store'));
-  expect(storeChangeSchema.parse(store)).toEqual(store);
-  for (const text of [store.name, store.saleTerms, store.privacyNotice]) expect(text).toMatch(/demo/i);
+  const shopInfo = await ok(visitor.get('/store'));
+  expect(shopChangeSchema.parse(shopInfo)).toEqual(shopInfo);
+  for (const text of [shopInfo.name, shopInfo.saleTerms, shopInfo.privacyNotice])
+    expect(text).toMatch(/demo/i);
 });
 
 test('its catalogue has every category and stock level, and two drawn pictures of each product', async () => {

@@ -1,8 +1,8 @@
 import type { ErrorReply } from '@gold-shop/core/api/errors';
 import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
-import type { PublishReply } from '@gold-shop/core/api/publishing';
-import { describeConcern } from '@gold-shop/core/publishConcerns';
-import { StartupError } from '../runtime/startupError';
+import { describeConcern } from '@gold-shop/core/prices/publishConcerns';
+import type { PublishReply } from '@gold-shop/core/prices/publishSchemas';
+import { StartupError } from '../startupError';
 
 /** One line of input. The server alone judges its figures, so that staff see why it refused them. */
 export interface Tick {

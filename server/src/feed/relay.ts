@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DELAYED_AFTER_MS } from '@gold-shop/core/freshness';
+import { DELAYED_AFTER_MS } from '@gold-shop/core/prices/freshness';
 import type { Publisher, Tick } from './publisher';
 
 interface FeedLog {

@@ -1,8 +1,6 @@
-import type { EndReason } from '@gold-shop/core/api/orders';
-import type { Language } from '@gold-shop/core/language';
-
-/** How far 3D Secure got. Only `full` moves the liability for fraud away from the shop. */
-export type Security = 'full' | 'partial';
+import type { Language } from '@gold-shop/core/common/language';
+import type { Security } from '@gold-shop/core/orders/payment';
+import type { EndReason } from '@gold-shop/core/orders/schemas';
 
 export interface PaymentRequest {
   orderId: string;

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Language } from '@gold-shop/core/language';
+import type { Language } from '@gold-shop/core/common/language';
 import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
 import type { SignedForm } from './gateway';

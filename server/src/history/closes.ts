@@ -1,7 +1,7 @@
-import type { DailyClose } from '@gold-shop/core/api/prices';
-import type { HistoryRange } from '@gold-shop/core/historyRanges';
-import { addDays, istanbulDay } from '@gold-shop/core/istanbul';
-import type { Currency, ItemId } from '@gold-shop/core/items';
+import { addDays, istanbulDay } from '@gold-shop/core/common/istanbul';
+import type { HistoryRange } from '@gold-shop/core/prices/historyRanges';
+import type { Currency, ItemId } from '@gold-shop/core/prices/items';
+import type { DailyClose } from '@gold-shop/core/prices/schemas';
 import { and, eq, gte } from 'drizzle-orm';
 import type { Context } from '../context';
 import { priceHistory } from '../db/schema/prices';

@@ -1,5 +1,5 @@
-import type { HistoryImportQuery } from '@gold-shop/core/api/publishing';
-import { foldForSearch } from '@gold-shop/core/language';
+import { foldForSearch } from '@gold-shop/core/common/language';
+import type { HistoryImportQuery } from '@gold-shop/core/prices/publishSchemas';
 
 export type DateOrder = NonNullable<HistoryImportQuery['dateOrder']>;
 

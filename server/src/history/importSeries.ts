@@ -1,15 +1,15 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import type { PriceDesk, SeriesPoint } from '@gold-shop/core/api/publishing';
-import { istanbulDay } from '@gold-shop/core/istanbul';
-import { currenciesOf, ITEM_IDS } from '@gold-shop/core/items';
-import { derivePrice, seriesUsedBy, type ReferenceValues, type Series } from '@gold-shop/core/pricing';
-import { quoteIn } from '@gold-shop/core/publishConcerns';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import { currenciesOf, ITEM_IDS } from '@gold-shop/core/prices/items';
+import { derivePrice, seriesUsedBy, type ReferenceValues, type Series } from '@gold-shop/core/prices/pricing';
+import { figuresIn } from '@gold-shop/core/prices/publishConcerns';
+import type { Pricing, SeriesPoint } from '@gold-shop/core/prices/publishSchemas';
 import { gte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Queryable } from '../db/database';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { referenceHistory, type priceHistory } from '../db/schema/prices';
-import { readDesk } from '../prices/desk';
+import { readPricing } from '../prices/pricingQueries';
 import { firstDayOf } from './closes';
 
 type Close = Omit<typeof priceHistory.$inferSelect, 'origin'>;
@@ -33,13 +33,13 @@ function closesOn(
   date: string,
   references: ReferenceValues,
   series: Series,
-  margins: PriceDesk['margins'],
+  margins: Pricing['margins'],
 ): Close[] {
   return ITEM_IDS.filter((itemId) => seriesUsedBy(itemId).includes(series)).flatMap((itemId) =>
     currenciesOf(itemId).flatMap((currency) => {
       // USD/TRY cancels out of the ounce's dollar quote, so that chart needs XAU/USD alone.
       const known = currency === 'USD' ? { ...references, usdTry: 1 } : references;
-      const quote = quoteIn(derivePrice(itemId, known, margins[itemId]) ?? undefined, currency);
+      const quote = figuresIn(derivePrice(itemId, known, margins[itemId]) ?? undefined, currency);
       return quote && quote.buy > 0 ? { itemId, currency, date, buy: quote.buy, sell: quote.sell } : [];
     }),
   );
@@ -78,7 +78,7 @@ export async function importSeries(
   const past = points.filter(({ date }) => date < today);
   await transact(async (tx) => {
     // Otherwise two series imported at once would each miss the other's days.
-    await takeTurn(tx, 'history import');
+    await takeLock(tx, 'history import');
     await inBatches(past, POINTS_PER_STATEMENT, (batch) => saveReferences(tx, series, batch));
 
     const days = new Map<string, ReferenceValues>();
@@ -87,7 +87,7 @@ export async function importSeries(
       const references = days.get(row.date);
       if (references) references[row.series] = row.value;
     }
-    const { margins } = await readDesk(tx, settings);
+    const { margins } = await readPricing(tx, settings);
     await inBatches([...days], DAYS_PER_STATEMENT, (batch) =>
       saveCloses(
         tx,

@@ -1,6 +1,6 @@
-import type { HistoryImportQuery } from '@gold-shop/core/api/publishing';
-import { roundTo } from '@gold-shop/core/decimal';
-import { readTypedNumber } from '@gold-shop/core/typedNumber';
+import { roundTo } from '@gold-shop/core/common/decimal';
+import { readTypedNumber } from '@gold-shop/core/common/typedNumber';
+import type { HistoryImportQuery } from '@gold-shop/core/prices/publishSchemas';
 
 export type DecimalMark = NonNullable<HistoryImportQuery['decimalMark']>;
 

@@ -1,5 +1,5 @@
-import { HISTORY_FILE_MAX_BYTES } from '@gold-shop/core/api/publishing';
-import { addDays } from '@gold-shop/core/istanbul';
+import { addDays } from '@gold-shop/core/common/istanbul';
+import { HISTORY_FILE_MAX_BYTES } from '@gold-shop/core/prices/publishSchemas';
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
 import { test } from '../../test/fixtures';

@@ -1,12 +1,12 @@
-import { listOf } from '@gold-shop/core/api/fields';
-import { dailyCloseSchema, historyQuerySchema } from '@gold-shop/core/api/prices';
+import { listOf } from '@gold-shop/core/common/fields';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import { currenciesOf, ITEM_IDS } from '@gold-shop/core/prices/items';
 import {
   HISTORY_FILE_MAX_BYTES,
   historyImportQuerySchema,
   historyImportReplySchema,
-} from '@gold-shop/core/api/publishing';
-import { istanbulDay } from '@gold-shop/core/istanbul';
-import { currenciesOf, ITEM_IDS } from '@gold-shop/core/items';
+} from '@gold-shop/core/prices/publishSchemas';
+import { dailyCloseSchema, historyQuerySchema } from '@gold-shop/core/prices/schemas';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { found, invalidInput } from '../http/refusal';

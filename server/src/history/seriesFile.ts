@@ -4,7 +4,7 @@ import {
   type HistoryImportQuery,
   type HistoryImportReply,
   type SeriesPoint,
-} from '@gold-shop/core/api/publishing';
+} from '@gold-shop/core/prices/publishSchemas';
 import { Refusal } from '../http/refusal';
 import { readRows, type Row } from './csvRows';
 import {

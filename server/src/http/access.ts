@@ -1,4 +1,4 @@
-import type { Role } from '@gold-shop/core/api/accounts';
+import type { Role } from '@gold-shop/core/accounts/schemas';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
-import { codeOf, StartupError } from '../runtime/startupError';
 import type { Settings } from '../settings';
+import { codeOf, StartupError } from '../startupError';
 
 type Place = Pick<Settings, 'host' | 'port' | 'demo'>;
 

@@ -1,5 +1,5 @@
 import type { ErrorCode, ErrorDetails } from '@gold-shop/core/api/errors';
-import { describeProblem, problemOf, type FieldProblem } from '@gold-shop/core/api/problems';
+import { describeProblem, problemOf, type FieldProblem } from '@gold-shop/core/common/problems';
 import type { z } from 'zod';
 
 /** Thrown anywhere below a route; the client gets `{code, message, ...details}` with the code's status. */

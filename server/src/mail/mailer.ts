@@ -2,16 +2,16 @@ import { createTransport } from 'nodemailer';
 import { isLoopback, type Settings } from '../settings';
 
 /** Plain text only, so nothing a user typed can become markup. */
-export interface Letter {
+export interface Email {
   subject: string;
   text: string;
 }
 
 export interface Mailer {
   /** On a connection of its own, so a backlog of alarms never holds up a sign-in code. */
-  sendNow(to: string, letter: Letter): Promise<void>;
+  sendNow(to: string, letter: Email): Promise<void>;
   /** On the outbox's pooled connections. Mail programs show letters with the same `id` only once. */
-  sendPooled(to: string, letter: Letter, id: string): Promise<void>;
+  sendPooled(to: string, letter: Email, id: string): Promise<void>;
   close(): void;
 }
 

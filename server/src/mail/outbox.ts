@@ -1,12 +1,12 @@
-import { DAY_MS } from '@gold-shop/core/istanbul';
-import type { Language } from '@gold-shop/core/language';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
+import type { Language } from '@gold-shop/core/common/language';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { users } from '../db/schema/accounts';
 import { outbox } from '../db/schema/mail';
 import type { Transaction } from '../runtime/changes';
 import { mailFailureOf } from './failures';
-import { POOLED_CONNECTIONS, type Letter } from './mailer';
+import { POOLED_CONNECTIONS, type Email } from './mailer';
 import { dequeue, LEASE_MS, leaseNext, renewLeases, retryLater, type QueuedMail } from './queue';
 
 type Recipient = { userId: string } | { address: string };
@@ -19,7 +19,7 @@ export interface Outbox {
   /** The letter is written when it is sent. The payload is stored, so it holds nothing personal. */
   define<Payload>(
     kind: string,
-    write: (payload: Payload, language: Language) => Promise<Letter>,
+    write: (payload: Payload, language: Language) => Promise<Email>,
   ): MailKind<Payload>;
 }
 
@@ -28,7 +28,7 @@ const GIVE_UP_AFTER_MS = 3 * DAY_MS;
 
 /** Sends each mail at least once. Only a crash between sending and dequeuing repeats one, under the same id. */
 export function createOutbox({ db, now, log, jobs, mailer, onChange }: Context): Outbox {
-  const writers = new Map<string, (payload: never, language: Language) => Promise<Letter>>();
+  const writers = new Map<string, (payload: never, language: Language) => Promise<Email>>();
   const sending = new Set<number>();
 
   const send = async ({ id, kind, payload, userId, address, queuedAt }: QueuedMail): Promise<void> => {

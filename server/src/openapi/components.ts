@@ -1,11 +1,11 @@
-import { addressSchema } from '@gold-shop/core/api/addresses';
-import { alarmSchema } from '@gold-shop/core/api/alarms';
+import { alarmSchema } from '@gold-shop/core/alarms/schemas';
 import { ERROR_STATUS, type ErrorReply } from '@gold-shop/core/api/errors';
-import { orderSchema, quoteSchema, staffOrderSchema } from '@gold-shop/core/api/orders';
-import { priceBoardSchema } from '@gold-shop/core/api/prices';
-import { productSchema, staffProductSchema } from '@gold-shop/core/api/products';
-import { publishReplySchema } from '@gold-shop/core/api/publishing';
-import { storeInfoSchema } from '@gold-shop/core/api/store';
+import { productSchema, staffProductSchema } from '@gold-shop/core/catalogue/schemas';
+import { addressSchema } from '@gold-shop/core/orders/addressSchemas';
+import { orderSchema, quoteSchema, staffOrderSchema } from '@gold-shop/core/orders/schemas';
+import { publishReplySchema } from '@gold-shop/core/prices/publishSchemas';
+import { priceBoardSchema } from '@gold-shop/core/prices/schemas';
+import { shopInfoSchema } from '@gold-shop/core/shop/schemas';
 import { z } from 'zod';
 import type { RouteEntry } from '../http/access';
 
@@ -43,7 +43,7 @@ const NAMED_SCHEMAS = {
   Quote: quoteSchema,
   StaffOrder: staffOrderSchema,
   StaffProduct: staffProductSchema,
-  StoreInfo: storeInfoSchema,
+  ShopInfo: shopInfoSchema,
 };
 
 for (const [id, schema] of Object.entries(NAMED_SCHEMAS))

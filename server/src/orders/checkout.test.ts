@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { BUILT_IN_NOTICE } from '@gold-shop/core/notice';
+import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
 import { addBracelet, addProduct, lineOf, MINUTE, test } from '../../test/ordering';
@@ -29,7 +29,7 @@ test('a checkout holds the pieces, charges the quoted total and then takes them 
   const order = await ok(buyer.order(quote, { total: 1 }));
   expect(order).toMatchObject({ status: 'pending_payment', total: 66_086, lines: quote.lines });
   expect(order).not.toHaveProperty('nextCheckAt');
-  expect(await shop.shelf(gram)).toEqual({ stock: 5, held: 2 });
+  expect(await shop.stockOf(gram)).toEqual({ stock: 5, held: 2 });
   expect((await ok(shop.visitor.get(`/products/${gram.id}`))).stock).toBe(3);
 
   const result = await pay(order);
@@ -44,8 +44,8 @@ test('a checkout holds the pieces, charges the quoted total and then takes them 
     addressSnapshot: { phone: '+905320000000' },
     events: [{ status: 'pending_payment' }, { status: 'paid' }],
   });
-  expect(await shop.shelf(gram)).toEqual({ stock: 3, held: 0 });
-  expect(await shop.shelf(bracelet)).toEqual({ stock: 1, held: 0 });
+  expect(await shop.stockOf(gram)).toEqual({ stock: 3, held: 0 });
+  expect(await shop.stockOf(bracelet)).toEqual({ stock: 1, held: 0 });
 
   expect(await shop.subjectsFor(buyer.email)).toEqual(['payment received']);
   expect(await shop.subjectsFor(STAFF_EMAIL)).toEqual(['yeni ödenmiş sipariş']);
@@ -64,7 +64,7 @@ test('acceptance check 7: after 61 seconds the quote is refused, and a new one h
   await shop.publish({ references: { ...REFERENCES, xauUsd: 2626 } });
 
   expect(await buyer.order(old)).toMatchObject(refusal(410, 'quote_expired'));
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
   expect([old.total, (await buyer.place(lineOf(product))).total]).toEqual([3054, 3084]);
 });
 
@@ -88,7 +88,7 @@ test.for([
     const order = await buyer.place(lineOf(product));
     expect((await pay(order, outcome)).html).toContain('Ödeme tamamlanmadı');
     expect(await buyer.read(order)).toMatchObject({ status: 'payment_failed', endReason, refund: 'none' });
-    expect(await shop.shelf(product)).toEqual({ stock: 1, held: 0 });
+    expect(await shop.stockOf(product)).toEqual({ stock: 1, held: 0 });
     expect((await buyer.place(lineOf(product))).status).toBe('pending_payment');
   },
 );
@@ -193,7 +193,7 @@ test("a new order replaces the customer's pending one, even for the last piece",
   const first = await buyer.place(lineOf(bracelet));
   await buyer.place(lineOf(bracelet));
   expect(await buyer.read(first)).toMatchObject({ status: 'cancelled', endReason: 'replaced' });
-  expect(await shop.shelf(bracelet)).toEqual({ stock: 1, held: 1 });
+  expect(await shop.stockOf(bracelet)).toEqual({ stock: 1, held: 1 });
   expect((await openPage(first.paymentUrl)).status).toBe(410);
 });
 

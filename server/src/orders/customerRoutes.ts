@@ -1,4 +1,4 @@
-import { idParams } from '@gold-shop/core/api/fields';
+import { idParams } from '@gold-shop/core/common/fields';
 import {
   orderPageSchema,
   orderRequestSchema,
@@ -7,7 +7,7 @@ import {
   ownOrderQuerySchema,
   quoteRequestSchema,
   quoteSchema,
-} from '@gold-shop/core/api/orders';
+} from '@gold-shop/core/orders/schemas';
 import { and, eq, isNull, lte, or } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { orders } from '../db/schema/orders';

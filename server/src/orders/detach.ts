@@ -1,15 +1,15 @@
-import { CLOSED_STATUSES } from '@gold-shop/core/orderStatus';
+import { CLOSED_STATUSES } from '@gold-shop/core/orders/orderStatus';
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { orders } from '../db/schema/orders';
-import { takeCustomerTurn } from './records';
+import { lockCustomer } from './records';
 
 /**
  * Anonymises a deleted account's orders. One still on its way keeps its address until it closes.
  * Call it before deleting the user's row: a payment locks the order first and the user second.
  */
 export async function detachOrders(tx: Queryable, userId: string, now?: Date): Promise<void> {
-  await takeCustomerTurn(tx, userId);
+  await lockCustomer(tx, userId);
   const closed = inArray(orders.status, [...CLOSED_STATUSES]);
   await tx
     .update(orders)

@@ -92,9 +92,9 @@ test('in any sequence, stock is conserved and every charge ends as a paid order 
             .filter(({ status }) => statuses.includes(status))
             .flatMap(({ lines }) => lines.filter(({ productId }) => productId === product.id))
             .reduce((sum, { qty }) => sum + qty, 0);
-        const shelf = await shop.shelf(product);
-        expect(shelf).toEqual({ stock: STOCK - pieces(SOLD), held: pieces(['pending_payment']) });
-        expect(shelf.stock).toBeGreaterThanOrEqual(shelf.held);
+        const levels = await shop.stockOf(product);
+        expect(levels).toEqual({ stock: STOCK - pieces(SOLD), held: pieces(['pending_payment']) });
+        expect(levels.stock).toBeGreaterThanOrEqual(levels.held);
       }
       return orders;
     };

@@ -1,6 +1,6 @@
-import type { AddressFields } from '@gold-shop/core/api/addresses';
-import type { OrderEvent, OrderRequest, SoldLine } from '@gold-shop/core/api/orders';
-import { DAY_MS } from '@gold-shop/core/istanbul';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
+import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
+import type { OrderEvent, OrderRequest, SoldLine } from '@gold-shop/core/orders/schemas';
 import { eq, sql } from 'drizzle-orm';
 import { selectRows, type Queryable } from '../db/database';
 import { quotes } from '../db/schema/orders';
@@ -9,11 +9,11 @@ import { found, Refusal } from '../http/refusal';
 import type { Transaction } from '../runtime/changes';
 import type { Services } from '../services';
 import { paymentsOff } from './quotes';
-import { findOrder, ORDER_ROW, readOrders, takeCustomerTurn, type OrderRecord } from './records';
+import { findOrder, ORDER_ROW, readOrders, lockCustomer, type OrderRecord } from './records';
 import { nextCheck } from './schedule';
 import type { Settlement } from './settlement';
-import { pickFromShelf, readShelf } from './shelf';
 import { holdClauses } from './stock';
+import { pickFromStock, readStock } from './stockCheck';
 import { keepCurrentTerms } from './terms';
 
 const MAX_UNPAID_A_DAY = 10;
@@ -62,7 +62,7 @@ async function insertOrder(tx: Transaction, draft: Draft, createdAt: Date): Prom
   const events: OrderEvent[] = [{ status, at }];
   const firstCheck = nextCheck({ status, refund: 'none', events, createdAt }, createdAt)?.toISOString();
 
-  pickFromShelf(await readShelf(tx, lines, true), lines);
+  pickFromStock(await readStock(tx, lines, true), lines);
   const [order] = await readOrders(
     tx,
     sql`with ${holdClauses(tx, lines)}, quote as (
@@ -102,7 +102,7 @@ export async function placeOrder(
   const termsHash = await keepCurrentTerms(services);
 
   const attempt = async (tx: Transaction): Promise<OrderRecord | { pendingId: string }> => {
-    await takeCustomerTurn(tx, userId);
+    await lockCustomer(tx, userId);
     const { placedId, pendingId, unpaid, ...standing } = await readStanding(tx, userId, request, askedAt);
     if (placedId) return found(await findOrder(tx, placedId), 'order');
 

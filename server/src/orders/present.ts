@@ -1,5 +1,5 @@
-import type { Order, StaffOrder } from '@gold-shop/core/api/orders';
-import { PAYMENT_URL_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import { PAYMENT_URL_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
+import type { Order, StaffOrder } from '@gold-shop/core/orders/schemas';
 import type { Context } from '../context';
 import type { OrderRecord, OrderRow, StaffRecord } from './records';
 

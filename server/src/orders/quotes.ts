@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Quote, QuoteRequest, SoldLine } from '@gold-shop/core/api/orders';
-import { isDelayed } from '@gold-shop/core/freshness';
-import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orderStatus';
-import { gramsOf, totalOfLines, unitPrice } from '@gold-shop/core/productPrice';
+import { gramsOf, totalOfLines, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
+import type { Quote, QuoteRequest, SoldLine } from '@gold-shop/core/orders/schemas';
+import { isDelayed } from '@gold-shop/core/prices/freshness';
 import { lt, sql } from 'drizzle-orm';
 import { selectRows } from '../db/database';
 import { quotes } from '../db/schema/orders';
@@ -10,7 +10,7 @@ import { Refusal } from '../http/refusal';
 import { itemOn } from '../prices/board';
 import type { Services } from '../services';
 import { findOrder } from './records';
-import { pickFromShelf, readShelf, refuseLine } from './shelf';
+import { pickFromStock, readStock, refuseLine } from './stockCheck';
 
 const MAX_OPEN_QUOTES = 100;
 // Until it is swept, an expired quote answers "expired" and not "no such quote".
@@ -52,7 +52,7 @@ export async function createQuote(
     sizeId: sizeId?.toLowerCase() ?? null,
     qty,
   }));
-  const picked = pickFromShelf(await readShelf(db, wanted), wanted, ownHold);
+  const picked = pickFromStock(await readStock(db, wanted), wanted, ownHold);
   const lines = picked.map(({ product, size, qty }, index): SoldLine => {
     const price = unitPrice(gram.sell, product, size);
     if (price <= 0) throw refuseLine('product_unavailable', 'has no price', index, product.name);

@@ -19,7 +19,7 @@ test('twenty customers pay for the last bracelet together, and one reaches the b
 
   expect(replies.filter(({ body }) => body.paymentUrl)).toHaveLength(1);
   expect(replies.filter(({ body }) => body.code === 'out_of_stock')).toHaveLength(19);
-  expect(await shop.shelf(bracelet)).toEqual({ stock: 1, held: 1 });
+  expect(await shop.stockOf(bracelet)).toEqual({ stock: 1, held: 1 });
   expect(shop.bank.ledger.size).toBe(0);
 });
 
@@ -34,7 +34,7 @@ test('two successes at once and then a failure leave one paid order', async ({ s
   replies.push(await shop.callback(shop.signed({ oid: order.id, mdStatus: '0', Response: 'Declined' })));
   expect(replies.map(({ html }) => html)).toEqual(['Approved', 'Approved', 'Approved']);
   expect(await buyer.read(order)).toMatchObject({ status: 'paid', events: [{}, { status: 'paid' }] });
-  expect(await shop.shelf(product)).toEqual({ stock: 3, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 3, held: 0 });
 });
 
 test('one customer ordering on two servers at once has one order per quote, and one pending', async ({
@@ -55,7 +55,7 @@ test('one customer ordering on two servers at once has one order per quote, and 
     'pending_payment',
     'cancelled',
   ]);
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 1 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 1 });
 });
 
 test('carts that list the same products in opposite orders all get through', async ({ shop, openServer }) => {
@@ -71,7 +71,7 @@ test('carts that list the same products in opposite orders all get through', asy
 
   expect((await ok(shop.staff.get('/staff/orders?status=paid'))).items).toHaveLength(12);
   await expect
-    .poll(() => Promise.all(products.map(shop.shelf)))
+    .poll(() => Promise.all(products.map(shop.levels)))
     .toEqual(Array(2).fill({ stock: 0, held: 0 }));
 });
 

@@ -1,8 +1,8 @@
-import type { SoldLine } from '@gold-shop/core/api/orders';
+import type { SoldLine } from '@gold-shop/core/orders/schemas';
 import { and, getTableColumns, lt, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { selectRows, type Queryable } from '../db/database';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { orderLines, orders } from '../db/schema/orders';
 
 export type OrderRow = typeof orders.$inferSelect;
@@ -43,8 +43,8 @@ export async function findOrder(db: Queryable, id: string): Promise<OrderRecord 
 }
 
 /** Placing a customer's orders, and detaching them, happen one at a time. */
-export function takeCustomerTurn(tx: Queryable, userId: string): Promise<void> {
-  return takeTurn(tx, `ordering ${userId}`);
+export function lockCustomer(tx: Queryable, userId: string): Promise<void> {
+  return takeLock(tx, `ordering ${userId}`);
 }
 
 /** Every change to an order is made under this lock, which comes before any product's. */

@@ -1,5 +1,5 @@
-import { DAY_MS } from '@gold-shop/core/istanbul';
-import { PENDING_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
+import { PENDING_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
 import type { OrderRow } from './records';
 
 const LATE_CHARGE_WATCH_MS = 7 * DAY_MS;

@@ -1,9 +1,9 @@
-import type { EndReason } from '@gold-shop/core/api/orders';
+import type { EndReason } from '@gold-shop/core/orders/schemas';
 import { BankError, type BankRecord, type Gateway } from '../gateway/gateway';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import type { OrderBook } from './book';
 import type { OrderRecord } from './records';
+import type { OrderUpdates } from './updates';
 import { isCharge, judge, type Prompt } from './verdict';
 
 interface Settled {
@@ -25,7 +25,7 @@ export interface Settlement {
 
 export function createSettlement(
   { log }: Services,
-  book: OrderBook,
+  updates: OrderUpdates,
   gateway: Gateway | undefined,
 ): Settlement {
   const unanswered = (err: unknown): undefined => {
@@ -35,7 +35,7 @@ export function createSettlement(
 
   const settle: Settlement['settle'] = async (id, prompt = {}) => {
     const record = await gateway?.lookUp(id).catch(unanswered);
-    return { order: await book.change(id, (order) => judge(order, record, prompt)), record };
+    return { order: await updates.change(id, (order) => judge(order, record, prompt)), record };
   };
 
   return {
@@ -54,13 +54,13 @@ export function createSettlement(
       if (order.refund !== 'due' || !gateway || !record || !isCharge(record)) return order;
       const reversed = await gateway.reverse(order.id, record).then(() => true, unanswered);
       return reversed
-        ? book.change(order.id, () => ({ refund: 'done', paymentRef: record.reference }))
+        ? updates.change(order.id, () => ({ refund: 'done', paymentRef: record.reference }))
         : order;
     },
 
     async recordRefundByHand(id) {
       const { record } = await settle(id);
-      await book.change(id, ({ refund }) => {
+      await updates.change(id, ({ refund }) => {
         if (refund === 'none') throw new Refusal('step_not_allowed', 'No refund is due on this order.');
         if (refund !== 'due') return {};
         if (!record)

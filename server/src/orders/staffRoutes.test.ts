@@ -66,7 +66,7 @@ test('cancelling a paid order returns the stock once and voids the charge', asyn
   await shop.wait();
   expect(await buyer.read(order)).toMatchObject({ endReason: 'cancelled_by_shop', refund: 'done' });
   expect(shop.bank.ledger.get(order.id).state).toBe('voided');
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
   expect((await shop.subjectsFor(STAFF_EMAIL)).sort()).toEqual([
     'yeni ödenmiş sipariş',
     'çekim iade ediliyor',
@@ -95,7 +95,7 @@ test('staff can free a hold while the bank is down, and a charge found later is 
   shop.bank.quirks.down = false;
   await shop.wait(60_000);
   expect((await buyer.read(order)).refund).toBe('done');
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
 });
 
 test('lists are newest first, paged and filtered', async ({ shop }) => {

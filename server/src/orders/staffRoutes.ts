@@ -1,21 +1,21 @@
-import { idParams } from '@gold-shop/core/api/fields';
+import { idParams } from '@gold-shop/core/common/fields';
 import {
   orderStepSchema,
   staffOrderPageSchema,
   staffOrderQuerySchema,
   staffOrderSchema,
   type StaffOrder,
-} from '@gold-shop/core/api/orders';
+} from '@gold-shop/core/orders/schemas';
 import { and, eq } from 'drizzle-orm';
 import { orders } from '../db/schema/orders';
 import type { Api } from '../http/api';
 import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
-import type { OrderBook } from './book';
 import { toStaffOrder } from './present';
 import { listOrders } from './records';
 import type { Settlement } from './settlement';
 import { staffChange } from './staffSteps';
+import type { OrderUpdates } from './updates';
 
 const stepRequestSchema = orderStepSchema.safeExtend({
   from: staffOrderSchema.shape.status
@@ -26,7 +26,7 @@ const stepRequestSchema = orderStepSchema.safeExtend({
 export function registerStaffOrders(
   app: Api,
   services: Services,
-  book: OrderBook,
+  updates: OrderUpdates,
   settlement: Settlement,
 ): void {
   const { db } = services;
@@ -44,7 +44,7 @@ export function registerStaffOrders(
   /** Staff need not wait for a bank that is down: a charge found later is reversed. */
   const cancelPending = async (id: string): Promise<void> => {
     await settlement.settle(id, { endAs: 'cancelled_by_shop' });
-    const order = await book.change(id, (current) =>
+    const order = await updates.change(id, (current) =>
       current.status === 'pending_payment' ? staffChange(current, { status: 'cancelled' }) : {},
     );
     if (order.paidAt && order.status !== 'cancelled') throw await changedMeanwhile(id);
@@ -86,7 +86,7 @@ export function registerStaffOrders(
       const { id, status } = await readOrder(params.id);
       if (body.from && status !== body.from && status !== body.status) throw await changedMeanwhile(id);
       if (status === 'pending_payment' && body.status === 'cancelled') await cancelPending(id);
-      else await book.change(id, (order) => staffChange(order, body));
+      else await updates.change(id, (order) => staffChange(order, body));
       return readOrder(id);
     },
   );

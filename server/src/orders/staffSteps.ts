@@ -1,5 +1,5 @@
-import type { OrderStep } from '@gold-shop/core/api/orders';
-import { STAFF_STEPS } from '@gold-shop/core/orderStatus';
+import { STAFF_STEPS } from '@gold-shop/core/orders/orderStatus';
+import type { OrderStep } from '@gold-shop/core/orders/schemas';
 import { Refusal } from '../http/refusal';
 import type { OrderRow } from './records';
 import type { OrderChange } from './verdict';

@@ -1,7 +1,7 @@
-import type { OrderStatus } from '@gold-shop/core/orderStatus';
+import type { OrderStatus } from '@gold-shop/core/orders/orderStatus';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../runtime/changes';
-import type { Wanted } from './shelf';
+import type { Wanted } from './stockCheck';
 
 const FREE = { held: 0, sold: 0 };
 const SOLD = { held: 0, sold: 1 };

@@ -1,16 +1,16 @@
-import type { OrderTerms } from '@gold-shop/core/api/orders';
-import type { StoreInfo } from '@gold-shop/core/api/store';
+import type { OrderTerms } from '@gold-shop/core/orders/schemas';
+import type { ShopInfo } from '@gold-shop/core/shop/schemas';
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { orderTerms } from '../db/schema/orders';
 import { hashSecret } from '../runtime/secrets';
 import type { Services } from '../services';
 
-const storedAs = new WeakMap<StoreInfo, string>();
+const storedAs = new WeakMap<ShopInfo, string>();
 
 /** Stores the terms now in force, once per wording, and returns their key. Null while the shop has none. */
-export async function keepCurrentTerms({ db, store }: Services): Promise<string | null> {
-  const info = await store.get();
+export async function keepCurrentTerms({ db, shopInfo }: Services): Promise<string | null> {
+  const info = await shopInfo.get();
   const { saleTerms, privacyNotice } = info;
   if (!saleTerms && !privacyNotice) return null;
   let hash = storedAs.get(info);

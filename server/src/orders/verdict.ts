@@ -1,5 +1,6 @@
-import type { EndReason } from '@gold-shop/core/api/orders';
-import type { BankRecord, Charge, PostedResult, Security } from '../gateway/gateway';
+import type { Security } from '@gold-shop/core/orders/payment';
+import type { EndReason } from '@gold-shop/core/orders/schemas';
+import type { BankRecord, Charge, PostedResult } from '../gateway/gateway';
 import type { OrderRow } from './records';
 
 export type OrderChange = Partial<

@@ -13,7 +13,7 @@ test('an unpaid order is cancelled at 30 minutes, across a restart', async ({ sh
   const { order, product } = await pendingOrder(shop);
   await pay(order, 'abandon');
   await shop.wait(28 * MINUTE);
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 1 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 1 });
   await shop.close();
 
   const restarted = await openServer();
@@ -24,7 +24,7 @@ test('an unpaid order is cancelled at 30 minutes, across a restart', async ({ sh
     endReason: 'timed_out',
     refund: 'none',
   });
-  expect(await restarted.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await restarted.stockOf(product)).toEqual({ stock: 5, held: 0 });
   expect(await restarted.subjectsFor(buyer.email)).toEqual(['iptal edildi']);
 });
 
@@ -48,7 +48,7 @@ test.for(['approve', 'lost_callback'])(
     expect(ended).toMatchObject({ status: 'cancelled', refund: 'done' });
     expect(timeline(ended)).toEqual(['pending_payment', 'cancelled', 'refund_due', 'refunded']);
     expect(shop.bank.ledger.get(order.id).state).toBe('voided');
-    expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+    expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
     expect((await shop.subjectsFor(buyer.email)).sort()).toEqual([
       'iptal edildi',
       'ödemeniz iade edildi',
@@ -120,7 +120,7 @@ test('leaving the bank frees the hold, unless the card was charged', async ({ sh
   const { buyer, order, product } = await pendingOrder(shop);
   const abandon = ({ id }) => ok(buyer.post(`/orders/${id}/abandon`));
   expect(await abandon(order)).toMatchObject({ status: 'cancelled', endReason: 'abandoned' });
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
   expect(await shop.subjectsFor(buyer.email)).toEqual([]);
 
   const second = await buyer.place(lineOf(product));
@@ -158,7 +158,7 @@ test('a refused reversal stays due for both sides, and is retried until it succe
     'refund_due',
     'refunded',
   ]);
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
 });
 
 test('a reversal whose reply is lost is looked up, not sent again', async ({ shop }) => {

@@ -1,10 +1,10 @@
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
 import { orders } from '../db/schema/orders';
 import type { Services } from '../services';
-import type { OrderBook } from './book';
 import { lockOrder } from './records';
 import { nextCheck, paymentDeadline } from './schedule';
 import type { Settlement } from './settlement';
+import type { OrderUpdates } from './updates';
 
 const INTERVAL_MS = 2000;
 const BATCH = 8;
@@ -19,7 +19,7 @@ interface Claimed {
 /** The timer: finds lost payments, cancels at 30 minutes, catches late charges and retries refunds. */
 export function watchOrders(
   { db, transact, now, jobs, log }: Services,
-  book: OrderBook,
+  updates: OrderUpdates,
   settlement: Settlement,
 ): void {
   const claim = (): Promise<Claimed[]> => {
@@ -59,5 +59,5 @@ export function watchOrders(
       if (batch.length < BATCH) return;
     }
   });
-  book.onRefundDue(() => void job.wake());
+  updates.onRefundDue(() => void job.wake());
 }

@@ -1,10 +1,10 @@
-import type { PriceBoard, PriceFigures, PriceItem } from '@gold-shop/core/api/prices';
-import type { StoreInfo } from '@gold-shop/core/api/store';
-import { percentChange } from '@gold-shop/core/decimal';
-import { DAY_MS, istanbulDay, startOfIstanbulDay } from '@gold-shop/core/istanbul';
-import { ITEM_IDS, ITEMS, type Currency, type ItemId } from '@gold-shop/core/items';
-import { noticeText } from '@gold-shop/core/notice';
-import { inForeignCurrency } from '@gold-shop/core/pricing';
+import { percentChange } from '@gold-shop/core/common/decimal';
+import { DAY_MS, istanbulDay, startOfIstanbulDay } from '@gold-shop/core/common/istanbul';
+import { ITEM_IDS, ITEMS, type Currency, type ItemId } from '@gold-shop/core/prices/items';
+import { noticeText } from '@gold-shop/core/prices/notice';
+import { inForeignCurrency } from '@gold-shop/core/prices/pricing';
+import type { PriceBoard, PriceFigures, PriceItem } from '@gold-shop/core/prices/schemas';
+import type { ShopInfo } from '@gold-shop/core/shop/schemas';
 import type { Context } from '../context';
 import { prices } from '../db/schema/prices';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
@@ -51,11 +51,11 @@ export function itemOn(board: Pick<PriceBoard, 'items'>, id: ItemId): PriceItem 
 }
 
 /** The reply of GET /prices, rebuilt after a publish, a store edit or Istanbul's midnight. */
-export function watchPriceBoard(ctx: Context, store: Snapshot<StoreInfo>): Snapshot<PriceBoard> {
+export function watchPriceBoard(ctx: Context, shopInfo: Snapshot<ShopInfo>): Snapshot<PriceBoard> {
   let dayStartMs = 0;
   const snapshot = createSnapshot<PriceBoard>(async () => {
     const items = toItems(await ctx.db.select().from(prices), istanbulDay(ctx.now()));
-    const { name, disclaimer, disclaimerEn } = await store.get();
+    const { name, disclaimer, disclaimerEn } = await shopInfo.get();
     const gramIn = (id: ItemId): number | null => {
       const [gram, currency] = [itemOn({ items }, 'gram'), itemOn({ items }, id)];
       return gram && currency ? inForeignCurrency(gram.sell, currency.sell) : null;
@@ -69,7 +69,7 @@ export function watchPriceBoard(ctx: Context, store: Snapshot<StoreInfo>): Snaps
     };
   });
   ctx.onChange('prices', snapshot.invalidate);
-  ctx.onChange('store', snapshot.invalidate);
+  ctx.onChange('shopInfo', snapshot.invalidate);
 
   const rollOver = (): Snapshot<PriceBoard> => {
     const nowMs = ctx.now().getTime();

@@ -3,7 +3,7 @@ import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
-import { priceBoardSchema, type PriceBoard } from '@gold-shop/core/api/prices';
+import { priceBoardSchema, type PriceBoard } from '@gold-shop/core/prices/schemas';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 

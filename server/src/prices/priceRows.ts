@@ -1,24 +1,24 @@
-import { CURRENCIES } from '@gold-shop/core/items';
-import { quoteIn } from '@gold-shop/core/publishConcerns';
-import type { PlannedPrice } from '@gold-shop/core/publishPlan';
+import { CURRENCIES } from '@gold-shop/core/prices/items';
+import { figuresIn } from '@gold-shop/core/prices/publishConcerns';
+import type { PlannedPrice } from '@gold-shop/core/prices/publishPlan';
 import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { priceHistory, prices } from '../db/schema/prices';
 import type { PriceRow } from './board';
 
-type Quote = Omit<PriceRow, keyof DayFigures>;
+type NewPrice = Omit<PriceRow, keyof DayFigures>;
 type DayFigures = Pick<PriceRow, 'day' | 'prevClose' | 'dayLow' | 'dayHigh'>;
 
-function quotesOf(price: PlannedPrice): Quote[] {
+function pricesOf(price: PlannedPrice): NewPrice[] {
   const { id: itemId, source, updatedAt } = price;
   return CURRENCIES.flatMap((currency) => {
-    const quote = quoteIn(price, currency);
+    const quote = figuresIn(price, currency);
     if (!quote) return [];
     return { itemId, currency, buy: quote.buy, sell: quote.sell, source, updatedAt: new Date(updatedAt) };
   });
 }
 
-function isUnchanged(row: PriceRow, quote: Quote): boolean {
+function isUnchanged(row: PriceRow, quote: NewPrice): boolean {
   return (
     row.buy === quote.buy &&
     row.sell === quote.sell &&
@@ -28,7 +28,11 @@ function isUnchanged(row: PriceRow, quote: Quote): boolean {
 }
 
 /** An item leaves the board when its override is cleared with no reference to fall back on, and may return. */
-async function lastPublishedClose(tx: Queryable, quote: Quote, today: string): Promise<number | undefined> {
+async function lastPublishedClose(
+  tx: Queryable,
+  quote: NewPrice,
+  today: string,
+): Promise<number | undefined> {
   const [close] = await tx
     .select({ sell: priceHistory.sell })
     .from(priceHistory)
@@ -48,7 +52,7 @@ async function lastPublishedClose(tx: Queryable, quote: Quote, today: string): P
 async function dayFigures(
   tx: Queryable,
   row: PriceRow | undefined,
-  quote: Quote,
+  quote: NewPrice,
   today: string,
 ): Promise<DayFigures> {
   const { sell } = quote;
@@ -72,7 +76,7 @@ export async function savePrices(
   if (withdrawn.length > 0) await tx.delete(prices).where(inArray(prices.itemId, withdrawn));
 
   const changed: PriceRow[] = [];
-  for (const quote of planned.flatMap(quotesOf)) {
+  for (const quote of planned.flatMap(pricesOf)) {
     const row = rows.find(({ itemId, currency }) => itemId === quote.itemId && currency === quote.currency);
     if (!row || !isUnchanged(row, quote))
       changed.push({ ...quote, ...(await dayFigures(tx, row, quote, today)) });

@@ -1,4 +1,4 @@
-import { ITEM_IDS } from '@gold-shop/core/items';
+import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
@@ -9,7 +9,7 @@ import { publishes } from '../db/schema/prices';
 import { itemOn } from './board';
 
 const boardOf = (shop) => ok(shop.visitor.get('/prices'));
-const deskOf = (shop) => ok(shop.staff.get('/staff/prices'));
+const pricingOf = (shop) => ok(shop.staff.get('/staff/prices'));
 const withReferences = (change) => ({ references: { ...REFERENCES, ...change } });
 const tick = (shop, change) => shop.feed.post('/staff/prices', withReferences(change));
 
@@ -56,12 +56,12 @@ test('an override that gold has left behind ages, and the desk says so', async (
   const board = await ok(tick(shop, { xauUsd: 2652 }));
   expect(itemOn(board, 'gram')).toEqual(itemOn(set, 'gram'));
   expect(itemOn(board, 'has').updatedAt > itemOn(set, 'has').updatedAt).toBe(true);
-  expect((await deskOf(shop)).overrides.gram).toMatchObject({ driftPct: 2, ageing: true });
+  expect((await pricingOf(shop)).overrides.gram).toMatchObject({ driftPct: 2, ageing: true });
 });
 
 test('bad input is refused by field and changes nothing', async ({ shop }) => {
   await shop.publish();
-  const before = [await boardOf(shop), await deskOf(shop)];
+  const before = [await boardOf(shop), await pricingOf(shop)];
   const secondsOn = (seconds) => new Date(shop.clock.now().getTime() + seconds * 1000).toISOString();
   const cases = [
     [{}, 'references', 'required'],
@@ -87,7 +87,7 @@ test('bad input is refused by field and changes nothing', async ({ shop }) => {
       body: { code: 'invalid_input', fields: [{ field, problem }] },
     });
   }
-  expect([await boardOf(shop), await deskOf(shop)]).toEqual(before);
+  expect([await boardOf(shop), await pricingOf(shop)]).toEqual(before);
 });
 
 test('a large move waits for a person, at the limit the shop has set', async ({ openShop }) => {
@@ -122,11 +122,11 @@ test('a prefilled reference is renewed if it still stands, and never replaces a 
 }) => {
   await ok(tick(shop));
   await ok(tick(shop, { usdTry: 35.2 }));
-  const before = (await deskOf(shop)).references;
+  const before = (await pricingOf(shop)).references;
   shop.clock.advance(60_000);
   await shop.publish({ ...withReferences({ xauUsd: 2610 }), prefilled: ['usdTry', 'eurTry'] });
 
-  const { xauUsd, usdTry, eurTry } = (await deskOf(shop)).references;
+  const { xauUsd, usdTry, eurTry } = (await pricingOf(shop)).references;
   expect([xauUsd.value, usdTry, eurTry.asOf]).toEqual([2610, before.usdTry, xauUsd.asOf]);
 });
 
@@ -150,7 +150,7 @@ test('staff see why a tick was refused, until references go through again', asyn
   const before = await ok(tick(shop));
   expect((await tick(shop, { xauUsd: 26_000 })).status).toBe(409);
   expect(await boardOf(shop)).toEqual(before);
-  expect(await deskOf(shop)).toMatchObject({
+  expect(await pricingOf(shop)).toMatchObject({
     lastPublish: { author: 'feed' },
     feedRefusal: {
       silverOnly: false,
@@ -161,15 +161,15 @@ test('staff see why a tick was refused, until references go through again', asyn
 
   expect((await tick(shop, { usdTry: 0 })).status).toBe(400);
   await shop.publish({ margins: { tam: { buyPct: 0, sellPct: 2 } } });
-  expect((await deskOf(shop)).feedRefusal.fields).toEqual([
+  expect((await pricingOf(shop)).feedRefusal.fields).toEqual([
     { field: 'references.usdTry', problem: 'not_positive' },
   ]);
   expect((await tick(shop, { 'gold\u0000\ud800': 1 })).status).toBe(400);
-  expect((await deskOf(shop)).feedRefusal.fields).toEqual([
+  expect((await pricingOf(shop)).feedRefusal.fields).toEqual([
     { field: 'references.gold??', problem: 'unknown' },
   ]);
   await ok(tick(shop));
-  expect((await deskOf(shop)).feedRefusal).toBeNull();
+  expect((await pricingOf(shop)).feedRefusal).toBeNull();
 });
 
 test("a feed's doubtful silver is refused alone", async ({ shop }) => {
@@ -178,7 +178,7 @@ test("a feed's doubtful silver is refused alone", async ({ shop }) => {
   expect(reply.silverRefused.map(({ kind }) => kind)).toEqual(['gold_silver_ratio', 'large_move']);
   expect(itemOn(reply, 'gram').changePct).toBe(1);
   expect(itemOn(reply, 'gumus')).toEqual(itemOn(before, 'gumus'));
-  expect(await deskOf(shop)).toMatchObject({
+  expect(await pricingOf(shop)).toMatchObject({
     references: { xagUsd: { value: 30 } },
     feedRefusal: { silverOnly: true },
   });
@@ -187,19 +187,19 @@ test("a feed's doubtful silver is refused alone", async ({ shop }) => {
 test('why silver was refused stays in view while gold goes on without it', async ({ shop }) => {
   expect((await tick(shop, { xagUsd: 0 })).status).toBe(400);
   await ok(tick(shop, { xagUsd: undefined }));
-  expect((await deskOf(shop)).feedRefusal).toMatchObject({
+  expect((await pricingOf(shop)).feedRefusal).toMatchObject({
     silverOnly: true,
     fields: [{ field: 'references.xagUsd' }],
   });
   shop.clock.advance(121_000);
   await ok(tick(shop, { xagUsd: undefined }));
-  expect((await deskOf(shop)).feedRefusal).toBeNull();
+  expect((await pricingOf(shop)).feedRefusal).toBeNull();
 });
 
 test('a publish whose last step fails leaves nothing behind', async ({ shop }) => {
   const before = [
     await shop.publish(),
-    await deskOf(shop),
+    await pricingOf(shop),
     await ok(shop.visitor.get('/prices/gram/history')),
   ];
   await shop.db.execute(sql`alter table alarms rename to alarms_away`);
@@ -210,7 +210,7 @@ test('a publish whose last step fails leaves nothing behind', async ({ shop }) =
   shop.services.board.invalidate();
   expect([
     await boardOf(shop),
-    await deskOf(shop),
+    await pricingOf(shop),
     await ok(shop.visitor.get('/prices/gram/history')),
   ]).toEqual(before);
 });
@@ -225,7 +225,7 @@ test('concurrent publishes take turns, and none loses another’s change', async
     ),
   );
 
-  const { margins, references } = await deskOf(shop);
+  const { margins, references } = await pricingOf(shop);
   expect(Object.values(margins)).toEqual(ITEM_IDS.map(() => margin));
   const records = await shop.db.select().from(publishes).orderBy(publishes.id);
   expect(records).toHaveLength(13);
@@ -238,9 +238,9 @@ test("the record of a publish outlives its author's account, without their addre
   const leaver = 'leaver@example.test';
   const shop = await openShop({ settings: { staffEmails: [STAFF_EMAIL, leaver] } });
   await ok((await shop.signedIn(leaver)).post('/staff/prices', { references: REFERENCES }));
-  expect((await deskOf(shop)).lastPublish.author).toBe(leaver);
+  expect((await pricingOf(shop)).lastPublish.author).toBe(leaver);
   await shop.db.delete(users).where(eq(users.email, leaver));
-  expect((await deskOf(shop)).lastPublish.author).toBeNull();
+  expect((await pricingOf(shop)).lastPublish.author).toBeNull();
 });
 
 test("a feed's records expire after a week, except the latest; staff's stay", async ({ shop }) => {

@@ -1,22 +1,22 @@
-import type { Concern, PublishReply, PublishRequest } from '@gold-shop/core/api/publishing';
-import { isDelayed } from '@gold-shop/core/freshness';
-import { istanbulDay } from '@gold-shop/core/istanbul';
-import { describeConcern, isCoveredBy } from '@gold-shop/core/publishConcerns';
-import { planFeedTick, planPublish, type PublishPlan } from '@gold-shop/core/publishPlan';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import { isDelayed } from '@gold-shop/core/prices/freshness';
+import { describeConcern, isCoveredBy } from '@gold-shop/core/prices/publishConcerns';
+import { planFeedTick, planPublish, type PublishPlan } from '@gold-shop/core/prices/publishPlan';
+import type { Concern, PublishReply, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
 import { fireAlarms } from '../alarms/fire';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { prices, publishes } from '../db/schema/prices';
 import { invalidInput, Refusal } from '../http/refusal';
 import type { Transaction } from '../runtime/changes';
 import type { Services } from '../services';
 import { toItems } from './board';
-import { readDesk, saveDesk, type StoredDesk } from './desk';
 import { savePrices } from './priceRows';
+import { readPricing, savePricing, type StoredPricing } from './pricingQueries';
 
 /** A staff user, or the holder of PUBLISH_KEY. */
 type Author = { id: string } | 'feed';
 
-interface Outcome {
+interface PublishResult {
   refusal?: Refusal;
   silverRefused?: Concern[];
 }
@@ -49,10 +49,10 @@ function refusalOf(
 }
 
 function feedRefusalOf(
-  { refusal, silverRefused }: Outcome,
+  { refusal, silverRefused }: PublishResult,
   references: PublishRequest['references'],
   now: Date,
-): StoredDesk['feedRefusal'] {
+): StoredPricing['feedRefusal'] {
   const tick = { at: now.toISOString(), references };
   if (refusal) {
     const { concerns = [], fields = [] } = refusal.details;
@@ -65,10 +65,10 @@ function feedRefusalOf(
 
 /** New references settle a refusal, but gold going on alone says nothing about silver just refused. */
 function unsettled(
-  { feedRefusal }: StoredDesk,
+  { feedRefusal }: StoredPricing,
   { references }: PublishRequest,
   now: Date,
-): StoredDesk['feedRefusal'] {
+): StoredPricing['feedRefusal'] {
   if (!references) return feedRefusal;
   const aboutSilverLeftOut = feedRefusal?.silverOnly && references.xagUsd === undefined;
   return aboutSilverLeftOut && !isDelayed(feedRefusal.at, now.getTime()) ? feedRefusal : null;
@@ -80,28 +80,28 @@ async function publishInTurn(
   { now, settings }: Services,
   request: PublishRequest,
   author: Author,
-): Promise<Outcome> {
-  await takeTurn(tx, 'prices');
+): Promise<PublishResult> {
+  await takeLock(tx, 'prices');
   const at = now();
   const today = istanbulDay(at);
-  const desk = await readDesk(tx, settings);
+  const pricing = await readPricing(tx, settings);
   const rows = await tx.select().from(prices);
   const current = toItems(rows, today);
 
   const byFeed = author === 'feed';
   const plan: ReturnType<typeof planFeedTick> =
     byFeed && request.references
-      ? planFeedTick(desk, current, request.references, at.getTime())
-      : planPublish(desk, current, request, at.getTime());
+      ? planFeedTick(pricing, current, request.references, at.getTime())
+      : planPublish(pricing, current, request, at.getTime());
   const outcome = { refusal: refusalOf(plan, request), silverRefused: plan.silverRefused };
-  const feedRefusal = feedRefusalOf(outcome, request.references, at) ?? unsettled(desk, request, at);
+  const feedRefusal = feedRefusalOf(outcome, request.references, at) ?? unsettled(pricing, request, at);
   if (outcome.refusal) {
-    if (byFeed) await saveDesk(tx, { feedRefusal });
+    if (byFeed) await savePricing(tx, { feedRefusal });
     return outcome;
   }
 
-  const { references, margins, overrides } = plan.desk;
-  await saveDesk(tx, { references, margins, overrides, feedRefusal });
+  const { references, margins, overrides } = plan.pricing;
+  await savePricing(tx, { references, margins, overrides, feedRefusal });
   await savePrices(tx, rows, plan.prices, today);
   await tx.insert(publishes).values({ at, byFeed, userId: byFeed ? null : author.id, request });
   await fireAlarms(tx, plan.moves, at);
@@ -132,5 +132,5 @@ export async function noteMalformedTick({ db, now }: Services, { details }: Refu
       field: problem.field.slice(0, MAX_FIELD_NAME_LENGTH).replace(/\p{C}/gu, '?'),
     })),
   );
-  await saveDesk(db, { feedRefusal: feedRefusalOf({ refusal }, undefined, now()) });
+  await savePricing(db, { feedRefusal: feedRefusalOf({ refusal }, undefined, now()) });
 }

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@gold-shop/core/istanbul';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
 import { and, inArray, lt, max, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { publishes } from '../db/schema/prices';

@@ -1,14 +1,17 @@
-import { priceDeskSchema, publishReplySchema, publishRequestSchema } from '@gold-shop/core/api/publishing';
-import { registerHistory } from '../history/routes';
+import {
+  pricingSchema,
+  publishReplySchema,
+  publishRequestSchema,
+} from '@gold-shop/core/prices/publishSchemas';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { registerBoard } from './boardReply';
-import { readDesk, readLastPublish } from './desk';
+import { readPricing, readLastPublish } from './pricingQueries';
 import { noteMalformedTick, publishPrices } from './publish';
 import { pruneFeedRecords } from './publishLog';
 
-export async function registerPrices(app: Api, services: Services): Promise<void> {
+export function registerPrices(app: Api, services: Services): void {
   const { db, settings } = services;
   pruneFeedRecords(services);
   registerBoard(app, services);
@@ -17,9 +20,9 @@ export async function registerPrices(app: Api, services: Services): Promise<void
     '/staff/prices',
     {
       config: { access: 'staff' },
-      schema: { summary: 'References, margins and overrides in force', response: { 200: priceDeskSchema } },
+      schema: { summary: 'References, margins and overrides in force', response: { 200: pricingSchema } },
     },
-    async () => ({ ...(await readDesk(db, settings)), lastPublish: await readLastPublish(db) }),
+    async () => ({ ...(await readPricing(db, settings)), lastPublish: await readLastPublish(db) }),
   );
 
   app.post(
@@ -39,6 +42,4 @@ export async function registerPrices(app: Api, services: Services): Promise<void
       throw validationError;
     },
   );
-
-  await registerHistory(app, services);
 }

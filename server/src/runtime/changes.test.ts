@@ -6,7 +6,7 @@ import { onPostgres } from '../../test/database';
 import { addProduct, MINUTE, pendingOrder, test } from '../../test/ordering';
 import { startRelay } from '../../test/relay';
 import { startShop } from '../../test/shop';
-import { takeTurn } from '../db/locks';
+import { takeLock } from '../db/locks';
 import { openPostgres } from '../db/postgres';
 import { itemOn } from '../prices/board';
 
@@ -86,7 +86,7 @@ describe.runIf(onPostgres)('several servers', () => {
   test('a server that vanishes inside a publish loses the lock', async ({ shop, database }) => {
     const { services, line } = await openDistantServer(database, SHORT_SILENCE_MS);
     const abandoned = services.transact(async (tx) => {
-      await takeTurn(tx, 'prices');
+      await takeLock(tx, 'prices');
       line.silence();
       await publishGramSell(shop, 3001);
     });
@@ -103,6 +103,6 @@ describe.runIf(onPostgres)('several servers', () => {
     await second.wait(31 * MINUTE);
     const { events } = await ok(second.staff.get(`/staff/orders/${order.id}`));
     expect(events.map(({ status }) => status)).toEqual(['pending_payment', 'cancelled']);
-    expect(await second.shelf(product)).toEqual({ stock: 5, held: 0 });
+    expect(await second.stockOf(product)).toEqual({ stock: 5, held: 0 });
   });
 });

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
+import { usePrompts } from '../Prompts';
 
 /** Resolves to whether typed text may be lost. For a form that gives way without navigating, as a pane does. */
 export function useLeaveQuestion(): () => Promise<boolean> {

@@ -1,4 +1,4 @@
-import { isProblem, problemOf, type FieldProblem } from '@gold-shop/core/api/problems';
+import { isProblem, problemOf, type FieldProblem } from '@gold-shop/core/common/problems';
 import {
   get,
   set,
@@ -12,8 +12,8 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { toFailure } from '../../api/failure';
-import { problemText } from '../../i18n/failureText';
 import type { Words } from '../../i18n/useWords';
+import { problemText } from '../failureText';
 
 // The problem is stored untranslated, so that an error on screen follows a change of language.
 const toFieldError = ({ problem, limit }: FieldProblem): FieldError => ({

@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { storeInfoApi } from '../../api/storeInfo';
+import { shopInfoApi } from '../../api/shopInfo';
 import { useWords } from '../../i18n/useWords';
 import { announce } from '../../platform/feedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useFreshness, usePrice } from '../../store/priceHooks';
 import { refreshPrices } from '../../store/prices';
-import { useOpeningText } from '../store/useOpeningText';
+import { useOpeningText } from '../shop/useOpeningText';
 import { Button } from '../ui/Button';
 import { Banner } from '../ui/Marks';
 import { Txt } from '../ui/Txt';
@@ -21,7 +21,7 @@ const ICONS = {
 
 function NextOpening(): ReactNode {
   const { t } = useWords();
-  const opening = useOpeningText(storeInfoApi.useStoreInfoQuery().data?.hours);
+  const opening = useOpeningText(shopInfoApi.useShopInfoQuery().data?.hours);
   return opening && !opening.open && <Txt>{t('notice.shopClosed', { next: opening.next })}</Txt>;
 }
 

@@ -1,4 +1,4 @@
-import type { Language } from '@gold-shop/core/language';
+import type { Language } from '@gold-shop/core/common/language';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { Icon } from '../ui/Icon';

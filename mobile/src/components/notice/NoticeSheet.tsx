@@ -25,7 +25,7 @@ export function NoticeSheet({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useNavigation();
   const notice = useNoticeText();
   const lastUpdate = useLastUpdate() ?? t('notice.unpublished');
-  const openStore = (): void => {
+  const openShopTab = (): void => {
     onClose();
     navigation.navigate('Tabs', { screen: 'Store' }, { pop: true });
   };
@@ -57,8 +57,8 @@ export function NoticeSheet({ onClose }: { onClose(): void }): ReactElement {
         kind="outline"
         small
         icon="storefront-outline"
-        label={t('notice.askStore')}
-        onPress={openStore}
+        label={t('notice.askShop')}
+        onPress={openShopTab}
       />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { BUILT_IN_NOTICE } from '@gold-shop/core/notice';
+import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { gone, launchApp, press } from '../../../test/app';

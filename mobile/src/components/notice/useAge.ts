@@ -1,4 +1,4 @@
-import { isDelayed } from '@gold-shop/core/freshness';
+import { isDelayed } from '@gold-shop/core/prices/freshness';
 import { useServerClock } from '../../api/serverClock';
 import { useWords } from '../../i18n/useWords';
 

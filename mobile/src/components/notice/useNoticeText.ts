@@ -1,4 +1,4 @@
-import { noticeText } from '@gold-shop/core/notice';
+import { noticeText } from '@gold-shop/core/prices/notice';
 import { useWords } from '../../i18n/useWords';
 import { useAppSelector } from '../../store/hooks';
 

@@ -1,9 +1,9 @@
-import type { AddressFields } from '@gold-shop/core/api/addresses';
-import { displayPhone } from '@gold-shop/core/phone';
+import { displayPhone } from '@gold-shop/core/common/phone';
+import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
 import type { ReactElement } from 'react';
-import { postalLines } from './orderText';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
+import { postalLines } from './orderText';
 
 export function AddressText({ address }: { address: AddressFields }): ReactElement {
   return (

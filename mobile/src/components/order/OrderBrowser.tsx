@@ -1,5 +1,5 @@
-import type { Order, OrderPage } from '@gold-shop/core/api/orders';
-import { istanbulDay } from '@gold-shop/core/istanbul';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import type { Order, OrderPage } from '@gold-shop/core/orders/schemas';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { useLayout } from '../../theme/layout';

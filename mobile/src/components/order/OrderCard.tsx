@@ -1,4 +1,4 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/useWords';

@@ -1,4 +1,4 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { Banner } from '../ui/Marks';

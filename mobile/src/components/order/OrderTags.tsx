@@ -1,4 +1,4 @@
-import type { Order, StaffOrder } from '@gold-shop/core/api/orders';
+import type { Order, StaffOrder } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { Tag } from '../ui/Marks';

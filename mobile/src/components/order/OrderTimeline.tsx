@@ -1,4 +1,4 @@
-import type { OrderEvent } from '@gold-shop/core/api/orders';
+import type { OrderEvent } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords, type Words } from '../../i18n/useWords';

@@ -1,4 +1,4 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactNode } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { ValueRow } from '../ui/LedgerRows';

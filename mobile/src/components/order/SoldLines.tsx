@@ -1,5 +1,5 @@
-import type { SoldLine } from '@gold-shop/core/api/orders';
-import { totalOfLines } from '@gold-shop/core/productPrice';
+import { totalOfLines } from '@gold-shop/core/catalogue/productPrice';
+import type { SoldLine } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords';

@@ -1,9 +1,9 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactNode } from 'react';
 import { ordersApi } from '../../api/orders';
 import { useWords } from '../../i18n/useWords';
 import { Loaded } from '../Loaded';
-import { LegalLinks } from '../store/LegalLinks';
+import { LegalLinks } from '../shop/LegalLinks';
 
 /** Links to the texts that an order was sold under. */
 export function SoldTerms({ order }: { order: Order }): ReactNode {

@@ -1,4 +1,4 @@
-import type { OrderEvent } from '@gold-shop/core/api/orders';
+import type { OrderEvent } from '@gold-shop/core/orders/schemas';
 import type { IconName } from '../ui/Icon';
 import type { Mood } from '../ui/Marks';
 

@@ -1,5 +1,5 @@
-import type { Order, SoldLine } from '@gold-shop/core/api/orders';
-import { caratOf } from '@gold-shop/core/productPrice';
+import { caratOf } from '@gold-shop/core/catalogue/productPrice';
+import type { Order, SoldLine } from '@gold-shop/core/orders/schemas';
 import type { Words } from '../../i18n/useWords';
 
 export function weightAndCarat({ t, format }: Words, piece: Pick<SoldLine, 'grams' | 'purityMilli'>): string {

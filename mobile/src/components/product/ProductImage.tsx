@@ -1,4 +1,4 @@
-import { thumbnailPath } from '@gold-shop/core/catalogue';
+import { thumbnailPath } from '@gold-shop/core/catalogue/catalogue';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Stack';
 
 // The longest search that the API takes.
 const MAX_LENGTH = 100;

@@ -1,16 +1,16 @@
-import type { Product, ProductSize } from '@gold-shop/core/api/products';
-import { difference } from '@gold-shop/core/decimal';
-import { gramsOf } from '@gold-shop/core/productPrice';
-import { shopSize, stockLevel } from '@gold-shop/core/sizes';
+import { gramsOf } from '@gold-shop/core/catalogue/productPrice';
+import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
+import { shopSize, stockLevel } from '@gold-shop/core/catalogue/sizes';
+import { difference } from '@gold-shop/core/common/decimal';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useWords } from '../../i18n/useWords';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { Tile } from '../ui/Choices';
+import { SpokenBanner } from '../ui/SpokenBanner';
 import { Txt } from '../ui/Txt';
 import { gramsText, mmText, stockText } from './productWords';
-import { SpokenBanner } from '../ui/SpokenBanner';
 import { useMySize } from './useMySize';
 
 const STOCK_TONES = { in_stock: 'up', last_few: 'link', sold_out: 'secondary' } as const;

@@ -1,4 +1,4 @@
-import { shopSize, stockLevel } from '@gold-shop/core/sizes';
+import { shopSize, stockLevel } from '@gold-shop/core/catalogue/sizes';
 import type { Words } from '../../i18n/useWords';
 
 /** "58–68", or one figure where the ends are the same. */

@@ -1,4 +1,4 @@
-import type { Pieces } from '@gold-shop/core/cartRules';
+import type { Pieces } from '@gold-shop/core/orders/cartRules';
 import { ordersApi } from '../../api/orders';
 import { useUser } from '../../store/hooks';
 import { useStockRefresh } from './useStockRefresh';

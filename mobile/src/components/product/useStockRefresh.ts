@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useForeground } from '../../providers/useForeground';
+import { useForeground } from '../../platform/useForeground';
 import { useAppSelector } from '../../store/hooks';
 
 const REFRESH_MS = 60_000;

@@ -1,7 +1,7 @@
-import { readTypedNumber, type NumberReading } from '@gold-shop/core/typedNumber';
+import { readTypedNumber, type NumberReading } from '@gold-shop/core/common/typedNumber';
 import { useEffect, useState, type ReactElement } from 'react';
-import { problemText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
+import { problemText } from '../failureText';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { TextField, type TextFieldProps } from './TextField';

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@gold-shop/core/language';
+import { foldForSearch } from '@gold-shop/core/common/language';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords } from '../../i18n/useWords';

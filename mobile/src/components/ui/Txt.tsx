@@ -1,4 +1,4 @@
-import { toCapitals } from '@gold-shop/core/language';
+import { toCapitals } from '@gold-shop/core/common/language';
 import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import { useWords } from '../../i18n/useWords';

@@ -1,4 +1,4 @@
-import type { Failure } from '../../api/failure';
+import type { FailureCode } from '@gold-shop/core/api/errors';
 import type { Texts } from '../pairs';
 
 export const errors = {
@@ -102,4 +102,4 @@ export const errors = {
     'The bank shows no refund, so the automatic one is still being tried. Do not repay the customer another way.',
   ],
   review_needed: ['Önce bu ödemeyi bankayla doğrulayın.', 'Check this payment with the bank first.'],
-} satisfies Record<Failure['code'], Texts[string]>;
+} satisfies Record<FailureCode, Texts[string]>;

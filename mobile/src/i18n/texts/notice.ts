@@ -2,7 +2,7 @@ import type { Texts } from '../pairs';
 
 export const notice = {
   open: ['Fiyatlar hakkında', 'About these prices'],
-  askStore: ['Mağazaya ulaşın', 'Contact the shop'],
+  askShop: ['Mağazaya ulaşın', 'Contact the shop'],
   points: {
     binding: {
       title: ['Yalnızca sabitlenen tutar bağlayıcıdır', 'Only the locked total binds'],

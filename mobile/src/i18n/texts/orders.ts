@@ -1,5 +1,5 @@
-import type { EndReason } from '@gold-shop/core/api/orders';
-import type { OrderStatus } from '@gold-shop/core/orderStatus';
+import type { OrderStatus } from '@gold-shop/core/orders/orderStatus';
+import type { EndReason } from '@gold-shop/core/orders/schemas';
 import type { Texts } from '../pairs';
 
 export const orders = {

@@ -13,7 +13,7 @@ export const prices = {
   notPublished: ['Henüz yayımlanmadı', 'Not published yet'],
   perGram: ['{{name}} (gr)', '{{name}} (g)'],
   quotedIn: { TRY: ['TL karşılığı', 'In lira'], USD: ['Dolar karşılığı', 'In dollars'] },
-  spokenQuote: [
+  spokenFigures: [
     'alış {{buy}}, satış {{sell}}, değişim {{change}}',
     'buy {{buy}}, sell {{sell}}, change {{change}}',
   ],

@@ -1,4 +1,4 @@
-import type { Problem } from '@gold-shop/core/api/problems';
+import type { Problem } from '@gold-shop/core/common/problems';
 import type { Texts } from '../pairs';
 
 export const problems = {

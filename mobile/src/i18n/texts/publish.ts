@@ -16,7 +16,7 @@ export const publish = {
       title: ['Ürünler', 'Products'],
       note: ['Görseller, ölçüler ve stok', 'Images, sizes and stock'],
     },
-    StoreEdit: {
+    ShopEdit: {
       title: ['Mağaza bilgileri', 'Store details'],
       note: ['IBAN, telefonlar, saatler ve bilgi notu', 'IBAN, phones, hours and the notice'],
     },

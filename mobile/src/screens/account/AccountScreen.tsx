@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { authApi } from '../../api/auth';
 import { AlarmEmailSwitch } from '../../components/alarm/AlarmEmailSwitch';
 import { FailureBanner } from '../../components/Loaded';
+import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
-import { usePrompts } from '../../providers/Prompts';
+import type { RouteProps } from '../../routes';
 import { endSession, forgetSession } from '../../session/sessionActions';
 import { useAppDispatch, useUser } from '../../store/hooks';
 

@@ -1,4 +1,4 @@
-import type { Alarm } from '@gold-shop/core/api/alarms';
+import type { Alarm } from '@gold-shop/core/alarms/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../components/Loaded';

@@ -1,5 +1,5 @@
-import type { Alarm } from '@gold-shop/core/api/alarms';
-import { currenciesOf } from '@gold-shop/core/items';
+import type { Alarm } from '@gold-shop/core/alarms/schemas';
+import { currenciesOf } from '@gold-shop/core/prices/items';
 import { useState, type ReactElement } from 'react';
 import { alarmsApi } from '../../api/alarms';
 import { Loaded } from '../../components/Loaded';
@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Empty } from '../../components/ui/Empty';
 import { LedgerBones } from '../../components/ui/Skeleton';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { AlarmEditor } from './AlarmEditor';
 
 function SavedAlarm({ id }: { id: string }): ReactElement {

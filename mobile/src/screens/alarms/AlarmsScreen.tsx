@@ -1,4 +1,4 @@
-import { MAX_ACTIVE_ALARMS } from '@gold-shop/core/api/alarms';
+import { MAX_ACTIVE_ALARMS } from '@gold-shop/core/alarms/schemas';
 import { useState, type ReactElement } from 'react';
 import { alarmsApi } from '../../api/alarms';
 import { ListScreen } from '../../components/ListScreen';
@@ -9,7 +9,7 @@ import { Empty } from '../../components/ui/Empty';
 import { IconButton } from '../../components/ui/IconButton';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { useAppDispatch } from '../../store/hooks';
 import { refreshPrices } from '../../store/prices';
 import { useLayout } from '../../theme/layout';

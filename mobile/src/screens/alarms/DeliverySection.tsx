@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { AlarmEmailSwitch } from '../../components/alarm/AlarmEmailSwitch';
+import { usePrompts } from '../../components/Prompts';
 import { LinkRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { notifier } from '../../platform/notifier';
-import { usePrompts } from '../../providers/Prompts';
 import { askPermissionOnce } from '../../push/permission';
 import { SPACE } from '../../theme/metrics';
 

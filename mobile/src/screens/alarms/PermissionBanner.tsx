@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Banner } from '../../components/ui/Marks';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { askPermissionOnce, usePushPermission } from '../../push/permission';
 import { pushChannel } from '../../push/pushChannel';
 

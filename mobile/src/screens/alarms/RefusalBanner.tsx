@@ -5,7 +5,7 @@ import { FailureBanner } from '../../components/Loaded';
 import { Button } from '../../components/ui/Button';
 import { Row } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { SPACE } from '../../theme/metrics';
 
 interface RefusalBannerProps {

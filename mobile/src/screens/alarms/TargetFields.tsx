@@ -1,6 +1,6 @@
-import { shortcutTarget, TARGET_SHORTCUT_PERCENTS } from '@gold-shop/core/alarmRules';
-import { DIRECTIONS } from '@gold-shop/core/api/alarms';
-import { pricePlaces } from '@gold-shop/core/items';
+import { shortcutTarget, TARGET_SHORTCUT_PERCENTS } from '@gold-shop/core/alarms/alarmRules';
+import { DIRECTIONS } from '@gold-shop/core/alarms/schemas';
+import { pricePlaces } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { FormNumber } from '../../components/form/FormFields';
 import { Button } from '../../components/ui/Button';

@@ -1,4 +1,4 @@
-import { currenciesOf, ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/items';
+import { currenciesOf, ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Segments, Tile } from '../../components/ui/Choices';
 import { SelectField } from '../../components/ui/SelectField';

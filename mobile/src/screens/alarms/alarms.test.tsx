@@ -1,5 +1,5 @@
-import { ITEM_IDS } from '@gold-shop/core/items';
-import { BUILT_IN_NOTICE } from '@gold-shop/core/notice';
+import { ITEM_IDS } from '@gold-shop/core/prices/items';
+import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';

@@ -1,6 +1,6 @@
-import { isPastTarget } from '@gold-shop/core/alarmRules';
-import { alarmInputSchema, type AlarmCondition } from '@gold-shop/core/api/alarms';
-import type { Currency, ItemId } from '@gold-shop/core/items';
+import { isPastTarget } from '@gold-shop/core/alarms/alarmRules';
+import { alarmInputSchema, type AlarmCondition } from '@gold-shop/core/alarms/schemas';
+import type { Currency, ItemId } from '@gold-shop/core/prices/items';
 import { useRef } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useSchemaForm } from '../../components/form/useSchemaForm';

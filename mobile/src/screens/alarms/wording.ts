@@ -1,6 +1,6 @@
-import { distanceToTarget, isPastTarget } from '@gold-shop/core/alarmRules';
-import type { AlarmCondition } from '@gold-shop/core/api/alarms';
-import { ITEMS } from '@gold-shop/core/items';
+import { distanceToTarget, isPastTarget } from '@gold-shop/core/alarms/alarmRules';
+import type { AlarmCondition } from '@gold-shop/core/alarms/schemas';
+import { ITEMS } from '@gold-shop/core/prices/items';
 import type { Words } from '../../i18n/useWords';
 import type { Watched } from './useWatchedPrice';
 

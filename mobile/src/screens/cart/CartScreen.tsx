@@ -1,4 +1,4 @@
-import { countPieces } from '@gold-shop/core/cartRules';
+import { countPieces } from '@gold-shop/core/orders/cartRules';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FailureBanner } from '../../components/Loaded';

@@ -1,4 +1,4 @@
-import { alternativeSizes } from '@gold-shop/core/cartRules';
+import { alternativeSizes } from '@gold-shop/core/orders/cartRules';
 import type { ReactNode } from 'react';
 import { mmText } from '../../components/product/productWords';
 import { Button } from '../../components/ui/Button';

@@ -1,6 +1,6 @@
-import type { Product } from '@gold-shop/core/api/products';
-import { checkLine, withOwnHold, type LineCheck } from '@gold-shop/core/cartRules';
-import { totalOfLines, unitPrice } from '@gold-shop/core/productPrice';
+import { totalOfLines, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
+import { checkLine, withOwnHold, type LineCheck } from '@gold-shop/core/orders/cartRules';
 import { productsApi } from '../../api/products';
 import { useOwnHold } from '../../components/product/useOwnHold';
 import { useStockRefresh } from '../../components/product/useStockRefresh';

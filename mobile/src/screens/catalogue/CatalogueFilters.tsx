@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@gold-shop/core/catalogue';
+import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
 import type { ReactElement } from 'react';
 import { productsApi, type CatalogueFilter } from '../../api/products';
 import { mmText } from '../../components/product/productWords';

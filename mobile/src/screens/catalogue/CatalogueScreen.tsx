@@ -1,19 +1,19 @@
-import type { Product, ProductPage } from '@gold-shop/core/api/products';
+import type { Product, ProductPage } from '@gold-shop/core/catalogue/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { productsApi, type CatalogueFilter } from '../../api/products';
 import { CartButton } from '../../components/CartButton';
+import { NoticeButton } from '../../components/notice/NoticeButton';
 import { mmText } from '../../components/product/productWords';
+import { SearchBox } from '../../components/product/SearchBox';
 import { Empty } from '../../components/ui/Empty';
 import { IconButton } from '../../components/ui/IconButton';
-import { NoticeButton } from '../../components/notice/NoticeButton';
 import { Column, Row } from '../../components/ui/Stack';
+import { useSettled } from '../../components/useSettled';
 import { useWords } from '../../i18n/useWords';
 import { useSignInFirst } from '../../session/useSignInFirst';
 import { CatalogueFilters, type ChipFilter } from './CatalogueFilters';
 import { ProductGrid } from './ProductGrid';
-import { SearchBox } from '../../components/product/SearchBox';
-import { useSettled } from '../../components/useSettled';
 
 const SEARCH_PAUSE_MS = 250;
 

@@ -1,11 +1,11 @@
-import type { Product } from '@gold-shop/core/api/products';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
 import { favouritesApi } from '../../api/favourites';
+import { failureText } from '../../components/failureText';
+import { usePrompts } from '../../components/Prompts';
 import { IconButton } from '../../components/ui/IconButton';
-import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
 import { tick } from '../../platform/feedback';
-import { usePrompts } from '../../providers/Prompts';
 import { useSignInFirst } from '../../session/useSignInFirst';
 import { useUser } from '../../store/hooks';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { mmText } from '../../components/product/productWords';
 import { useMySize } from '../../components/product/useMySize';
+import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { useAppDispatch, useRestored } from '../../store/hooks';
 import { preferencesChanged } from '../../store/preferences';
 

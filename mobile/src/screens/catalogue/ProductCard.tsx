@@ -1,5 +1,5 @@
-import type { Product, ProductSize } from '@gold-shop/core/api/products';
-import { caratOf, listPrice, weightRange } from '@gold-shop/core/productPrice';
+import { caratOf, listPrice, weightRange } from '@gold-shop/core/catalogue/productPrice';
+import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { Product } from '@gold-shop/core/api/products';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ListScreen } from '../../components/ListScreen';

@@ -1,5 +1,5 @@
-import type { Product } from '@gold-shop/core/api/products';
-import { adviseSize, orderableMatch, ownDiameter, type Measure } from '@gold-shop/core/sizes';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
+import { adviseSize, orderableMatch, ownDiameter, type Measure } from '@gold-shop/core/catalogue/sizes';
 import { useRef, useState, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { mmText } from '../../components/product/productWords';
@@ -11,15 +11,15 @@ import { NumberField } from '../../components/ui/NumberField';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Column, Row } from '../../components/ui/Stack';
 import { TwoColumns } from '../../components/ui/TwoColumns';
+import { useSettled } from '../../components/useSettled';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { TYPE } from '../../theme/metrics';
 import { Implausible, NothingFits, Recommendation } from './guide/Advice';
 import { adviceSummary } from './guide/adviceSummary';
 import { AskTheShop } from './guide/AskTheShop';
 import { HowToMeasure } from './guide/HowToMeasure';
 import { MySize } from './MySize';
-import { useSettled } from '../../components/useSettled';
 import { WithProduct } from './WithProduct';
 
 type Entry = Omit<Measure, 'value'> & { value: number | null };

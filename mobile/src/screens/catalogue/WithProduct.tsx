@@ -1,5 +1,5 @@
-import type { Product } from '@gold-shop/core/api/products';
-import { withOwnHold } from '@gold-shop/core/cartRules';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
+import { withOwnHold } from '@gold-shop/core/orders/cartRules';
 import type { ReactElement } from 'react';
 import { toFailure } from '../../api/failure';
 import { productsApi } from '../../api/products';

@@ -1,7 +1,8 @@
-import type { Address } from '@gold-shop/core/api/addresses';
+import type { Address } from '@gold-shop/core/orders/addressSchemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddressText } from '../../components/order/AddressText';
 import { Button } from '../../components/ui/Button';
 import { Tile } from '../../components/ui/Choices';
 import { IconButton } from '../../components/ui/IconButton';
@@ -10,7 +11,6 @@ import { useWords } from '../../i18n/useWords';
 import { addressChosen } from '../../store/checkout';
 import { useAppDispatch } from '../../store/hooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
-import { AddressText } from '../../components/order/AddressText';
 
 interface AddressChoiceProps {
   addresses: Address[];

@@ -1,6 +1,6 @@
-import { addressInputSchema, type Address, type AddressFields } from '@gold-shop/core/api/addresses';
-import { displayPhone } from '@gold-shop/core/phone';
-import { PROVINCES } from '@gold-shop/core/provinces';
+import { displayPhone } from '@gold-shop/core/common/phone';
+import { addressInputSchema, type Address, type AddressFields } from '@gold-shop/core/orders/addressSchemas';
+import { PROVINCES } from '@gold-shop/core/orders/provinces';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { addressesApi } from '../../api/addresses';
@@ -8,6 +8,7 @@ import { FormText } from '../../components/form/FormFields';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { fieldErrorText, showRefusedFields, useSchemaForm } from '../../components/form/useSchemaForm';
 import { FailureBanner, Loaded } from '../../components/Loaded';
+import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
 import { Empty } from '../../components/ui/Empty';
@@ -16,8 +17,7 @@ import { PinnedBar } from '../../components/ui/PinnedBar';
 import { SelectField } from '../../components/ui/SelectField';
 import { Column } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
-import { usePrompts } from '../../providers/Prompts';
+import type { RouteProps } from '../../routes';
 import { addressChosen } from '../../store/checkout';
 import { useAppDispatch } from '../../store/hooks';
 

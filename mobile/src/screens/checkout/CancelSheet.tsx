@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { checkoutApi } from '../../api/checkout';
+import { failureText } from '../../components/failureText';
+import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
 import { Txt } from '../../components/ui/Txt';
-import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 
 interface CancelSheetProps {
   orderId: string;

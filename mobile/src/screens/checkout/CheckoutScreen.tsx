@@ -1,27 +1,27 @@
 import type { ReactElement } from 'react';
 import { addressesApi } from '../../api/addresses';
 import { useServerClock } from '../../api/serverClock';
-import { storeInfoApi } from '../../api/storeInfo';
+import { shopInfoApi } from '../../api/shopInfo';
+import { failureText } from '../../components/failureText';
 import { Loaded } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { useCheckoutBlock } from '../../components/notice/useCheckoutBlock';
 import { SoldLines } from '../../components/order/SoldLines';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
 import { Screen } from '../../components/Screen';
+import { LegalLinks } from '../../components/shop/LegalLinks';
 import { Button } from '../../components/ui/Button';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
 import { Bone, LedgerBones } from '../../components/ui/Skeleton';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
-import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
 import type { CartLine } from '../../store/cart';
 import { useAppSelector } from '../../store/hooks';
 import { AddressChoice } from './AddressChoice';
 import { useCheckoutRestored } from './attempts';
 import { Countdown, hasExpired } from './Countdown';
-import { LegalLinks } from '../../components/store/LegalLinks';
 import { RefusalBanner } from './RefusalBanner';
 import { RenewalSheet } from './RenewalSheet';
 import { UnfinishedPayment } from './UnfinishedPayment';
@@ -37,22 +37,22 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
     block !== undefined,
   );
   const expired = useServerClock((now) => quote !== undefined && hasExpired(quote, now));
-  const store = storeInfoApi.useStoreInfoQuery();
+  const shopInfo = shopInfoApi.useShopInfoQuery();
   const addresses = addressesApi.useAddressesQuery();
   const chosenId = useAppSelector((state) => state.checkout.addressId);
   const address = addresses.currentData?.find(({ id }) => id === chosenId) ?? addresses.currentData?.[0];
 
   // A list that is being read again may not hold the address that was just saved.
-  const upToDate = !addresses.isFetching && !addresses.error && store.currentData !== undefined;
+  const upToDate = !addresses.isFetching && !addresses.error && shopInfo.currentData !== undefined;
   const payButton = {
     busy,
     disabled: !quote || !address || !upToDate || block !== undefined,
     onPress: () => address && pay(address),
   };
-  const unread = addresses.error ?? (store.currentData ? undefined : store.error);
+  const unread = addresses.error ?? (shopInfo.currentData ? undefined : shopInfo.error);
   const noAddress = addresses.currentData && !address ? t('checkout.addressNeeded') : undefined;
   const whyOff = block ?? (unread ? failureText(words, unread) : noAddress);
-  const terms = store.currentData?.saleTerms ? ` ${t('checkout.acceptsTerms')}` : '';
+  const terms = shopInfo.currentData?.saleTerms ? ` ${t('checkout.acceptsTerms')}` : '';
   const note = (
     <Txt variant="note" tone={whyOff ? 'caution' : 'secondary'}>
       {whyOff ?? t('checkout.obliges') + terms}
@@ -109,7 +109,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
           </Txt>
         </Section>
       )}
-      <Loaded query={store} skeleton={null}>
+      <Loaded query={shopInfo} skeleton={null}>
         {(texts) => <LegalLinks heading={t('checkout.legal.heading')} texts={texts} />}
       </Loaded>
       {quote && oldTotal !== undefined && (

@@ -1,5 +1,5 @@
-import type { Quote } from '@gold-shop/core/api/orders';
-import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
+import type { Quote } from '@gold-shop/core/orders/schemas';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServerClock } from '../../api/serverClock';

@@ -1,20 +1,20 @@
-import type { OrderTerms } from '@gold-shop/core/api/orders';
+import type { OrderTerms } from '@gold-shop/core/orders/schemas';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, type ReactElement } from 'react';
 import { ordersApi } from '../../api/orders';
-import { storeInfoApi } from '../../api/storeInfo';
+import { shopInfoApi } from '../../api/shopInfo';
 import { ListScreen } from '../../components/ListScreen';
 import { Loaded } from '../../components/Loaded';
 import { Empty } from '../../components/ui/Empty';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 
 /** The shop's sale terms or privacy notice: today's, or with an `orderId` those that order was sold under. */
 export function LegalTextScreen({ route }: RouteProps<'LegalText'>): ReactElement {
   const { kind, orderId } = route.params;
   const { t } = useWords();
-  const current = storeInfoApi.useStoreInfoQuery(orderId ? skipToken : undefined);
+  const current = shopInfoApi.useShopInfoQuery(orderId ? skipToken : undefined);
   const asSold = ordersApi.useOrderTermsQuery(orderId || skipToken);
   const query = orderId ? asSold : current;
   const text = query.currentData?.[kind];

@@ -1,8 +1,9 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import { useEffect, useState, type ReactElement } from 'react';
 import { checkoutApi } from '../../api/checkout';
 import { toFailure } from '../../api/failure';
 import { FailureBanner } from '../../components/Loaded';
+import { AddressText } from '../../components/order/AddressText';
 import { SoldLines } from '../../components/order/SoldLines';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
@@ -13,13 +14,12 @@ import { Section } from '../../components/ui/Section';
 import { LedgerBones } from '../../components/ui/Skeleton';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
 import { announce } from '../../platform/feedback';
+import type { RouteProps } from '../../routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { AddressText } from '../../components/order/AddressText';
 import { followOrder, selectAttemptFor, useCheckoutRestored } from './attempts';
 import { CancelSheet } from './CancelSheet';
-import { outcomeOf } from './outcome';
+import { outcomeOf } from './paymentOutcome';
 import { Verdict } from './Verdict';
 
 const CHECK_EVERY_MS = 4000;

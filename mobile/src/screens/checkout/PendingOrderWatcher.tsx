@@ -1,14 +1,14 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useSyncExternalStore, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
+import { usePrompts } from '../../components/Prompts';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
-import { useForeground } from '../../providers/useForeground';
+import { useForeground } from '../../platform/useForeground';
 import { attemptEnded, type Attempt } from '../../store/checkout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { followOrder, readAttempt, selectOwnAttempts, useCheckoutRestored } from './attempts';
-import { outcomeOf } from './outcome';
+import { outcomeOf } from './paymentOutcome';
 
 const READ_EVERY_MS = 10_000;
 

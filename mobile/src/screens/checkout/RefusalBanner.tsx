@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Failure } from '../../api/failure';
+import { failureText } from '../../components/failureText';
 import { Button, type Action } from '../../components/ui/Button';
 import { SpokenBanner } from '../../components/ui/SpokenBanner';
-import { failureText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
 import type { CartLine } from '../../store/cart';
 

@@ -1,5 +1,5 @@
-import type { Quote } from '@gold-shop/core/api/orders';
-import { difference } from '@gold-shop/core/decimal';
+import { difference } from '@gold-shop/core/common/decimal';
+import type { Quote } from '@gold-shop/core/orders/schemas';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Button } from '../../components/ui/Button';
 import { ValueRow } from '../../components/ui/LedgerRows';

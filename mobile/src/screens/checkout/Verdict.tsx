@@ -1,5 +1,5 @@
-import type { Order } from '@gold-shop/core/api/orders';
-import { PENDING_LIFETIME_MS } from '@gold-shop/core/orderStatus';
+import { PENDING_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../components/ui/Icon';
@@ -10,9 +10,9 @@ import { useWords, type Words } from '../../i18n/useWords';
 import { useAppSelector } from '../../store/hooks';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
-import type { Outcome } from './outcome';
+import type { PaymentOutcome } from './paymentOutcome';
 
-const MARKS: Record<Outcome, { mood: Mood; icon?: IconName }> = {
+const MARKS: Record<PaymentOutcome, { mood: Mood; icon?: IconName }> = {
   checking: { mood: 'link' },
   unopened: { mood: 'caution', icon: 'card-outline' },
   paid: { mood: 'up', icon: 'checkmark' },
@@ -20,7 +20,11 @@ const MARKS: Record<Outcome, { mood: Mood; icon?: IconName }> = {
   cancelled: { mood: 'caution', icon: 'close' },
 };
 
-function explain({ t, format }: Words, order: Order, outcome: Outcome): [what: string, detail: string] {
+function explain(
+  { t, format }: Words,
+  order: Order,
+  outcome: PaymentOutcome,
+): [what: string, detail: string] {
   if (outcome === 'paid') return [t('checkout.result.paid'), t('checkout.result.next')];
   if (outcome === 'checking' || outcome === 'unopened') {
     const time = format.time(Date.parse(order.createdAt) + PENDING_LIFETIME_MS).slice(0, 5);
@@ -36,7 +40,7 @@ function explain({ t, format }: Words, order: Order, outcome: Outcome): [what: s
 }
 
 /** What became of a payment, and of the customer's money. */
-export function Verdict({ order, outcome }: { order: Order; outcome: Outcome }): ReactElement {
+export function Verdict({ order, outcome }: { order: Order; outcome: PaymentOutcome }): ReactElement {
   const words = useWords();
   const palette = usePalette();
   const hasCart = useAppSelector((state) => state.cart.lines.length > 0);

@@ -1,5 +1,5 @@
-import type { Order, OrderRequest } from '@gold-shop/core/api/orders';
-import { standsPaid } from '@gold-shop/core/payment';
+import { standsPaid } from '@gold-shop/core/orders/payment';
+import type { Order, OrderRequest } from '@gold-shop/core/orders/schemas';
 import { checkoutApi } from '../../api/checkout';
 import type { Failure } from '../../api/failure';
 import { shopApi } from '../../api/shopApi';

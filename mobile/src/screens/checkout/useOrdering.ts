@@ -1,5 +1,5 @@
-import type { Address } from '@gold-shop/core/api/addresses';
-import type { Order, Quote, QuoteRequest } from '@gold-shop/core/api/orders';
+import type { Address } from '@gold-shop/core/orders/addressSchemas';
+import type { Order, Quote, QuoteRequest } from '@gold-shop/core/orders/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { shallowEqual } from 'react-redux';
@@ -7,8 +7,8 @@ import { checkoutApi } from '../../api/checkout';
 import { toFailure, type Failure } from '../../api/failure';
 import { serverNow } from '../../api/serverClock';
 import { shopApi } from '../../api/shopApi';
+import { usePrompts } from '../../components/Prompts';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { useAppDispatch, useUser } from '../../store/hooks';
 import { refreshPrices } from '../../store/prices';
 import { orderQuote } from './attempts';

@@ -1,6 +1,6 @@
-import type { StaffOrder } from '@gold-shop/core/api/orders';
-import { dialUrl } from '@gold-shop/core/links';
-import { displayPhone } from '@gold-shop/core/phone';
+import { displayPhone } from '@gold-shop/core/common/phone';
+import type { StaffOrder } from '@gold-shop/core/orders/schemas';
+import { dialUrl } from '@gold-shop/core/shop/links';
 import type { ReactElement } from 'react';
 import { CopyRow } from '../../components/order/CopyRow';
 import { postalLines } from '../../components/order/orderText';

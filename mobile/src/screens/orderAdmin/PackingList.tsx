@@ -1,4 +1,4 @@
-import type { Order, SoldLine } from '@gold-shop/core/api/orders';
+import type { Order, SoldLine } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { weightAndCarat } from '../../components/order/orderText';

@@ -1,10 +1,10 @@
-import type { StaffOrder } from '@gold-shop/core/api/orders';
+import type { StaffOrder } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { staffOrdersApi } from '../../api/staffOrders';
 import { FailureBanner } from '../../components/Loaded';
+import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 
 /** Closes a refund that staff made in parts in the bank's panel, which the server cannot add up. */
 export function RefundByHand({ order }: { order: StaffOrder }): ReactElement {

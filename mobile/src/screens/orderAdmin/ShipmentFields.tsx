@@ -1,4 +1,4 @@
-import type { OrderStep } from '@gold-shop/core/api/orders';
+import type { OrderStep } from '@gold-shop/core/orders/schemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { FormText } from '../../components/form/FormFields';

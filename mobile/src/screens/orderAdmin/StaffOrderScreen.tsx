@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import type { RouteProps } from '../../navigation/routes';
-import { OrderDesk } from './OrderDesk';
+import type { RouteProps } from '../../routes';
+import { StaffOrderDetail } from './StaffOrderDetail';
 
 export function StaffOrderScreen({ route }: RouteProps<'StaffOrder'>): ReactElement {
   const { orderId } = route.params;
-  return <OrderDesk key={orderId} orderId={orderId} />;
+  return <StaffOrderDetail key={orderId} orderId={orderId} />;
 }

@@ -4,10 +4,10 @@ import { useLeaveQuestion } from '../../components/form/useLeaveGuard';
 import { OrderBrowser } from '../../components/order/OrderBrowser';
 import { Empty } from '../../components/ui/Empty';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { useLayout } from '../../theme/layout';
-import { OrderDesk } from './OrderDesk';
 import { filterOf, QueueChips, type Queue } from './QueueChips';
+import { StaffOrderDetail } from './StaffOrderDetail';
 
 export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): ReactElement {
   const { t } = useWords();
@@ -32,7 +32,9 @@ export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): Re
       filters={<QueueChips wrap={wide} value={queue} onChange={setQueue} />}
       empty={<Empty icon="file-tray-outline" {...empty} />}
       onOpen={(orderId) => navigation.navigate('StaffOrder', { orderId })}
-      renderPane={(orderId) => <OrderDesk key={orderId} orderId={orderId} pane onUnsaved={setPaneUnsaved} />}
+      renderPane={(orderId) => (
+        <StaffOrderDetail key={orderId} orderId={orderId} pane onUnsaved={setPaneUnsaved} />
+      )}
       mayLeavePane={paneUnsaved ? askToLeave : undefined}
     />
   );

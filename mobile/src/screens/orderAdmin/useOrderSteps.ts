@@ -1,7 +1,7 @@
-import type { OrderStep, StaffOrder } from '@gold-shop/core/api/orders';
+import type { OrderStep, StaffOrder } from '@gold-shop/core/orders/schemas';
 import { staffOrdersApi } from '../../api/staffOrders';
+import { usePrompts } from '../../components/Prompts';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 
 interface OrderSteps {
   /** The step on its way to the server. */

@@ -1,4 +1,4 @@
-import type { Order } from '@gold-shop/core/api/orders';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FOLLOW_ORDERS, ordersApi } from '../../api/orders';

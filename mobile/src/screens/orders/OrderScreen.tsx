@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { OrderDetail } from './OrderDetail';
 
 export function OrderScreen({ route }: RouteProps<'Order'>): ReactElement {

@@ -3,7 +3,7 @@ import { FOLLOW_ORDERS, ordersApi } from '../../api/orders';
 import { OrderBrowser } from '../../components/order/OrderBrowser';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { OrderDetail } from './OrderDetail';
 
 export function OrdersScreen({ navigation }: RouteProps<'Orders'>): ReactElement {

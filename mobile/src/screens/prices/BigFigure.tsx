@@ -1,4 +1,4 @@
-import type { BuySell } from '@gold-shop/core/pricing';
+import type { BuySell } from '@gold-shop/core/prices/pricing';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedFigure } from '../../components/ui/FittedFigure';

@@ -1,4 +1,4 @@
-import type { BuySell } from '@gold-shop/core/pricing';
+import type { BuySell } from '@gold-shop/core/prices/pricing';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { usePalette } from '../../theme/PaletteContext';

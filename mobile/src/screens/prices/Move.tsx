@@ -1,10 +1,10 @@
-import { pricePlaces } from '@gold-shop/core/items';
+import { pricePlaces } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Change } from '../../components/ui/Marks';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { Listing } from './listing';
+import type { PriceKey } from './priceKey';
 
 export function FigureWithChange({ figure, changePct }: { figure: string; changePct: number }): ReactElement {
   return (
@@ -21,7 +21,7 @@ export function Move({
   currency,
   change,
   changePct,
-}: Listing & { change: number; changePct: number }): ReactElement {
+}: PriceKey & { change: number; changePct: number }): ReactElement {
   const figure = useWords().format.money(change, { currency, places: pricePlaces(itemId), signed: true });
   return <FigureWithChange figure={figure} changePct={changePct} />;
 }

@@ -1,5 +1,5 @@
 import { useLayoutEffect, type ReactElement } from 'react';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { PriceDetail } from './detail/PriceDetail';
 
 export function PriceDetailScreen({ route, navigation }: RouteProps<'PriceDetail'>): ReactElement {

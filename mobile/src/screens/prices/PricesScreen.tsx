@@ -1,4 +1,4 @@
-import type { ItemId } from '@gold-shop/core/items';
+import type { ItemId } from '@gold-shop/core/prices/items';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { Panes } from '../../components/ui/Panes';

@@ -1,4 +1,4 @@
-import { formatterFor } from '@gold-shop/core/format';
+import { formatterFor } from '@gold-shop/core/common/format';
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Dimensions, RefreshControl } from 'react-native';
 import { gone, launchApp, press, signInOnScreen } from '../../../test/app';

@@ -1,4 +1,4 @@
-import { istanbulDay } from '@gold-shop/core/istanbul';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
 import { useServerClock } from '../../api/serverClock';
 import { useWords } from '../../i18n/useWords';
 

@@ -1,4 +1,3 @@
-import type { ProductDraft, TypedNumber } from '@gold-shop/core/productDraft';
 import type { ReactElement } from 'react';
 import { mmText } from '../../components/product/productWords';
 import { SpokenBanner } from '../../components/ui/SpokenBanner';
@@ -6,6 +5,7 @@ import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords, type Words } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
+import type { ProductDraft, TypedNumber } from './productDraft';
 import type { Collision } from './useProductForm';
 
 /** Each filled field's label, and its value in words. */

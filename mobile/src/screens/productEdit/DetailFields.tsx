@@ -1,6 +1,5 @@
-import { CATEGORIES } from '@gold-shop/core/catalogue';
-import { USUAL_PURITIES } from '@gold-shop/core/productDraft';
-import { caratOf } from '@gold-shop/core/productPrice';
+import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
+import { caratOf } from '@gold-shop/core/catalogue/productPrice';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormNumber, FormText } from '../../components/form/FormFields';
@@ -12,6 +11,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { FieldPair } from './FieldPair';
+import { USUAL_PURITIES } from './productDraft';
 import type { ProductForm } from './useProductForm';
 
 export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: number }): ReactElement {

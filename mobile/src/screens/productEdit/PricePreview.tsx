@@ -1,4 +1,3 @@
-import type { DraftPrices } from '@gold-shop/core/productDraft';
 import type { ReactElement } from 'react';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
@@ -10,6 +9,7 @@ import { Section } from '../../components/ui/Section';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { useGramSell } from '../../store/priceHooks';
+import type { DraftPrices } from './productDraft';
 import { useDraftPrices } from './useDraftPrices';
 import type { ProductForm } from './useProductForm';
 

@@ -2,10 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { staffProductsApi } from '../../api/staffProducts';
 import { Loaded } from '../../components/Loaded';
-import { useTwoColumns } from '../../components/ui/TwoColumns';
 import { Screen } from '../../components/Screen';
+import { useTwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
+import type { RouteProps } from '../../routes';
 import { ProductEditor } from './ProductEditor';
 
 export function ProductEditScreen({ route }: RouteProps<'ProductEdit'>): ReactElement {

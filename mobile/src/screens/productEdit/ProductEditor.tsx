@@ -1,12 +1,12 @@
-import type { ProductInput, StaffProduct } from '@gold-shop/core/api/products';
+import type { ProductInput, StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import { TwoColumns, useTwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { ChangedMeanwhile } from './ChangedMeanwhile';
 import { DetailFields } from './DetailFields';
 import { ImageFields } from './ImageFields';

@@ -1,7 +1,7 @@
-import { DIAMETER_MM, MAX_SIZES } from '@gold-shop/core/catalogue';
-import type { SizeDraft, SizesAdded, TypedNumber } from '@gold-shop/core/productDraft';
-import { expandSizeRange, readDiameter, SIZE_STEP_MM } from '@gold-shop/core/sizes';
+import { DIAMETER_MM, MAX_SIZES } from '@gold-shop/core/catalogue/catalogue';
+import { expandSizeRange, readDiameter, SIZE_STEP_MM } from '@gold-shop/core/catalogue/sizes';
 import { useEffect, useState, type ReactElement } from 'react';
+import { problemText } from '../../components/failureText';
 import { sizeText } from '../../components/product/productWords';
 import { Button } from '../../components/ui/Button';
 import { Segments } from '../../components/ui/Choices';
@@ -10,10 +10,10 @@ import { NumberField } from '../../components/ui/NumberField';
 import { Panel } from '../../components/ui/Panel';
 import { Column } from '../../components/ui/Stack';
 import { TextField } from '../../components/ui/TextField';
-import { problemText } from '../../i18n/failureText';
 import { useWords } from '../../i18n/useWords';
 import { announce } from '../../platform/feedback';
 import { FieldPair } from './FieldPair';
+import type { SizeDraft, SizesAdded, TypedNumber } from './productDraft';
 
 interface Entry {
   way: 'one' | 'range';
@@ -24,7 +24,7 @@ interface Entry {
 }
 
 /** Of the last press of the button; typing clears it. Empty when a field could not be read. */
-interface Outcome {
+interface AddedSizes {
   refusal?: SizesAdded['problem'];
   report?: string;
 }
@@ -39,7 +39,7 @@ export function SizeAdder({ onAdd, onTyping }: SizeAdderProps): ReactElement {
   const words = useWords();
   const { t, format, language } = words;
   const [entry, setEntry] = useState<Entry>({ way: 'one', from: '', to: '', step: SIZE_STEP_MM, stock: 1 });
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [outcome, setOutcome] = useState<AddedSizes>();
   const isRange = entry.way === 'range';
   const typing = (entry.from + (isRange ? entry.to : '')).trim() !== '';
   useEffect(() => onTyping(typing), [onTyping, typing]);

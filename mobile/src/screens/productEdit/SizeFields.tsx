@@ -1,6 +1,5 @@
-import type { StaffProduct } from '@gold-shop/core/api/products';
-import { addSizes, sizeAt, type SizeDraft, type SizesAdded } from '@gold-shop/core/productDraft';
-import { shopSize } from '@gold-shop/core/sizes';
+import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
+import { shopSize } from '@gold-shop/core/catalogue/sizes';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -15,6 +14,7 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
 import { FieldPair } from './FieldPair';
+import { addSizes, sizeAt, type SizeDraft, type SizesAdded } from './productDraft';
 import { SizeAdder } from './SizeAdder';
 import { SizesOffSale } from './SizesOffSale';
 import type { ProductForm } from './useProductForm';

@@ -1,5 +1,4 @@
-import type { StaffProduct } from '@gold-shop/core/api/products';
-import { sizeDraftOf, type SizeDraft } from '@gold-shop/core/productDraft';
+import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import type { ReactNode } from 'react';
 import { mmText, sizeText } from '../../components/product/productWords';
 import { Button } from '../../components/ui/Button';
@@ -9,6 +8,7 @@ import { Section } from '../../components/ui/Section';
 import { Column } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
+import { sizeDraftOf, type SizeDraft } from './productDraft';
 
 interface SizesOffSaleProps {
   sizes: StaffProduct['sizes'];

@@ -2,16 +2,16 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { staffProductsApi } from '../../api/staffProducts';
 import { ListScreen } from '../../components/ListScreen';
 import { Loaded } from '../../components/Loaded';
+import { SearchBox } from '../../components/product/SearchBox';
 import { Empty } from '../../components/ui/Empty';
 import { IconButton } from '../../components/ui/IconButton';
 import { LedgerBones } from '../../components/ui/Skeleton';
 import { Txt } from '../../components/ui/Txt';
-import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
-import { useLayout } from '../../theme/layout';
-import { SearchBox } from '../../components/product/SearchBox';
 import { useSettled } from '../../components/useSettled';
-import { ShelfCard } from './ShelfCard';
+import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../routes';
+import { useLayout } from '../../theme/layout';
+import { StaffProductCard } from './StaffProductCard';
 
 const TYPING_PAUSE_MS = 250;
 
@@ -53,7 +53,7 @@ export function StaffProductsScreen({ navigation }: RouteProps<'StaffProducts'>)
       items={products}
       keyOf={(product) => product.id}
       renderItem={(product) => (
-        <ShelfCard
+        <StaffProductCard
           product={product}
           onPress={() => navigation.navigate('ProductEdit', { productId: product.id })}
         />

@@ -1,6 +1,6 @@
-import { priceDraft, type DraftPrices, type ProductDraft } from '@gold-shop/core/productDraft';
 import { useWatch } from 'react-hook-form';
 import { useAppSelector } from '../../store/hooks';
+import { priceDraft, type DraftPrices, type ProductDraft } from './productDraft';
 import type { ProductForm } from './useProductForm';
 
 /** Follows every keystroke and every price refresh. */

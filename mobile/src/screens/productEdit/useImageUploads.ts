@@ -1,4 +1,4 @@
-import { IMAGE_MAX_BYTES, MAX_IMAGES } from '@gold-shop/core/catalogue';
+import { IMAGE_MAX_BYTES, MAX_IMAGES } from '@gold-shop/core/catalogue/catalogue';
 import { useState } from 'react';
 import { toFailure, type Failure } from '../../api/failure';
 import { staffProductsApi } from '../../api/staffProducts';

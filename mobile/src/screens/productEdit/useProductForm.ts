@@ -1,12 +1,12 @@
-import { productInputSchema, type ProductInput, type StaffProduct } from '@gold-shop/core/api/products';
-import { BLANK_DRAFT, draftOf, inputOf, savesAlike, type ProductDraft } from '@gold-shop/core/productDraft';
-import { rebaseDraft } from '@gold-shop/core/productRebase';
+import { productInputSchema, type ProductInput, type StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { toFailure, type Failure } from '../../api/failure';
 import { staffProductsApi } from '../../api/staffProducts';
 import { showRefusedFields, useSchemaForm } from '../../components/form/useSchemaForm';
 import { randomId } from '../../platform/randomId';
+import { BLANK_DRAFT, draftOf, inputOf, savesAlike, type ProductDraft } from './productDraft';
+import { rebaseDraft } from './productRebase';
 
 export type ProductForm = UseFormReturn<ProductDraft, unknown, ProductInput>;
 

@@ -1,21 +1,21 @@
-import { isProblem } from '@gold-shop/core/api/problems';
-import type { PriceDesk } from '@gold-shop/core/api/publishing';
-import { isDelayed } from '@gold-shop/core/freshness';
-import { SERIES } from '@gold-shop/core/pricing';
+import { isProblem } from '@gold-shop/core/common/problems';
+import { isDelayed } from '@gold-shop/core/prices/freshness';
+import { SERIES } from '@gold-shop/core/prices/pricing';
+import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../api/serverClock';
+import { problemText } from '../../components/failureText';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Panel } from '../../components/ui/Panel';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
-import { problemText } from '../../i18n/failureText';
 import { useWords, type Words } from '../../i18n/useWords';
 import { usePalette } from '../../theme/PaletteContext';
 import { concernText } from './concernText';
 import type { PublishForm } from './usePublishForm';
 
-type Refusal = NonNullable<PriceDesk['feedRefusal']>;
+type Refusal = NonNullable<Pricing['feedRefusal']>;
 
 const MAX_REASONS = 2;
 

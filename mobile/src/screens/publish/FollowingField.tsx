@@ -1,4 +1,4 @@
-import { roundTo } from '@gold-shop/core/decimal';
+import { roundTo } from '@gold-shop/core/common/decimal';
 import { useState, type ReactElement } from 'react';
 import { NumberField, type NumberFieldProps } from '../../components/ui/NumberField';
 import { Column } from '../../components/ui/Stack';

@@ -1,4 +1,4 @@
-import { SERIES } from '@gold-shop/core/pricing';
+import { SERIES } from '@gold-shop/core/prices/pricing';
 import type { ReactElement } from 'react';
 import { FailureBanner } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';

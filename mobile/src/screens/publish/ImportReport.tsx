@@ -1,8 +1,8 @@
-import type { HistoryImportReply } from '@gold-shop/core/api/publishing';
-import { movedMoreThan } from '@gold-shop/core/decimal';
-import type { Series } from '@gold-shop/core/pricing';
+import { movedMoreThan } from '@gold-shop/core/common/decimal';
+import type { Series } from '@gold-shop/core/prices/pricing';
+import type { HistoryImportReply } from '@gold-shop/core/prices/publishSchemas';
 import { useState, type ReactElement } from 'react';
-import { priceDeskApi } from '../../api/priceDesk';
+import { pricingApi } from '../../api/pricing';
 import { IconButton } from '../../components/ui/IconButton';
 import { ValueRow } from '../../components/ui/LedgerRows';
 import { Banner } from '../../components/ui/Marks';
@@ -68,7 +68,7 @@ export function ImportReport({
   report: HistoryImportReply;
 }): ReactElement {
   const { t, format } = useWords();
-  const current = priceDeskApi.usePriceDeskQuery().data?.references[series]?.value;
+  const current = pricingApi.usePricingInputsQuery().data?.references[series]?.value;
   const { column, imported, skipped, last, low, high } = report;
 
   return (

@@ -1,4 +1,4 @@
-import { ITEMS, pricePlaces, SIDES, type ItemId } from '@gold-shop/core/items';
+import { ITEMS, pricePlaces, SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
@@ -13,7 +13,7 @@ import type { PublishForm } from './usePublishForm';
 export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): ReactElement {
   const { t, language } = useWords();
   const { margin, override } = form.draft.items[id] ?? {};
-  const plannedOverride = form.plan.desk.overrides[id];
+  const plannedOverride = form.plan.pricing.overrides[id];
   const labelled = (label: string): { label: string; spokenLabel: string } => ({
     label,
     spokenLabel: `${label}, ${ITEMS[id].name[language]}`,
@@ -30,7 +30,7 @@ export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): Rea
             places={4}
             suffix="%"
             typed={margin?.[side]}
-            follows={form.desk.margins[id][`${side}Pct`]}
+            follows={form.pricing.margins[id][`${side}Pct`]}
             onChange={(value) => form.editItem(id, { margin: { ...margin, [side]: value } })}
             error={form.errorAt(`margins.${id}.${side}Pct`)}
           />

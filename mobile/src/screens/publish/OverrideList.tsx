@@ -1,10 +1,10 @@
-import type { PriceDesk } from '@gold-shop/core/api/publishing';
-import { ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/items';
-import { derivePrice, type BuySell } from '@gold-shop/core/pricing';
-import { CLEARED_OVERRIDE } from '@gold-shop/core/publishDraft';
-import { referenceValuesOf } from '@gold-shop/core/publishPlan';
+import { ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { derivePrice, type BuySell } from '@gold-shop/core/prices/pricing';
+import { referenceValuesOf } from '@gold-shop/core/prices/publishPlan';
+import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useServerClock } from '../../api/serverClock';
+import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Banner } from '../../components/ui/Marks';
 import { Ledger } from '../../components/ui/Panel';
@@ -12,8 +12,8 @@ import { Section } from '../../components/ui/Section';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords, type Words } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { SPACE } from '../../theme/metrics';
+import { CLEARED_OVERRIDE } from './publishDraft';
 import type { Publisher } from './usePublisher';
 import type { PublishForm } from './usePublishForm';
 
@@ -45,14 +45,14 @@ function OverrideEntry({
   override,
   form,
   publisher,
-}: ListProps & { id: ItemId; override: NonNullable<PriceDesk['overrides'][ItemId]> }): ReactElement {
+}: ListProps & { id: ItemId; override: NonNullable<Pricing['overrides'][ItemId]> }): ReactElement {
   const words = useWords();
   const { t, format, language } = words;
   const { toast } = usePrompts();
   const { buy, sell, setAt, driftPct, ageing } = override;
   const name = ITEMS[id].name[language];
   const age = useServerClock((now) => ageText(words, now - Date.parse(setAt)));
-  const formula = derivePrice(id, referenceValuesOf(form.desk.references), form.desk.margins[id]);
+  const formula = derivePrice(id, referenceValuesOf(form.pricing.references), form.pricing.margins[id]);
   const pair = (price: BuySell): string => SIDES.map((side) => format.price(price[side], id)).join(' / ');
   const pending = form.request.overrides?.[id];
 
@@ -115,7 +115,7 @@ function OverrideEntry({
 export function OverrideList(props: ListProps): ReactNode {
   const { t } = useWords();
   const entries = ITEM_IDS.flatMap((id) => {
-    const override = props.form.desk.overrides[id];
+    const override = props.form.pricing.overrides[id];
     return override ? <OverrideEntry key={id} id={id} override={override} {...props} /> : [];
   });
   if (entries.length === 0) return null;

@@ -1,4 +1,4 @@
-import { ITEM_GROUPS, ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/items';
+import { ITEM_GROUPS, ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Ledger } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';

@@ -1,6 +1,6 @@
-import { percentChange } from '@gold-shop/core/decimal';
-import { ITEMS, pricePlaces, SIDES, type ItemId, type Side } from '@gold-shop/core/items';
-import type { PlannedPrice } from '@gold-shop/core/publishPlan';
+import { percentChange } from '@gold-shop/core/common/decimal';
+import { ITEMS, pricePlaces, SIDES, type ItemId, type Side } from '@gold-shop/core/prices/items';
+import type { PlannedPrice } from '@gold-shop/core/prices/publishPlan';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAge } from '../../components/notice/useAge';
@@ -68,7 +68,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
   const [before, after] = [form.prices, plan.prices].map((prices) => prices.find((price) => price.id === id));
   const applies: Record<keyof typeof TAG_MOODS, unknown> = {
     manual: after?.source === 'manual',
-    ageing: plan.desk.overrides[id]?.ageing,
+    ageing: plan.pricing.overrides[id]?.ageing,
     late: useAge(after?.updatedAt).late,
     largeMove: plan.concerns.some((concern) => concern.kind === 'large_move' && concern.itemId === id),
     faulty: (form.attempted || !open) && form.hasProblemIn(id),
@@ -120,7 +120,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
                 side={side}
                 before={before}
                 after={after}
-                marginPct={showsMargins ? plan.desk.margins[id][`${side}Pct`] : undefined}
+                marginPct={showsMargins ? plan.pricing.margins[id][`${side}Pct`] : undefined}
               />
             ))}
           </Row>

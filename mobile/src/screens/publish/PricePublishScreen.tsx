@@ -1,17 +1,17 @@
-import { ITEM_IDS, type ItemId } from '@gold-shop/core/items';
+import { ITEM_IDS, type ItemId } from '@gold-shop/core/prices/items';
 import { useState, type ReactElement } from 'react';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { FailureBanner, Loaded } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
-import { DeskStatus } from '../../components/priceDesk/DeskStatus';
-import { usePriceDesk, type LiveDesk } from '../../components/priceDesk/usePriceDesk';
+import { PricingStatus } from '../../components/pricing/PricingStatus';
+import { usePricing, type LivePricing } from '../../components/pricing/usePricing';
+import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import type { FrameProps } from '../../components/ScreenFrame';
 import { Button } from '../../components/ui/Button';
 import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { ConfirmSheet } from './ConfirmSheet';
 import { FeedRefusal } from './FeedRefusal';
 import { OverrideList } from './OverrideList';
@@ -23,11 +23,11 @@ import { usePublishForm } from './usePublishForm';
 
 interface EditorProps {
   frame: FrameProps;
-  live: LiveDesk;
-  query: ReturnType<typeof usePriceDesk>;
+  live: LivePricing;
+  query: ReturnType<typeof usePricing>;
 }
 
-function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
+function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
   const { t } = useWords();
   const { toast } = usePrompts();
   const form = usePublishForm(live);
@@ -54,7 +54,7 @@ function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
   const { reconfirmation } = form;
   const reconfirm = (): void => {
     if (!reconfirmation) return;
-    const silverLeftOut = live.desk.references.xagUsd && !form.renewsSilver;
+    const silverLeftOut = live.pricing.references.xagUsd && !form.renewsSilver;
     publisher.send({
       source: 'references',
       request: reconfirmation,
@@ -69,8 +69,8 @@ function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
     <Screen
       {...frame}
       band={
-        <DeskStatus {...live}>
-          {live.desk.references.xauUsd && (
+        <PricingStatus {...live}>
+          {live.pricing.references.xauUsd && (
             <Button
               small
               icon="checkmark-done"
@@ -81,7 +81,7 @@ function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
               onPress={reconfirm}
             />
           )}
-        </DeskStatus>
+        </PricingStatus>
       }
       footer={<PublishBar form={form} publisher={publisher} onPublish={publish} />}
     >
@@ -89,7 +89,7 @@ function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
       <TwoColumns
         first={
           <>
-            {live.desk.feedRefusal && <FeedRefusal refusal={live.desk.feedRefusal} form={form} />}
+            {live.pricing.feedRefusal && <FeedRefusal refusal={live.pricing.feedRefusal} form={form} />}
             <ReferenceFields form={form} />
             <OverrideList form={form} publisher={publisher} />
           </>
@@ -97,21 +97,21 @@ function DeskEditor({ frame, live, query }: EditorProps): ReactElement {
         second={<PreviewLedger form={form} openItems={openItems} onOpen={setOpenItems} />}
       />
       <PriceNotice />
-      {publisher.question && <ConfirmSheet {...publisher.question} maxMovePct={live.desk.maxMovePct} />}
+      {publisher.question && <ConfirmSheet {...publisher.question} maxMovePct={live.pricing.maxMovePct} />}
     </Screen>
   );
 }
 
 export function PricePublishScreen(): ReactElement {
   const { t } = useWords();
-  const query = usePriceDesk();
+  const query = usePricing();
   const frame: FrameProps = {
     eyebrow: t('common.staff'),
     title: t('publish.home.PricePublish.title'),
     measure: 'wide',
     onRefresh: query.refetch,
   };
-  if (query.currentData) return <DeskEditor frame={frame} live={query.currentData} query={query} />;
+  if (query.currentData) return <PricingEditor frame={frame} live={query.currentData} query={query} />;
   return (
     <Screen {...frame}>
       <Loaded query={query}>{() => null}</Loaded>

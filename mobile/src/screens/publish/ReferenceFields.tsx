@@ -1,7 +1,6 @@
-import { isDelayed } from '@gold-shop/core/freshness';
-import type { Series } from '@gold-shop/core/pricing';
-import { hasTypedReferences } from '@gold-shop/core/publishDraft';
-import { timeOfReference } from '@gold-shop/core/publishPlan';
+import { isDelayed } from '@gold-shop/core/prices/freshness';
+import type { Series } from '@gold-shop/core/prices/pricing';
+import { timeOfReference } from '@gold-shop/core/prices/publishPlan';
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../api/serverClock';
 import { Button } from '../../components/ui/Button';
@@ -14,6 +13,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
 import { FollowingField } from './FollowingField';
+import { hasTypedReferences } from './publishDraft';
 import type { PublishForm } from './usePublishForm';
 
 const ROWS = [
@@ -24,7 +24,7 @@ const ROWS = [
 function ReferenceField({ series, form }: { series: Series; form: PublishForm }): ReactElement {
   const { t, format } = useWords();
   const { references } = form.draft;
-  const [held, typed] = [form.desk.references[series], references[series]];
+  const [held, typed] = [form.pricing.references[series], references[series]];
   const heldAt = new Date(timeOfReference(held));
   const late = useServerClock((now) => isDelayed(heldAt, now));
   const moment = useServerClock((now) => format.moment(heldAt, now));
@@ -53,9 +53,9 @@ function ReferenceField({ series, form }: { series: Series; form: PublishForm })
 
 export function ReferenceFields({ form }: { form: PublishForm }): ReactElement {
   const { t } = useWords();
-  const { desk, draft } = form;
+  const { pricing, draft } = form;
   const feedIsRunning = useServerClock(
-    (now) => desk.lastPublish?.author === 'feed' && !isDelayed(desk.lastPublish.at, now),
+    (now) => pricing.lastPublish?.author === 'feed' && !isDelayed(pricing.lastPublish.at, now),
   );
 
   return (
@@ -70,7 +70,7 @@ export function ReferenceFields({ form }: { form: PublishForm }): ReactElement {
             </Row>
           ))}
         </Column>
-        {desk.references.xagUsd && draft.references.xagUsd === undefined && (
+        {pricing.references.xagUsd && draft.references.xagUsd === undefined && (
           <SwitchRow
             label={t('publish.references.renewSilver')}
             note={t(`publish.references.${form.renewsSilver ? 'silverRenewed' : 'silverLeftOut'}`)}
@@ -87,7 +87,7 @@ export function ReferenceFields({ form }: { form: PublishForm }): ReactElement {
           />
         )}
       </Ledger>
-      {feedIsRunning && !desk.feedRefusal && hasTypedReferences(draft) && (
+      {feedIsRunning && !pricing.feedRefusal && hasTypedReferences(draft) && (
         <Banner message={t('publish.references.feedWillReplace')} />
       )}
     </Section>

@@ -1,6 +1,6 @@
-import type { Concern } from '@gold-shop/core/api/publishing';
-import { ITEMS } from '@gold-shop/core/items';
-import { PLAUSIBLE_RANGES } from '@gold-shop/core/publishConcerns';
+import { ITEMS } from '@gold-shop/core/prices/items';
+import { PLAUSIBLE_RANGES } from '@gold-shop/core/prices/publishConcerns';
+import type { Concern } from '@gold-shop/core/prices/publishSchemas';
 import type { Words } from '../../i18n/useWords';
 
 export type LargeMove = Extract<Concern, { kind: 'large_move' }>;

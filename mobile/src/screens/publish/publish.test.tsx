@@ -8,7 +8,7 @@ import { goOffline, openShop } from '../../../test/shop';
 const REFERENCES = { xauUsd: 2600, usdTry: 35, eurTry: 36.5, xagUsd: 30 };
 const [GOLD, SILVER, DOLLAR, EURO] = ['Gold ($/oz)', 'Silver ($/oz)', 'Dollar (₺)', 'Euro (₺)'];
 
-async function openDesk() {
+async function openPricing() {
   const shop = await openShop();
   const feed = create({
     baseURL: shop.url,
@@ -19,7 +19,7 @@ async function openDesk() {
   return {
     ...shop,
     tick: (change) => feed.post('/staff/prices', { references: { ...REFERENCES, ...change } }),
-    desk: () => shop.staff.get('/staff/prices'),
+    pricing: () => shop.staff.get('/staff/prices'),
     price: async (id) => (await shop.visitor.get('/prices')).items.find((item) => item.id === id),
     launch: (options) => launchApp({ at: 'staff/prices', user: shop.staff, ...options }),
   };
@@ -34,7 +34,7 @@ async function publish() {
 }
 
 test("a new shop's first publish is refused by field until it is complete, and survives a lost connection", async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.launch();
   await type(GOLD, '2.600');
   await type(DOLLAR, '0');
@@ -47,7 +47,7 @@ test("a new shop's first publish is refused by field until it is complete, and s
   const reconnect = goOffline();
   await press('Publish');
   await screen.findAllByText('Could not reach the shop. Check your connection.');
-  expect((await shop.desk()).lastPublish).toBeNull();
+  expect((await shop.pricing()).lastPublish).toBeNull();
 
   reconnect();
   await publish();
@@ -56,7 +56,7 @@ test("a new shop's first publish is refused by field until it is complete, and s
 });
 
 test('acceptance check 3: staff publish a gram sell of 3,010 from their home, and the alarm fires', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.publish();
   const customer = await shop.customer();
   await customer.post('/alarms', { itemId: 'gram', side: 'sell', direction: 'above', target: 3000 });
@@ -75,7 +75,7 @@ test('acceptance check 3: staff publish a gram sell of 3,010 from their home, an
 });
 
 test('under a feed, untouched fields follow it, and typed or focused ones stay', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.tick();
   await shop.launch();
   await type(GOLD, '2610');
@@ -88,22 +88,25 @@ test('under a feed, untouched fields follow it, and typed or focused ones stay',
 
   await shop.tick({ usdTry: 35.2 });
   await publish();
-  expect((await shop.desk()).references).toMatchObject({ xauUsd: { value: 2610 }, usdTry: { value: 35.2 } });
+  expect((await shop.pricing()).references).toMatchObject({
+    xauUsd: { value: 2610 },
+    usdTry: { value: 35.2 },
+  });
 });
 
 test('a margin edit leaves late references late, and one tap reconfirms them', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.publish();
   await shop.launch();
   await screen.findByText('DELAYED IN');
   await press(/^Quarter,/);
   await type('Buy margin, Quarter', '-1,25');
   await shop.tick({ xauUsd: 2605 });
-  const { references } = await shop.desk();
+  const { references } = await shop.pricing();
   await shop.pass(121_000);
 
   await publish();
-  expect(await shop.desk()).toMatchObject({
+  expect(await shop.pricing()).toMatchObject({
     references,
     margins: { ceyrek: { buyPct: -1.25, sellPct: 2.5 } },
   });
@@ -111,12 +114,12 @@ test('a margin edit leaves late references late, and one tap reconfirms them', a
 
   await press('Reconfirm the references');
   await screen.findByText('DELAYED IN');
-  const { xauUsd, xagUsd } = (await shop.desk()).references;
+  const { xauUsd, xagUsd } = (await shop.pricing()).references;
   expect([xauUsd.value, xagUsd.asOf]).toEqual([2605, xauUsd.asOf]);
 });
 
 test('late silver is renewed neither by a change of gold nor by reconfirming, until the person says so', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.publish();
   const silverTime = async () => (await shop.price('gumus')).updatedAt;
   const published = await silverTime();
@@ -136,7 +139,7 @@ test('late silver is renewed neither by a change of gold nor by reconfirming, un
 });
 
 test('a large move is confirmed in Turkish, and asked again if it has become another move', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.publish();
   await shop.launch({ language: 'tr' });
   await type('Euro (₺)', '365');
@@ -159,7 +162,7 @@ test('a large move is confirmed in Turkish, and asked again if it has become ano
 });
 
 test('a drifted override shows its age and drift, and is reconfirmed, then cleared', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.publish({ references: REFERENCES, overrides: { gram: { buy: 2900, sell: 2970 } } });
   await shop.pass(3 * 3_600_000 + 60_000);
   await shop.tick({ xauUsd: 2639 });
@@ -177,7 +180,7 @@ test('a drifted override shows its age and drift, and is reconfirmed, then clear
 });
 
 test('a refused tick says why, and a person can take its figures over while they are recent', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.tick();
   await shop.tick({ usdTry: 0 });
   await shop.launch();
@@ -200,7 +203,7 @@ test('a refused tick says why, and a person can take its figures over while they
 });
 
 test('leaving with something typed asks first', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.launch();
   await type(GOLD, '2610');
   await press('Back');
@@ -209,7 +212,7 @@ test('leaving with something typed asks first', async () => {
 });
 
 test('a phone says that history is imported in a browser, and at which address', async () => {
-  const shop = await openDesk();
+  const shop = await openPricing();
   await shop.launch({ at: 'staff/history' });
   await screen.findByText(`${shop.url}/app/staff/history`);
   await press(/^Copy the address/);

@@ -1,12 +1,12 @@
+import type { Series } from '@gold-shop/core/prices/pricing';
 import {
   HISTORY_FILE_MAX_BYTES,
   type HistoryImportQuery,
   type HistoryImportReply,
-} from '@gold-shop/core/api/publishing';
-import type { Series } from '@gold-shop/core/pricing';
+} from '@gold-shop/core/prices/publishSchemas';
 import { useState } from 'react';
 import { toFailure, type Failure } from '../../api/failure';
-import { priceDeskApi } from '../../api/priceDesk';
+import { pricingApi } from '../../api/pricing';
 import type { PickFile } from '../../platform/filePicker';
 
 export type Answers = Pick<HistoryImportQuery, 'column' | 'dateOrder' | 'decimalMark'>;
@@ -37,8 +37,8 @@ const FILE_TYPES = '.csv,.tsv,.txt,text/csv';
 
 export function useHistoryImport(pickFile: PickFile): HistoryImport {
   const [choices, setChoices] = useState<Choices>({});
-  const [read, trial] = priceDeskApi.useImportHistoryMutation();
-  const [write, written] = priceDeskApi.useImportHistoryMutation();
+  const [read, trial] = pricingApi.useImportHistoryMutation();
+  const [write, written] = pricingApi.useImportHistoryMutation();
 
   const upload = ({ series, file, answers }: Choices, dryRun: boolean): void => {
     if (series && file?.bytes)

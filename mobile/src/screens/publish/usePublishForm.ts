@@ -1,6 +1,12 @@
-import type { FieldProblem } from '@gold-shop/core/api/problems';
-import type { PublishRequest } from '@gold-shop/core/api/publishing';
-import type { ItemId } from '@gold-shop/core/items';
+import type { FieldProblem } from '@gold-shop/core/common/problems';
+import type { ItemId } from '@gold-shop/core/prices/items';
+import { planPublish, type PublishPlan } from '@gold-shop/core/prices/publishPlan';
+import type { PublishRequest } from '@gold-shop/core/prices/publishSchemas';
+import { useState } from 'react';
+import { useServerClock } from '../../api/serverClock';
+import { problemText } from '../../components/failureText';
+import type { LivePricing } from '../../components/pricing/usePricing';
+import { useWords } from '../../i18n/useWords';
 import {
   EMPTY_DRAFT,
   readDraft,
@@ -8,15 +14,9 @@ import {
   renewsSilver,
   type ItemDraft,
   type PublishDraft,
-} from '@gold-shop/core/publishDraft';
-import { planPublish, type PublishPlan } from '@gold-shop/core/publishPlan';
-import { useState } from 'react';
-import { useServerClock } from '../../api/serverClock';
-import type { LiveDesk } from '../../components/priceDesk/usePriceDesk';
-import { problemText } from '../../i18n/failureText';
-import { useWords } from '../../i18n/useWords';
+} from './publishDraft';
 
-export interface PublishForm extends LiveDesk {
+export interface PublishForm extends LivePricing {
   draft: PublishDraft;
   request: PublishRequest;
   reconfirmation?: PublishRequest;
@@ -39,24 +39,24 @@ export interface PublishForm extends LiveDesk {
 const CLOCK_STEP_MS = 5000;
 
 /** What the person has typed, laid over the live desk, with the plan that publishing it would carry out. */
-export function usePublishForm(live: LiveDesk): PublishForm {
+export function usePublishForm(live: LivePricing): PublishForm {
   const words = useWords();
   const [draft, setDraft] = useState(EMPTY_DRAFT);
   const [attempted, setAttempted] = useState(false);
   const nowMs = useServerClock((now) => Math.ceil(now / CLOCK_STEP_MS) * CLOCK_STEP_MS);
 
-  const { request, problems: typingProblems } = readDraft(live.desk, draft, nowMs);
-  const plan = planPublish(live.desk, live.prices, request, nowMs);
+  const { request, problems: typingProblems } = readDraft(live.pricing, draft, nowMs);
+  const plan = planPublish(live.pricing, live.prices, request, nowMs);
   const problems = [...typingProblems, ...plan.problems];
 
   return {
     ...live,
     draft,
     request,
-    reconfirmation: reconfirmation(live.desk, draft, nowMs),
+    reconfirmation: reconfirmation(live.pricing, draft, nowMs),
     plan,
     problems,
-    renewsSilver: renewsSilver(live.desk, draft, nowMs),
+    renewsSilver: renewsSilver(live.pricing, draft, nowMs),
     hasChanges: problems.length > 0 || Object.keys(request).length > 0,
     attempted,
     hasProblemIn: (id) => problems.some(({ field }) => field.includes(`.${id}.`)),

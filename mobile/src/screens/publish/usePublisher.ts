@@ -1,8 +1,8 @@
-import type { Concern, PublishRequest } from '@gold-shop/core/api/publishing';
+import type { Concern, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { toFailure } from '../../api/failure';
-import { priceDeskApi } from '../../api/priceDesk';
+import { pricingApi } from '../../api/pricing';
 
 interface Attempt {
   /** Names the button that it came from. */
@@ -21,8 +21,8 @@ export interface Publisher {
 }
 
 /** Sends publishes one at a time. A confirmation resends the same request with the concerns that were shown. */
-export function usePublisher(refetchDesk: () => Promise<unknown>): Publisher {
-  const [publish] = priceDeskApi.usePublishPricesMutation();
+export function usePublisher(refetchPricing: () => Promise<unknown>): Publisher {
+  const [publish] = pricingApi.usePublishPricesMutation();
   const [state, setState] = useState<Omit<Publisher, 'send'>>({});
 
   const run = async (attempt: Attempt, confirmedConcerns?: Concern[]): Promise<void> => {
@@ -31,7 +31,7 @@ export function usePublisher(refetchDesk: () => Promise<unknown>): Publisher {
     const { error } = await publish({ ...attempt.request, confirmedConcerns });
     if (!error) {
       // Otherwise the emptied form would show the old desk for a moment.
-      await refetchDesk();
+      await refetchPricing();
       attempt.onPublished();
       return setState({});
     }

@@ -1,15 +1,15 @@
-import { verifyRequestSchema, type SignIn } from '@gold-shop/core/api/accounts';
+import { verifyRequestSchema, type SignIn } from '@gold-shop/core/accounts/schemas';
 import { useState, type ReactElement } from 'react';
 import { authApi } from '../../api/auth';
 import { demoApi } from '../../api/demo';
 import { FormText } from '../../components/form/FormFields';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { FailureBanner } from '../../components/Loaded';
+import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Banner } from '../../components/ui/Marks';
 import { Column, Row } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
-import { usePrompts } from '../../providers/Prompts';
 import { useShopFacts } from '../../store/priceHooks';
 
 export interface SentCode {
@@ -35,7 +35,7 @@ export function CodeStep({ sent, onResent, onVerified, onOtherEmail }: CodeStepP
     skip: !useShopFacts()?.demo,
     pollingInterval: 2000,
   });
-  const demoLetter = demoMail?.find((mail) => mail.to === sent.email);
+  const demoEmail = demoMail?.find((mail) => mail.to === sent.email);
 
   const submit = form.handleSubmit(({ code }) => {
     setError(undefined);
@@ -71,8 +71,8 @@ export function CodeStep({ sent, onResent, onVerified, onOtherEmail }: CodeStepP
         <Button kind="link" label={t('signIn.resend')} busy={resending.isLoading} onPress={resend} />
         <Button kind="link" label={t('signIn.otherEmail')} onPress={onOtherEmail} />
       </Row>
-      {demoLetter && (
-        <Banner icon="mail-outline" title={t('signIn.demoMailbox')} message={demoLetter.subject} />
+      {demoEmail && (
+        <Banner icon="mail-outline" title={t('signIn.demoMailbox')} message={demoEmail.subject} />
       )}
     </Column>
   );

@@ -1,4 +1,4 @@
-import { codeRequestSchema } from '@gold-shop/core/api/accounts';
+import { codeRequestSchema } from '@gold-shop/core/accounts/schemas';
 import type { ReactElement } from 'react';
 import { authApi } from '../../api/auth';
 import { demoApi } from '../../api/demo';

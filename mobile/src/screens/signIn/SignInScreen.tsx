@@ -1,14 +1,14 @@
-import type { SignIn } from '@gold-shop/core/api/accounts';
+import type { SignIn } from '@gold-shop/core/accounts/schemas';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useStore } from 'react-redux';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'react-redux';
 import { BandGradient } from '../../components/ui/BandGradient';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../navigation/routes';
 import { KeyboardScroll } from '../../platform/keyboard';
+import type { RouteProps } from '../../routes';
 import { beginSession, forgetSession } from '../../session/sessionActions';
 import { takeWaitingAction } from '../../session/useSignInFirst';
 import type { RootState } from '../../store/createAppStore';

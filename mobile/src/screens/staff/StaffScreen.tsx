@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Loaded } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
-import { DeskStatus } from '../../components/priceDesk/DeskStatus';
-import { usePriceDesk } from '../../components/priceDesk/usePriceDesk';
+import { PricingStatus } from '../../components/pricing/PricingStatus';
+import { usePricing } from '../../components/pricing/usePricing';
 import { Screen } from '../../components/Screen';
 import { LinkRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
@@ -13,20 +13,20 @@ import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { useShopFacts } from '../../store/priceHooks';
 import { DemoFeedSwitch } from './DemoFeedSwitch';
-import { DeskGlance } from './DeskGlance';
+import { PricingSummary } from './PricingSummary';
 
 const TASKS = [
   ['PricePublish', 'megaphone-outline'],
   ['StaffOrders', 'receipt-outline'],
   ['StaffProducts', 'diamond-outline'],
-  ['StoreEdit', 'storefront-outline'],
+  ['ShopEdit', 'storefront-outline'],
   ['HistoryImport', 'analytics-outline'],
 ] as const;
 
 export function StaffScreen(): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation();
-  const query = usePriceDesk();
+  const query = usePricing();
   const shop = useShopFacts();
 
   return (
@@ -34,7 +34,7 @@ export function StaffScreen(): ReactElement {
       eyebrow={shop?.name}
       title={t('common.staff')}
       measure="wide"
-      band={query.currentData && <DeskStatus {...query.currentData} />}
+      band={query.currentData && <PricingStatus {...query.currentData} />}
       onRefresh={query.refetch}
     >
       <FreshnessBanner />
@@ -57,7 +57,7 @@ export function StaffScreen(): ReactElement {
         second={
           <>
             <Section eyebrow={t('publish.home.glance')}>
-              <Loaded query={query}>{(live) => <DeskGlance {...live} />}</Loaded>
+              <Loaded query={query}>{(live) => <PricingSummary {...live} />}</Loaded>
             </Section>
             {shop?.demo && <DemoFeedSwitch />}
           </>

@@ -1,5 +1,5 @@
-import { calculate, MAX_CALC_ROWS } from '@gold-shop/core/calculator';
-import { SIDES } from '@gold-shop/core/items';
+import { SIDES } from '@gold-shop/core/prices/items';
+import { calculate, MAX_CALC_ROWS } from '@gold-shop/core/tools/calculator';
 import type { ReactElement } from 'react';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';

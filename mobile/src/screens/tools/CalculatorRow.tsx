@@ -1,6 +1,6 @@
-import { rowAmounts } from '@gold-shop/core/calculator';
-import { SIDES } from '@gold-shop/core/items';
-import { quantityProblem } from '@gold-shop/core/quantities';
+import { SIDES } from '@gold-shop/core/prices/items';
+import { rowAmounts } from '@gold-shop/core/tools/calculator';
+import { quantityProblem } from '@gold-shop/core/tools/quantities';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/ui/IconButton';

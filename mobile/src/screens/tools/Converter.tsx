@@ -1,6 +1,6 @@
-import { convert, type Conversion, type ConverterEntry } from '@gold-shop/core/converter';
-import { ITEMS } from '@gold-shop/core/items';
-import { LIRA_PLACES } from '@gold-shop/core/quantities';
+import { ITEMS } from '@gold-shop/core/prices/items';
+import { convert, type Conversion, type ConverterEntry } from '@gold-shop/core/tools/converter';
+import { LIRA_PLACES } from '@gold-shop/core/tools/quantities';
 import type { ReactElement } from 'react';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';

@@ -1,6 +1,6 @@
-import type { Holding } from '@gold-shop/core/holding';
-import { ITEMS } from '@gold-shop/core/items';
-import { valueHolding } from '@gold-shop/core/portfolio';
+import { ITEMS } from '@gold-shop/core/prices/items';
+import type { Holding } from '@gold-shop/core/tools/holding';
+import { valueHolding } from '@gold-shop/core/tools/portfolio';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Icon } from '../../components/ui/Icon';

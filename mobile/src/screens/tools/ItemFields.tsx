@@ -1,9 +1,9 @@
-import { ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/items';
-import { quantityPlaces, type AmountProblem } from '@gold-shop/core/quantities';
+import { ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/prices/items';
+import { quantityPlaces, type AmountProblem } from '@gold-shop/core/tools/quantities';
 import type { ReactElement } from 'react';
+import { problemText } from '../../components/failureText';
 import type { NumberFieldProps } from '../../components/ui/NumberField';
 import { SelectField } from '../../components/ui/SelectField';
-import { problemText } from '../../i18n/failureText';
 import { useWords, type Words } from '../../i18n/useWords';
 import { unitText } from './figureTexts';
 import { usePriceWarning } from './toolPrices';

@@ -1,4 +1,4 @@
-import { valuePortfolio, type Gain } from '@gold-shop/core/portfolio';
+import { valuePortfolio, type Gain } from '@gold-shop/core/tools/portfolio';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ListScreen } from '../../components/ListScreen';

@@ -6,7 +6,7 @@ import { Tag } from '../../components/ui/Marks';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import { TOOLS, type TabRoutes, type Tool } from '../../navigation/routes';
+import { TOOLS, type TabRoutes, type Tool } from '../../routes';
 import { useLayout } from '../../theme/layout';
 
 interface ToolBandProps {

@@ -1,7 +1,7 @@
-import type { ConverterEntry } from '@gold-shop/core/converter';
+import type { ConverterEntry } from '@gold-shop/core/tools/converter';
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { TabRoutes } from '../../navigation/routes';
+import type { TabRoutes } from '../../routes';
 import { Calculator } from './Calculator';
 import { Converter } from './Converter';
 import { Portfolio } from './Portfolio';

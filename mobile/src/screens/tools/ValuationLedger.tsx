@@ -1,4 +1,4 @@
-import type { Valuation } from '@gold-shop/core/portfolio';
+import type { Valuation } from '@gold-shop/core/tools/portfolio';
 import type { ReactElement } from 'react';
 import { ValueRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';

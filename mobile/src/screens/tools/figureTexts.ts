@@ -1,6 +1,6 @@
-import type { ItemId } from '@gold-shop/core/items';
-import type { Gain } from '@gold-shop/core/portfolio';
-import { unitOf } from '@gold-shop/core/quantities';
+import type { ItemId } from '@gold-shop/core/prices/items';
+import type { Gain } from '@gold-shop/core/tools/portfolio';
+import { unitOf } from '@gold-shop/core/tools/quantities';
 import type { Words } from '../../i18n/useWords';
 import type { Tone } from '../../theme/palettes';
 

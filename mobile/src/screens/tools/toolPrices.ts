@@ -1,5 +1,5 @@
-import type { PriceItem } from '@gold-shop/core/api/prices';
-import type { ItemId } from '@gold-shop/core/items';
+import type { ItemId } from '@gold-shop/core/prices/items';
+import type { PriceItem } from '@gold-shop/core/prices/schemas';
 import { useAge } from '../../components/notice/useAge';
 import { useWords } from '../../i18n/useWords';
 import { useAppSelector } from '../../store/hooks';

@@ -1,5 +1,5 @@
-import type { Profile } from '@gold-shop/core/api/accounts';
-import type { Language } from '@gold-shop/core/language';
+import type { Profile } from '@gold-shop/core/accounts/schemas';
+import type { Language } from '@gold-shop/core/common/language';
 import { bigserial, boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 

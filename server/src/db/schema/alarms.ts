@@ -1,5 +1,5 @@
-import type { AlarmMessage, DeviceTokenInput, Direction } from '@gold-shop/core/api/alarms';
-import type { Currency, ItemId, Side } from '@gold-shop/core/items';
+import type { AlarmMessage, DeviceTokenInput, Direction } from '@gold-shop/core/alarms/schemas';
+import type { Currency, ItemId, Side } from '@gold-shop/core/prices/items';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../columns';

@@ -1,4 +1,4 @@
-import type { Category } from '@gold-shop/core/catalogue';
+import type { Category } from '@gold-shop/core/catalogue/catalogue';
 import { sql } from 'drizzle-orm';
 import {
   boolean,

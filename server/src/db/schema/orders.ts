@@ -1,7 +1,8 @@
-import type { AddressFields } from '@gold-shop/core/api/addresses';
-import type { EndReason, Order, OrderEvent, SoldLine } from '@gold-shop/core/api/orders';
-import type { Language } from '@gold-shop/core/language';
-import type { OrderStatus } from '@gold-shop/core/orderStatus';
+import type { Language } from '@gold-shop/core/common/language';
+import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
+import type { OrderStatus } from '@gold-shop/core/orders/orderStatus';
+import type { Security } from '@gold-shop/core/orders/payment';
+import type { EndReason, Order, OrderEvent, SoldLine } from '@gold-shop/core/orders/schemas';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -14,7 +15,6 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { Security } from '../../gateway/gateway';
 import { decimal, instant } from '../columns';
 import { users } from './accounts';
 import { products, productSizes } from './catalogue';

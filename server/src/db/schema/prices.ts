@@ -1,6 +1,6 @@
-import type { PriceDesk, PublishRequest } from '@gold-shop/core/api/publishing';
-import type { Currency, ItemId } from '@gold-shop/core/items';
-import type { Series } from '@gold-shop/core/pricing';
+import type { Currency, ItemId } from '@gold-shop/core/prices/items';
+import type { Series } from '@gold-shop/core/prices/pricing';
+import type { Pricing, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -18,12 +18,12 @@ import { decimal, instant } from '../columns';
 import { users } from './accounts';
 
 /** One row, since every publish reads and writes all of it. */
-export const priceDesk = pgTable('price_desk', {
+export const pricingInputs = pgTable('price_desk', {
   id: integer().primaryKey(),
-  references: jsonb().$type<PriceDesk['references']>().notNull().default({}),
-  margins: jsonb().$type<Partial<PriceDesk['margins']>>().notNull().default({}),
-  overrides: jsonb().$type<PriceDesk['overrides']>().notNull().default({}),
-  feedRefusal: jsonb().$type<PriceDesk['feedRefusal']>(),
+  references: jsonb().$type<Pricing['references']>().notNull().default({}),
+  margins: jsonb().$type<Partial<Pricing['margins']>>().notNull().default({}),
+  overrides: jsonb().$type<Pricing['overrides']>().notNull().default({}),
+  feedRefusal: jsonb().$type<Pricing['feedRefusal']>(),
 });
 
 export const publishes = pgTable(

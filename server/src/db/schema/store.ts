@@ -1,8 +1,8 @@
-import type { OpeningHours } from '@gold-shop/core/openingHours';
+import type { OpeningHours } from '@gold-shop/core/shop/openingHours';
 import { integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 /** One row, with id 1. */
-export const storeInfo = pgTable('store_info', {
+export const shopInfoTable = pgTable('store_info', {
   id: integer().primaryKey(),
   name: text().notNull(),
   iban: text().notNull(),

@@ -1,7 +1,8 @@
-import type { EndReason } from '@gold-shop/core/api/orders';
-import { roundTo } from '@gold-shop/core/decimal';
+import { roundTo } from '@gold-shop/core/common/decimal';
+import type { Security } from '@gold-shop/core/orders/payment';
+import type { EndReason } from '@gold-shop/core/orders/schemas';
 import Big from 'big.js';
-import { BankError, type BankRecord, type Charge, type PostedResult, type Security } from '../gateway';
+import { BankError, type BankRecord, type Charge, type PostedResult } from '../gateway';
 import type { ApiReply } from './api';
 import type { Fields } from './form';
 

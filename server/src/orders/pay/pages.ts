@@ -1,6 +1,6 @@
-import { formatterFor } from '@gold-shop/core/format';
-import { toCapitals, type Language } from '@gold-shop/core/language';
-import { PHONE_APP_ROOT } from '@gold-shop/core/payment';
+import { formatterFor } from '@gold-shop/core/common/format';
+import { toCapitals, type Language } from '@gold-shop/core/common/language';
+import { PHONE_APP_ROOT } from '@gold-shop/core/orders/payment';
 import type { SignedForm } from '../../gateway/gateway';
 import { factList, mainLink, markup, selfPostingForm, type Markup, type Page } from '../../gateway/page';
 import type { OrderRow } from '../records';

@@ -81,7 +81,7 @@ test("replaying one order's success pays for no other, and is cut off when it fl
   );
   expect(flood.filter(({ status }) => status === 429)).toHaveLength(1);
   expect((await buyer.read(second)).status).toBe('pending_payment');
-  expect(await shop.shelf(product)).toEqual({ stock: 4, held: 1 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 4, held: 1 });
 });
 
 test('a signed result for another amount is refused', async ({ shop }) => {
@@ -101,7 +101,7 @@ test.for([
   await shop.wait();
   expect(await buyer.read(order)).toMatchObject({ status: 'payment_failed', endReason, refund: 'done' });
   expect(shop.bank.ledger.get(order.id).state).toBe('voided');
-  expect(await shop.shelf(product)).toEqual({ stock: 5, held: 0 });
+  expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
 });
 
 test('a result in ISO-8859-9 is read by what it declares', async ({ shop }) => {
@@ -121,7 +121,7 @@ test.for(['lost_callback', 'repeated_callback', 'late_callback'])(
       { status: 'pending_payment' },
       { status: 'paid' },
     ]);
-    expect(await shop.shelf(product)).toEqual({ stock: 4, held: 0 });
+    expect(await shop.stockOf(product)).toEqual({ stock: 4, held: 0 });
     expect(await shop.subjectsFor(buyer.email)).toEqual(['ödemeniz alındı']);
   },
 );

@@ -1,4 +1,4 @@
-import { idField } from '@gold-shop/core/api/fields';
+import { idField } from '@gold-shop/core/common/fields';
 import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../db/database';
 import type { Gateway } from '../../gateway/gateway';

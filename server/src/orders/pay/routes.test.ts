@@ -1,4 +1,4 @@
-import { FROM_WEB_APP } from '@gold-shop/core/payment';
+import { FROM_WEB_APP } from '@gold-shop/core/orders/payment';
 import { expect } from 'vitest';
 import { ok } from '../../../test/client';
 import { lineOf, MINUTE, pendingOrder, test } from '../../../test/ordering';

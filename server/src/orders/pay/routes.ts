@@ -1,4 +1,4 @@
-import { FROM_WEB_APP, PAYMENT_RESULT_PATH } from '@gold-shop/core/payment';
+import { FROM_WEB_APP, PAYMENT_RESULT_PATH } from '@gold-shop/core/orders/payment';
 import { z } from 'zod';
 import type { Gateway } from '../../gateway/gateway';
 import { sendPage } from '../../gateway/page';
@@ -27,7 +27,7 @@ function originFor(host: string, publicUrl: string): string {
 /** The way to the bank and back. A browser that left the web app takes one of its own, which ends there again. */
 function registerRoundTrip(
   app: Api,
-  { db, now, store, settings, log }: Services,
+  { db, now, shopInfo, settings, log }: Services,
   gateway: Gateway,
   takeResult: ResultTaker,
   fromWebApp: boolean,
@@ -45,7 +45,7 @@ function registerRoundTrip(
       },
     },
     async ({ params, host }, reply) => {
-      const [order, { name }] = [await orderNamed(db, params.id), await store.get()];
+      const [order, { name }] = [await orderNamed(db, params.id), await shopInfo.get()];
       if (order && isPayable(order, now())) {
         const form = gateway.paymentForm({
           orderId: order.id,
@@ -80,7 +80,7 @@ function registerRoundTrip(
 }
 
 function registerPages(app: Api, services: Services, gateway: Gateway, settlement: Settlement): void {
-  const { db, store } = services;
+  const { db, shopInfo } = services;
   const takeResult = createResultTaker(db, gateway, settlement);
   for (const fromWebApp of [false, true]) registerRoundTrip(app, services, gateway, takeResult, fromWebApp);
 
@@ -104,7 +104,7 @@ function registerPages(app: Api, services: Services, gateway: Gateway, settlemen
       },
     },
     async ({ query }, reply) => {
-      const [order, { name }] = [await orderNamed(db, query.order), await store.get()];
+      const [order, { name }] = [await orderNamed(db, query.order), await shopInfo.get()];
       return sendPage(reply, order ? resultPage(name, order) : unknownOrderPage(name, 'checking'));
     },
   );

@@ -1,4 +1,4 @@
-import type { ProductSize } from '@gold-shop/core/api/products';
+import type { ProductSize } from '@gold-shop/core/catalogue/schemas';
 import {
   FITS,
   orderableMatch,
@@ -8,14 +8,14 @@ import {
   type Measure,
   type SizeAdvice,
   type SizeMatch,
-} from '@gold-shop/core/sizes';
+} from '@gold-shop/core/catalogue/sizes';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { mmText, rangeText, sizeText, stockText } from '../../../components/product/productWords';
-import { SpokenBanner } from '../../../components/ui/SpokenBanner';
 import { Button } from '../../../components/ui/Button';
-import { Panel } from '../../../components/ui/Panel';
 import { Tag } from '../../../components/ui/Marks';
+import { Panel } from '../../../components/ui/Panel';
+import { SpokenBanner } from '../../../components/ui/SpokenBanner';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
@@ -23,7 +23,7 @@ import { announce } from '../../../platform/feedback';
 import { RADIUS } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 
-type Outcome<Kind> = Extract<SizeAdvice<ProductSize>, { kind: Kind }>;
+type AdviceOf<Kind> = Extract<SizeAdvice<ProductSize>, { kind: Kind }>;
 
 const FIT_TONES = { exact: 'up', comfortable: 'up', roomy: 'link', loose: 'down' } as const;
 
@@ -100,7 +100,7 @@ function MatchCard({ heading, match: { size, fit, spareMm }, neededMm }: MatchCa
   );
 }
 
-export function Recommendation({ advice }: { advice: Outcome<'recommended'> }): ReactElement {
+export function Recommendation({ advice }: { advice: AdviceOf<'recommended'> }): ReactElement {
   const words = useWords();
   const { t } = words;
   const match = orderableMatch(advice);
@@ -127,7 +127,7 @@ export function Recommendation({ advice }: { advice: Outcome<'recommended'> }): 
 export function NothingFits({
   advice: { reason, nearest, usualMm },
 }: {
-  advice: Outcome<'nothing_fits'>;
+  advice: AdviceOf<'nothing_fits'>;
 }): ReactElement {
   const words = useWords();
   const { t } = words;
@@ -143,7 +143,7 @@ export function NothingFits({
 }
 
 interface ImplausibleProps {
-  advice: Outcome<'implausible'>;
+  advice: AdviceOf<'implausible'>;
   measure: Measure;
   onCorrect(correction: Partial<Measure>): void;
 }

@@ -1,6 +1,6 @@
-import { whatsappChatUrl } from '@gold-shop/core/links';
+import { whatsappChatUrl } from '@gold-shop/core/shop/links';
 import type { ReactNode } from 'react';
-import { storeInfoApi } from '../../../api/storeInfo';
+import { shopInfoApi } from '../../../api/shopInfo';
 import { sizeText } from '../../../components/product/productWords';
 import { Button } from '../../../components/ui/Button';
 import { useDeviceActions } from '../../../components/useDeviceActions';
@@ -11,7 +11,7 @@ export function AskTheShop({ name, sizeMm }: { name: string; sizeMm: number | nu
   const words = useWords();
   const { t } = words;
   const { openLink } = useDeviceActions();
-  const phone = storeInfoApi.useStoreInfoQuery().data?.whatsapp;
+  const phone = shopInfoApi.useShopInfoQuery().data?.whatsapp;
   if (!phone) return null;
   const message =
     sizeMm === null

@@ -1,4 +1,4 @@
-import type { Measure } from '@gold-shop/core/sizes';
+import type { Measure } from '@gold-shop/core/catalogue/sizes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Panel, Rule } from '../../../components/ui/Panel';

@@ -1,5 +1,5 @@
-import type { ProductSize } from '@gold-shop/core/api/products';
-import { orderableMatch, type SizeAdvice } from '@gold-shop/core/sizes';
+import type { ProductSize } from '@gold-shop/core/catalogue/schemas';
+import { orderableMatch, type SizeAdvice } from '@gold-shop/core/catalogue/sizes';
 import { mmText } from '../../../components/product/productWords';
 import type { Words } from '../../../i18n/useWords';
 

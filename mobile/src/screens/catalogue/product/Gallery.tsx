@@ -1,4 +1,4 @@
-import type { Product } from '@gold-shop/core/api/products';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ProductImage } from '../../../components/product/ProductImage';

@@ -1,5 +1,5 @@
-import type { Product, ProductSize } from '@gold-shop/core/api/products';
-import { caratOf, goldPartOf, listPrice, weightRange } from '@gold-shop/core/productPrice';
+import { caratOf, goldPartOf, listPrice, weightRange } from '@gold-shop/core/catalogue/productPrice';
+import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
 import { gramsText, mmText, stockText } from '../../../components/product/productWords';
 import { ValueRow } from '../../../components/ui/LedgerRows';

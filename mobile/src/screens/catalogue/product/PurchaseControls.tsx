@@ -1,5 +1,5 @@
-import type { Product, ProductSize } from '@gold-shop/core/api/products';
-import { listPrice, totalOfLines } from '@gold-shop/core/productPrice';
+import { listPrice, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
+import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
 import { mmText } from '../../../components/product/productWords';
 import { Button } from '../../../components/ui/Button';

@@ -1,5 +1,5 @@
-import type { Product, ProductSize } from '@gold-shop/core/api/products';
-import { adviseSize, orderableMatch } from '@gold-shop/core/sizes';
+import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
+import { adviseSize, orderableMatch } from '@gold-shop/core/catalogue/sizes';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { mmText } from '../../../components/product/productWords';

@@ -1,11 +1,11 @@
-import type { Product, ProductSize } from '@gold-shop/core/api/products';
-import { piecesLike } from '@gold-shop/core/cartRules';
-import { MAX_CART_LINES } from '@gold-shop/core/catalogue';
+import { MAX_CART_LINES } from '@gold-shop/core/catalogue/catalogue';
+import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
+import { piecesLike } from '@gold-shop/core/orders/cartRules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { usePrompts } from '../../../components/Prompts';
 import { useWords } from '../../../i18n/useWords';
 import { tick } from '../../../platform/feedback';
-import { usePrompts } from '../../../providers/Prompts';
 import { addedToCart, hasRoomFor } from '../../../store/cart';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 

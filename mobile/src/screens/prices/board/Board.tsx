@@ -1,4 +1,4 @@
-import { ITEM_GROUPS, ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/items';
+import { ITEM_GROUPS, ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { CartButton } from '../../../components/CartButton';
 import { FreshnessBanner } from '../../../components/notice/FreshnessBanner';
@@ -12,7 +12,7 @@ import { useWords } from '../../../i18n/useWords';
 import { useAppDispatch } from '../../../store/hooks';
 import { refreshPrices } from '../../../store/prices';
 import { AlarmsButton } from '../AlarmsButton';
-import { QuoteHeading } from '../QuoteLine';
+import { BuySellHeading } from '../BuySellLine';
 import { useBoardState } from '../useBoardState';
 import { GramCard } from './GramCard';
 import { PriceRow } from './PriceRow';
@@ -50,7 +50,7 @@ export function Board({ chosen, onOpen }: BoardProps): ReactElement {
           const ids = ITEM_IDS.filter((id) => ITEMS[id].group === group);
           return (
             <Column key={group} gap="sm">
-              <QuoteHeading title={t(`common.groups.${group}`)} />
+              <BuySellHeading title={t(`common.groups.${group}`)} />
               {board === 'awaited' ? (
                 <LedgerBones rows={ids.length} />
               ) : (

@@ -1,4 +1,4 @@
-import { ITEMS } from '@gold-shop/core/items';
+import { ITEMS } from '@gold-shop/core/prices/items';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BandGradient } from '../../../components/ui/BandGradient';
@@ -15,7 +15,7 @@ import { useLayout } from '../../../theme/layout';
 import { RADIUS, SPACE, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 import { BigFigure } from '../BigFigure';
-import { useColumns } from '../QuoteLine';
+import { useColumns } from '../BuySellLine';
 import { useBoardState } from '../useBoardState';
 
 const NO_FIGURE = '–';

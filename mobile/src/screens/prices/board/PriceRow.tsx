@@ -1,7 +1,8 @@
-import type { PriceFigures } from '@gold-shop/core/api/prices';
-import { ITEMS, pricePlaces, type Currency, type ItemId } from '@gold-shop/core/items';
+import { ITEMS, pricePlaces, type Currency, type ItemId } from '@gold-shop/core/prices/items';
+import type { PriceFigures } from '@gold-shop/core/prices/schemas';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAge } from '../../../components/notice/useAge';
 import { Icon } from '../../../components/ui/Icon';
 import { Tag } from '../../../components/ui/Marks';
 import { Row } from '../../../components/ui/Stack';
@@ -12,9 +13,8 @@ import { spokenAs } from '../../../platform/spokenAs';
 import { useFreshness, usePrice } from '../../../store/priceHooks';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
+import { BuySellLine, useColumns } from '../BuySellLine';
 import { Flash } from '../Flash';
-import { QuoteLine, useColumns } from '../QuoteLine';
-import { useAge } from '../../../components/notice/useAge';
 
 function Stamp({ moment, late }: ReturnType<typeof useAge>): ReactElement {
   const { t } = useWords();
@@ -55,7 +55,7 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
   const spoken = [
     name,
     ...quotes.map(([currency, { buy, sell, changePct }]) =>
-      t('prices.spokenQuote', {
+      t('prices.spokenFigures', {
         buy: format.price(buy, id, currency),
         sell: format.price(sell, id, currency),
         change: format.percent(changePct),
@@ -76,7 +76,7 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
       {quotes.map(([currency, { buy, sell, changePct }], index) => (
         <View key={currency}>
           <Flash buy={buy} sell={sell} />
-          <QuoteLine
+          <BuySellLine
             buy={written(buy, currency)}
             sell={written(sell, currency)}
             changePct={changePct}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useAge } from '../../../components/notice/useAge';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { useFreshness, usePrice, useShopFacts } from '../../../store/priceHooks';
-import { useAge } from '../../../components/notice/useAge';
 import { useBoardState } from '../useBoardState';
 
 /** Whose prices these are, and how fresh. */

@@ -1,5 +1,4 @@
-import type { DailyClose } from '@gold-shop/core/api/prices';
-import { chartScale, sideBeyond } from '@gold-shop/core/chartScale';
+import type { DailyClose } from '@gold-shop/core/prices/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Svg } from 'react-native-svg';
@@ -7,6 +6,7 @@ import { Column } from '../../../components/ui/Stack';
 import { useWords } from '../../../i18n/useWords';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
+import { chartScale, sideBeyond } from './chartScale';
 import { nearestPoint, PLOT_HEIGHT, plotPoints, yOf } from './geometry';
 import { AlarmLabels, DateAxis, LABEL_CHARACTER_WIDTH, LABEL_HEIGHT, PlotText } from './PlotLabels';
 import { PriceLine } from './PriceLine';

@@ -1,4 +1,3 @@
-import { sideBeyond, type ChartScale } from '@gold-shop/core/chartScale';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
@@ -7,6 +6,7 @@ import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { RADIUS, SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
+import { sideBeyond, type ChartScale } from './chartScale';
 import { labelTops, nearestPoint, yOf, type PlotPoint } from './geometry';
 import type { AlarmLine } from './useAlarmLines';
 

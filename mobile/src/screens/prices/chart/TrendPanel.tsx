@@ -1,7 +1,6 @@
-import type { DailyClose } from '@gold-shop/core/api/prices';
-import type { HistoryRange } from '@gold-shop/core/historyRanges';
-import { ITEMS, pricePlaces, type ItemId } from '@gold-shop/core/items';
-import { trendOf, type Trend } from '@gold-shop/core/priceTrend';
+import type { HistoryRange } from '@gold-shop/core/prices/historyRanges';
+import { ITEMS, pricePlaces, type ItemId } from '@gold-shop/core/prices/items';
+import type { DailyClose } from '@gold-shop/core/prices/schemas';
 import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Empty } from '../../../components/ui/Empty';
@@ -15,11 +14,12 @@ import { tick } from '../../../platform/feedback';
 import { useLayout } from '../../../theme/layout';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
-import type { Listing } from '../listing';
 import { Move } from '../Move';
+import type { PriceKey } from '../priceKey';
+import { trendOf, type Trend } from '../priceTrend';
 import { useDayName } from '../useDayName';
 import { PLOT_HEIGHT } from './geometry';
-import { Plot } from './laterPlot';
+import { Plot } from './lazyPlot';
 import { useAlarmLines } from './useAlarmLines';
 
 const LINE_COLOURS: Partial<Record<ItemId, 'silver' | 'link'>> = {
@@ -30,17 +30,17 @@ const LINE_COLOURS: Partial<Record<ItemId, 'silver' | 'link'>> = {
 const PANEL_INSET = SPACE.lg + 1;
 const PLOT_BONE = <Bone height={PLOT_HEIGHT + 36} />;
 
-interface TrendPanelProps extends Listing {
+interface TrendPanelProps extends PriceKey {
   range: HistoryRange;
   closes: readonly DailyClose[];
 }
 
-function TrendChart({ range, closes, trend, ...listing }: TrendPanelProps & { trend: Trend }): ReactElement {
-  const { itemId, currency } = listing;
+function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { trend: Trend }): ReactElement {
+  const { itemId, currency } = priceKey;
   const { t, format, language } = useWords();
   const color = usePalette()[LINE_COLOURS[itemId] ?? 'gold'];
   const { contentWidth } = useLayout();
-  const alarms = useAlarmLines(listing);
+  const alarms = useAlarmLines(priceKey);
   const [touchedDay, setTouchedDay] = useState<string>();
   const marked = closes.find(({ date }) => date === touchedDay) ?? trend.last;
   const markedName = useDayName(marked.date);
@@ -79,7 +79,7 @@ function TrendChart({ range, closes, trend, ...listing }: TrendPanelProps & { tr
             <Txt variant="note" tone="secondary">
               {t('prices.chart.change')}
             </Txt>
-            <Move {...listing} change={trend.change} changePct={trend.changePct} />
+            <Move {...priceKey} change={trend.change} changePct={trend.changePct} />
           </Column>
         )}
       </Row>

@@ -1,5 +1,5 @@
-import type { DailyClose } from '@gold-shop/core/api/prices';
-import { heightOn, type ChartScale } from '@gold-shop/core/chartScale';
+import type { DailyClose } from '@gold-shop/core/prices/schemas';
+import { heightOn, type ChartScale } from './chartScale';
 
 export const PLOT_HEIGHT = 180;
 /** Kept free at both ends, for the marker. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { alarmsApi } from '../../../api/alarms';
 import { useWords } from '../../../i18n/useWords';
 import { useUser } from '../../../store/hooks';
-import type { Listing } from '../listing';
+import type { PriceKey } from '../priceKey';
 
 export interface AlarmLine {
   id: string;
@@ -11,7 +11,7 @@ export interface AlarmLine {
 }
 
 /** The user's active alarms on this chart, highest first. */
-export function useAlarmLines({ itemId, currency }: Listing): AlarmLine[] {
+export function useAlarmLines({ itemId, currency }: PriceKey): AlarmLine[] {
   const { t, format } = useWords();
   const { currentData: alarms } = alarmsApi.useAlarmsQuery(undefined, { skip: !useUser() });
   return useMemo(

@@ -1,5 +1,4 @@
-import { weekdayOf } from '@gold-shop/core/openingHours';
-import type { DailyChange } from '@gold-shop/core/priceTrend';
+import { weekdayOf } from '@gold-shop/core/shop/openingHours';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../../components/ui/Stack';
@@ -7,11 +6,12 @@ import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { RADIUS } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
-import type { Listing } from '../listing';
-import { QuoteHeading, QuoteLine } from '../QuoteLine';
+import { BuySellHeading, BuySellLine } from '../BuySellLine';
+import type { PriceKey } from '../priceKey';
+import type { DailyChange } from '../priceTrend';
 import { useDayName } from '../useDayName';
 
-type CloseRowProps = Listing & DailyChange & { first: boolean; last: boolean };
+type CloseRowProps = PriceKey & DailyChange & { first: boolean; last: boolean };
 
 /** One day of a virtualised ledger, so it draws its own share of the panel. */
 export const CloseRow = memo(function CloseRow({
@@ -26,7 +26,7 @@ export const CloseRow = memo(function CloseRow({
   const dayName = useDayName(day.date);
   return (
     <Column gap="sm">
-      {first && <QuoteHeading title={t('prices.closes')} />}
+      {first && <BuySellHeading title={t('prices.closes')} />}
       <View
         accessible
         style={[
@@ -36,7 +36,7 @@ export const CloseRow = memo(function CloseRow({
           last && styles.last,
         ]}
       >
-        <QuoteLine
+        <BuySellLine
           buy={format.price(day.buy, itemId, currency)}
           sell={format.price(day.sell, itemId, currency)}
           changePct={day.changePct}

@@ -1,17 +1,17 @@
-import type { PriceFigures } from '@gold-shop/core/api/prices';
-import { difference } from '@gold-shop/core/decimal';
-import { SIDES } from '@gold-shop/core/items';
+import { difference } from '@gold-shop/core/common/decimal';
+import { SIDES } from '@gold-shop/core/prices/items';
+import type { PriceFigures } from '@gold-shop/core/prices/schemas';
 import type { ReactElement } from 'react';
 import { ValueRow } from '../../../components/ui/LedgerRows';
 import { Ledger } from '../../../components/ui/Panel';
 import { useWords } from '../../../i18n/useWords';
-import type { Listing } from '../listing';
 import { Move } from '../Move';
+import type { PriceKey } from '../priceKey';
 
-export function DayFigures({ quote, ...listing }: Listing & { quote: PriceFigures }): ReactElement {
+export function DayFigures({ quote, ...priceKey }: PriceKey & { quote: PriceFigures }): ReactElement {
   const { t, format } = useWords();
   const price = (value: number | null): string =>
-    value === null ? t('prices.noneToday') : format.price(value, listing.itemId, listing.currency);
+    value === null ? t('prices.noneToday') : format.price(value, priceKey.itemId, priceKey.currency);
 
   return (
     <Ledger>
@@ -28,7 +28,7 @@ export function DayFigures({ quote, ...listing }: Listing & { quote: PriceFigure
       <ValueRow
         label={t('prices.dayChange')}
         value={
-          <Move {...listing} change={difference(quote.sell, quote.prevClose)} changePct={quote.changePct} />
+          <Move {...priceKey} change={difference(quote.sell, quote.prevClose)} changePct={quote.changePct} />
         }
       />
       <ValueRow label={t('prices.dayLow')} value={price(quote.dayLow)} />

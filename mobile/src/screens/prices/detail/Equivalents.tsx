@@ -1,11 +1,5 @@
-import type { PriceBoard, PriceFigures } from '@gold-shop/core/api/prices';
-import { quoteIn } from '@gold-shop/core/publishConcerns';
-import {
-  euroDollarParity,
-  goldSilverRatio,
-  perKilo,
-  perOunceInDollars,
-} from '@gold-shop/core/relatedFigures';
+import { figuresIn } from '@gold-shop/core/prices/publishConcerns';
+import type { PriceBoard, PriceFigures } from '@gold-shop/core/prices/schemas';
 import type { ComponentProps, ReactNode } from 'react';
 import { ValueRow } from '../../../components/ui/LedgerRows';
 import { Ledger } from '../../../components/ui/Panel';
@@ -13,13 +7,18 @@ import { Section } from '../../../components/ui/Section';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords, type Words } from '../../../i18n/useWords';
 import { useAppSelector } from '../../../store/hooks';
-import type { Listing } from '../listing';
 import { FigureWithChange } from '../Move';
+import type { PriceKey } from '../priceKey';
+import { euroDollarParity, goldSilverRatio, perKilo, perOunceInDollars } from './relatedFigures';
 
 /** Undefined while a price it needs is not published. */
 type Equivalent = ComponentProps<typeof ValueRow> | undefined;
 
-function equivalentsOf({ t, format }: Words, board: PriceBoard, { itemId, currency }: Listing): Equivalent[] {
+function equivalentsOf(
+  { t, format }: Words,
+  board: PriceBoard,
+  { itemId, currency }: PriceKey,
+): Equivalent[] {
   const { has, ons, gumus, usd, eur } = Object.fromEntries(board.items.map((item) => [item.id, item]));
   const gramIn = (money: 'USD' | 'EUR'): Equivalent => {
     const price = money === 'USD' ? board.gramUsd : board.gramEur;
@@ -42,7 +41,7 @@ function equivalentsOf({ t, format }: Words, board: PriceBoard, { itemId, curren
       ];
     case 'ons': {
       const other = currency === 'USD' ? 'TRY' : 'USD';
-      const quote = quoteIn<PriceFigures>(ons, other);
+      const quote = figuresIn<PriceFigures>(ons, other);
       return [
         quote && {
           label: t(`prices.quotedIn.${other}`),
@@ -72,10 +71,10 @@ function equivalentsOf({ t, format }: Words, board: PriceBoard, { itemId, curren
 }
 
 /** The same price in other units, for the items that people follow in more than one. */
-export function Equivalents(listing: Listing): ReactNode {
+export function Equivalents(priceKey: PriceKey): ReactNode {
   const words = useWords();
   const board = useAppSelector((state) => state.prices.board);
-  const rows = board ? equivalentsOf(words, board, listing).filter((row) => row !== undefined) : [];
+  const rows = board ? equivalentsOf(words, board, priceKey).filter((row) => row !== undefined) : [];
   if (rows.length === 0) return null;
   return (
     <Section

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAge } from '../../../components/notice/useAge';
 import { Banner, Change } from '../../../components/ui/Marks';
 import { Bone } from '../../../components/ui/Skeleton';
 import { Column, Row } from '../../../components/ui/Stack';
@@ -8,14 +9,13 @@ import { useFreshness } from '../../../store/priceHooks';
 import { useLayout } from '../../../theme/layout';
 import { TYPE } from '../../../theme/metrics';
 import { BigFigure } from '../BigFigure';
-import type { Listing, LiveQuote } from '../listing';
-import { useAge } from '../../../components/notice/useAge';
+import type { PriceKey, LiveFigures } from '../priceKey';
 import { useBoardState } from '../useBoardState';
 
 const CHANGE_PILL_WIDTH = 92;
 
 /** The sell price on the band, with the day's change, the buy price and the time. */
-export function Headline({ itemId, currency, quote }: Listing & { quote?: LiveQuote }): ReactNode {
+export function Headline({ itemId, currency, quote }: PriceKey & { quote?: LiveFigures }): ReactNode {
   const { t, format } = useWords();
   const { contentWidth } = useLayout();
   const board = useBoardState();

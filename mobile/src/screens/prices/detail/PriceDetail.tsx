@@ -1,6 +1,5 @@
-import { HISTORY_RANGES, type HistoryRange } from '@gold-shop/core/historyRanges';
-import { currenciesOf, ITEMS, type Currency, type ItemId } from '@gold-shop/core/items';
-import { changesNewestFirst } from '@gold-shop/core/priceTrend';
+import { HISTORY_RANGES, type HistoryRange } from '@gold-shop/core/prices/historyRanges';
+import { currenciesOf, ITEMS, type Currency, type ItemId } from '@gold-shop/core/prices/items';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ListScreen } from '../../../components/ListScreen';
@@ -17,12 +16,13 @@ import { usePrice } from '../../../store/priceHooks';
 import { refreshPrices } from '../../../store/prices';
 import { AlarmsButton } from '../AlarmsButton';
 import { TrendBones, TrendPanel } from '../chart/TrendPanel';
+import { changesNewestFirst } from '../priceTrend';
 import { CloseRow } from './CloseRow';
 import { DayFigures } from './DayFigures';
 import { Equivalents } from './Equivalents';
 import { Headline, LateBanner } from './Headline';
 import { useCloses } from './useCloses';
-import { useLiveQuote } from './useLiveQuote';
+import { useLiveFigures } from './useLiveFigures';
 
 function describeUnit({ t, format }: Words, itemId: ItemId): string {
   const { unitGrams, purityMilli } = ITEMS[itemId];
@@ -49,16 +49,16 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
   // An ounce priced by hand before there is a dollar rate has a lira price only.
   const currencies: ReturnType<typeof currenciesOf> = item && !item.usd ? ['TRY'] : currenciesOf(itemId);
   const currency = wanted && currencies.includes(wanted) ? wanted : currencies[0];
-  const listing = { itemId, currency };
-  const quote = useLiveQuote(listing);
-  const closes = useCloses(listing, range, quote);
+  const priceKey = { itemId, currency };
+  const quote = useLiveFigures(priceKey);
+  const closes = useCloses(priceKey, range, quote);
   const days = useMemo(() => changesNewestFirst(closes.currentData ?? []), [closes.currentData]);
   const setAlarm = (
     <Button
       small={pane}
       icon="notifications"
       label={t('prices.setAlarm')}
-      onPress={() => signInFirst(() => navigation.navigate('AlarmEdit', listing))}
+      onPress={() => signInFirst(() => navigation.navigate('AlarmEdit', priceKey))}
       style={pane && { maxWidth: '50%' }}
     />
   );
@@ -72,7 +72,7 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
       actions={pane ? setAlarm : <AlarmsButton />}
       band={
         <>
-          <Headline key={currency} {...listing} quote={quote} />
+          <Headline key={currency} {...priceKey} quote={quote} />
           {currencies.length > 1 && (
             <Segments
               label={t('prices.currency')}
@@ -98,10 +98,10 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
             onChange={setRange}
           />
           <Loaded query={closes} skeleton={<TrendBones />}>
-            {(data) => <TrendPanel key={range} {...listing} range={range} closes={data} />}
+            {(data) => <TrendPanel key={range} {...priceKey} range={range} closes={data} />}
           </Loaded>
-          {quote && <DayFigures {...listing} quote={quote} />}
-          <Equivalents {...listing} />
+          {quote && <DayFigures {...priceKey} quote={quote} />}
+          <Equivalents {...priceKey} />
           <PriceNotice />
         </>
       }
@@ -109,7 +109,7 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
       keyOf={(day) => day.date}
       gap={0}
       renderItem={(day, index) => (
-        <CloseRow {...listing} {...day} first={index === 0} last={index === days.length - 1} />
+        <CloseRow {...priceKey} {...day} first={index === 0} last={index === days.length - 1} />
       )}
       onRefresh={() => Promise.all([dispatch(refreshPrices()), closes.refetch()])}
       footer={!pane && <PinnedBar>{setAlarm}</PinnedBar>}

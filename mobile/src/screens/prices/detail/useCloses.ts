@@ -1,12 +1,12 @@
-import type { DailyClose } from '@gold-shop/core/api/prices';
-import type { HistoryRange } from '@gold-shop/core/historyRanges';
-import { istanbulDay } from '@gold-shop/core/istanbul';
-import { withLivePrice } from '@gold-shop/core/priceTrend';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import type { HistoryRange } from '@gold-shop/core/prices/historyRanges';
+import type { DailyClose } from '@gold-shop/core/prices/schemas';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { historyApi } from '../../../api/history';
 import { useServerClock } from '../../../api/serverClock';
 import { useAppSelector } from '../../../store/hooks';
-import type { Listing, LiveQuote } from '../listing';
+import type { PriceKey, LiveFigures } from '../priceKey';
+import { withLivePrice } from '../priceTrend';
 
 interface Closes {
   currentData?: readonly DailyClose[];
@@ -16,14 +16,14 @@ interface Closes {
 }
 
 /** A range's daily closes, oldest first, ending in the live price. */
-export function useCloses(listing: Listing, range: HistoryRange, live: LiveQuote | undefined): Closes {
+export function useCloses(priceKey: PriceKey, range: HistoryRange, live: LiveFigures | undefined): Closes {
   const today = useServerClock(istanbulDay);
   const {
     currentData: saved,
     error,
     isFetching,
     refetch,
-  } = historyApi.useDailyClosesQuery({ ...listing, range, today });
+  } = historyApi.useDailyClosesQuery({ ...priceKey, range, today });
 
   const connected = useAppSelector((state) => state.prices.connection === 'up');
   const retryIfFailed = useEffectEvent(() => {

@@ -1,0 +1,162 @@
+import { z } from 'zod';
+import { roundTo } from '../common/decimal';
+import { instantField, lineField } from '../common/fields';
+import { failsAs } from '../common/problems';
+import { CURRENCIES, ITEM_IDS, pricePlaces, SIDES } from './items';
+import { SERIES } from './pricing';
+import { priceBoardSchema } from './schemas';
+
+const MAX_CONCERNS = 100;
+
+const itemId = z.enum(ITEM_IDS);
+export const referenceField = z.number().positive().max(1_000_000);
+const marginPct = z.number().min(-50).max(100);
+const overridePrice = z.number().positive().max(1_000_000_000);
+
+// Strict, because a misspelt `asOf` would let an old tick pass as new.
+export const referencesSchema = z.strictObject({
+  xauUsd: referenceField,
+  usdTry: referenceField,
+  eurTry: referenceField,
+  xagUsd: referenceField.optional(),
+  asOf: instantField.optional().describe("The source's own time"),
+});
+export type References = z.infer<typeof referencesSchema>;
+
+export const marginSchema = z
+  .object({ buyPct: marginPct, sellPct: marginPct })
+  .refine(({ buyPct, sellPct }) => buyPct <= sellPct, failsAs('buy_above_sell', 'buyPct'));
+
+export const overrideSchema = z
+  .object({ buy: overridePrice, sell: overridePrice })
+  .refine(({ buy, sell }) => buy <= sell, failsAs('buy_above_sell', 'buy'));
+
+const concern = z.discriminatedUnion('kind', [
+  z.object({
+    kind: z.literal('large_move'),
+    itemId,
+    side: z.enum(SIDES),
+    currency: z.enum(CURRENCIES),
+    from: z.number().positive(),
+    to: z.number(),
+    movePct: z.number(),
+  }),
+  z.object({ kind: z.literal('euro_dollar_parity'), value: z.number() }),
+  z.object({ kind: z.literal('gold_silver_ratio'), value: z.number() }),
+]);
+export type Concern = z.infer<typeof concern>;
+
+export const publishRequestSchema = z.strictObject({
+  references: referencesSchema.optional(),
+  prefilled: z
+    .array(z.enum(SERIES))
+    .max(SERIES.length)
+    .optional()
+    .describe('References sent back untouched: each is renewed if it still stands, and left alone if not'),
+  margins: z.partialRecord(itemId, marginSchema).optional(),
+  overrides: z
+    .partialRecord(itemId, overrideSchema.nullable())
+    .overwrite((overrides) => {
+      for (const id of ITEM_IDS) {
+        const [override, places] = [overrides[id], pricePlaces(id)];
+        if (override)
+          overrides[id] = { buy: roundTo(override.buy, places), sell: roundTo(override.sell, places) };
+      }
+      return overrides;
+    })
+    .optional()
+    .describe('null clears an override; sending it again reconfirms it'),
+  confirm: z.boolean().optional().describe('Accepts whatever needs confirmation'),
+  confirmedConcerns: z
+    .array(concern)
+    .max(MAX_CONCERNS)
+    .optional()
+    .describe('Accepts only these `concerns` of an earlier refusal'),
+});
+export type PublishRequest = z.infer<typeof publishRequestSchema>;
+
+export const publishReplySchema = priceBoardSchema.extend({
+  silverRefused: z.array(concern).optional().describe('Set when the tick went through without its silver'),
+});
+export type PublishReply = z.infer<typeof publishReplySchema>;
+
+const publishRecord = z.object({
+  at: instantField,
+  author: z
+    .string()
+    .nullable()
+    .describe("A staff member's e-mail, 'feed', or null once that account is deleted"),
+});
+
+export const pricingSchema = z.object({
+  references: z.partialRecord(
+    z.enum(SERIES),
+    z.object({ value: z.number(), asOf: instantField, receivedAt: instantField }),
+  ),
+  margins: z.record(itemId, z.object({ buyPct: z.number(), sellPct: z.number() })),
+  overrides: z.partialRecord(
+    itemId,
+    z.object({
+      buy: z.number(),
+      sell: z.number(),
+      setAt: instantField,
+      basis: z.partialRecord(z.enum(SERIES), z.number()).describe('The references when it was set'),
+      driftPct: z.number().nullable().describe('How far the formula has moved since'),
+      ageing: z.boolean().describe('Drifted past 1%, so new references no longer renew it'),
+    }),
+  ),
+  maxMovePct: z.number(),
+  lastPublish: publishRecord.nullable(),
+  feedRefusal: z
+    .object({
+      at: instantField,
+      silverOnly: z.boolean(),
+      concerns: z.array(concern),
+      fields: z.array(z.object({ field: z.string(), problem: z.string(), limit: z.number().optional() })),
+      message: z.string(),
+      references: referencesSchema.optional().describe('The refused figures, for a person to confirm'),
+    })
+    .nullable()
+    .describe('Why the latest feed tick was refused; null once later references go through'),
+});
+export type Pricing = z.infer<typeof pricingSchema>;
+
+export const HISTORY_FILE_MAX_BYTES = 5 * 1024 * 1024;
+
+export const historyImportQuerySchema = z.object({
+  series: z.enum(SERIES),
+  column: lineField(200).optional().describe('The heading of the column to read, where the file has several'),
+  dateOrder: z.enum(['dmy', 'mdy']).optional().describe('Where the file leaves day and month unclear'),
+  decimalMark: z.enum(['comma', 'point']).optional().describe('Where the file leaves its numbers unclear'),
+  dryRun: z.stringbool().optional().describe('Reads the file and reports, but writes nothing'),
+});
+export type HistoryImportQuery = z.infer<typeof historyImportQuerySchema>;
+
+const seriesPoint = z.object({ date: z.iso.date(), value: z.number() });
+export type SeriesPoint = z.infer<typeof seriesPoint>;
+
+export const historyImportReplySchema = z.object({
+  imported: z.int(),
+  skipped: z.int(),
+  column: z.string(),
+  first: seriesPoint.optional().describe('The earliest day read'),
+  last: seriesPoint.optional().describe('The latest day read'),
+  low: z.number().optional(),
+  high: z.number().optional(),
+  skippedLines: z.array(
+    z.object({
+      line: z.int(),
+      reason: z.enum([
+        'no_value',
+        'not_data',
+        'missing_cell',
+        'bad_date',
+        'bad_number',
+        'not_past',
+        'repeated_day',
+      ]),
+      text: z.string(),
+    }),
+  ),
+});
+export type HistoryImportReply = z.infer<typeof historyImportReplySchema>;

@@ -1,0 +1,4 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** The server refused the session's token. */
+export const sessionExpired = createAction('session/expired');

@@ -1,2 +1,0 @@
-// A phone has every screen installed. The web twin fetches them once Prices is drawn.
-export { screenOf as laterScreen } from './screens';

@@ -1,0 +1,57 @@
+import type { Currency, ItemId } from '@gold-shop/core/prices/items';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export const TOOLS = ['converter', 'calculator', 'portfolio'] as const;
+export type Tool = (typeof TOOLS)[number];
+
+export type TabRoutes = {
+  Prices: undefined;
+  Catalogue: undefined;
+  Tools: { tool?: Tool } | undefined;
+  Store: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignIn: undefined;
+  Account: undefined;
+
+  PriceDetail: { itemId: ItemId; currency?: Currency };
+  Alarms: undefined;
+  AlarmEdit: { alarmId?: string; itemId?: ItemId; currency?: Currency } | undefined;
+  HoldingEdit: { holdingId?: string } | undefined;
+
+  Product: { productId: string; sizeId?: string };
+  SizeGuide: { productId: string };
+  Favourites: undefined;
+
+  Cart: undefined;
+  Checkout: undefined;
+  AddressEdit: { addressId?: string } | undefined;
+  LegalText: { kind: 'saleTerms' | 'privacyNotice'; orderId?: string };
+  Payment: { orderId: string };
+  PaymentResult: { orderId: string };
+  Orders: undefined;
+  Order: { orderId: string };
+
+  Staff: undefined;
+  PricePublish: undefined;
+  HistoryImport: undefined;
+  StaffProducts: undefined;
+  ProductEdit: { productId?: string } | undefined;
+  StaffOrders: undefined;
+  StaffOrder: { orderId: string };
+  ShopEdit: undefined;
+};
+
+export type PushedRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // React Navigation types useNavigation() through this interface.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,44 @@
+import type { Weekday } from '@gold-shop/core/shop/openingHours';
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/ui/Marks';
+import { Column } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
+import { useWords, type Words } from '../../i18n/useWords';
+import { SPACE } from '../../theme/metrics';
+import type { ShopPart } from './shopValues';
+import type { OtherEdit } from './useShopForm';
+
+const isDay = (part: ShopPart): part is `hours.${Weekday}` => part.startsWith('hours.');
+
+function partName({ t }: Words, part: ShopPart): string {
+  return isDay(part)
+    ? t(`common.weekdays.${part.replace('hours.', '') as Weekday}`)
+    : t(`shop.fields.${part}`);
+}
+
+function valueText({ t }: Words, value: OtherEdit['value']): string {
+  if (typeof value === 'string') return value;
+  if (Array.isArray(value)) return value.join(', ');
+  return value.isOpen ? t('shop.span', { ...value }) : t('shop.closed');
+}
+
+export function OtherEdits({ edits }: { edits: OtherEdit[] }): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  if (edits.length === 0) return null;
+  return (
+    <Banner mood="caution" title={t('shop.edit.changed')} message={t('shop.edit.kept')}>
+      {edits.map(({ part, value, clashes }) => (
+        <Column key={part} style={{ marginTop: SPACE.sm, alignSelf: 'stretch' }}>
+          <Txt variant="label">{partName(words, part)}</Txt>
+          <Txt numberOfLines={6}>{valueText(words, value) || t('shop.edit.cleared')}</Txt>
+          {clashes && (
+            <Txt variant="note" tone="caution">
+              {t('shop.edit.replaces')}
+            </Txt>
+          )}
+        </Column>
+      ))}
+    </Banner>
+  );
+}

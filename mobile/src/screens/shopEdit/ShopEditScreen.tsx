@@ -1,0 +1,70 @@
+import type { ShopInfo } from '@gold-shop/core/shop/schemas';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { shopInfoApi } from '../../api/shopInfo';
+import { FormText } from '../../components/form/FormFields';
+import { FailureBanner, Loaded } from '../../components/Loaded';
+import { Screen } from '../../components/Screen';
+import { Button } from '../../components/ui/Button';
+import { PinnedBar } from '../../components/ui/PinnedBar';
+import { Section } from '../../components/ui/Section';
+import { Txt } from '../../components/ui/Txt';
+import { useWords } from '../../i18n/useWords';
+import { ContactFields } from './ContactFields';
+import { HoursFields } from './HoursFields';
+import { NoticeFields } from './NoticeFields';
+import { OtherEdits } from './OtherEdits';
+import { useShopForm } from './useShopForm';
+
+function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; title: string }): ReactElement {
+  const { t } = useWords();
+  const { form, save, saving, error, otherEdits } = useShopForm(info);
+  const scroller = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (otherEdits.length > 0) scroller.current?.scrollTo({ y: 0 });
+  }, [otherEdits]);
+
+  return (
+    <Screen
+      {...titles}
+      scrollRef={scroller}
+      band={<Txt tone="secondary">{t('shop.edit.blankIsHidden')}</Txt>}
+      footer={
+        <PinnedBar note={<FailureBanner error={error} />}>
+          <Button label={t('common.save')} busy={saving} onPress={save} />
+        </PinnedBar>
+      }
+    >
+      <OtherEdits edits={otherEdits} />
+      <ContactFields form={form} />
+      <HoursFields form={form} />
+      <NoticeFields form={form} />
+      <Section title={t('shop.legal')}>
+        {(['saleTerms', 'privacyNotice'] as const).map((name) => (
+          <FormText
+            key={name}
+            control={form.control}
+            name={name}
+            label={t(`shop.fields.${name}`)}
+            placeholder={t('shop.edit.pasteLegal')}
+            multiline
+            style={{ minHeight: 184 }}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+export function ShopEditScreen(): ReactElement {
+  const { t } = useWords();
+  const query = shopInfoApi.useShopInfoQuery();
+  const titles = { eyebrow: t('common.staff'), title: t('shop.edit.title') };
+  if (query.currentData) return <ShopEditor info={query.currentData} {...titles} />;
+  return (
+    <Screen {...titles}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Screen>
+  );
+}

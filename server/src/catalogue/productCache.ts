@@ -1,0 +1,128 @@
+import type { ProductQuery } from '@gold-shop/core/catalogue/schemas';
+import { foldForSearch } from '@gold-shop/core/common/language';
+import { LRUCache } from 'lru-cache';
+import { indexNames, type NameIndex } from './nameIndex';
+import { diametersInStock, type ProductRecord } from './records';
+
+export type Audience = 'customer' | 'staff';
+
+interface Entry {
+  record: ProductRecord;
+  searchText: string;
+  diameters: number[];
+}
+
+/** The whole catalogue in memory, newest product first. */
+export interface ProductCache {
+  /** Adds these products, or replaces those with the same ids. */
+  put(records: readonly ProductRecord[]): void;
+  /** Undefined for a hidden product too. */
+  visibleProduct(id: string): ProductRecord | undefined;
+  page(audience: Audience, query: ProductQuery): { records: ProductRecord[]; total: number };
+  diametersOnOffer(): number[];
+}
+
+/** Bounds the remembered filter results by their total length: about 4 MB. */
+const MAX_REMEMBERED_MATCHES = 500_000;
+
+/** A final k softens before a suffix, so "Nişan Yüzüğü" is also listed under "yüzük". */
+function searchTextOf(name: string): string {
+  return foldForSearch(name).replace(/\b([a-z]*[aeiou])g[iu]\b/g, '$1k $&');
+}
+
+function toEntry(record: ProductRecord): Entry {
+  return { record, searchText: searchTextOf(record.name), diameters: diametersInStock(record) };
+}
+
+function filtersAlike(a: Entry, b: Entry): boolean {
+  return (
+    a.searchText === b.searchText &&
+    a.record.category === b.record.category &&
+    a.record.visible === b.record.visible &&
+    a.diameters.join() === b.diameters.join()
+  );
+}
+
+function newestFirst({ record: a }: Entry, { record: b }: Entry): number {
+  return b.createdAt.getTime() - a.createdAt.getTime() || (a.id < b.id ? -1 : 1);
+}
+
+const wordsOf = ({ q = '' }: ProductQuery): string[] => foldForSearch(q).split(' ');
+
+function filterFor(audience: Audience, query: ProductQuery): (entry: Entry) => boolean {
+  const { category, size } = query;
+  const words = wordsOf(query);
+  return ({ record, searchText, diameters }) =>
+    (record.visible || audience === 'staff') &&
+    (!category || record.category === category) &&
+    (!size || diameters.includes(size)) &&
+    words.every((word) => searchText.includes(word));
+}
+
+export function createProductCache(): ProductCache {
+  const byId = new Map<string, Entry>();
+  const ordered: Entry[] = [];
+  const remembered = new LRUCache<string, Entry[]>({
+    max: 500,
+    maxSize: MAX_REMEMBERED_MATCHES,
+    sizeCalculation: (entries) => entries.length + 1,
+  });
+  let diameters: number[] | undefined;
+  let names: NameIndex<Entry> | undefined;
+
+  const entryOf = (id: string): Entry | undefined => byId.get(id.trim().toLowerCase());
+
+  const matching = (audience: Audience, query: ProductQuery): Entry[] => {
+    if (query.ids !== undefined) {
+      const named = new Set(query.ids.split(',').flatMap((id) => entryOf(id) ?? []));
+      return [...named].filter(filterFor(audience, query));
+    }
+    const key = [audience, query.category, query.size, query.q].join('|');
+    const known = remembered.get(key);
+    if (known) return known;
+    const candidates = query.q
+      ? (names ??= indexNames(ordered, newestFirst)).candidatesFor(wordsOf(query))
+      : ordered;
+    const entries = candidates.filter(filterFor(audience, query));
+    remembered.set(key, entries);
+    return entries;
+  };
+
+  return {
+    put(records) {
+      const countBefore = ordered.length;
+      let filtersChanged = false;
+      for (const entry of records.map(toEntry)) {
+        const known = byId.get(entry.record.id);
+        const isNewName = known?.searchText !== entry.searchText;
+        filtersChanged ||= !known || !filtersAlike(known, entry);
+        // Updated in place, so most sales leave the remembered results valid.
+        if (known) Object.assign(known, entry);
+        else {
+          byId.set(entry.record.id, entry);
+          ordered.push(entry);
+        }
+        if (isNewName) names?.add(known ?? entry);
+      }
+      if (ordered.length > countBefore) ordered.sort(newestFirst);
+      if (!filtersChanged) return;
+      remembered.clear();
+      diameters = undefined;
+    },
+    visibleProduct(id) {
+      const record = entryOf(id)?.record;
+      return record?.visible ? record : undefined;
+    },
+    page(audience, query) {
+      const entries = matching(audience, query);
+      const shown = query.ids ? entries : entries.slice(query.offset, query.offset + query.limit);
+      return { records: shown.map((entry) => entry.record), total: entries.length };
+    },
+    diametersOnOffer() {
+      diameters ??= [
+        ...new Set(ordered.flatMap((entry) => (entry.record.visible ? entry.diameters : []))),
+      ].sort((a, b) => a - b);
+      return diameters;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import type { ErrorCode } from '@gold-shop/core/api/errors';
+import { inArray, sql } from 'drizzle-orm';
+import { selectRows, type Queryable } from '../db/database';
+import { productSizes, type products } from '../db/schema/catalogue';
+import { Refusal } from '../http/refusal';
+
+export interface Wanted {
+  productId: string;
+  sizeId: string | null;
+  qty: number;
+}
+
+type ProductRow = Pick<
+  typeof products.$inferSelect,
+  'id' | 'category' | 'name' | 'grams' | 'purityMilli' | 'laborFeeTry' | 'stock' | 'held'
+>;
+type SizeRow = typeof productSizes.$inferSelect;
+
+/** The visible products among those wanted, and the sizes asked for. */
+interface StockLevels {
+  products: ProductRow[];
+  sizes: SizeRow[];
+}
+
+/** With `lock`, the products stay as read until the transaction ends, and their sizes with them. */
+export async function readStock(db: Queryable, lines: readonly Wanted[], lock = false): Promise<StockLevels> {
+  const productIds = lines.map((line) => line.productId);
+  const sizeIds = lines.flatMap((line) => line.sizeId ?? []);
+  return {
+    products: await selectRows<ProductRow>(
+      db,
+      sql`select id, category, name, grams::float8, purity_milli as "purityMilli",
+        labor_fee_try::float8 as "laborFeeTry", stock, held
+      from products where id in ${productIds} and visible order by id ${sql.raw(lock ? 'for no key update' : '')}`,
+    ),
+    sizes:
+      sizeIds.length > 0 ? await db.select().from(productSizes).where(inArray(productSizes.id, sizeIds)) : [],
+  };
+}
+
+function piecesLike({ productId, sizeId }: Wanted, lines: readonly Wanted[]): number {
+  return lines
+    .filter((line) => line.productId === productId && line.sizeId === sizeId)
+    .reduce((pieces, line) => pieces + line.qty, 0);
+}
+
+export function refuseLine(
+  code: ErrorCode,
+  problem: string,
+  line: number,
+  name?: string,
+  available = 0,
+): Refusal {
+  const subject = name === undefined ? `Line ${line + 1}` : `Line ${line + 1} (${name})`;
+  return new Refusal(code, `${subject} ${problem}.`, { line, name, available });
+}
+
+/**
+ * Finds each line's product and size, or refuses the first line that cannot be sold.
+ * `ownHold` is what the customer's pending order holds, which a new order would free.
+ */
+export function pickFromStock(
+  levels: StockLevels,
+  lines: readonly Wanted[],
+  ownHold: readonly Wanted[] = [],
+): { product: ProductRow; size?: SizeRow; qty: number }[] {
+  return lines.map((line, index) => {
+    const product = levels.products.find(({ id }) => id === line.productId);
+    if (!product) {
+      // A hidden product's name may be a draft, so only the name that the customer was quoted is given.
+      const name = 'name' in line ? String(line.name) : undefined;
+      throw refuseLine('product_unavailable', 'is no longer on sale', index, name);
+    }
+    if (product.category === 'bracelet' && line.sizeId === null) {
+      throw refuseLine('size_required', 'needs a size', index, product.name);
+    }
+    const size = levels.sizes.find(({ id, productId }) => id === line.sizeId && productId === product.id);
+    if (line.sizeId !== null && (!size || size.retired)) {
+      throw refuseLine('size_unavailable', 'is not offered in this size', index, product.name);
+    }
+    const { stock, held } = size ?? product;
+    const available = stock - held + piecesLike(line, ownHold);
+    if (piecesLike(line, lines) > available) {
+      const problem = available > 0 ? `has only ${available} left` : 'is sold out';
+      throw refuseLine('out_of_stock', problem, index, product.name, available);
+    }
+    return { product, size, qty: line.qty };
+  });
+}

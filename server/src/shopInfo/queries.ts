@@ -1,0 +1,30 @@
+import type { ShopInfo } from '@gold-shop/core/shop/schemas';
+import type { Context } from '../context';
+import type { Queryable } from '../db/database';
+import { shopInfoTable } from '../db/schema/store';
+import { createSnapshot, type Snapshot } from '../runtime/snapshot';
+
+const NOTHING_ENTERED: ShopInfo = {
+  name: '',
+  iban: '',
+  phones: [],
+  hours: {},
+  address: '',
+  whatsapp: '',
+  disclaimer: '',
+  disclaimerEn: '',
+  saleTerms: '',
+  privacyNotice: '',
+  version: 0,
+};
+
+export async function readShopInfo(db: Queryable): Promise<ShopInfo> {
+  const [row] = await db.select().from(shopInfoTable);
+  return row ?? NOTHING_ENTERED;
+}
+
+export function watchShopInfo(ctx: Context): Snapshot<ShopInfo> {
+  const snapshot = createSnapshot(() => readShopInfo(ctx.db));
+  ctx.onChange('shopInfo', snapshot.invalidate);
+  return snapshot;
+}
