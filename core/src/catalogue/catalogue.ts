@@ -1,6 +1,9 @@
 export const CATEGORIES = ['bracelet', 'adornment', 'packaged_gram', 'jewellery'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+/** Whether its products are stocked and ordered by size. */
+export const hasSizes = (category: Category | undefined): boolean => category === 'bracelet';
+
 export const DIAMETER_MM = { min: 40, max: 90 } as const;
 export const MAX_SIZES = 60;
 export const MAX_IMAGES = 8;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { decimalField, idField, lineField } from '../common/fields';
 import { failsAs } from '../common/problems';
-import { CATEGORIES, DIAMETER_MM, MAX_IMAGES, MAX_SIZES } from './catalogue';
+import { CATEGORIES, DIAMETER_MM, hasSizes, MAX_IMAGES, MAX_SIZES } from './catalogue';
 
 const category = z.enum(CATEGORIES);
 const grams = decimalField(4).positive().max(10_000);
@@ -80,11 +80,11 @@ const productFields = z.object({
 
 export const productInputSchema = productFields
   .refine(
-    (product) => product.category === 'bracelet' || !product.sizes?.length,
+    (product) => hasSizes(product.category) || !product.sizes?.length,
     failsAs('size_not_allowed', 'sizes'),
   )
   .refine(
-    (product) => product.category !== 'bracelet' || !product.visible || Boolean(product.sizes?.length),
+    (product) => !hasSizes(product.category) || !product.visible || Boolean(product.sizes?.length),
     failsAs('size_needed', 'sizes'),
   )
   .superRefine(({ sizes = [] }, context) => {

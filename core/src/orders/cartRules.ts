@@ -1,3 +1,4 @@
+import { hasSizes } from '../catalogue/catalogue';
 import type { Product, ProductSize } from '../catalogue/schemas';
 
 export interface LineKey {
@@ -44,7 +45,7 @@ export interface LineCheck {
 /** Judges a cart line as a quote would. `product` is null once the shop has hidden it. */
 export function checkLine({ sizeId, qty }: Pieces, product: Product | null): LineCheck {
   if (!product) return { flag: 'withdrawn', stock: 0 };
-  if (sizeId === null && product.category === 'bracelet') return { flag: 'size_needed', stock: 0 };
+  if (sizeId === null && hasSizes(product.category)) return { flag: 'size_needed', stock: 0 };
   const size = product.sizes.find(({ id }) => id === sizeId);
   if (sizeId !== null && !size) return { flag: 'size_withdrawn', stock: 0 };
   const { stock } = size ?? product;

@@ -1,3 +1,4 @@
+import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import {
   productInputSchema,
   type NewProduct,
@@ -15,7 +16,7 @@ import { offeredSizes, piecesOf, readProducts, type ProductRecord } from './reco
 
 function columnsOf(input: ProductInput): Omit<typeof products.$inferInsert, 'createdAt'> {
   const { category, name, grams, purityMilli, laborFeeTry, visible, images = [] } = input;
-  const stock = category === 'bracelet' ? 0 : (input.stock ?? 0);
+  const stock = hasSizes(category) ? 0 : (input.stock ?? 0);
   return { category, name, grams, purityMilli, laborFeeTry, visible, images, stock };
 }
 
@@ -44,8 +45,8 @@ async function protectHeldPieces(tx: Queryable, current: ProductRecord, next: Pr
   const stockAfter = (diameter: number): number =>
     next.sizes?.find((size) => size.innerDiameterMm === diameter)?.stock ?? 0;
   const shortSizes = current.sizes.filter((size) => stockAfter(size.innerDiameterMm) < size.held);
-  const sameStock = (next.category === 'bracelet') === (current.category === 'bracelet');
-  const wholeProduct = sameStock ? (next.stock ?? 0) < current.held : piecesOf(current).held > 0;
+  const stockedAlike = hasSizes(next.category) === hasSizes(current.category);
+  const wholeProduct = stockedAlike ? (next.stock ?? 0) < current.held : piecesOf(current).held > 0;
   if (!wholeProduct && shortSizes.length === 0) return;
 
   const shortSizeIds = shortSizes.map((size) => size.id);
@@ -102,10 +103,9 @@ export async function changeProduct(
   change: ProductChange,
   now: Date,
 ): Promise<ProductRecord> {
-  const staysBracelet = (change.category ?? current.category) === 'bracelet';
   const next = parseInput(productInputSchema, {
     ...current,
-    sizes: staysBracelet ? offeredSizes(current) : [],
+    sizes: hasSizes(change.category ?? current.category) ? offeredSizes(current) : [],
     ...change,
   });
   await protectHeldPieces(tx, current, next);

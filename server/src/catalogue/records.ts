@@ -1,3 +1,4 @@
+import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import { listPrice, unitPrice } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import { eq, inArray } from 'drizzle-orm';
@@ -36,10 +37,10 @@ export function diametersInStock(record: ProductRecord): number[] {
 }
 
 export function piecesOf(record: ProductRecord): { stock: number; held: number } {
-  const shelves = record.category === 'bracelet' ? offeredSizes(record) : [record];
+  const rows = hasSizes(record.category) ? offeredSizes(record) : [record];
   return {
-    stock: shelves.reduce((total, shelf) => total + shelf.stock, 0),
-    held: shelves.reduce((total, shelf) => total + shelf.held, 0),
+    stock: rows.reduce((total, row) => total + row.stock, 0),
+    held: rows.reduce((total, row) => total + row.held, 0),
   };
 }
 

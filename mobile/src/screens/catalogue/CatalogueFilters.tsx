@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
+import { CATEGORIES, hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import type { ReactElement } from 'react';
 import { productsApi, type CatalogueFilter } from '../../api/products';
 import { mmText } from '../../components/product/productWords';
@@ -57,7 +57,7 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps): R
         value={filter.category}
         onChange={(category) => onChange({ category })}
       />
-      {filter.category === 'bracelet' && (
+      {hasSizes(filter.category) && (
         <SizeFilter value={filter.size} onChange={(size) => onChange({ ...filter, size })} />
       )}
     </Column>

@@ -1,3 +1,4 @@
+import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import { caratOf, weightRange } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { useState, type ReactElement } from 'react';
@@ -36,13 +37,13 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
   const wide = measure === 'wide';
   const [scrollRef, pickerRef, scrollToPicker] = useScrollTo();
   const [refusals, setRefusals] = useState(0);
-  const isBracelet = product.category === 'bracelet';
+  const isSized = hasSizes(product.category);
   const size = product.sizes.find(({ id, stock }) => id === sizeId && stock > 0);
   const purchase = usePurchase(product, size);
 
   const addToCart = (): void => {
     Keyboard.dismiss();
-    if (size || !isBracelet) return purchase.add();
+    if (size || !isSized) return purchase.add();
     setRefusals(refusals + 1);
     scrollToPicker();
   };
@@ -83,14 +84,14 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
               key={columnWidth}
               product={product}
               width={columnWidth}
-              height={Math.round(columnWidth * GALLERY_HEIGHT[isBracelet && !wide ? 'abovePicker' : 'full'])}
+              height={Math.round(columnWidth * GALLERY_HEIGHT[isSized && !wide ? 'abovePicker' : 'full'])}
             />
             {wide && facts}
           </>
         }
         second={
           <>
-            {isBracelet && (
+            {isSized && (
               <View ref={pickerRef} collapsable={false}>
                 <SizePicker
                   product={product}

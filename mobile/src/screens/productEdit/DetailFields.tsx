@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
+import { CATEGORIES, hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import { caratOf } from '@gold-shop/core/catalogue/productPrice';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -77,7 +77,7 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
         </Column>
         <FieldPair>
           {number('purityMilli', 0, '‰')}
-          {category.value !== 'bracelet' && (
+          {!hasSizes(category.value) && (
             <FormNumber
               control={control}
               name="stock"

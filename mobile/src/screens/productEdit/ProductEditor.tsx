@@ -1,3 +1,4 @@
+import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import type { ProductInput, StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -23,9 +24,9 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
   const { measure, columnWidth } = useTwoColumns();
   const { form, record, failure, collision, send } = useProductForm(product);
   const uploads = useImageUploads(form);
-  const isBracelet = useWatch({ control: form.control, name: 'category' }) === 'bracelet';
+  const isSized = hasSizes(useWatch({ control: form.control, name: 'category' }));
   const [sizeTyped, setSizeTyped] = useState(false);
-  const sizeUnadded = isBracelet && sizeTyped;
+  const sizeUnadded = isSized && sizeTyped;
   const uploading = uploads.underWay.length > 0;
   const leave = useLeaveGuard(form.formState.isDirty || uploading || sizeUnadded);
   const scroller = useRef<ScrollView>(null);
@@ -84,7 +85,7 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
         }
         second={
           <>
-            {isBracelet && (
+            {isSized && (
               <SizeFields form={form} saved={record?.sizes} latest={product?.sizes} onTyping={setSizeTyped} />
             )}
             <PricePreview form={form} />

@@ -1,4 +1,4 @@
-import { MAX_SIZES, type Category } from '@gold-shop/core/catalogue/catalogue';
+import { hasSizes, MAX_SIZES, type Category } from '@gold-shop/core/catalogue/catalogue';
 import { buyBackAbovePrice, goldValue, unitPrice } from '@gold-shop/core/catalogue/productPrice';
 import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
 import { roundTo } from '@gold-shop/core/common/decimal';
@@ -48,7 +48,7 @@ export const sizeDraftOf = ({ innerDiameterMm, stock, grams }: SizeDraft): SizeD
 
 export function draftOf(product: StaffProduct): ProductDraft {
   const { category, name, grams, purityMilli, laborFeeTry, visible, images } = product;
-  const stock = category === 'bracelet' ? null : product.stock;
+  const stock = hasSizes(category) ? null : product.stock;
   const sizes = product.sizes.filter((size) => !size.retired).map(sizeDraftOf);
   return { category, name, grams, purityMilli, laborFeeTry, stock, visible, images: [...images], sizes };
 }
@@ -56,8 +56,8 @@ export function draftOf(product: StaffProduct): ProductDraft {
 /** What is checked and sent: sizes for a bracelet, plain stock for the rest. */
 export function inputOf(draft: ProductDraft): Omit<ProductDraft, 'stock'> & { stock?: TypedNumber } {
   const { category, grams, purityMilli, laborFeeTry, stock, visible, images, sizes } = draft;
-  const shelf = category === 'bracelet' ? { sizes: sizes.map(sizeDraftOf) } : { stock, sizes: [] };
-  return { category, name: draft.name.trim(), grams, purityMilli, laborFeeTry, visible, images, ...shelf };
+  const pieces = hasSizes(category) ? { sizes: sizes.map(sizeDraftOf) } : { stock, sizes: [] };
+  return { category, name: draft.name.trim(), grams, purityMilli, laborFeeTry, visible, images, ...pieces };
 }
 
 export function savesAlike(a: ProductDraft, b: ProductDraft): boolean {
