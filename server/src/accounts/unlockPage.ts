@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '@gold-shop/core/common/language';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/api';
+import { markup, sendPage, type Page } from '../http/page';
 import type { Services } from '../services';
 import { unlockCode } from './codes';
 
@@ -29,32 +29,22 @@ export function unlockUrl(publicUrl: string, key: string, language: Language): s
   return `${publicUrl}${PATH}?${new URLSearchParams({ key, language })}`;
 }
 
-function sendPage(reply: FastifyReply, language: Language, state: 'ask' | 'done' | 'expired'): FastifyReply {
-  const words = WORDING[language];
-  const form = `<form method="post"><button>${words.button}</button></form>`;
-  return reply
-    .type('text/html; charset=utf-8')
-    .header(
-      'content-security-policy',
-      "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'",
-    )
-    .send(
-      `<!doctype html><html lang="${language}"><meta name="viewport" content="width=device-width,initial-scale=1">
-<title>${words.title}</title>
-<style>:root{color-scheme:light dark}body{font:1rem/1.5 system-ui;max-width:30rem;margin:2rem auto;padding:0 1rem}button{font:inherit;padding:.75rem 1.25rem}</style>
-<main><h1>${words.title}</h1><p>${words[state]}</p>${state === 'ask' ? form : ''}</main></html>`,
-    );
-}
-
 /** Mail scanners open every link, so opening it changes nothing: only the button does. */
-export function registerUnlockPage(app: Api, { db, now }: Services): void {
+export function registerUnlockPage(app: Api, { db, now, shopInfo }: Services): void {
+  const page = async (language: Language, state: 'ask' | 'done' | 'expired'): Promise<Page> => {
+    const words = WORDING[language];
+    const form = markup`<form method="post"><button class="main">${words.button}</button></form>`;
+    const body = markup`<p>${words[state]}</p>${state === 'ask' ? form : ''}`;
+    return { language, eyebrow: (await shopInfo.get()).name, title: words.title, body };
+  };
+
   app.get(
     PATH,
     {
       config: { access: 'public' },
       schema: { summary: "The page behind a sign-in e-mail's link", querystring: linkQuery },
     },
-    ({ query }, reply) => sendPage(reply, query.language, 'ask'),
+    async ({ query }, reply) => sendPage(reply, await page(query.language, 'ask')),
   );
 
   app.post(
@@ -65,7 +55,7 @@ export function registerUnlockPage(app: Api, { db, now }: Services): void {
     },
     async ({ query }, reply) =>
       (await unlockCode(db, query.key, now()))
-        ? sendPage(reply, query.language, 'done')
-        : sendPage(reply.code(404), query.language, 'expired'),
+        ? sendPage(reply, await page(query.language, 'done'))
+        : sendPage(reply.code(404), await page(query.language, 'expired')),
   );
 }

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { ok } from '../../test/client';
 import { addBracelet, addProduct, lineOf, MINUTE, test } from '../../test/ordering';
 import { reachBank, submit } from '../../test/payer';
-import { OUTCOMES } from '../gateway/sandbox/pages';
+import { BANK_ANSWERS } from '../gateway/sandbox/pages';
 
 const STOCK = 4;
 const SOLD = ['paid', 'preparing', 'shipped', 'delivered'];
@@ -16,7 +16,7 @@ const weighted = (weight, kind, fields = {}) => ({
 const action = fc.oneof(
   weighted(5, 'order', { pieces: fc.tuple(fc.nat(2), fc.nat(2)) }),
   weighted(6, 'answer', {
-    outcome: fc.constantFrom(...OUTCOMES),
+    outcome: fc.constantFrom(...BANK_ANSWERS),
     quirks: fc.constantFrom({}, {}, {}, { extraKurus: 100 }, { mdStatus: '2' }),
   }),
   weighted(2, 'replay'),

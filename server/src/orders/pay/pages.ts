@@ -1,8 +1,8 @@
 import { formatterFor } from '@gold-shop/core/common/format';
-import { toCapitals, type Language } from '@gold-shop/core/common/language';
+import type { Language } from '@gold-shop/core/common/language';
 import { PHONE_APP_ROOT } from '@gold-shop/core/orders/payment';
 import type { SignedForm } from '../../gateway/gateway';
-import { factList, mainLink, markup, selfPostingForm, type Markup, type Page } from '../../gateway/page';
+import { factList, mainLink, markup, selfPostingForm, type Markup, type Page } from '../../http/page';
 import type { OrderRow } from '../records';
 
 const EN = {
@@ -42,12 +42,11 @@ const TEXTS: Record<Language, typeof EN> = {
 
 type Title = keyof typeof EN;
 
-/** The app's screen for a payment. Without an order it is the first screen, where the app picks its own up. */
+/** The app's screen for a payment. Without an order id, the app opens and finds its pending order itself. */
 export const resultScreen = (orderId?: string): string => (orderId ? `orders/${orderId}/result` : '');
 
 function shopPage(shopName: string, language: Language, title: Title, body: Markup): Page {
-  const eyebrow = toCapitals(shopName || TEXTS[language].payment, language);
-  return { owner: 'shop', language, eyebrow, title: TEXTS[language][title], body };
+  return { language, eyebrow: shopName || TEXTS[language].payment, title: TEXTS[language][title], body };
 }
 
 function receipt({ number, total, language }: OrderRow): Markup {
@@ -57,7 +56,7 @@ function receipt({ number, total, language }: OrderRow): Markup {
   ]);
 }
 
-function outcomeOf({ status }: OrderRow): Title {
+function titleFor({ status }: OrderRow): Title {
   if (status === 'pending_payment') return 'checking';
   if (status === 'payment_failed') return 'failed';
   return status === 'cancelled' ? 'cancelled' : 'paid';
@@ -70,15 +69,15 @@ export function paymentPage(shopName: string, order: OrderRow, form: SignedForm)
 }
 
 /** The app's web view closes before this shows. A bank's own app may open it in the phone's browser instead. */
-export function resultPage(shopName: string, order: OrderRow, title = outcomeOf(order)): Page {
+export function resultPage(shopName: string, order: OrderRow, title = titleFor(order)): Page {
   const { seeApp, backToApp } = TEXTS[order.language];
-  const wayBack = mainLink(PHONE_APP_ROOT + resultScreen(order.id), backToApp);
-  return shopPage(shopName, order.language, title, markup`${receipt(order)}<p>${seeApp}</p>${wayBack}`);
+  const backLink = mainLink(PHONE_APP_ROOT + resultScreen(order.id), backToApp);
+  return shopPage(shopName, order.language, title, markup`${receipt(order)}<p>${seeApp}</p>${backLink}`);
 }
 
 /** Without an order, the reader's language is unknown too. */
 export function unknownOrderPage(shopName: string, title: 'checking' | 'expired'): Page {
-  const wayBack = mainLink(PHONE_APP_ROOT, `${TEXTS.tr.backToApp} · ${EN.backToApp}`);
-  const body = markup`<p>${TEXTS.tr.seeApp}</p><p lang="en">${EN[title]}. ${EN.seeApp}</p>${wayBack}`;
+  const backLink = mainLink(PHONE_APP_ROOT, `${TEXTS.tr.backToApp} · ${EN.backToApp}`);
+  const body = markup`<p>${TEXTS.tr.seeApp}</p><p lang="en">${EN[title]}. ${EN.seeApp}</p>${backLink}`;
   return shopPage(shopName, 'tr', title, body);
 }

@@ -1,8 +1,8 @@
 import { FROM_WEB_APP, PAYMENT_RESULT_PATH } from '@gold-shop/core/orders/payment';
 import { z } from 'zod';
 import type { Gateway } from '../../gateway/gateway';
-import { sendPage } from '../../gateway/page';
 import type { Api } from '../../http/api';
+import { sendPage } from '../../http/page';
 import type { Services } from '../../services';
 import { isPayable, PAYMENT_PAGE_PATH } from '../present';
 import type { Settlement } from '../settlement';

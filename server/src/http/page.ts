@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
-import type { Language } from '@gold-shop/core/common/language';
+import { toCapitals, type Language } from '@gold-shop/core/common/language';
 import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
-import type { SignedForm } from './gateway';
 
 export interface Markup {
   readonly source: string;
@@ -18,7 +17,7 @@ const render = (part: Part): string =>
         .map(({ source }) => source)
         .join('');
 
-/** Every string put into the template stays text. */
+/** An HTML template that escapes every string put into it. */
 export function markup(literals: TemplateStringsArray, ...parts: Part[]): Markup {
   return { source: String.raw({ raw: literals }, ...parts.map(render)) };
 }
@@ -47,11 +46,16 @@ button:active,a:active{opacity:.75}`;
 
 const SUBMIT_SCRIPT = 'document.forms[0].submit()';
 
-const allow = (inline: string): string => `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
-const POLICY = `default-src 'none'; style-src ${allow(STYLE)}; script-src ${allow(SUBMIT_SCRIPT)}; base-uri 'none'; frame-ancestors 'none'`;
+const hashSource = (inline: string): string =>
+  `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
+const POLICY = `default-src 'none'; style-src ${hashSource(STYLE)}; script-src ${hashSource(SUBMIT_SCRIPT)}; base-uri 'none'; frame-ancestors 'none'`;
 
-/** Sends itself on; the button is for a browser without scripts. */
-export function selfPostingForm({ action, fields }: SignedForm, label: string, charset = 'UTF-8'): Markup {
+/** Submits on load. The button is for a browser without scripts. */
+export function selfPostingForm(
+  { action, fields }: { action: string; fields: Record<string, string> },
+  label: string,
+  charset = 'UTF-8',
+): Markup {
   const inputs = Object.entries(fields).map(
     ([name, value]) => markup`<input type="hidden" name="${name}" value="${value}">`,
   );
@@ -68,19 +72,23 @@ export function factList(facts: readonly (readonly [label: string, value: string
 }
 
 export interface Page {
-  /** Each has its own colours. */
-  owner: 'shop' | 'bank';
+  /** The sandbox bank's pages have their own colours. */
+  theme?: 'shop' | 'bank';
   language: Language;
+  /** Shown in capitals above the title. Usually the shop's name. */
   eyebrow: string;
   title: string;
   body: Markup;
 }
 
-export function sendPage(reply: FastifyReply, { owner, language, eyebrow, title, body }: Page): FastifyReply {
+export function sendPage(
+  reply: FastifyReply,
+  { theme = 'shop', language, eyebrow, title, body }: Page,
+): FastifyReply {
   const page = markup`<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1"><meta name="robots" content="noindex">
-<title>${title}</title><style>${{ source: STYLE }}</style></head><body class="${owner}">
-<header><p>${eyebrow}</p><h1>${title}</h1></header><main>${body}</main></body></html>`;
+<title>${title}</title><style>${{ source: STYLE }}</style></head><body class="${theme}">
+<header><p>${toCapitals(eyebrow, language)}</p><h1>${title}</h1></header><main>${body}</main></body></html>`;
   return reply
     .type('text/html; charset=utf-8')
     .header('content-security-policy', POLICY)
