@@ -6,7 +6,7 @@ module.exports = async () => {
   const env = { ...process.env, TEST_DATABASE_URL: '' };
   globalThis.shopHost = fork(require.resolve('../../server/test/host.ts'), {
     env,
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--liftoff-only', '--import', 'tsx'],
   });
   [process.env.SHOP_HOST_URL] = await once(globalThis.shopHost, 'message');
 };

@@ -22,6 +22,7 @@ const COMMANDS = {
   },
   signedIn: ({ shop }, email) => shop.signedIn(email),
   publish: ({ shop }, change) => shop.publish(change ?? undefined),
+  saveRow: ({ shop }, row) => shop.saveRow(row),
   advance: ({ shop }, ms) => shop.clock.advance(ms),
   setTime: ({ shop }, instant) => shop.clock.set(instant),
   runJobs: ({ shop }) => shop.runJobs(),
