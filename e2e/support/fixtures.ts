@@ -13,7 +13,7 @@ export const test = base.extend({
       await provide(browser);
       await browser.close();
     },
-    { scope: 'file' },
+    { scope: 'worker' },
   ],
   async shop({ openServer }, provide) {
     const shop = await openServer({ webAppDir: process.env.WEB_APP_DIR });

@@ -10,7 +10,7 @@ export const test = base.extend({
       await provide(database);
       await database.destroy();
     },
-    { scope: 'file' },
+    { scope: 'worker' },
   ],
   async openShop({ database }, provide) {
     await database.empty();
