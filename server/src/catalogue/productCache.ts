@@ -1,7 +1,6 @@
 import type { ProductQuery } from '@gold-shop/core/catalogue/schemas';
 import { foldForSearch } from '@gold-shop/core/common/language';
 import { LRUCache } from 'lru-cache';
-import { indexNames, type NameIndex } from './nameIndex';
 import { diametersInStock, type ProductRecord } from './records';
 
 export type Audience = 'customer' | 'staff';
@@ -22,8 +21,8 @@ export interface ProductCache {
   diametersOnOffer(): number[];
 }
 
-/** Bounds the remembered filter results by their total length: about 4 MB. */
-const MAX_REMEMBERED_MATCHES = 500_000;
+/** Bounds the cached filter results by their total length: about 4 MB. */
+const MAX_CACHED_MATCHES = 500_000;
 
 /** A final k softens before a suffix, so "Nişan Yüzüğü" is also listed under "yüzük". */
 function searchTextOf(name: string): string {
@@ -47,11 +46,8 @@ function newestFirst({ record: a }: Entry, { record: b }: Entry): number {
   return b.createdAt.getTime() - a.createdAt.getTime() || (a.id < b.id ? -1 : 1);
 }
 
-const wordsOf = ({ q = '' }: ProductQuery): string[] => foldForSearch(q).split(' ');
-
-function filterFor(audience: Audience, query: ProductQuery): (entry: Entry) => boolean {
-  const { category, size } = query;
-  const words = wordsOf(query);
+function filterFor(audience: Audience, { category, size, q = '' }: ProductQuery): (entry: Entry) => boolean {
+  const words = [...new Set(foldForSearch(q).split(' '))];
   return ({ record, searchText, diameters }) =>
     (record.visible || audience === 'staff') &&
     (!category || record.category === category) &&
@@ -62,13 +58,12 @@ function filterFor(audience: Audience, query: ProductQuery): (entry: Entry) => b
 export function createProductCache(): ProductCache {
   const byId = new Map<string, Entry>();
   const ordered: Entry[] = [];
-  const remembered = new LRUCache<string, Entry[]>({
+  const results = new LRUCache<string, Entry[]>({
     max: 500,
-    maxSize: MAX_REMEMBERED_MATCHES,
+    maxSize: MAX_CACHED_MATCHES,
     sizeCalculation: (entries) => entries.length + 1,
   });
   let diameters: number[] | undefined;
-  let names: NameIndex<Entry> | undefined;
 
   const entryOf = (id: string): Entry | undefined => byId.get(id.trim().toLowerCase());
 
@@ -78,13 +73,10 @@ export function createProductCache(): ProductCache {
       return [...named].filter(filterFor(audience, query));
     }
     const key = [audience, query.category, query.size, query.q].join('|');
-    const known = remembered.get(key);
+    const known = results.get(key);
     if (known) return known;
-    const candidates = query.q
-      ? (names ??= indexNames(ordered, newestFirst)).candidatesFor(wordsOf(query))
-      : ordered;
-    const entries = candidates.filter(filterFor(audience, query));
-    remembered.set(key, entries);
+    const entries = ordered.filter(filterFor(audience, query));
+    results.set(key, entries);
     return entries;
   };
 
@@ -94,19 +86,17 @@ export function createProductCache(): ProductCache {
       let filtersChanged = false;
       for (const entry of records.map(toEntry)) {
         const known = byId.get(entry.record.id);
-        const isNewName = known?.searchText !== entry.searchText;
         filtersChanged ||= !known || !filtersAlike(known, entry);
-        // Updated in place, so most sales leave the remembered results valid.
+        // Updated in place, so most sales leave the cached results valid.
         if (known) Object.assign(known, entry);
         else {
           byId.set(entry.record.id, entry);
           ordered.push(entry);
         }
-        if (isNewName) names?.add(known ?? entry);
       }
       if (ordered.length > countBefore) ordered.sort(newestFirst);
       if (!filtersChanged) return;
-      remembered.clear();
+      results.clear();
       diameters = undefined;
     },
     visibleProduct(id) {
