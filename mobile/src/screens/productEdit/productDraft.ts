@@ -1,7 +1,6 @@
 import { hasSizes, MAX_SIZES, type Category } from '@gold-shop/core/catalogue/catalogue';
-import { buyBackAbovePrice, goldValue, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { buyBackAbovePrice, goldPartOf, unitPrice } from '@gold-shop/core/catalogue/productPrice';
 import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
-import { roundTo } from '@gold-shop/core/common/decimal';
 
 /** Null while its field is empty, NaN while the text cannot be read. */
 export type TypedNumber = number | null;
@@ -124,7 +123,7 @@ export function priceDraft(
 
   return {
     gramSell,
-    gold: roundTo(goldValue(gramSell, grams, purityMilli), 2),
+    gold: goldPartOf(own.price, piece),
     labour: piece.laborFeeTry,
     price: own.price,
     sizes: weighed,
