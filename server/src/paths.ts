@@ -6,6 +6,7 @@ const bundled = !import.meta.url.endsWith('.ts');
 const beside = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
 export const MIGRATIONS_DIR = beside(bundled ? 'migrations' : '../migrations');
+export const DEMO_PICTURES_DIR = beside(bundled ? 'demo-pictures' : '../demo-pictures');
 export const WEB_APP_DIR = beside(bundled ? 'web' : '../../dist/web');
 
 /** The embedded database inside DATA_DIR, or with `role` a folder beside it. */

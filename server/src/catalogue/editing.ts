@@ -20,7 +20,7 @@ function columnsOf(input: ProductInput): Omit<typeof products.$inferInsert, 'cre
   return { category, name, grams, purityMilli, laborFeeTry, visible, images, stock };
 }
 
-/** Sizes are matched by diameter, so a size keeps its id in carts, and a retired one comes back. */
+/** Sizes are matched by diameter, so a size keeps its id in carts and a retired one is offered again. */
 async function offerSizes(tx: Queryable, productId: string, { sizes = [] }: ProductInput): Promise<void> {
   if (sizes.length === 0) return;
   await tx

@@ -28,8 +28,8 @@ async function loadSharp(): Promise<typeof Sharp> {
   return sharp;
 }
 
-/** Both copies are made from bare pixels, so the camera's position and serial number are left behind. */
-export async function encodeCopies(source: ReturnType<typeof Sharp>): Promise<EncodedImage> {
+/** Both copies are made from raw pixels, which drops metadata such as the GPS position. */
+async function encodeCopies(source: ReturnType<typeof Sharp>): Promise<EncodedImage> {
   const sharp = await loadSharp();
   const within = { fit: 'inside', withoutEnlargement: true } as const;
   const { data, info } = await source
@@ -59,7 +59,7 @@ async function encode(upload: Buffer): Promise<EncodedImage> {
 
 let previous: Promise<unknown> = Promise.resolve();
 
-/** Upright, without metadata, in two sizes. Uploads take turns, so only one photo is ever unpacked. */
+/** Upright, without metadata, in two sizes. Uploads are decoded one at a time, to bound the memory. */
 export function encodeImage(upload: Buffer): Promise<EncodedImage> {
   if (upload.length === 0) return Promise.reject(unreadable());
   const result = previous.then(() => encode(upload));

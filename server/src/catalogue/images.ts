@@ -23,7 +23,7 @@ export async function readImage(db: Queryable, id: string, copy: keyof EncodedIm
   return found(row, 'image').bytes;
 }
 
-/** Refuses a path that is no uploaded image. Touching the rest keeps a sweep under way from taking them. */
+/** Refuses a path that was not uploaded. Updates `touchedAt`, so a concurrent cleanup keeps these images. */
 export async function claimImages(tx: Queryable, paths: readonly string[], now: Date): Promise<void> {
   if (paths.length === 0) return;
   const ids = paths

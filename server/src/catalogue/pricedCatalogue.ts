@@ -40,11 +40,11 @@ function watchProductCache({ db, onChange }: Services): Snapshot<ProductCache> {
 }
 
 export function watchCatalogue(services: Services): ReadCatalogue {
-  const listings = watchProductCache(services);
+  const snapshot = watchProductCache(services);
   const views = new WeakMap<ProductRecord, { gramSell: number | null; view: Product }>();
 
   return async () => {
-    const cache = listings.peek() ?? (await listings.get());
+    const cache = snapshot.peek() ?? (await snapshot.get());
     const board = services.board.peek() ?? (await services.board.get());
     const gramSell = itemOn(board, 'gram')?.sell ?? null;
     const priced = (record: ProductRecord): Product => {

@@ -16,15 +16,15 @@ import { watchCatalogue, type ReadCatalogue } from './pricedCatalogue';
 import { registerProductEditing } from './staffRoutes';
 
 const config = { access: 'public' } as const;
-const written = new WeakMap<Product, string>();
+const jsonCache = new WeakMap<Product, string>();
 
 function productJson(product: Product): string {
-  let json = written.get(product);
-  if (!json) written.set(product, (json = JSON.stringify(product)));
+  let json = jsonCache.get(product);
+  if (!json) jsonCache.set(product, (json = JSON.stringify(product)));
   return json;
 }
 
-/** Joins JSON written once per product and price, where the default would validate and write it anew. */
+/** Reuses each product's JSON; the default serializer would validate and stringify it on every request. */
 function pageJson({ items, total }: ProductPage): string {
   return `{"items":[${items.map(productJson).join()}],"total":${total}}`;
 }
