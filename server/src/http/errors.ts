@@ -19,7 +19,7 @@ function toRefusal(error: FastifyError): Refusal {
     : new Refusal('internal', 'Something went wrong on the server.');
 }
 
-/** Every failure leaves in the one error shape. */
+/** Sends any failure as `{code, message, ...details}`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error);
   const status = ERROR_STATUS[refusal.code];

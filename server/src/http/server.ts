@@ -1,11 +1,11 @@
-import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
-import Fastify, { LogController } from 'fastify';
+import Fastify, { LogController, type FastifyReply } from 'fastify';
 import { serializerCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { loggerOptions } from '../runtime/logging';
 import { isHttps, type Settings } from '../settings';
 import type { Api } from './api';
 import { sendError } from './errors';
+import { standardHeaders } from './headers';
 import { invalidBySchema, Refusal } from './refusal';
 
 const JSON_BODY_LIMIT = 512 * 1024;
@@ -55,16 +55,19 @@ export async function closeHttpServer(app: Api): Promise<void> {
 
 /** Fastify with the shop's validation, error shape and headers, and no routes yet. */
 export function createHttpServer(settings: Settings, now: () => Date): Api {
+  const setHeaders = (reply: FastifyReply): FastifyReply =>
+    reply.headers(standardHeaders(now(), reply.getHeader('cache-control')));
   const app = Fastify({
     logger: loggerOptions(settings.logLevel),
-    // Request lines carry addresses and search terms.
+    // Request logs would contain IP addresses and search terms.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustedProxies.length > 0 && [...settings.trustedProxies],
     bodyLimit: JSON_BODY_LIMIT,
     requestTimeout: 120_000,
     forceCloseConnections: 'idle',
     return503OnClosing: false,
-    frameworkErrors: sendError,
+    // These happen before routing, so no hook runs for them.
+    frameworkErrors: (error, request, reply) => sendError(error, request, setHeaders(reply)),
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
@@ -77,11 +80,8 @@ export function createHttpServer(settings: Settings, now: () => Date): Api {
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'No such route.');
   });
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply
-      .header(SERVER_TIME_HEADER, now().getTime())
-      .header('cache-control', 'no-store')
-      .header('x-content-type-options', 'nosniff');
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    void setHeaders(reply);
     done();
   });
   if (isHttps(settings.publicUrl)) warnOfUntrustedProxy(app);

@@ -2,9 +2,9 @@ import { createHash } from 'node:crypto';
 import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
-import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
 import { priceBoardSchema, type PriceBoard } from '@gold-shop/core/prices/schemas';
 import type { Api } from '../http/api';
+import { standardHeaders } from '../http/headers';
 import type { Services } from '../services';
 
 interface Variant {
@@ -29,16 +29,14 @@ const RELOAD_PATIENCE_MS = 2000;
 function prepare(board: PriceBoard): PreparedBoard {
   const bytes = Buffer.from(JSON.stringify(board));
   const tag = `"${createHash('sha256').update(bytes).digest('base64url').slice(0, 22)}"`;
-  // no-store: after a 304, a cache may hand back the stored reply's clock, and old prices would look live.
-  // The ETag is for clients that keep the board themselves.
-  const shared = { etag: `W/${tag}`, 'cache-control': 'no-store' };
+  // Replies are no-store, so the ETag is for clients that keep the board themselves.
+  const etag = `W/${tag}`;
   const withBody = (body: Buffer, extra?: OutgoingHttpHeaders): Variant => ({
     status: 200,
     body,
     headers: {
-      ...shared,
+      etag,
       'content-type': 'application/json; charset=utf-8',
-      'x-content-type-options': 'nosniff',
       'content-length': body.length,
       ...extra,
     },
@@ -48,7 +46,7 @@ function prepare(board: PriceBoard): PreparedBoard {
     tag,
     plain: withBody(bytes),
     gzipped: withBody(gzipSync(bytes), { 'content-encoding': 'gzip' }),
-    unchanged: { status: 304, headers: shared },
+    unchanged: { status: 304, headers: { etag } },
   };
 }
 
@@ -64,8 +62,7 @@ export function registerBoard(app: Api, { board, now }: Services): void {
   const send = (request: IncomingMessage, response: ServerResponse, current: PriceBoard): void => {
     if (prepared?.board !== current) prepared = prepare(current);
     const { status, headers, body } = variantFor(request, prepared);
-    headers[SERVER_TIME_HEADER] = now().getTime();
-    response.writeHead(status, headers).end(body);
+    response.writeHead(status, Object.assign(headers, standardHeaders(now()))).end(body);
   };
 
   /** While the database is down or hung the last board is served; its `updatedAt` tells its true age. */
