@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Conflict } from '../../components/form/useEditConflict';
 import { mmText } from '../../components/product/productWords';
 import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Column } from '../../components/ui/Stack';
@@ -6,7 +7,6 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords, type Words } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
 import type { ProductDraft, TypedNumber } from './productDraft';
-import type { Collision } from './useProductForm';
 
 /** Each filled field's label, and its value in words. */
 function describeDraft(words: Words, draft: ProductDraft): Partial<Record<string, string>> {
@@ -33,10 +33,10 @@ function describeDraft(words: Words, draft: ProductDraft): Partial<Record<string
   };
 }
 
-export function ChangedMeanwhile({ collision }: { collision: Collision }): ReactElement {
+export function ChangedMeanwhile({ conflict }: { conflict: Conflict<ProductDraft> }): ReactElement {
   const words = useWords();
   const { t } = words;
-  const drafts = [collision.base, collision.current, collision.typed, collision.merged];
+  const drafts = [conflict.base, conflict.current, conflict.typed, conflict.merged];
   const described = drafts.map((draft) => describeDraft(words, draft));
   const labels = [...new Set(described.flatMap(Object.keys))];
 

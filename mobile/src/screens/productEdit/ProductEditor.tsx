@@ -1,8 +1,8 @@
 import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import type { ProductInput, StaffProduct } from '@gold-shop/core/catalogue/schemas';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
@@ -22,18 +22,13 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
   const { t } = useWords();
   const { confirm, toast } = usePrompts();
   const { measure, columnWidth } = useTwoColumns();
-  const { form, record, failure, collision, send } = useProductForm(product);
+  const { form, record, failure, conflict, scrollRef, send } = useProductForm(product);
   const uploads = useImageUploads(form);
   const isSized = hasSizes(useWatch({ control: form.control, name: 'category' }));
   const [sizeTyped, setSizeTyped] = useState(false);
   const sizeUnadded = isSized && sizeTyped;
   const uploading = uploads.underWay.length > 0;
   const leave = useLeaveGuard(form.formState.isDirty || uploading || sizeUnadded);
-  const scroller = useRef<ScrollView>(null);
-
-  useEffect(() => {
-    if (collision) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [collision]);
 
   const mayDropSize = (): Promise<boolean> =>
     confirm({
@@ -65,7 +60,7 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
       title={t(product ? 'productEdit.editTitle' : 'productEdit.newTitle')}
       eyebrow={t('common.staff')}
       measure={measure}
-      scrollRef={scroller}
+      scrollRef={scrollRef}
       footer={
         <SaveBar
           form={form}
@@ -75,7 +70,7 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
         />
       }
     >
-      {collision && <ChangedMeanwhile collision={collision} />}
+      {conflict && <ChangedMeanwhile conflict={conflict} />}
       <TwoColumns
         first={
           <>

@@ -3,22 +3,19 @@ import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { toFailure, type Failure } from '../../api/failure';
 import { staffProductsApi } from '../../api/staffProducts';
+import { useEditConflict, type ConflictState } from '../../components/form/useEditConflict';
 import { showRefusedFields, useSchemaForm } from '../../components/form/useSchemaForm';
 import { randomId } from '../../platform/randomId';
 import { BLANK_DRAFT, draftOf, inputOf, savesAlike, type ProductDraft } from './productDraft';
-import { rebaseDraft } from './productRebase';
+import { mergeDraft } from './productMerge';
 
 export type ProductForm = UseFormReturn<ProductDraft, unknown, ProductInput>;
 
-/** A save that met a sale or another edit: the product before and after, what was typed, and the two joined. */
-export type Collision = Record<'base' | 'current' | 'typed' | 'merged', ProductDraft>;
-
-interface ProductEditing {
+interface ProductEditing extends ConflictState<ProductDraft> {
   form: ProductForm;
-  /** The record that the form's values were last brought in line with. */
+  /** The product as it was when the form was opened or last merged. */
   record?: StaffProduct;
   failure?: Failure;
-  collision?: Collision;
   /** Resolves to whether the shop now has the product as typed. */
   send(input: ProductInput): Promise<boolean>;
 }
@@ -29,20 +26,10 @@ export function useProductForm(opened: StaffProduct | undefined): ProductEditing
   const [record, setRecord] = useState(opened);
   const [newId] = useState(randomId);
   const [failure, setFailure] = useState<Failure>();
-  const [collision, setCollision] = useState<Collision>();
   const [create] = staffProductsApi.useCreateProductMutation();
   const [change] = staffProductsApi.useChangeProductMutation();
-  const base = record ? draftOf(record) : BLANK_DRAFT;
-  const form = useSchemaForm(productInputSchema, base, inputOf);
-
-  const rebaseOn = (latest: StaffProduct): void => {
-    const drafts = { base, current: draftOf(latest), typed: structuredClone(form.getValues()) };
-    const merged = rebaseDraft(drafts);
-    form.reset(drafts.current);
-    form.reset(merged, { keepDefaultValues: true });
-    setRecord(latest);
-    setCollision({ ...drafts, merged });
-  };
+  const form = useSchemaForm(productInputSchema, record ? draftOf(record) : BLANK_DRAFT, inputOf);
+  const { conflict, scrollRef, mergeWith } = useEditConflict(form, mergeDraft);
 
   const send = async (input: ProductInput): Promise<boolean> => {
     setFailure(undefined);
@@ -53,14 +40,16 @@ export function useProductForm(opened: StaffProduct | undefined): ProductEditing
 
     const refusal = toFailure(error);
     const latest = refusal.current as StaffProduct | undefined;
-    // The last try arrived after all, and only its answer was lost.
+    // The previous attempt was saved, and only its reply was lost.
     if (latest && UNANSWERED.includes(failure?.code) && savesAlike(draftOf(latest), form.getValues()))
       return true;
-    if (latest) rebaseOn(latest);
-    else showRefusedFields(form, error);
+    if (latest) {
+      mergeWith(draftOf(latest));
+      setRecord(latest);
+    } else showRefusedFields(form, error);
     setFailure(refusal);
     return false;
   };
 
-  return { form, record, failure, collision, send };
+  return { form, record, failure, conflict, scrollRef, send };
 }

@@ -1,6 +1,5 @@
 import type { ShopInfo } from '@gold-shop/core/shop/schemas';
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ReactElement } from 'react';
 import { shopInfoApi } from '../../api/shopInfo';
 import { FormText } from '../../components/form/FormFields';
 import { FailureBanner, Loaded } from '../../components/Loaded';
@@ -18,17 +17,12 @@ import { useShopForm } from './useShopForm';
 
 function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; title: string }): ReactElement {
   const { t } = useWords();
-  const { form, save, saving, error, otherEdits } = useShopForm(info);
-  const scroller = useRef<ScrollView>(null);
-
-  useEffect(() => {
-    if (otherEdits.length > 0) scroller.current?.scrollTo({ y: 0 });
-  }, [otherEdits]);
+  const { form, save, saving, error, conflict, scrollRef } = useShopForm(info);
 
   return (
     <Screen
       {...titles}
-      scrollRef={scroller}
+      scrollRef={scrollRef}
       band={<Txt tone="secondary">{t('shop.edit.blankIsHidden')}</Txt>}
       footer={
         <PinnedBar note={<FailureBanner error={error} />}>
@@ -36,7 +30,7 @@ function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; titl
         </PinnedBar>
       }
     >
-      <OtherEdits edits={otherEdits} />
+      {conflict && <OtherEdits conflict={conflict} />}
       <ContactFields form={form} />
       <HoursFields form={form} />
       <NoticeFields form={form} />

@@ -3,8 +3,9 @@ import { displayIban } from '@gold-shop/core/shop/iban';
 import { WEEKDAYS, type Weekday } from '@gold-shop/core/shop/openingHours';
 import type { ShopChange, ShopInfo } from '@gold-shop/core/shop/schemas';
 import { get, type UseFormReturn } from 'react-hook-form';
+import { isSameValue, mergeFields, type Versions } from '../../components/form/mergeEdits';
 
-/** A closed day keeps its times, so that a slip of the switch loses nothing. */
+/** A closed day keeps its times, so switching it off by mistake loses nothing. */
 export interface DayValues {
   isOpen: boolean;
   open: string;
@@ -14,7 +15,7 @@ export interface DayValues {
 export type ShopValues = Omit<ShopInfo, 'hours'> & { hours: Record<Weekday, DayValues> };
 export type ShopForm = UseFormReturn<ShopValues, unknown, ShopChange>;
 
-/** What two people can change without undoing each other. */
+/** The fields that a conflict lists, in the form's order. */
 const PARTS = [
   'name',
   'iban',
@@ -51,6 +52,11 @@ export function toShopChange({ hours, ...rest }: ShopValues): ShopChange {
   return { ...rest, hours: byWeekday((weekday) => (hours[weekday].isOpen ? hours[weekday] : null)) };
 }
 
-export function changedParts(before: object, after: object): ShopPart[] {
-  return PARTS.filter((part) => JSON.stringify(get(before, part)) !== JSON.stringify(get(after, part)));
+/** Hours are merged day by day. */
+export function mergeShopValues(versions: Versions<ShopValues>): ShopValues {
+  return mergeFields(versions, { hours: mergeFields });
+}
+
+export function changedParts(before: ShopValues, after: ShopValues): ShopPart[] {
+  return PARTS.filter((part) => !isSameValue(get(before, part), get(after, part)));
 }
