@@ -11,9 +11,15 @@ const TRANSFORMED = [
   '@reduxjs',
 ];
 
+const SCRIPTS = '\\.[jt]sx?$';
+const babelOptionsFor = (platform) => require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS][1];
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
+  // Names the cache folder, which would otherwise follow the checkout's path.
+  id: `gold-shop-${platform}`,
+  transform: { [SCRIPTS]: ['<rootDir>/test/transformer.js', babelOptionsFor(platform)] },
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testPathIgnorePatterns: ['\\.unit\\.test\\.ts$'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
