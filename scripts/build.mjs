@@ -15,6 +15,7 @@ const SOURCES = [
   'core/src',
   'server/src',
   'server/migrations',
+  'server/demo-pictures',
   'mobile/App.tsx',
   'mobile/index.ts',
   'mobile/app.json',
@@ -46,7 +47,9 @@ async function buildCommand() {
     target: 'node20.19',
     external: Object.keys(dependencies),
   });
-  cpSync(join(ROOT, 'server/migrations'), join(DIST, 'migrations'), { recursive: true });
+  for (const folder of ['migrations', 'demo-pictures']) {
+    cpSync(join(ROOT, 'server', folder), join(DIST, folder), { recursive: true });
+  }
 }
 
 function buildWebApp() {
