@@ -1,13 +1,20 @@
 import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
 import { create } from 'axios';
 import { SERVER_ADDRESS } from '../platform/serverAddress';
-import { setServerTime } from './serverClock';
+import { startClockCheck } from './serverClock';
 
 export const httpClient = create({ baseURL: SERVER_ADDRESS, timeout: 10_000 });
 
+const clockChecks = new WeakMap<object, ReturnType<typeof startClockCheck>>();
+
+httpClient.interceptors.request.use((config) => {
+  clockChecks.set(config, startClockCheck());
+  return config;
+});
+
 httpClient.interceptors.response.use((response) => {
   const serverMs = Number(response.headers[SERVER_TIME_HEADER]);
-  if (serverMs > 0) setServerTime(serverMs);
+  if (serverMs > 0) clockChecks.get(response.config)?.(serverMs);
   return response;
 });
 

@@ -14,10 +14,23 @@ export function serverNow(): number {
   return Math.max(Date.now() + offsetMs, byMonotonic);
 }
 
-export function setServerTime(serverMs: number): void {
+function setServerTime(serverMs: number): void {
   offsetMs = serverMs - Date.now();
   anchor = { serverMs, monotonicMs: performance.now() };
   notify();
+}
+
+/**
+ * Call as a request sets out, and give the result the time stamp of its reply. A stamp can be as old as the round
+ * trip, so a clock that is ahead of it by no more is kept: setting it back would make old prices look fresh.
+ */
+export function startClockCheck(): (stampMs: number) => void {
+  const sent = { wallMs: Date.now(), monotonicMs: performance.now() };
+  return (stampMs) => {
+    const roundTripMs = Math.max(Date.now() - sent.wallMs, performance.now() - sent.monotonicMs);
+    const aheadMs = serverNow() - stampMs;
+    if (!anchor || aheadMs < 0 || aheadMs > roundTripMs) setServerTime(stampMs);
+  };
 }
 
 /** The offset of an earlier run, which serves until the first reply of this one. */

@@ -1,6 +1,7 @@
 import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { getAdapter } from 'axios';
 import { gone, launchApp, press } from '../../../test/app';
 import { leaveAndReturn, phone, saveSlice, setAppState } from '../../../test/phone';
 import { goOffline, openShop } from '../../../test/shop';
@@ -51,6 +52,23 @@ test.each([0, TEN_MINUTES, -TEN_MINUTES])(
     await gone(DELAYED);
   },
 );
+
+test('a reply that arrives late does not make old prices fresh again', async () => {
+  const { shop } = await shopWithCart();
+  await launchApp();
+  await screen.findByText(GRAM_SELL);
+  const send = getAdapter(httpClient.defaults.adapter);
+  httpClient.defaults.adapter = () => new Promise(() => {});
+  const heldUp = async (config) => {
+    const reply = await send(config);
+    await shop.pass(121_000);
+    await screen.findByText(DELAYED);
+    return reply;
+  };
+  await httpClient.get('/prices', { adapter: heldUp });
+  await act(async () => {});
+  expect(screen.getByText(DELAYED)).toBeVisible();
+});
 
 test('when every refresh fails, the prices stay, checkout is off, and they age', async () => {
   const { shop } = await shopWithCart();
