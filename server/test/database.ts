@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/pglite';
 import pg from 'pg';
 import { selectRows } from '../src/db/database';
 import { openPostgres } from '../src/db/postgres';
-import { migratedDump, migrationsHash } from './templates';
+import { migratedInMemory, migrationsHash } from './templates';
 
 /** Set TEST_DATABASE_URL to run the suite on PostgreSQL; each test worker then gets a database of its own. */
 export const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
@@ -92,7 +91,7 @@ export async function createTestDatabase() {
     const destroy = () => own.close().then(drop);
     return { url, connect: () => openPostgres(url), empty: await restorePoint(own.db), destroy };
   }
-  const client = await PGlite.create({ loadDataDir: await migratedDump() });
+  const client = await migratedInMemory();
   const db = drizzle({ client, casing: 'snake_case' });
   return {
     connect: async () => ({ db, close: async () => {} }),

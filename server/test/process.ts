@@ -13,6 +13,7 @@ import { createPostgresDatabase, onPostgres } from './database';
 import { startMailbox } from './mailbox';
 import { PUBLISH_KEY, REFERENCES, STAFF_EMAIL } from './shop';
 import { signInByMail } from './signIn';
+import { prepareDataDir } from './templates';
 
 const CLI = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
 // As a loader, tsx leaves the command in one process, so a signal reaches the server itself.
@@ -41,7 +42,7 @@ export async function scratchFolder() {
  * `exited` resolves to `{code, output}`.
  */
 export function runCommand(args, { env, cwd }) {
-  const child = spawn(process.execPath, ['--import', LOADER, CLI, ...args], {
+  const child = spawn(process.execPath, ['--liftoff-only', '--import', LOADER, CLI, ...args], {
     cwd,
     env: { PATH: process.env.PATH, TMPDIR: tmpdir(), ...env },
   });
@@ -105,6 +106,7 @@ export async function startShopProcess(settings = {}) {
     PUBLISH_KEY,
     ...settings,
   };
+  if (!env.DATABASE_URL && !settings.DATA_DIR) await prepareDataDir(env.DATA_DIR);
 
   let running;
   const end = (signal) => {
