@@ -55,6 +55,18 @@ export default defineConfig([
     },
   },
   {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.object.name="vi"][callee.property.name=/^wait/][arguments.length=1]',
+          message: 'Give a long timeout or use expect.poll: the default of one second fails on a busy machine.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/src/components/ui/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['**/store/*', '**/api/*', '**/screens/*'] }] },
   },

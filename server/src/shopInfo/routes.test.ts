@@ -61,5 +61,5 @@ test.runIf(onPostgres)('an edit on one server shows on another', async ({ shop, 
   const other = await openShop();
   await ok(other.visitor.get('/store'));
   await ok(shop.staff.patch('/staff/store', { name: 'Shared' }));
-  await vi.waitFor(async () => expect((await ok(other.visitor.get('/store'))).name).toBe('Shared'));
+  await vi.waitFor(async () => expect((await ok(other.visitor.get('/store'))).name).toBe('Shared'), 30_000);
 });
