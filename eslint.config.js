@@ -60,8 +60,10 @@ export default defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          selector: 'CallExpression[callee.object.name="vi"][callee.property.name=/^wait/][arguments.length=1]',
-          message: 'Give a long timeout or use expect.poll: the default of one second fails on a busy machine.',
+          selector:
+            'CallExpression[callee.object.name="vi"][callee.property.name=/^wait/][arguments.length=1]',
+          message:
+            'Give a long timeout or use expect.poll: the default of one second fails on a busy machine.',
         },
       ],
     },
