@@ -1,5 +1,5 @@
-import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { expect } from 'vitest';
+import { ITEM_IDS } from '../core/test/rows';
 import { ABOVE_3000, alarmMailsTo, publishGramSell } from '../server/test/alarms';
 import { clientFor, ok } from '../server/test/client';
 import { control, leaveAndReturn, press, see, signIn, type } from './support/actions';

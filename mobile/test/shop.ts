@@ -47,6 +47,7 @@ export async function openShop(settings = {}) {
     customer: (email = 'customer@example.test') => signedIn(email, 'customer'),
     /** Without an argument, gram gold then sells at 2,969.31. */
     publish: ask('publish'),
+    saveRow: ask('saveRow'),
     /** Time passes for the shop and the phone alike. */
     async pass(ms) {
       await ask('advance')(ms);

@@ -1,4 +1,5 @@
 import { users, sessions } from '../src/db/schema/accounts';
+import { boardRows } from '../src/db/schema/prices';
 import { hashSecret, randomToken } from '../src/runtime/secrets';
 import { createShop } from '../src/shop';
 import { clientFor, freePort, ok } from './client';
@@ -77,6 +78,12 @@ export async function startShop(
     signedIn,
     publish: (change = { references: REFERENCES }) =>
       ok(staff.post('/staff/prices', { confirm: true, ...change })),
+    /** Adds or changes a board row, as data alone. */
+    saveRow: (row) =>
+      shop.services.transact(async (tx) => {
+        await tx.insert(boardRows).values(row).onConflictDoUpdate({ target: boardRows.id, set: row });
+        tx.announce('prices');
+      }),
     runJobs: () => shop.services.jobs.runAll(),
     async close() {
       await shop.close();

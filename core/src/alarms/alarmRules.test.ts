@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ITEM_IDS } from '../prices/items';
+import { ITEM_IDS } from '../../test/rows';
 import {
   crosses,
   distanceToTarget,

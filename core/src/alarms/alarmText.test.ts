@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
+import { ROW } from '../../test/rows';
 import { alarmNotice } from './alarmText';
 
 const firedAt = '2026-03-02T11:05:09Z';
 const gram = {
+  ...ROW.gram,
   itemId: 'gram',
   side: 'sell',
   direction: 'above',
@@ -28,11 +30,19 @@ test('a notice shown on a later day carries the date', () => {
 });
 
 test('currencies have four decimals, and a dollar alarm on the ounce is in dollars', () => {
-  const euro = { ...gram, itemId: 'eur', side: 'buy', direction: 'below', target: 36.4, price: 36.3999 };
+  const euro = {
+    ...gram,
+    ...ROW.eur,
+    itemId: 'eur',
+    side: 'buy',
+    direction: 'below',
+    target: 36.4,
+    price: 36.3999,
+  };
   expect(alarmNotice(euro, 'tr', firedAt)).toEqual({
     title: 'Euro ₺36,4000 altına indi',
     body: 'Alış fiyatı ₺36,3999 oldu (14:05:09).',
   });
-  const ounce = { ...gram, itemId: 'ons', currency: 'USD' };
+  const ounce = { ...gram, ...ROW.ons, itemId: 'ons', currency: 'USD' };
   expect(alarmNotice(ounce, 'en', firedAt).title).toBe('Gold ounce rose above $3,000.00');
 });

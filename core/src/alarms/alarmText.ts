@@ -1,7 +1,7 @@
 import { formatterFor } from '../common/format';
 import type { Instant } from '../common/istanbul';
 import type { Language } from '../common/language';
-import { ITEMS, type Side } from '../prices/items';
+import { rowName, type Side } from '../prices/items';
 import type { AlarmMessage, Direction } from './schemas';
 
 export interface AlarmNotice {
@@ -41,7 +41,7 @@ export function alarmNotice(message: AlarmMessage, language: Language, now: Inst
   const format = formatterFor(language);
   const money = (value: number): string => format.price(value, message.itemId, message.currency);
   return {
-    title: `${ITEMS[message.itemId].name[language]} ${crossings[message.direction](money(message.target))}`,
+    title: `${rowName(message, language)} ${crossings[message.direction](money(message.target))}`,
     body: body(sides[message.side], money(message.price), format.moment(message.firedAt, now)),
   };
 }

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { roundTo } from '../common/decimal';
 import { idField, instantField } from '../common/fields';
 import { failsAs } from '../common/problems';
-import { CURRENCIES, currenciesOf, ITEM_IDS, pricePlaces, SIDES } from '../prices/items';
+import { CURRENCIES, currenciesOf, pricePlaces, SIDES } from '../prices/items';
+import { boardRowSchema, itemIdField } from '../prices/schemas';
 
 export const MAX_ACTIVE_ALARMS = 10;
 
@@ -10,7 +11,7 @@ export const DIRECTIONS = ['above', 'below'] as const;
 export type Direction = (typeof DIRECTIONS)[number];
 
 const condition = z.object({
-  itemId: z.enum(ITEM_IDS),
+  itemId: itemIdField,
   side: z.enum(SIDES),
   direction: z.enum(DIRECTIONS),
   target: z.number().positive().max(1_000_000_000),
@@ -57,10 +58,14 @@ export type DeviceTokenInput = z.infer<typeof deviceTokenSchema>;
 
 export const alarmMessageSchema = condition.extend({
   id: idField,
+  ...boardRowSchema.pick({ name: true, nameEn: true }).shape,
   price: z.number().describe('The price that crossed the target'),
   firedAt: instantField,
 });
 export type AlarmMessage = z.infer<typeof alarmMessageSchema>;
+
+/** A message as the inbox and the outbox store it. The row's names are added when it is delivered. */
+export type FiredAlarm = Omit<AlarmMessage, 'name' | 'nameEn'>;
 
 export const MAX_INBOX_PAGE = 200;
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { withFacts } from '../../test/rows';
 import {
   buyBackAbovePrice,
   caratOf,
@@ -75,7 +76,7 @@ describe('selling below the buy-back price', () => {
     { id: 'ayar22', buy: 2720, sell: 2860 },
     { id: 'ceyrek', buy: 4900, sell: 4990 },
     { id: 'gumus', buy: 9000, sell: 9000 },
-  ];
+  ].map(withFacts);
   const quarter = { category: 'adornment', grams: 1.75, purityMilli: 916, laborFeeTry: 0 };
 
   test('a coin is compared with what the shop pays for that coin', () => {
@@ -87,10 +88,12 @@ describe('selling below the buy-back price', () => {
   test('other pieces are compared by their gold, in the chosen size', () => {
     const piece = { ...BANGLE, laborFeeTry: 0 };
     expect(buyBackAbovePrice(board, piece)).toBeNull();
-    expect(buyBackAbovePrice([...board, { id: 'ayar22', buy: 2800, sell: 2860 }], piece, { grams: 10 })).toBe(
-      28_000,
+    expect(
+      buyBackAbovePrice([...board, withFacts({ id: 'ayar22', buy: 2800, sell: 2860 })], piece, { grams: 10 }),
+    ).toBe(28_000);
+    expect(buyBackAbovePrice([board[0], withFacts({ id: 'gram', buy: 2800, sell: 2900 })], piece)).toBe(
+      54_685,
     );
-    expect(buyBackAbovePrice([board[0], { id: 'gram', buy: 2800, sell: 2900 }], piece)).toBe(54_685);
   });
 
   test('nothing is said before gram gold is published', () => {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { difference, roundTo, sumOf } from '../common/decimal';
-import { ITEMS, type ItemId } from '../prices/items';
+import type { PriceItem } from '../prices/schemas';
 import type { Category } from './catalogue';
 
 interface Piece {
@@ -13,23 +13,14 @@ interface SizeWeight {
   grams: number | null;
 }
 
-interface BoardRow {
-  id: ItemId;
-  buy: number;
-  sell: number;
-}
-
 export function gramsOf(piece: Pick<Piece, 'grams'>, size?: SizeWeight | null): number {
   return size?.grams ?? piece.grams;
 }
 
-export function goldValue(gramPrice: number, grams: number, purityMilli: number): Big {
-  return new Big(gramPrice).times(grams).times(purityMilli).times(0.001);
-}
-
 /** Whole lira, rounded before any quantity applies. */
 export function unitPrice(gramSell: number, piece: Piece, size?: SizeWeight | null): number {
-  return roundTo(goldValue(gramSell, gramsOf(piece, size), piece.purityMilli).plus(piece.laborFeeTry), 0);
+  const gold = new Big(gramSell).times(gramsOf(piece, size)).times(piece.purityMilli).times(0.001);
+  return roundTo(gold.plus(piece.laborFeeTry), 0);
 }
 
 /** The gold's part of a unit price. It takes the rounding, so that it and the labour fee add up to that price. */
@@ -61,12 +52,16 @@ export function listPrice(
 const COIN_WEIGHT_TOLERANCE = 0.005;
 
 /** What this row of the price board pays for the piece, if the shop would buy it as that item. */
-function paidAs({ id, buy }: BoardRow, piece: Piece & { category?: Category }, grams: number): Big | null {
-  if (id === 'has') return goldValue(buy, grams, piece.purityMilli);
-  const { group, unitGrams, purityMilli } = ITEMS[id];
-  if (unitGrams === null || purityMilli === null || caratOf(purityMilli) !== caratOf(piece.purityMilli))
-    return null;
-  if (group === 'gold') return new Big(buy).times(grams).times(piece.purityMilli).div(purityMilli);
+function paidAs(
+  { group, unitGrams, purityMilli, buy }: PriceItem,
+  piece: Piece & { category?: Category },
+  grams: number,
+): Big | null {
+  if (unitGrams === null || purityMilli === null) return null;
+  const buysAnyCarat = group === 'gold' && purityMilli === 1000;
+  if (!buysAnyCarat && caratOf(purityMilli) !== caratOf(piece.purityMilli)) return null;
+  if (group === 'gold')
+    return new Big(buy).times(grams).times(piece.purityMilli).div(purityMilli).div(unitGrams);
   const isThatCoin =
     group === 'coin' &&
     piece.category === 'adornment' &&
@@ -79,7 +74,7 @@ function paidAs({ id, buy }: BoardRow, piece: Piece & { category?: Category }, g
  * when that is more than it sells for; otherwise null.
  */
 export function buyBackAbovePrice(
-  board: readonly BoardRow[],
+  board: readonly PriceItem[],
   piece: Piece & { category?: Category },
   size?: SizeWeight | null,
 ): number | null {

@@ -1,23 +1,10 @@
 import type { Language } from '../common/language';
 
-export const ITEM_IDS = [
-  'has',
-  'gram',
-  'ayar22',
-  'ceyrek',
-  'yarim',
-  'tam',
-  'ata',
-  'gremse',
-  'ons',
-  'gumus',
-  'usd',
-  'eur',
-] as const;
-export type ItemId = (typeof ITEM_IDS)[number];
+/** A board row's id. Only `gram`, `ons`, `gumus`, `usd` and `eur` have rules of their own. */
+export type ItemId = string;
+export const ITEM_ID_PATTERN = /^[\w-]{1,40}$/;
 
 export const ITEM_GROUPS = ['gold', 'coin', 'fx_metal'] as const;
-type ItemGroup = (typeof ITEM_GROUPS)[number];
 
 export const CURRENCIES = ['TRY', 'USD'] as const;
 export type Currency = (typeof CURRENCIES)[number];
@@ -32,37 +19,27 @@ export interface Margin {
   sellPct: number;
 }
 
-interface ItemFacts {
-  name: Record<Language, string>;
-  group: ItemGroup;
+/** What the board says about an item, whether or not it has a price. */
+export interface BoardRow {
+  id: ItemId;
+  name: string;
+  nameEn: string | null;
+  group: (typeof ITEM_GROUPS)[number];
   unitGrams: number | null;
   purityMilli: number | null;
-  defaultMargin: Margin;
+  visible: boolean;
+  position: number;
 }
 
-function item(
-  [tr, en]: [string, string],
-  group: ItemGroup,
-  [unitGrams, purityMilli]: [number, number] | [null, null],
-  [buyPct, sellPct]: [number, number],
-): ItemFacts {
-  return { name: { tr, en }, group, unitGrams, purityMilli, defaultMargin: { buyPct, sellPct } };
+/** An id that is not among the rows gets a hidden row, named by that id. */
+export function rowOf(rows: readonly BoardRow[], id: ItemId): BoardRow {
+  const unknown = { nameEn: null, unitGrams: null, purityMilli: null, visible: false, position: rows.length };
+  return rows.find((row) => row.id === id) ?? { id, name: id, group: 'fx_metal', ...unknown };
 }
 
-export const ITEMS: Record<ItemId, ItemFacts> = {
-  has: item(['Has altın', 'Pure gold'], 'gold', [1, 1000], [-0.5, 1]),
-  gram: item(['Gram altın', 'Gram gold'], 'gold', [1, 995], [-0.5, 2]),
-  ayar22: item(['22 ayar', '22 carat'], 'gold', [1, 916], [-1, 4]),
-  ceyrek: item(['Çeyrek', 'Quarter'], 'coin', [1.754, 916], [-0.5, 2.5]),
-  yarim: item(['Yarım', 'Half'], 'coin', [3.508, 916], [-0.5, 2.5]),
-  tam: item(['Tam', 'Full'], 'coin', [7.016, 916], [-0.5, 2.5]),
-  ata: item(['Ata', 'Ata'], 'coin', [7.216, 916], [-0.5, 2.5]),
-  gremse: item(['Gremse', 'Gremse'], 'coin', [17.54, 916], [-0.5, 2.5]),
-  ons: item(['Ons altın', 'Gold ounce'], 'fx_metal', [GRAMS_PER_OUNCE, 1000], [-0.01, 0.01]),
-  gumus: item(['Gümüş', 'Silver'], 'fx_metal', [1, 1000], [-3, 5]),
-  usd: item(['Dolar', 'US dollar'], 'fx_metal', [null, null], [-0.25, 0.25]),
-  eur: item(['Euro', 'Euro'], 'fx_metal', [null, null], [-0.25, 0.25]),
-};
+export function rowName({ name, nameEn }: Pick<BoardRow, 'name' | 'nameEn'>, language: Language): string {
+  return (language === 'en' && nameEn) || name;
+}
 
 export function pricePlaces(id: ItemId): number {
   return id === 'usd' || id === 'eur' ? 4 : 2;

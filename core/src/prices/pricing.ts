@@ -1,14 +1,10 @@
 import Big from 'big.js';
 import { raisedByPercent, roundTo } from '../common/decimal';
-import { GRAMS_PER_OUNCE, ITEM_IDS, ITEMS, pricePlaces, type ItemId, type Margin } from './items';
+import { GRAMS_PER_OUNCE, pricePlaces, type BoardRow, type ItemId, type Margin } from './items';
 
 export const SERIES = ['xauUsd', 'xagUsd', 'usdTry', 'eurTry'] as const;
 export type Series = (typeof SERIES)[number];
 export type ReferenceValues = Partial<Record<Series, number | null>>;
-
-export const DEFAULT_MARGINS = Object.fromEntries(
-  ITEM_IDS.map((id) => [id, ITEMS[id].defaultMargin]),
-) as Record<ItemId, Margin>;
 
 const MILLI_GRAMS_PER_OUNCE = new Big(GRAMS_PER_OUNCE).times(1000);
 
@@ -40,29 +36,32 @@ export function referenceProduct(id: ItemId, references: ReferenceValues): Big |
 }
 
 /** The unrounded TRY value, raised by a margin if one is given. */
-export function formulaValue(id: ItemId, references: ReferenceValues, marginPct = 0): Big | null {
+export function formulaValue(
+  { id, unitGrams, purityMilli }: BoardRow,
+  references: ReferenceValues,
+  marginPct = 0,
+): Big | null {
   const product = referenceProduct(id, references);
   const value = product && raisedByPercent(product, marginPct);
-  const { unitGrams, purityMilli } = ITEMS[id];
   if (!value || unitGrams === null || purityMilli === null) return value;
   // Dividing last keeps a price that falls on exactly half a kuruş from rounding down.
   return value.times(unitGrams).times(purityMilli).div(MILLI_GRAMS_PER_OUNCE);
 }
 
 export function derivePrice(
-  id: ItemId,
+  row: BoardRow,
   references: ReferenceValues,
-  margin: Margin,
+  margin: Margin | undefined,
   override?: BuySell | null,
 ): DerivedPrice | null {
-  const buy = override ? new Big(override.buy) : formulaValue(id, references, margin.buyPct);
-  const sell = override ? new Big(override.sell) : formulaValue(id, references, margin.sellPct);
+  const buy = override ? new Big(override.buy) : margin && formulaValue(row, references, margin.buyPct);
+  const sell = override ? new Big(override.sell) : margin && formulaValue(row, references, margin.sellPct);
   if (!buy || !sell) return null;
 
-  const places = pricePlaces(id);
+  const places = pricePlaces(row.id);
   const price = { buy: roundTo(buy, places), sell: roundTo(sell, places) };
   const { usdTry } = references;
-  if (id !== 'ons' || !usdTry) return price;
+  if (row.id !== 'ons' || !usdTry) return price;
   return {
     ...price,
     usd: { buy: roundTo(buy.div(usdTry), 2), sell: roundTo(sell.div(usdTry), 2) },

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { movedMoreThan, percentChange, roundTo } from '../common/decimal';
-import { CURRENCIES, ITEMS, type Currency, type ItemId, type Side } from './items';
+import { CURRENCIES, rowName, rowOf, type BoardRow, type Currency, type ItemId, type Side } from './items';
 import type { BuySell, DerivedPrice } from './pricing';
 import type { Concern, References } from './publishSchemas';
 
@@ -90,11 +90,11 @@ export function isAboutSilver(concern: Concern): boolean {
 }
 
 /** English, for API clients and the feed's log; the app words concerns itself. */
-export function describeConcern(concern: Concern): string {
+export function describeConcern(concern: Concern, rows: readonly BoardRow[]): string {
   switch (concern.kind) {
     case 'large_move': {
       const { itemId, side, from, to, currency, movePct } = concern;
-      return `${ITEMS[itemId].name.en} ${side} would move ${movePct}%, from ${from} to ${to} ${currency}`;
+      return `${rowName(rowOf(rows, itemId), 'en')} ${side} would move ${movePct}%, from ${from} to ${to} ${currency}`;
     }
     case 'euro_dollar_parity':
       return `EUR/USD would be ${concern.value}, outside ${PLAUSIBLE_RANGES[concern.kind].join('–')}`;

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { ITEM_IDS } from './items';
-import { DEFAULT_MARGINS } from './pricing';
+import { DEFAULT_MARGINS, ITEM_IDS, ROWS } from '../../test/rows';
 import { planFeedTick, planPublish } from './publishPlan';
 
 const START = Date.parse('2026-03-02T09:00:00Z');
@@ -10,6 +9,7 @@ const ALL = { ...GOLD, xagUsd: 30 };
 const EMPTY = {
   pricing: {
     references: {},
+    rows: ROWS,
     margins: DEFAULT_MARGINS,
     overrides: {},
     maxMovePct: 5,

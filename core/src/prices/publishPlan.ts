@@ -1,6 +1,6 @@
 import { movedMoreThan, percentChange } from '../common/decimal';
 import type { FieldProblem } from '../common/problems';
-import { ITEM_IDS, type ItemId } from './items';
+import type { ItemId } from './items';
 import { derivePrice, referenceProduct, SERIES, seriesUsedBy, type Series } from './pricing';
 import {
   implausibleRatios,
@@ -12,9 +12,9 @@ import {
 } from './publishConcerns';
 import type { Concern, Pricing, PublishRequest, References } from './publishSchemas';
 
-/** The part of the desk that decides prices. */
-export type PricingInputs = Pick<Pricing, 'references' | 'margins' | 'overrides' | 'maxMovePct'>;
-type Override = NonNullable<PricingInputs['overrides'][ItemId]>;
+/** Everything that decides prices. */
+export type PricingInputs = Pick<Pricing, 'rows' | 'references' | 'margins' | 'overrides' | 'maxMovePct'>;
+type Override = PricingInputs['overrides'][ItemId];
 
 /** A board item fits this shape. */
 export interface PlannedPrice extends ItemPrice {
@@ -89,10 +89,9 @@ function withDrift(id: ItemId, override: Override, values: Override['basis']): O
 function nextPricing(pricing: PricingInputs, request: PublishRequest, nowMs: number): PricingInputs {
   const references = nextReferences(pricing.references, request, nowMs);
   const basis = referenceValuesOf(references);
-  const margins = { ...pricing.margins };
+  const margins = { ...pricing.margins, ...request.margins };
   const overrides: PricingInputs['overrides'] = {};
-  for (const id of ITEM_IDS) {
-    margins[id] = request.margins?.[id] ?? margins[id];
+  for (const { id } of pricing.rows) {
     const sent = request.overrides?.[id];
     if (sent === null) continue;
     const override = sent
@@ -100,15 +99,16 @@ function nextPricing(pricing: PricingInputs, request: PublishRequest, nowMs: num
       : pricing.overrides[id];
     if (override) overrides[id] = withDrift(id, override, basis);
   }
-  return { references, margins, overrides, maxMovePct: pricing.maxMovePct };
+  return { rows: pricing.rows, references, margins, overrides, maxMovePct: pricing.maxMovePct };
 }
 
-/** The prices that a desk gives. `current` tells only when an ageing override was last renewed. */
+/** The prices that the inputs give. `current` tells only when an ageing override was last renewed. */
 export function pricesAt(pricing: PricingInputs, current: readonly PlannedPrice[]): PlannedPrice[] {
   const values = referenceValuesOf(pricing.references);
-  return ITEM_IDS.flatMap((id): PlannedPrice | [] => {
+  return pricing.rows.flatMap((row): PlannedPrice | [] => {
+    const { id } = row;
     const override = pricing.overrides[id];
-    const price = derivePrice(id, values, pricing.margins[id], override);
+    const price = derivePrice(row, values, pricing.margins[id], override);
     if (!price) return [];
     const referenced = referencedAt(id, pricing.references);
     if (!override) return { id, ...price, source: 'derived', updatedAt: toInstant(referenced) };
@@ -122,6 +122,12 @@ export function pricesAt(pricing: PricingInputs, current: readonly PlannedPrice[
 
 function requestProblems(pricing: PricingInputs, request: PublishRequest, nowMs: number): FieldProblem[] {
   const problems: FieldProblem[] = [];
+  for (const part of ['margins', 'overrides'] as const) {
+    for (const id of Object.keys(request[part] ?? {})) {
+      if (!pricing.rows.some((row) => row.id === id))
+        problems.push({ field: `${part}.${id}`, problem: 'unknown' });
+    }
+  }
   if (request.references?.asOf) {
     const [field, asOf] = ['references.asOf', Date.parse(request.references.asOf)];
     if (asOf > nowMs + MAX_CLOCK_LEAD_MS) problems.push({ field, problem: 'time_ahead' });

@@ -2,13 +2,12 @@ import { z } from 'zod';
 import { roundTo } from '../common/decimal';
 import { instantField, lineField } from '../common/fields';
 import { failsAs } from '../common/problems';
-import { CURRENCIES, ITEM_IDS, pricePlaces, SIDES } from './items';
+import { CURRENCIES, pricePlaces, SIDES } from './items';
 import { SERIES } from './pricing';
-import { priceBoardSchema } from './schemas';
+import { boardRowSchema, itemIdField, priceBoardSchema } from './schemas';
 
 const MAX_CONCERNS = 100;
 
-const itemId = z.enum(ITEM_IDS);
 export const referenceField = z.number().positive().max(1_000_000);
 const marginPct = z.number().min(-50).max(100);
 const overridePrice = z.number().positive().max(1_000_000_000);
@@ -34,7 +33,7 @@ export const overrideSchema = z
 const concern = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('large_move'),
-    itemId,
+    itemId: itemIdField,
     side: z.enum(SIDES),
     currency: z.enum(CURRENCIES),
     from: z.number().positive(),
@@ -53,12 +52,12 @@ export const publishRequestSchema = z.strictObject({
     .max(SERIES.length)
     .optional()
     .describe('References sent back untouched: each is renewed if it still stands, and left alone if not'),
-  margins: z.partialRecord(itemId, marginSchema).optional(),
+  margins: z.record(itemIdField, marginSchema).optional(),
   overrides: z
-    .partialRecord(itemId, overrideSchema.nullable())
+    .record(itemIdField, overrideSchema.nullable())
     .overwrite((overrides) => {
-      for (const id of ITEM_IDS) {
-        const [override, places] = [overrides[id], pricePlaces(id)];
+      for (const [id, override] of Object.entries(overrides)) {
+        const places = pricePlaces(id);
         if (override)
           overrides[id] = { buy: roundTo(override.buy, places), sell: roundTo(override.sell, places) };
       }
@@ -89,13 +88,14 @@ const publishRecord = z.object({
 });
 
 export const pricingSchema = z.object({
+  rows: z.array(boardRowSchema),
   references: z.partialRecord(
     z.enum(SERIES),
     z.object({ value: z.number(), asOf: instantField, receivedAt: instantField }),
   ),
-  margins: z.record(itemId, z.object({ buyPct: z.number(), sellPct: z.number() })),
-  overrides: z.partialRecord(
-    itemId,
+  margins: z.record(itemIdField, z.object({ buyPct: z.number(), sellPct: z.number() })),
+  overrides: z.record(
+    itemIdField,
     z.object({
       buy: z.number(),
       sell: z.number(),

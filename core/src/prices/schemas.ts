@@ -1,7 +1,24 @@
 import { z } from 'zod';
 import { instantField } from '../common/fields';
+import { failsAs } from '../common/problems';
 import { HISTORY_RANGES } from './historyRanges';
-import { CURRENCIES, ITEM_GROUPS, ITEM_IDS } from './items';
+import { CURRENCIES, ITEM_GROUPS, ITEM_ID_PATTERN, type BoardRow } from './items';
+
+export const itemIdField = z
+  .string()
+  .regex(ITEM_ID_PATTERN, failsAs('unknown'))
+  .describe("A board row's id, such as `gram`");
+
+export const boardRowSchema = z.object({
+  id: itemIdField,
+  name: z.string(),
+  nameEn: z.string().nullable().describe('null: the same as `name`'),
+  group: z.enum(ITEM_GROUPS),
+  unitGrams: z.number().nullable(),
+  purityMilli: z.number().nullable(),
+  visible: z.boolean().describe('A hidden row is still priced; lists and pickers leave it out'),
+  position: z.int(),
+}) satisfies z.ZodType<BoardRow>;
 
 const figures = z.object({
   buy: z.number().describe('What the shop pays'),
@@ -13,12 +30,8 @@ const figures = z.object({
 });
 export type PriceFigures = z.infer<typeof figures>;
 
-const priceItem = figures.extend({
-  id: z.enum(ITEM_IDS),
-  name: z.string(),
-  group: z.enum(ITEM_GROUPS),
-  unitGrams: z.number().nullable(),
-  purityMilli: z.number().nullable(),
+const priceItem = boardRowSchema.extend({
+  ...figures.shape,
   updatedAt: instantField,
   source: z.enum(['derived', 'manual']),
   usd: figures.optional().describe('The ounce only'),
@@ -26,7 +39,8 @@ const priceItem = figures.extend({
 export type PriceItem = z.infer<typeof priceItem>;
 
 export const priceBoardSchema = z.object({
-  items: z.array(priceItem),
+  rows: z.array(boardRowSchema).describe('Every row in order, priced or not'),
+  items: z.array(priceItem).describe('The rows that have a price'),
   gramUsd: z.number().nullable(),
   gramEur: z.number().nullable(),
   notice: z.object({ tr: z.string(), en: z.string() }),

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { withFacts } from '../../test/rows';
 import { calculate } from './calculator';
 
 const prices = [
   { id: 'gram', buy: 6874.77, sell: 6958.35 },
   { id: 'yarim', buy: 22_452.1, sell: 22_688.2 },
-];
+].map(withFacts);
 const row = (itemId, qty) => ({ itemId, qty });
 
 test('the totals are the sums of the buy and of the sell prices', () => {

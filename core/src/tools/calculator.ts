@@ -12,12 +12,12 @@ export interface CalcRow {
 }
 
 type SideAmounts = Record<Side, number>;
-type Prices = readonly Pick<PriceItem, 'id' | Side>[];
+type Prices = readonly PriceItem[];
 
 /** Undefined for a row that is blank, outside the limits or without a price. */
 export function rowAmounts({ itemId, qty }: CalcRow, prices: Prices): SideAmounts | undefined {
   const price = prices.find(({ id }) => id === itemId);
-  if (!price || qty === null || quantityProblem(itemId, qty)) return undefined;
+  if (!price || qty === null || quantityProblem(price, qty)) return undefined;
   return { buy: liraFor(qty, price.buy), sell: liraFor(qty, price.sell) };
 }
 

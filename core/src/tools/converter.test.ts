@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { ITEM_IDS } from '../prices/items';
+import { ITEM_IDS, ROW } from '../../test/rows';
 import { convert } from './converter';
 import { quantityPlaces } from './quantities';
 
-const fromQuantity = (itemId, amount, sell) => convert({ itemId, from: 'quantity', amount }, sell);
-const fromLira = (itemId, amount, sell) => convert({ itemId, from: 'lira', amount }, sell);
+const fromQuantity = (itemId, amount, sell) =>
+  convert({ itemId, from: 'quantity', amount }, ROW[itemId], sell);
+const fromLira = (itemId, amount, sell) => convert({ itemId, from: 'lira', amount }, ROW[itemId], sell);
 
 test('a quantity is priced in decimals and rounded half up', () => {
   expect(fromQuantity('gram', 2.5, 2969.3).result.lira).toBe(7423.25);
@@ -51,7 +52,7 @@ test('lira buy the most that they cover, and not a kuruş goes missing', () => {
       kurus(1000n, 30_000_000n),
       (itemId, money, sell) => {
         const { qty, lira, remainder } = fromLira(itemId, Number(money) / 100, Number(sell) / 100).result;
-        const steps = 10 ** quantityPlaces(itemId);
+        const steps = 10 ** quantityPlaces(ROW[itemId]);
         expect(qty).toBe(Number((money * BigInt(steps)) / sell) / steps);
         expect(remainder).toBeGreaterThanOrEqual(0);
         expect(Math.round(lira * 100) + Math.round(remainder * 100)).toBe(Number(money));

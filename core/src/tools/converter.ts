@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { difference } from '../common/decimal';
-import type { ItemId } from '../prices/items';
+import type { BoardRow, ItemId } from '../prices/items';
 import {
   amountProblem,
   LIRA_PLACES,
@@ -28,19 +28,20 @@ export interface Conversion {
 
 /** Neither a result nor a problem while nothing is typed or the item has no price. */
 export function convert(
-  { itemId, from, amount }: ConverterEntry,
+  { from, amount }: ConverterEntry,
+  row: BoardRow,
   sell: number | undefined,
 ): { result?: Conversion; problem?: AmountProblem } {
   if (amount === null) return {};
   const problem =
     from === 'quantity'
-      ? quantityProblem(itemId, amount)
+      ? quantityProblem(row, amount)
       : amountProblem(amount, LIRA_PLACES, sell === undefined ? Infinity : liraFor(MAX_QUANTITY, sell));
   if (problem || sell === undefined) return { problem };
 
   if (from === 'quantity') return { result: { qty: amount, lira: liraFor(amount, sell), remainder: 0 } };
   // Rounded down, so that the money always covers what is shown.
-  const qty = new Big(amount).div(sell).round(quantityPlaces(itemId), Big.roundDown).toNumber();
+  const qty = new Big(amount).div(sell).round(quantityPlaces(row), Big.roundDown).toNumber();
   const lira = liraFor(qty, sell);
   return { result: { qty, lira, remainder: difference(amount, lira) } };
 }

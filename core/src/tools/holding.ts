@@ -1,20 +1,22 @@
 import { z } from 'zod';
-import { ITEM_IDS, pricePlaces } from '../prices/items';
+import { pricePlaces, rowOf, type BoardRow } from '../prices/items';
 import { amountProblem, quantityProblem } from './quantities';
 
 const MAX_UNIT_COST = 100_000_000;
 
-export const holdingSchema = z
-  .object({ itemId: z.enum(ITEM_IDS), qty: z.number().positive(), unitCost: z.number().nullable() })
-  .superRefine(({ itemId, qty, unitCost }, context) => {
+const fields = z.object({ itemId: z.string(), qty: z.number().positive(), unitCost: z.number().nullable() });
+
+/** `unitCost` is what one piece, or one gram, cost in lira. */
+export type Holding = z.infer<typeof fields> & { id: string };
+
+export function holdingSchemaFor(rows: readonly BoardRow[]): typeof fields {
+  return fields.superRefine(({ itemId, qty, unitCost }, context) => {
     const found = {
-      qty: quantityProblem(itemId, qty),
+      qty: quantityProblem(rowOf(rows, itemId), qty),
       unitCost: unitCost === null ? undefined : amountProblem(unitCost, pricePlaces(itemId), MAX_UNIT_COST),
     };
     for (const [field, params] of Object.entries(found)) {
       if (params) context.addIssue({ code: 'custom', path: [field], message: params.problem, params });
     }
   });
-
-/** `unitCost` is what one piece, or one gram, cost in lira. */
-export type Holding = z.infer<typeof holdingSchema> & { id: string };
+}

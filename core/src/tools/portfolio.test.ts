@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { ROWS } from '../../test/rows';
 import { problemOf } from '../common/problems';
-import { holdingSchema } from './holding';
+import { holdingSchemaFor } from './holding';
 import { valueHolding, valuePortfolio } from './portfolio';
 
 const prices = [
@@ -68,5 +69,5 @@ test.each([
   [holding('gram', 1, NaN), { field: 'unitCost', problem: 'not_a_number' }],
   [holding('gram', 1, 48.4412), { field: 'unitCost', problem: 'too_many_decimals', limit: 2 }],
 ])('%o is refused', (input, problem) => {
-  expect(problemOf(holdingSchema.safeParse(input).error.issues[0])).toEqual(problem);
+  expect(problemOf(holdingSchemaFor(ROWS).safeParse(input).error.issues[0])).toEqual(problem);
 });

@@ -1,10 +1,10 @@
-import { ITEM_IDS, type ItemId } from '@gold-shop/core/prices/items';
+import { ITEM_ID_PATTERN, type ItemId } from '@gold-shop/core/prices/items';
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import type { PushedRoute, StackRoutes } from '../routes';
 
 // A link is typed by anyone; what it names ends up in API paths.
-const itemId = (text: string): ItemId => ITEM_IDS.find((id) => id === text) ?? 'gram';
+const itemId = (text: string): ItemId => (ITEM_ID_PATTERN.test(text) ? text : 'gram');
 const recordId = (text: string): string => text.replace(/[^0-9a-f-]/gi, '');
 const parse = {
   itemId,

@@ -1,4 +1,4 @@
-import { CURRENCIES, ITEM_IDS } from '@gold-shop/core/prices/items';
+import { CURRENCIES } from '@gold-shop/core/prices/items';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
@@ -35,9 +35,9 @@ async function isChannelMuted(): Promise<boolean> {
 }
 
 function linkOf({ content: { data } }: Notifications.NotificationRequest): PriceLink | undefined {
-  const itemId = ITEM_IDS.find((id) => id === data?.itemId);
+  const itemId = data?.itemId;
   const currency = CURRENCIES.find((code) => code === data?.currency);
-  return itemId && currency && { itemId, currency };
+  return currency && typeof itemId === 'string' ? { itemId, currency } : undefined;
 }
 
 export const notifier: Notifier = {

@@ -14,13 +14,18 @@ import { checkoutSlice } from './checkout';
 import { keptOnDevice, savedByOtherTab } from './deviceStorage';
 import { portfolioSlice } from './portfolio';
 import { preferencesSlice } from './preferences';
-import { pricesSlice } from './prices';
+import { addRowsToCache, pricesSlice } from './prices';
 import { sessionSlice } from './session';
 
 const reducer = combineReducers({
   preferences: keptOnDevice(preferencesSlice, { newestWins: true }),
   session: keptOnDevice(sessionSlice, { only: ['user'], newestWins: true }),
-  prices: keptOnDevice(pricesSlice, { only: ['board', 'clockOffsetMs'], newestWins: true, cache: true }),
+  prices: keptOnDevice(pricesSlice, {
+    only: ['board', 'clockOffsetMs'],
+    newestWins: true,
+    cache: true,
+    migrations: { 2: addRowsToCache },
+  }),
   cart: keptOnDevice(cartSlice, { followsOtherTabs: true }),
   checkout: keptOnDevice(checkoutSlice),
   portfolio: keptOnDevice(portfolioSlice, { followsOtherTabs: true }),

@@ -1,8 +1,8 @@
-import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createSlice } from '@reduxjs/toolkit';
 import { screen, waitFor } from '@testing-library/react-native';
 import { persistStore } from 'redux-persist';
+import { ITEM_IDS } from '../../../core/test/rows';
 import { launchApp, press, type } from '../../test/app';
 import { phone, saveSlice } from '../../test/phone';
 import { openShop } from '../../test/shop';

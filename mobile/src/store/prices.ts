@@ -1,6 +1,7 @@
 import type { PriceBoard } from '@gold-shop/core/prices/schemas';
 import { createAsyncThunk, createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import type { PersistedState } from 'redux-persist';
 import { httpClient } from '../api/httpClient';
 import { serverNow } from '../api/serverClock';
 
@@ -14,6 +15,14 @@ interface PricesState {
 }
 
 const initialState: PricesState = { board: null, clockOffsetMs: 0, connection: 'unknown', answeredAt: 0 };
+
+/** Format 1 cached a board without `rows`. Its items stand in for them until the next refresh. */
+export function addRowsToCache(saved: PersistedState): PersistedState {
+  const { board } = saved as Partial<PricesState>;
+  if (!saved || !board) return saved;
+  const items = board.items.map((item, position) => ({ ...item, nameEn: null, visible: true, position }));
+  return Object.assign(saved, { board: { ...board, items, rows: items } });
+}
 
 export const refreshPrices = createAsyncThunk<
   Pick<PricesState, 'board' | 'clockOffsetMs' | 'answeredAt'>,

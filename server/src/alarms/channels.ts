@@ -8,7 +8,7 @@ import { ALARM_MAIL, outbox } from '../db/schema/mail';
  */
 interface PushChannel {
   name: string;
-  /** A statement that stores the rows of `messages`: (user_id, id, message), the last an AlarmMessage. */
+  /** A statement that stores the rows of `messages`: (user_id, id, message), the last a FiredAlarm. */
   send(messages: SQL, at: SQL): SQL;
 }
 

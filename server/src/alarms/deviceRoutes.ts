@@ -4,10 +4,11 @@ import { bearerOf, callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { acknowledgeMessages, bindDevice, boundDevice, sweepInboxes, unreadMessages } from './devices';
+import { toMessage } from './message';
 
 const SWEEP_INTERVAL_MS = 3_600_000;
 
-export function registerDevices(app: Api, { db, transact, jobs, now }: Services): void {
+export function registerDevices(app: Api, { db, transact, jobs, now, board }: Services): void {
   jobs.every('old alarm messages', SWEEP_INTERVAL_MS, () => sweepInboxes(db, now()));
 
   app.put(
@@ -35,7 +36,11 @@ export function registerDevices(app: Api, { db, transact, jobs, now }: Services)
         response: { 200: listOf(alarmMessageSchema) },
       },
     },
-    async (request) => ({ items: await unreadMessages(db, await boundDevice(db, bearerOf(request)), now()) }),
+    async (request) => {
+      const unread = await unreadMessages(db, await boundDevice(db, bearerOf(request)), now());
+      const current = await board.get();
+      return { items: unread.map((fired) => toMessage(fired, current)) };
+    },
   );
 
   app.post(

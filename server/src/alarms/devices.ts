@@ -1,4 +1,4 @@
-import { MAX_INBOX_PAGE, type AlarmMessage, type DeviceTokenInput } from '@gold-shop/core/alarms/schemas';
+import { MAX_INBOX_PAGE, type DeviceTokenInput, type FiredAlarm } from '@gold-shop/core/alarms/schemas';
 import { DAY_MS } from '@gold-shop/core/common/istanbul';
 import { and, desc, eq, gt, inArray, lte, ne } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
@@ -57,7 +57,7 @@ export async function boundDevice(db: Queryable, token: string): Promise<string>
 }
 
 /** Oldest first. Reading removes nothing, so a reply lost on the way loses no alarm. */
-export async function unreadMessages(db: Queryable, device: string, now: Date): Promise<AlarmMessage[]> {
+export async function unreadMessages(db: Queryable, device: string, now: Date): Promise<FiredAlarm[]> {
   const rows = await db
     .select({ message: inbox.message })
     .from(inbox)

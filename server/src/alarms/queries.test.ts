@@ -1,5 +1,5 @@
-import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { expect } from 'vitest';
+import { ITEM_IDS } from '../../../core/test/rows';
 import { ABOVE_3000, publishGramSell } from '../../test/alarms';
 import { ok } from '../../test/client';
 import { test as base } from '../../test/fixtures';

@@ -9,6 +9,7 @@ import { currenciesOf } from '@gold-shop/core/prices/items';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { alarms } from '../db/schema/alarms';
+import { boardRows } from '../db/schema/prices';
 import { found, invalidInput, parseInput, Refusal } from '../http/refusal';
 import { lockOwner } from './owner';
 
@@ -36,7 +37,10 @@ export async function listAlarms(db: Queryable, userId: string): Promise<Alarm[]
   return rows.map(toAlarm);
 }
 
-function checkAgainst(others: readonly Alarm[], wanted: AlarmFields): void {
+async function checkAlarm(tx: Queryable, others: readonly Alarm[], wanted: AlarmFields): Promise<void> {
+  if ((await tx.$count(boardRows, eq(boardRows.id, wanted.itemId))) === 0) {
+    throw invalidInput({ field: 'itemId', problem: 'unknown' });
+  }
   const twin = others.find(
     ({ itemId, side, direction }) =>
       itemId === wanted.itemId && side === wanted.side && direction === wanted.direction,
@@ -61,7 +65,7 @@ export async function addAlarm(
   now: Date,
 ): Promise<Alarm> {
   await lockOwner(tx, userId);
-  checkAgainst(await listAlarms(tx, userId), fields);
+  await checkAlarm(tx, await listAlarms(tx, userId), fields);
   const [row] = await tx
     .insert(alarms)
     .values({ ...fields, userId, createdAt: now })
@@ -91,7 +95,7 @@ export async function changeAlarm(
   const current = found(locked, 'alarm');
   const next = withChange(current, change);
   const others = (await listAlarms(tx, userId)).filter((alarm) => alarm.id !== current.id);
-  checkAgainst(others, next);
+  await checkAlarm(tx, others, next);
 
   const samePrice = (['itemId', 'side', 'currency'] as const).every((key) => next[key] === current[key]);
   const update = { ...next, ...(!samePrice && { lastFiredAt: null, lastFiredPrice: null }) };

@@ -2,7 +2,7 @@ import {
   alarmChangeSchema,
   alarmInputSchema,
   alarmSchema,
-  type AlarmMessage,
+  type FiredAlarm,
 } from '@gold-shop/core/alarms/schemas';
 import { emptyReply, idParams, listOf } from '@gold-shop/core/common/fields';
 import { ALARM_MAIL } from '../db/schema/mail';
@@ -11,12 +11,13 @@ import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { registerDevices } from './deviceRoutes';
 import { alarmEmail } from './email';
+import { toMessage } from './message';
 import { addAlarm, changeAlarm, listAlarms, removeAlarm } from './queries';
 
 export function registerAlarms(app: Api, services: Services): void {
-  const { db, transact, now, outbox, shopInfo } = services;
-  outbox.define<AlarmMessage>(ALARM_MAIL, async (message, language) =>
-    alarmEmail(message, language, await shopInfo.get(), now()),
+  const { db, transact, now, outbox, shopInfo, board } = services;
+  outbox.define<FiredAlarm>(ALARM_MAIL, async (fired, language) =>
+    alarmEmail(toMessage(fired, await board.get()), language, await shopInfo.get(), now()),
   );
   registerDevices(app, services);
 

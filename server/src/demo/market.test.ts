@@ -1,11 +1,11 @@
-import { ITEMS } from '@gold-shop/core/prices/items';
 import { derivePrice, SERIES } from '@gold-shop/core/prices/pricing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { DEFAULT_MARGINS, ROW, ROWS } from '../../../core/test/rows';
 import { ALARM_LINE, dailyCloses, nextTick, OPENING } from './market';
 
-const { defaultMargin } = ITEMS.gram;
-const gramSell = (market) => derivePrice('gram', market, defaultMargin).sell;
+const pricing = { rows: ROWS, margins: DEFAULT_MARGINS };
+const gramSell = (market) => derivePrice(ROW.gram, market, DEFAULT_MARGINS.gram).sell;
 
 test('the market opens just under the alarm line', () => {
   expect(gramSell(OPENING)).toBeGreaterThan(ALARM_LINE * 0.99);
@@ -19,7 +19,7 @@ test('whatever the dice and however close the line, ticks stay near their centre
       const centre = { ...OPENING, xauUsd };
       let [market, thrown] = [centre, 0];
       for (let tick = 0; tick < 40; tick++) {
-        market = nextTick(market, centre, defaultMargin, () => throws[thrown++ % throws.length]);
+        market = nextTick(market, centre, pricing, () => throws[thrown++ % throws.length]);
         expect(gramSell(market) > ALARM_LINE).toBe(gramSell(centre) > ALARM_LINE);
         for (const series of SERIES)
           expect(Math.abs(market[series] / centre[series] - 1)).toBeLessThan(0.004);

@@ -5,10 +5,10 @@ import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
 import { buyBackAbovePrice } from '@gold-shop/core/catalogue/productPrice';
 import { stockLevel } from '@gold-shop/core/catalogue/sizes';
 import { DAY_MS } from '@gold-shop/core/common/istanbul';
-import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { shopChangeSchema } from '@gold-shop/core/shop/schemas';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { ITEM_IDS } from '../../../core/test/rows';
 import { clientFor, freePort, ok } from '../../test/client';
 import { asBuyer, lineOf } from '../../test/ordering';
 import { openPage, pay, submit } from '../../test/payer';
@@ -34,7 +34,7 @@ async function signIn(email) {
   return clientFor(demo.url, token);
 }
 
-// One demo serves the whole file, since its first start draws every picture.
+// One demo serves the whole file, since seeding it is slow.
 beforeAll(async () => {
   clock.set('2026-03-10T09:00:00Z');
   dataDir = await mkdtemp(join(tmpdir(), 'gold-shop-demo-'));

@@ -56,8 +56,11 @@ export function createPublisher(publicUrl: string, publishKey: string): Publishe
     });
     if (response.status === 401) throw new StartupError(`PUBLISH_KEY is not the key of ${publicUrl}.`);
     if (response.ok) {
-      const { silverRefused } = (await response.json()) as PublishReply;
-      return { outcome: 'published', silverRefused: silverRefused?.map(describeConcern).join('; ') };
+      const { silverRefused, rows } = (await response.json()) as PublishReply;
+      return {
+        outcome: 'published',
+        silverRefused: silverRefused?.map((concern) => describeConcern(concern, rows)).join('; '),
+      };
     }
     const { message, fields } = (await response.json()) as ErrorReply;
     if (!fields?.every(({ field }) => field === 'references.xagUsd') || references.xagUsd === undefined) {

@@ -1,15 +1,15 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { istanbulDay } from '@gold-shop/core/common/istanbul';
-import { currenciesOf, ITEM_IDS } from '@gold-shop/core/prices/items';
+import { currenciesOf } from '@gold-shop/core/prices/items';
 import { derivePrice, seriesUsedBy, type ReferenceValues, type Series } from '@gold-shop/core/prices/pricing';
 import { figuresIn } from '@gold-shop/core/prices/publishConcerns';
-import type { Pricing, SeriesPoint } from '@gold-shop/core/prices/publishSchemas';
+import type { SeriesPoint } from '@gold-shop/core/prices/publishSchemas';
 import { gte, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Queryable } from '../db/database';
 import { takeLock } from '../db/locks';
 import { referenceHistory, type priceHistory } from '../db/schema/prices';
-import { readPricing } from '../prices/pricingQueries';
+import { readPricing, type StoredPricing } from '../prices/pricingQueries';
 import { firstDayOf } from './closes';
 
 type Close = Omit<typeof priceHistory.$inferSelect, 'origin'>;
@@ -33,16 +33,20 @@ function closesOn(
   date: string,
   references: ReferenceValues,
   series: Series,
-  margins: Pricing['margins'],
+  { rows, margins }: StoredPricing,
 ): Close[] {
-  return ITEM_IDS.filter((itemId) => seriesUsedBy(itemId).includes(series)).flatMap((itemId) =>
-    currenciesOf(itemId).flatMap((currency) => {
-      // USD/TRY cancels out of the ounce's dollar quote, so that chart needs XAU/USD alone.
-      const known = currency === 'USD' ? { ...references, usdTry: 1 } : references;
-      const quote = figuresIn(derivePrice(itemId, known, margins[itemId]) ?? undefined, currency);
-      return quote && quote.buy > 0 ? { itemId, currency, date, buy: quote.buy, sell: quote.sell } : [];
-    }),
-  );
+  return rows
+    .filter(({ id }) => seriesUsedBy(id).includes(series))
+    .flatMap((row) =>
+      currenciesOf(row.id).flatMap((currency) => {
+        // USD/TRY cancels out of the ounce's dollar quote, so that chart needs XAU/USD alone.
+        const known = currency === 'USD' ? { ...references, usdTry: 1 } : references;
+        const quote = figuresIn(derivePrice(row, known, margins[row.id]) ?? undefined, currency);
+        return quote && quote.buy > 0
+          ? { itemId: row.id, currency, date, buy: quote.buy, sell: quote.sell }
+          : [];
+      }),
+    );
 }
 
 function saveReferences(tx: Queryable, series: Series, points: SeriesPoint[]): Promise<unknown> {
@@ -87,11 +91,11 @@ export async function importSeries(
       const references = days.get(row.date);
       if (references) references[row.series] = row.value;
     }
-    const { margins } = await readPricing(tx, settings);
+    const pricing = await readPricing(tx, settings);
     await inBatches([...days], DAYS_PER_STATEMENT, (batch) =>
       saveCloses(
         tx,
-        batch.flatMap(([date, references]) => closesOn(date, references, series, margins)),
+        batch.flatMap(([date, references]) => closesOn(date, references, series, pricing)),
       ),
     );
     tx.announce('history');

@@ -1,6 +1,6 @@
 import { listOf } from '@gold-shop/core/common/fields';
 import { istanbulDay } from '@gold-shop/core/common/istanbul';
-import { currenciesOf, ITEM_IDS } from '@gold-shop/core/prices/items';
+import { currenciesOf } from '@gold-shop/core/prices/items';
 import {
   HISTORY_FILE_MAX_BYTES,
   historyImportQuerySchema,
@@ -24,16 +24,14 @@ export async function registerHistory(app: Api, services: Services): Promise<voi
       config: { access: 'public' },
       schema: {
         summary: "An item's daily closes, oldest first",
-        params: z.object({ id: z.string().describe(ITEM_IDS.join(', ')) }),
+        params: z.object({ id: z.string().describe("A board row's id, such as `gram`") }),
         querystring: historyQuerySchema,
         response: { 200: listOf(dailyCloseSchema) },
       },
     },
     async ({ params, query: { currency, range } }) => {
-      const itemId = found(
-        ITEM_IDS.find((id) => id === params.id),
-        'price item',
-      );
+      const { rows } = await services.board.get();
+      const itemId = found(rows.find(({ id }) => id === params.id)?.id, 'price item');
       if (!currenciesOf(itemId).includes(currency)) {
         throw invalidInput({ field: 'currency', problem: 'currency_not_quoted' });
       }

@@ -1,6 +1,6 @@
 import { percentChange } from '@gold-shop/core/common/decimal';
 import { DAY_MS, istanbulDay, startOfIstanbulDay } from '@gold-shop/core/common/istanbul';
-import { ITEM_IDS, ITEMS, type Currency, type ItemId } from '@gold-shop/core/prices/items';
+import type { BoardRow, Currency, ItemId } from '@gold-shop/core/prices/items';
 import { noticeText } from '@gold-shop/core/prices/notice';
 import { inForeignCurrency } from '@gold-shop/core/prices/pricing';
 import type { PriceBoard, PriceFigures, PriceItem } from '@gold-shop/core/prices/schemas';
@@ -8,10 +8,11 @@ import type { ShopInfo } from '@gold-shop/core/shop/schemas';
 import type { Context } from '../context';
 import { prices } from '../db/schema/prices';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
+import { readBoardRows } from './pricingQueries';
 
-export type PriceRow = typeof prices.$inferSelect;
+export type StoredPrice = typeof prices.$inferSelect;
 
-function figuresOn(today: string, row: PriceRow): PriceFigures {
+function figuresOn(today: string, row: StoredPrice): PriceFigures {
   // Past midnight with no publish yet, the last sell is the previous close.
   const { prevClose, dayLow, dayHigh } =
     row.day >= today ? row : { prevClose: row.sell, dayLow: null, dayHigh: null };
@@ -25,19 +26,14 @@ function figuresOn(today: string, row: PriceRow): PriceFigures {
   };
 }
 
-export function toItems(rows: PriceRow[], today: string): PriceItem[] {
-  const rowOf = (id: ItemId, currency: Currency): PriceRow | undefined =>
-    rows.find((row) => row.itemId === id && row.currency === currency);
-  return ITEM_IDS.flatMap((id) => {
-    const [lira, dollar] = [rowOf(id, 'TRY'), rowOf(id, 'USD')];
+export function toItems(rows: BoardRow[], stored: StoredPrice[], today: string): PriceItem[] {
+  const priceOf = (id: ItemId, currency: Currency): StoredPrice | undefined =>
+    stored.find((price) => price.itemId === id && price.currency === currency);
+  return rows.flatMap((row) => {
+    const [lira, dollar] = [priceOf(row.id, 'TRY'), priceOf(row.id, 'USD')];
     if (!lira) return [];
-    const { name, group, unitGrams, purityMilli } = ITEMS[id];
     return {
-      id,
-      name: name.tr,
-      group,
-      unitGrams,
-      purityMilli,
+      ...row,
       ...figuresOn(today, lira),
       updatedAt: lira.updatedAt.toISOString(),
       source: lira.source,
@@ -50,17 +46,19 @@ export function itemOn(board: Pick<PriceBoard, 'items'>, id: ItemId): PriceItem 
   return board.items.find((item) => item.id === id);
 }
 
-/** The reply of GET /prices, rebuilt after a publish, a store edit or Istanbul's midnight. */
+/** The reply of GET /prices, rebuilt after a publish, an edit of the shop's details or Istanbul's midnight. */
 export function watchPriceBoard(ctx: Context, shopInfo: Snapshot<ShopInfo>): Snapshot<PriceBoard> {
   let dayStartMs = 0;
   const snapshot = createSnapshot<PriceBoard>(async () => {
-    const items = toItems(await ctx.db.select().from(prices), istanbulDay(ctx.now()));
+    const { rows } = await readBoardRows(ctx.db);
+    const items = toItems(rows, await ctx.db.select().from(prices), istanbulDay(ctx.now()));
     const { name, disclaimer, disclaimerEn } = await shopInfo.get();
     const gramIn = (id: ItemId): number | null => {
       const [gram, currency] = [itemOn({ items }, 'gram'), itemOn({ items }, id)];
       return gram && currency ? inForeignCurrency(gram.sell, currency.sell) : null;
     };
     return {
+      rows,
       items,
       gramUsd: gramIn('usd'),
       gramEur: gramIn('eur'),

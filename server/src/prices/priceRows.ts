@@ -4,10 +4,10 @@ import type { PlannedPrice } from '@gold-shop/core/prices/publishPlan';
 import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { priceHistory, prices } from '../db/schema/prices';
-import type { PriceRow } from './board';
+import type { StoredPrice } from './board';
 
-type NewPrice = Omit<PriceRow, keyof DayFigures>;
-type DayFigures = Pick<PriceRow, 'day' | 'prevClose' | 'dayLow' | 'dayHigh'>;
+type NewPrice = Omit<StoredPrice, keyof DayFigures>;
+type DayFigures = Pick<StoredPrice, 'day' | 'prevClose' | 'dayLow' | 'dayHigh'>;
 
 function pricesOf(price: PlannedPrice): NewPrice[] {
   const { id: itemId, source, updatedAt } = price;
@@ -18,7 +18,7 @@ function pricesOf(price: PlannedPrice): NewPrice[] {
   });
 }
 
-function isUnchanged(row: PriceRow, quote: NewPrice): boolean {
+function isUnchanged(row: StoredPrice, quote: NewPrice): boolean {
   return (
     row.buy === quote.buy &&
     row.sell === quote.sell &&
@@ -51,7 +51,7 @@ async function lastPublishedClose(
 
 async function dayFigures(
   tx: Queryable,
-  row: PriceRow | undefined,
+  row: StoredPrice | undefined,
   quote: NewPrice,
   today: string,
 ): Promise<DayFigures> {
@@ -68,14 +68,14 @@ async function dayFigures(
 /** Writes the quotes that changed or were renewed, each also as its day's close. The rest gain no history. */
 export async function savePrices(
   tx: Queryable,
-  rows: readonly PriceRow[],
+  rows: readonly StoredPrice[],
   planned: readonly PlannedPrice[],
   today: string,
 ): Promise<void> {
   const withdrawn = rows.map((row) => row.itemId).filter((id) => !planned.some((price) => price.id === id));
   if (withdrawn.length > 0) await tx.delete(prices).where(inArray(prices.itemId, withdrawn));
 
-  const changed: PriceRow[] = [];
+  const changed: StoredPrice[] = [];
   for (const quote of planned.flatMap(pricesOf)) {
     const row = rows.find(({ itemId, currency }) => itemId === quote.itemId && currency === quote.currency);
     if (!row || !isUnchanged(row, quote))

@@ -1,20 +1,32 @@
-import { DEFAULT_MARGINS } from '@gold-shop/core/prices/pricing';
 import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
 import { desc, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { users } from '../db/schema/accounts';
-import { pricingInputs, publishes } from '../db/schema/prices';
+import { boardRows, pricingInputs, publishes } from '../db/schema/prices';
 import type { Settings } from '../settings';
 
 export type StoredPricing = Omit<Pricing, 'lastPublish'>;
 
+/** The board's rows in order, and their default margins. */
+export async function readBoardRows(db: Queryable): Promise<Pick<Pricing, 'rows' | 'margins'>> {
+  const stored = await db.select().from(boardRows).orderBy(boardRows.position, boardRows.id);
+  const margins: Pricing['margins'] = {};
+  const rows = stored.map(({ defaultMargin, ...row }) => {
+    margins[row.id] = defaultMargin;
+    return row;
+  });
+  return { rows, margins };
+}
+
 export async function readPricing(db: Queryable, { maxMovePct }: Settings): Promise<StoredPricing> {
-  const [row] = await db.select().from(pricingInputs);
+  const [stored] = await db.select().from(pricingInputs);
+  const { rows, margins } = await readBoardRows(db);
   return {
-    references: row?.references ?? {},
-    margins: { ...DEFAULT_MARGINS, ...row?.margins },
-    overrides: row?.overrides ?? {},
-    feedRefusal: row?.feedRefusal ?? null,
+    rows,
+    references: stored?.references ?? {},
+    margins: { ...margins, ...stored?.margins },
+    overrides: stored?.overrides ?? {},
+    feedRefusal: stored?.feedRefusal ?? null,
     maxMovePct,
   };
 }

@@ -1,6 +1,6 @@
-import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
+import { ITEM_IDS } from '../../../core/test/rows';
 import { ok } from '../../test/client';
 import { test } from '../../test/fixtures';
 import { REFERENCES, STAFF_EMAIL } from '../../test/shop';

@@ -1,5 +1,6 @@
 import { istanbulDay } from '@gold-shop/core/common/istanbul';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
+import type { BoardRow } from '@gold-shop/core/prices/items';
 import { describeConcern, isCoveredBy } from '@gold-shop/core/prices/publishConcerns';
 import { planFeedTick, planPublish, type PublishPlan } from '@gold-shop/core/prices/publishPlan';
 import type { Concern, PublishReply, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
@@ -24,9 +25,12 @@ interface PublishResult {
 const MAX_CONCERNS_WORDED = 3;
 const MAX_FIELD_NAME_LENGTH = 60;
 
-function inWords(concerns: Concern[]): string {
+function inWords(concerns: Concern[], rows: BoardRow[]): string {
   const more = concerns.length - MAX_CONCERNS_WORDED;
-  const worded = concerns.slice(0, MAX_CONCERNS_WORDED).map(describeConcern).join('; ');
+  const worded = concerns
+    .slice(0, MAX_CONCERNS_WORDED)
+    .map((concern) => describeConcern(concern, rows))
+    .join('; ');
   return more > 0 ? `${worded}; and ${more} more.` : `${worded}.`;
 }
 
@@ -40,18 +44,23 @@ function checkAuthority({ references, ...rest }: PublishRequest, author: Author)
 }
 
 function refusalOf(
-  { problems, concerns }: PublishPlan,
+  { problems, concerns, pricing }: PublishPlan,
   { confirm, confirmedConcerns = [] }: PublishRequest,
 ): Refusal | undefined {
   if (problems.length > 0) return invalidInput(...problems);
   if (confirm || concerns.every((concern) => isCoveredBy(confirmedConcerns, concern))) return undefined;
-  return new Refusal('confirmation_needed', `A person must confirm this. ${inWords(concerns)}`, { concerns });
+  return new Refusal(
+    'confirmation_needed',
+    `A person must confirm this. ${inWords(concerns, pricing.rows)}`,
+    { concerns },
+  );
 }
 
 function feedRefusalOf(
   { refusal, silverRefused }: PublishResult,
   references: PublishRequest['references'],
   now: Date,
+  rows: BoardRow[] = [],
 ): StoredPricing['feedRefusal'] {
   const tick = { at: now.toISOString(), references };
   if (refusal) {
@@ -60,7 +69,13 @@ function feedRefusalOf(
     return { ...tick, silverOnly, concerns, fields, message: refusal.message };
   }
   if (!silverRefused) return null;
-  return { ...tick, silverOnly: true, concerns: silverRefused, fields: [], message: inWords(silverRefused) };
+  return {
+    ...tick,
+    silverOnly: true,
+    concerns: silverRefused,
+    fields: [],
+    message: inWords(silverRefused, rows),
+  };
 }
 
 /** New references settle a refusal, but gold going on alone says nothing about silver just refused. */
@@ -85,8 +100,8 @@ async function publishInTurn(
   const at = now();
   const today = istanbulDay(at);
   const pricing = await readPricing(tx, settings);
-  const rows = await tx.select().from(prices);
-  const current = toItems(rows, today);
+  const stored = await tx.select().from(prices);
+  const current = toItems(pricing.rows, stored, today);
 
   const byFeed = author === 'feed';
   const plan: ReturnType<typeof planFeedTick> =
@@ -94,7 +109,8 @@ async function publishInTurn(
       ? planFeedTick(pricing, current, request.references, at.getTime())
       : planPublish(pricing, current, request, at.getTime());
   const outcome = { refusal: refusalOf(plan, request), silverRefused: plan.silverRefused };
-  const feedRefusal = feedRefusalOf(outcome, request.references, at) ?? unsettled(pricing, request, at);
+  const feedRefusal =
+    feedRefusalOf(outcome, request.references, at, pricing.rows) ?? unsettled(pricing, request, at);
   if (outcome.refusal) {
     if (byFeed) await savePricing(tx, { feedRefusal });
     return outcome;
@@ -102,7 +118,7 @@ async function publishInTurn(
 
   const { references, margins, overrides } = plan.pricing;
   await savePricing(tx, { references, margins, overrides, feedRefusal });
-  await savePrices(tx, rows, plan.prices, today);
+  await savePrices(tx, stored, plan.prices, today);
   await tx.insert(publishes).values({ at, byFeed, userId: byFeed ? null : author.id, request });
   await fireAlarms(tx, plan.moves, at);
   tx.announce('prices');

@@ -100,6 +100,7 @@ export const publish = {
     unpublished: ['Henüz yayımlanmadı', 'Not published yet'],
     withdrawn: ['Yayından kalkacak', 'Will leave the board'],
     tags: {
+      hidden: ['Gizli', 'Hidden'],
       manual: ['Manuel', 'Manual'],
       ageing: ['Teyit gerek', 'Drifted'],
       late: ['Gecikmeli', 'Delayed'],

@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { useRowNames } from '../../store/priceHooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { useWatchedPrice } from './useWatchedPrice';
 import { priceNowText, standingText, watchedText } from './wording';
@@ -24,11 +25,12 @@ interface AlarmCardProps {
 
 export function AlarmCard({ alarm, error, onOpen, onSwitch }: AlarmCardProps): ReactElement {
   const words = useWords();
+  const nameOf = useRowNames();
   const { t, format } = words;
   const price = useWatchedPrice(alarm);
   const { active, direction, lastFiredAt, lastFiredPrice } = alarm;
   const money = (value: number): string => format.price(value, alarm.itemId, alarm.currency);
-  const watched = watchedText(words, alarm);
+  const watched = watchedText(words, alarm, nameOf(alarm.itemId));
   const threshold = t(`alarms.threshold.${direction}`, { target: money(alarm.target) });
   const way = direction === 'above' ? 'up' : 'down';
 

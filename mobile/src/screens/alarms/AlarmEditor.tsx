@@ -18,6 +18,7 @@ import { useWords } from '../../i18n/useWords';
 import { askPermissionOnce } from '../../push/permission';
 import type { RouteProps } from '../../routes';
 import { useAppDispatch } from '../../store/hooks';
+import { useRowNames } from '../../store/priceHooks';
 import { refreshPrices } from '../../store/prices';
 import { LivePrice } from './LivePrice';
 import { RefusalBanner } from './RefusalBanner';
@@ -29,6 +30,7 @@ import { sentenceText } from './wording';
 
 export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existing?: Alarm }): ReactElement {
   const words = useWords();
+  const nameOf = useRowNames();
   const { t } = words;
   const navigation = useNavigation<RouteProps<'AlarmEdit'>['navigation']>();
   const dispatch = useAppDispatch();
@@ -75,7 +77,7 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
   const askAndDelete = async (alarm: Alarm): Promise<void> => {
     const agreed = await confirm({
       title: t('alarms.edit.deleteQuestion'),
-      body: sentenceText(words, alarm),
+      body: sentenceText(words, alarm, nameOf(alarm.itemId)),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
@@ -116,7 +118,7 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
         <WatchedFields {...alarmForm} />
         <TargetFields {...alarmForm} />
         <Panel>
-          {complete && <Txt variant="strong">{sentenceText(words, complete)}</Txt>}
+          {complete && <Txt variant="strong">{sentenceText(words, complete, nameOf(complete.itemId))}</Txt>}
           <Txt variant="note" tone="secondary">
             {t('alarms.edit.firesOnce')}
           </Txt>

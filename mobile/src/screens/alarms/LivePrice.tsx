@@ -4,7 +4,7 @@ import { FittedFigure } from '../../components/ui/FittedFigure';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import { usePrice } from '../../store/priceHooks';
+import { usePrice, useRowNames } from '../../store/priceHooks';
 import { useLayout } from '../../theme/layout';
 import { useWatchedPrice, type Watched } from './useWatchedPrice';
 import { watchedText } from './wording';
@@ -12,6 +12,7 @@ import { watchedText } from './wording';
 /** The editor's big figure. */
 export function LivePrice({ watched }: { watched: Watched }): ReactElement {
   const words = useWords();
+  const nameOf = useRowNames();
   const { t, format } = words;
   const { contentWidth } = useLayout();
   const item = usePrice(watched.itemId);
@@ -21,7 +22,7 @@ export function LivePrice({ watched }: { watched: Watched }): ReactElement {
     <Column accessible>
       <FittedFigure text={format.price(price, watched.itemId, watched.currency)} room={contentWidth} />
       <Txt variant="note" tone="secondary">
-        {`${watchedText(words, watched)} · ${format.moment(item.updatedAt, serverNow())}`}
+        {`${watchedText(words, watched, nameOf(watched.itemId))} · ${format.moment(item.updatedAt, serverNow())}`}
       </Txt>
     </Column>
   );

@@ -1,15 +1,16 @@
-import { currenciesOf, ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { currenciesOf, SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Segments, Tile } from '../../components/ui/Choices';
 import { SelectField } from '../../components/ui/SelectField';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { useRowOptions } from '../../store/priceHooks';
 import type { AlarmForm } from './useAlarmForm';
 
 /** Which price the alarm watches: item, side and, for the ounce, currency. */
 export function WatchedFields({ draft, change, watchInstead }: AlarmForm): ReactElement {
-  const { t, language } = useWords();
+  const { t } = useWords();
   const currencies = currenciesOf(draft.itemId);
   const chooseItem = (itemId: ItemId): void => {
     if (itemId !== draft.itemId) watchInstead(itemId, currenciesOf(itemId)[0]);
@@ -19,7 +20,7 @@ export function WatchedFields({ draft, change, watchInstead }: AlarmForm): React
     <Column>
       <SelectField
         label={t('alarms.edit.item')}
-        options={ITEM_IDS.map((id) => ({ value: id, label: ITEMS[id].name[language] }))}
+        options={useRowOptions(draft.itemId)}
         value={draft.itemId}
         onChange={chooseItem}
       />

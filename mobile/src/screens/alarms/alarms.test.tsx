@@ -1,8 +1,8 @@
-import { ITEM_IDS } from '@gold-shop/core/prices/items';
 import { BUILT_IN_NOTICE } from '@gold-shop/core/prices/notice';
 import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
+import { ITEM_IDS } from '../../../../core/test/rows';
 import { ABOVE_3000, shopWithAlarms } from '../../../test/alarms';
 import { gone, launchApp, press, type } from '../../../test/app';
 import { system } from '../../../test/notifications';

@@ -1,16 +1,15 @@
 import { distanceToTarget, isPastTarget } from '@gold-shop/core/alarms/alarmRules';
 import type { AlarmCondition } from '@gold-shop/core/alarms/schemas';
-import { ITEMS } from '@gold-shop/core/prices/items';
 import type { Words } from '../../i18n/useWords';
 import type { Watched } from './useWatchedPrice';
 
-export function watchedText({ t, language }: Words, { itemId, side }: Watched): string {
-  return `${ITEMS[itemId].name[language]} · ${t(`common.sides.${side}`)}`;
+export function watchedText({ t }: Words, { side }: Watched, name: string): string {
+  return `${name} · ${t(`common.sides.${side}`)}`;
 }
 
-export function sentenceText({ t, format, language }: Words, alarm: AlarmCondition): string {
+export function sentenceText({ t, format }: Words, alarm: AlarmCondition, name: string): string {
   return t(`alarms.edit.sentence.${alarm.direction}`, {
-    subject: t(`alarms.edit.subjects.${alarm.side}`, { item: ITEMS[alarm.itemId].name[language] }),
+    subject: t(`alarms.edit.subjects.${alarm.side}`, { item: name }),
     target: format.price(alarm.target, alarm.itemId, alarm.currency),
   });
 }

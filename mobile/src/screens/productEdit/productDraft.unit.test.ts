@@ -1,12 +1,14 @@
 import { expect, test } from 'vitest';
+import { withFacts } from '../../../../core/test/rows';
 import { addSizes, BLANK_DRAFT, inputOf, priceDraft } from './productDraft';
 
 const size = (innerDiameterMm, stock = 1, grams = null) => ({ innerDiameterMm, stock, grams });
 const draft = (fields) => ({ ...BLANK_DRAFT, grams: 10, purityMilli: 1000, laborFeeTry: 500, ...fields });
-const board = (pureBuy) => [
-  { id: 'gram', buy: 2900, sell: 3000 },
-  { id: 'has', buy: pureBuy, sell: 3200 },
-];
+const board = (pureBuy) =>
+  [
+    { id: 'gram', buy: 2900, sell: 3000 },
+    { id: 'has', buy: pureBuy, sell: 3200 },
+  ].map(withFacts);
 
 test('added sizes fall into order, and one already listed keeps its stock', () => {
   expect(addSizes([size(60, 7)], [size(62), size(60), size(58)])).toEqual({

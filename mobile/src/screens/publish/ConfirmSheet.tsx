@@ -7,12 +7,13 @@ import { Sheet } from '../../components/ui/Sheet';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { useRows } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
 import { concernText, moveParts, type LargeMove } from './concernText';
 import type { Publisher } from './usePublisher';
 
 function MoveRow({ move }: { move: LargeMove }): ReactElement {
-  const { figure, from, to } = moveParts(useWords(), move);
+  const { figure, from, to } = moveParts(useWords(), move, useRows());
   return (
     <Column accessible style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}>
       <Row wrap justify="space-between">
@@ -37,6 +38,7 @@ export function ConfirmSheet({
   onCancel,
 }: NonNullable<Publisher['question']> & { maxMovePct: number }): ReactElement {
   const words = useWords();
+  const rows = useRows();
   const { t, format } = words;
   const moves = concerns.filter((concern) => concern.kind === 'large_move');
   return (
@@ -45,7 +47,7 @@ export function ConfirmSheet({
       {concerns
         .filter(({ kind }) => kind !== 'large_move')
         .map((concern) => (
-          <Banner key={concern.kind} mood="down" message={concernText(words, concern)} />
+          <Banner key={concern.kind} mood="down" message={concernText(words, concern, rows)} />
         ))}
       {moves.length > 0 && (
         <>

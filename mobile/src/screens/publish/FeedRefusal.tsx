@@ -1,5 +1,6 @@
 import { isProblem } from '@gold-shop/core/common/problems';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
+import type { BoardRow } from '@gold-shop/core/prices/items';
 import { SERIES } from '@gold-shop/core/prices/pricing';
 import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
 import type { ReactElement } from 'react';
@@ -19,7 +20,7 @@ type Refusal = NonNullable<Pricing['feedRefusal']>;
 
 const MAX_REASONS = 2;
 
-function reasonsFor(words: Words, { concerns, fields }: Refusal): string[] {
+function reasonsFor(words: Words, { concerns, fields }: Refusal, rows: BoardRow[]): string[] {
   const { t } = words;
   const fieldReasons = fields.map(({ field, problem, limit }) => {
     const key = field.replace('references.', '');
@@ -28,7 +29,7 @@ function reasonsFor(words: Words, { concerns, fields }: Refusal): string[] {
     const name = series ? t(`publish.series.${series}`) : key === 'asOf' ? t('publish.refusal.time') : key;
     return `${name}: ${problemText(words, { problem: isProblem(problem) ? problem : 'invalid', limit })}`;
   });
-  const reasons = [...fieldReasons, ...concerns.map((concern) => concernText(words, concern))];
+  const reasons = [...fieldReasons, ...concerns.map((concern) => concernText(words, concern, rows))];
   const more = reasons.length - MAX_REASONS;
   return more > 0 ? [...reasons.slice(0, MAX_REASONS), t('publish.refusal.more', { more })] : reasons;
 }
@@ -66,7 +67,7 @@ export function FeedRefusal({ refusal, form }: { refusal: Refusal; form: Publish
         </Column>
       </Row>
       <Column gap="xs">
-        {reasonsFor(words, refusal).map((reason, index) => (
+        {reasonsFor(words, refusal, form.pricing.rows).map((reason, index) => (
           <Txt key={index}>{reason}</Txt>
         ))}
       </Column>

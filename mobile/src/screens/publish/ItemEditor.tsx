@@ -1,9 +1,10 @@
-import { ITEMS, pricePlaces, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { pricePlaces, SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { useRowNames } from '../../store/priceHooks';
 import { usePalette } from '../../theme/PaletteContext';
 import { FollowingField } from './FollowingField';
 import { ROW_PADDING } from './PreviewRow';
@@ -11,12 +12,13 @@ import type { PublishForm } from './usePublishForm';
 
 /** One item's margins and manual price, under its row of the preview. */
 export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): ReactElement {
-  const { t, language } = useWords();
+  const { t } = useWords();
+  const nameOf = useRowNames();
   const { margin, override } = form.draft.items[id] ?? {};
   const plannedOverride = form.plan.pricing.overrides[id];
   const labelled = (label: string): { label: string; spokenLabel: string } => ({
     label,
-    spokenLabel: `${label}, ${ITEMS[id].name[language]}`,
+    spokenLabel: `${label}, ${nameOf(id)}`,
   });
 
   return (
@@ -30,7 +32,7 @@ export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): Rea
             places={4}
             suffix="%"
             typed={margin?.[side]}
-            follows={form.pricing.margins[id][`${side}Pct`]}
+            follows={form.pricing.margins[id]?.[`${side}Pct`]}
             onChange={(value) => form.editItem(id, { margin: { ...margin, [side]: value } })}
             error={form.errorAt(`margins.${id}.${side}Pct`)}
           />

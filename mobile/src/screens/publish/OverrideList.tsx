@@ -1,4 +1,4 @@
-import { ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { rowName, SIDES, type BoardRow, type ItemId } from '@gold-shop/core/prices/items';
 import { derivePrice, type BuySell } from '@gold-shop/core/prices/pricing';
 import { referenceValuesOf } from '@gold-shop/core/prices/publishPlan';
 import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
@@ -41,18 +41,19 @@ function Fact({ label, value }: { label: string; value: string }): ReactElement 
 }
 
 function OverrideEntry({
-  id,
+  row,
   override,
   form,
   publisher,
-}: ListProps & { id: ItemId; override: NonNullable<Pricing['overrides'][ItemId]> }): ReactElement {
+}: ListProps & { row: BoardRow; override: Pricing['overrides'][ItemId] }): ReactElement {
+  const { id } = row;
   const words = useWords();
   const { t, format, language } = words;
   const { toast } = usePrompts();
   const { buy, sell, setAt, driftPct, ageing } = override;
-  const name = ITEMS[id].name[language];
+  const name = rowName(row, language);
   const age = useServerClock((now) => ageText(words, now - Date.parse(setAt)));
-  const formula = derivePrice(id, referenceValuesOf(form.pricing.references), form.pricing.margins[id]);
+  const formula = derivePrice(row, referenceValuesOf(form.pricing.references), form.pricing.margins[id]);
   const pair = (price: BuySell): string => SIDES.map((side) => format.price(price[side], id)).join(' / ');
   const pending = form.request.overrides?.[id];
 
@@ -114,9 +115,9 @@ function OverrideEntry({
 /** The manual prices in force: how old each is, and how far the market has moved under it. */
 export function OverrideList(props: ListProps): ReactNode {
   const { t } = useWords();
-  const entries = ITEM_IDS.flatMap((id) => {
-    const override = props.form.pricing.overrides[id];
-    return override ? <OverrideEntry key={id} id={id} override={override} {...props} /> : [];
+  const entries = props.form.pricing.rows.flatMap((row) => {
+    const override = props.form.pricing.overrides[row.id];
+    return override ? <OverrideEntry key={row.id} row={row} override={override} {...props} /> : [];
   });
   if (entries.length === 0) return null;
   return (

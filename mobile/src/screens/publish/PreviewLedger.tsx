@@ -1,4 +1,4 @@
-import { ITEM_GROUPS, ITEM_IDS, ITEMS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { ITEM_GROUPS, SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { Ledger } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
@@ -15,7 +15,7 @@ interface PreviewLedgerProps {
   onOpen(items: ItemId[]): void;
 }
 
-/** The board as it would be published. A row opens on its margins and its manual price. */
+/** The board as it would be published, hidden rows too. A row opens on its margins and its manual price. */
 export function PreviewLedger({ form, openItems, onOpen }: PreviewLedgerProps): ReactElement {
   const { t } = useWords();
   const columnLabels = (
@@ -47,15 +47,17 @@ export function PreviewLedger({ form, openItems, onOpen }: PreviewLedgerProps): 
       {ITEM_GROUPS.map((group) => (
         <Section key={group} eyebrow={t(`common.groups.${group}`)} aside={columnLabels}>
           <Ledger>
-            {ITEM_IDS.filter((id) => ITEMS[id].group === group).map((id) => {
-              const open = openItems.includes(id);
-              return (
-                <Column key={id}>
-                  <PreviewRow id={id} form={form} open={open} onPress={() => onOpen(open ? [] : [id])} />
-                  {open && <ItemEditor id={id} form={form} />}
-                </Column>
-              );
-            })}
+            {form.pricing.rows
+              .filter((row) => row.group === group)
+              .map(({ id }) => {
+                const open = openItems.includes(id);
+                return (
+                  <Column key={id}>
+                    <PreviewRow id={id} form={form} open={open} onPress={() => onOpen(open ? [] : [id])} />
+                    {open && <ItemEditor id={id} form={form} />}
+                  </Column>
+                );
+              })}
           </Ledger>
         </Section>
       ))}

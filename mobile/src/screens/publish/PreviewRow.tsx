@@ -1,5 +1,5 @@
 import { percentChange } from '@gold-shop/core/common/decimal';
-import { ITEMS, pricePlaces, SIDES, type ItemId, type Side } from '@gold-shop/core/prices/items';
+import { pricePlaces, rowOf, SIDES, type ItemId, type Side } from '@gold-shop/core/prices/items';
 import type { PlannedPrice } from '@gold-shop/core/prices/publishPlan';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { spokenAs } from '../../platform/spokenAs';
+import { useRowNames } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
 import type { PublishForm } from './usePublishForm';
 
@@ -18,6 +19,7 @@ export const FIGURE_WIDTH = 80;
 export const ROW_PADDING = 14;
 
 const TAG_MOODS = {
+  hidden: 'link',
   manual: 'link',
   ageing: 'caution',
   late: 'caution',
@@ -63,10 +65,12 @@ interface PreviewRowProps {
 }
 
 export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactElement {
-  const { t, format, language } = useWords();
+  const { t, format } = useWords();
+  const nameOf = useRowNames();
   const { plan } = form;
   const [before, after] = [form.prices, plan.prices].map((prices) => prices.find((price) => price.id === id));
   const applies: Record<keyof typeof TAG_MOODS, unknown> = {
+    hidden: !rowOf(plan.pricing.rows, id).visible,
     manual: after?.source === 'manual',
     ageing: plan.pricing.overrides[id]?.ageing,
     late: useAge(after?.updatedAt).late,
@@ -77,7 +81,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
 
   const showsMargins = after?.source === 'derived' && !plan.moves.some(({ itemId }) => itemId === id);
 
-  const name = ITEMS[id].name[language];
+  const name = nameOf(id);
   const absence = t(before ? 'publish.preview.withdrawn' : 'publish.preview.unpublished');
   const spokenSide = (price: PlannedPrice, side: Side): string => {
     const [from, to] = [before, price].map((figures) => figures && format.price(figures[side], id));
@@ -120,7 +124,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
                 side={side}
                 before={before}
                 after={after}
-                marginPct={showsMargins ? plan.pricing.margins[id][`${side}Pct`] : undefined}
+                marginPct={showsMargins ? plan.pricing.margins[id]?.[`${side}Pct`] : undefined}
               />
             ))}
           </Row>

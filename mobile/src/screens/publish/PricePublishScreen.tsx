@@ -1,4 +1,4 @@
-import { ITEM_IDS, type ItemId } from '@gold-shop/core/prices/items';
+import type { ItemId } from '@gold-shop/core/prices/items';
 import { useState, type ReactElement } from 'react';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { FailureBanner, Loaded } from '../../components/Loaded';
@@ -38,7 +38,7 @@ function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
   const publish = (): void => {
     if (form.problems.length > 0) {
       form.markAttempted();
-      return setOpenItems(ITEM_IDS.filter(form.hasProblemIn));
+      return setOpenItems(live.pricing.rows.map(({ id }) => id).filter(form.hasProblemIn));
     }
     publisher.send({
       source: 'form',

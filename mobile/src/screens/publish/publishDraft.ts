@@ -1,7 +1,7 @@
 import { difference } from '@gold-shop/core/common/decimal';
 import { problemOf, type FieldProblem } from '@gold-shop/core/common/problems';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
-import { ITEM_IDS, type ItemId, type Side } from '@gold-shop/core/prices/items';
+import type { ItemId, Side } from '@gold-shop/core/prices/items';
 import { derivePrice, SERIES, type BuySell, type Series } from '@gold-shop/core/prices/pricing';
 import { referenceValuesOf, timeOfReference, type PricingInputs } from '@gold-shop/core/prices/publishPlan';
 import {
@@ -21,7 +21,7 @@ export interface ItemDraft {
   override?: Typed<Side>;
 }
 
-/** Only what a person has typed on Price Publish. Everything else follows the desk. */
+/** Only what a person has typed on Price Publish. Everything else follows the live pricing. */
 export interface PublishDraft {
   references: Typed<Series>;
   items: Partial<Record<ItemId, ItemDraft>>;
@@ -108,9 +108,11 @@ export function readDraft(pricing: PricingInputs, draft: PublishDraft, nowMs: nu
   const values = referenceValuesOf(pricing.references);
   for (const series of SERIES) values[series] = request.references?.[series] ?? values[series];
 
-  for (const id of ITEM_IDS) {
+  for (const row of pricing.rows) {
+    const { id } = row;
     const { margin: typedMargin = {}, override: typed = {} } = draft.items[id] ?? {};
     const held = pricing.margins[id];
+    if (!held) continue;
     const { buy: buyPct = held.buyPct, sell: sellPct = held.sellPct } = typedMargin;
     if (buyPct !== held.buyPct || sellPct !== held.sellPct) {
       const margin = checked(marginSchema, { buyPct, sellPct }, `margins.${id}`, problems);
@@ -118,7 +120,7 @@ export function readDraft(pricing: PricingInputs, draft: PublishDraft, nowMs: nu
     }
 
     if (typeof (typed.buy ?? typed.sell) === 'number') {
-      const base = derivePrice(id, values, request.margins?.[id] ?? held, pricing.overrides[id]);
+      const base = derivePrice(row, values, request.margins?.[id] ?? held, pricing.overrides[id]);
       const override = checked(overrideSchema, keepingSpread(typed, base), `overrides.${id}`, problems);
       if (override) request.overrides = { ...request.overrides, [id]: override };
     } else if (typed.buy === null && typed.sell === null && pricing.overrides[id]) {

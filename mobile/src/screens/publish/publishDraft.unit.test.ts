@@ -1,15 +1,15 @@
 import { difference } from '@gold-shop/core/common/decimal';
-import { ITEM_IDS, SIDES } from '@gold-shop/core/prices/items';
-import { DEFAULT_MARGINS } from '@gold-shop/core/prices/pricing';
+import { SIDES } from '@gold-shop/core/prices/items';
 import { planPublish, pricesAt } from '@gold-shop/core/prices/publishPlan';
 import { publishRequestSchema } from '@gold-shop/core/prices/publishSchemas';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { DEFAULT_MARGINS, ITEM_IDS, ROWS } from '../../../../core/test/rows';
 import { CLEARED_OVERRIDE, EMPTY_DRAFT, readDraft, reconfirmation } from './publishDraft';
 
 const GOLD = { xauUsd: 2600, usdTry: 35, eurTry: 36.5 };
 const MINUTE = 60_000;
-const NEW_SHOP = { references: {}, margins: DEFAULT_MARGINS, overrides: {}, maxMovePct: 5 };
+const NEW_SHOP = { references: {}, rows: ROWS, margins: DEFAULT_MARGINS, overrides: {}, maxMovePct: 5 };
 const after = (pricing, request, nowMs = 0) => planPublish(pricing, [], request, nowMs).pricing;
 const PRICING = after(NEW_SHOP, { references: { ...GOLD, xagUsd: 30 } });
 

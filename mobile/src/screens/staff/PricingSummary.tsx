@@ -1,21 +1,23 @@
 import { isDelayed } from '@gold-shop/core/prices/freshness';
-import { ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/prices/items';
+import { rowOf, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../api/serverClock';
 import type { LivePricing } from '../../components/pricing/usePricing';
 import { ValueRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
 import { useWords } from '../../i18n/useWords';
+import { useRowNames } from '../../store/priceHooks';
 
 /** Gram gold's price, and whatever on the board needs a person. */
 export function PricingSummary({ pricing, prices }: LivePricing): ReactElement {
-  const { t, format, language } = useWords();
+  const { t, format } = useWords();
+  const nameOf = useRowNames();
   const priceOf = (itemId: ItemId): LivePricing['prices'][number] | undefined =>
     prices.find(({ id }) => id === itemId);
   const namesWhere = (matches: (id: ItemId) => unknown): string => {
-    const ids = ITEM_IDS.filter(matches);
-    if (ids.length === ITEM_IDS.length) return t('publish.home.all');
-    return ids.map((id) => ITEMS[id].name[language]).join(', ');
+    const ids = pricing.rows.map(({ id }) => id).filter(matches);
+    if (ids.length === pricing.rows.length) return t('publish.home.all');
+    return ids.map(nameOf).join(', ');
   };
 
   const gram = priceOf('gram');
@@ -25,7 +27,7 @@ export function PricingSummary({ pricing, prices }: LivePricing): ReactElement {
       'late',
       useServerClock((now) => namesWhere((id) => isDelayed(priceOf(id)?.updatedAt ?? new Date(now), now))),
     ],
-    ['unpublished', namesWhere((id) => !priceOf(id))],
+    ['unpublished', namesWhere((id) => !priceOf(id) && rowOf(pricing.rows, id).visible)],
     [
       'feed',
       pricing.feedRefusal &&

@@ -10,6 +10,7 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { calcRowChanged, calcRowRemoved, type KeyedCalcRow } from '../../store/calculator';
 import { useAppDispatch } from '../../store/hooks';
+import { useRow } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
 import { liraText } from './figureTexts';
 import { ItemField, limitText, quantityField } from './ItemFields';
@@ -20,6 +21,7 @@ export function CalculatorRow({ row, position }: { row: KeyedCalcRow; position: 
   const { t } = words;
   const dispatch = useAppDispatch();
   const { id, itemId, qty } = row;
+  const boardRow = useRow(itemId);
   const amounts = rowAmounts(row, usePriceList());
   const inRow = (label: string): string => t('tools.calculator.inRow', { label, row: position });
 
@@ -35,11 +37,11 @@ export function CalculatorRow({ row, position }: { row: KeyedCalcRow; position: 
         </Column>
         <Column grow>
           <NumberField
-            {...quantityField(words, itemId)}
+            {...quantityField(words, boardRow)}
             spokenLabel={inRow(t('tools.quantity'))}
             value={qty}
             onChange={(next) => dispatch(calcRowChanged({ id, qty: next }))}
-            error={qty === null ? undefined : limitText(words, quantityProblem(itemId, qty))}
+            error={qty === null ? undefined : limitText(words, quantityProblem(boardRow, qty))}
           />
         </Column>
       </Row>

@@ -1,4 +1,4 @@
-import { ITEMS } from '@gold-shop/core/prices/items';
+import { rowName, type BoardRow } from '@gold-shop/core/prices/items';
 import { convert, type Conversion, type ConverterEntry } from '@gold-shop/core/tools/converter';
 import { LIRA_PLACES } from '@gold-shop/core/tools/quantities';
 import type { ReactElement } from 'react';
@@ -11,21 +11,22 @@ import { Ledger } from '../../components/ui/Panel';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords, type Words } from '../../i18n/useWords';
-import { usePrice } from '../../store/priceHooks';
+import { usePrice, useRow } from '../../store/priceHooks';
 import { liraText, quantityText } from './figureTexts';
 import { ItemField, limitText, quantityField } from './ItemFields';
 import { ToolBand } from './ToolBand';
 
 function bandTexts(
   words: Words,
-  { itemId, from, amount }: ConverterEntry,
+  row: BoardRow,
+  { from, amount }: ConverterEntry,
   result: Conversion | undefined,
 ): Record<'label' | 'figure' | 'note', string> {
   const { t, format, language } = words;
   const inLira = { label: t('tools.converter.inLira'), figure: liraText(words, result?.lira) };
   if (!result || amount === null) return { ...inLira, note: t('tools.converter.either') };
 
-  const [item, quantity] = [ITEMS[itemId].name[language], quantityText(words, itemId, result.qty)];
+  const [item, quantity] = [rowName(row, language), quantityText(words, row, result.qty)];
   if (from === 'quantity') return { ...inLira, note: t('tools.converter.atSell', { item, quantity }) };
   return {
     label: t('tools.converter.buys', { lira: format.money(amount) }),
@@ -44,9 +45,10 @@ export function Converter({ entry, onChange }: ConverterProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const { itemId } = entry;
+  const row = useRow(itemId);
   const sell = usePrice(itemId)?.sell;
-  const { result, problem } = convert(entry, sell);
-  const { note, ...figure } = bandTexts(words, entry, result);
+  const { result, problem } = convert(entry, row, sell);
+  const { note, ...figure } = bandTexts(words, row, entry, result);
 
   const linked = (
     from: ConverterEntry['from'],
@@ -72,7 +74,7 @@ export function Converter({ entry, onChange }: ConverterProps): ReactElement {
         <ItemField value={itemId} onChange={(next) => onChange({ ...entry, itemId: next })} />
         <Row gap="gutter" align="flex-start">
           <Column grow>
-            <NumberField {...quantityField(words, itemId)} {...linked('quantity', result?.qty)} />
+            <NumberField {...quantityField(words, row)} {...linked('quantity', result?.qty)} />
           </Column>
           <Column grow>
             <NumberField
@@ -88,7 +90,7 @@ export function Converter({ entry, onChange }: ConverterProps): ReactElement {
         <Ledger>
           <ValueRow
             label={t('tools.converter.unitPrice')}
-            note={quantityText(words, itemId, 1)}
+            note={quantityText(words, row, 1)}
             value={format.price(sell, itemId)}
           />
           {result && (

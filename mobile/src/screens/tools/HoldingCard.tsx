@@ -1,4 +1,4 @@
-import { ITEMS } from '@gold-shop/core/prices/items';
+import { rowName } from '@gold-shop/core/prices/items';
 import type { Holding } from '@gold-shop/core/tools/holding';
 import { valueHolding } from '@gold-shop/core/tools/portfolio';
 import { useNavigation } from '@react-navigation/native';
@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { useRow } from '../../store/priceHooks';
 import { gainTexts, liraText, quantityText, unitText } from './figureTexts';
 import { usePriceList, usePriceWarning } from './toolPrices';
 
@@ -28,6 +29,7 @@ export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
   const { t, format, language } = words;
   const navigation = useNavigation();
   const { id, itemId, qty, unitCost } = holding;
+  const row = useRow(itemId);
   const valuation = valueHolding(holding, usePriceList());
   const warning = usePriceWarning(itemId);
   const gain = valuation?.gain && gainTexts(words, valuation.gain);
@@ -39,8 +41,7 @@ export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
           <Column grow>
             <Line>
               <Txt variant="strong">
-                {ITEMS[itemId].name[language]}{' '}
-                <Txt tone="secondary">· {quantityText(words, itemId, qty)}</Txt>
+                {rowName(row, language)} <Txt tone="secondary">· {quantityText(words, row, qty)}</Txt>
               </Txt>
               <Txt variant="strong" style={AT_END}>
                 {liraText(words, valuation?.value)}
@@ -52,7 +53,7 @@ export function HoldingCard({ holding }: { holding: Holding }): ReactElement {
                   ? t('tools.portfolio.noCost')
                   : t('tools.portfolio.unitCost', {
                       cost: format.price(unitCost, itemId),
-                      unit: unitText(words, itemId),
+                      unit: unitText(words, row),
                     })}
               </Txt>
               {gain && (

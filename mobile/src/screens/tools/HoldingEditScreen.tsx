@@ -1,5 +1,5 @@
-import { ITEMS, pricePlaces } from '@gold-shop/core/prices/items';
-import { holdingSchema, type Holding } from '@gold-shop/core/tools/holding';
+import { pricePlaces, rowName, rowOf } from '@gold-shop/core/prices/items';
+import { holdingSchemaFor, type Holding } from '@gold-shop/core/tools/holding';
 import { valueHolding } from '@gold-shop/core/tools/portfolio';
 import { unitOf } from '@gold-shop/core/tools/quantities';
 import { useState, type ReactElement } from 'react';
@@ -20,6 +20,7 @@ import { randomId } from '../../platform/randomId';
 import type { RouteProps } from '../../routes';
 import { useAppDispatch, useAppSelector, useRestored } from '../../store/hooks';
 import { holdingRemoved, holdingSaved } from '../../store/portfolio';
+import { useRows } from '../../store/priceHooks';
 import { quantityText } from './figureTexts';
 import { ItemField, quantityField } from './ItemFields';
 import { OnceRestored } from './OnceRestored';
@@ -36,6 +37,8 @@ function HoldingForm({ saved }: { saved?: Holding }): ReactElement {
   const dispatch = useAppDispatch();
   const { confirm } = usePrompts();
   const prices = usePriceList();
+  const rows = useRows();
+  const holdingSchema = holdingSchemaFor(rows);
   // One id for the form's life, so that a double tap on Save adds one holding.
   const [id] = useState(() => saved?.id ?? randomId());
   const { control, formState, handleSubmit } = useSchemaForm(holdingSchema, saved ?? BLANK);
@@ -53,11 +56,12 @@ function HoldingForm({ saved }: { saved?: Holding }): ReactElement {
     leave();
   });
   const remove = async (holding: Holding): Promise<void> => {
+    const row = rowOf(rows, holding.itemId);
     const agreed = await confirm({
       title: t('tools.holding.removeTitle'),
       body: t('tools.holding.removeBody', {
-        item: ITEMS[holding.itemId].name[language],
-        qty: quantityText(words, holding.itemId, holding.qty),
+        item: rowName(row, language),
+        qty: quantityText(words, row, holding.qty),
       }),
       confirmLabel: t('common.delete'),
       destructive: true,
@@ -80,11 +84,11 @@ function HoldingForm({ saved }: { saved?: Holding }): ReactElement {
       <FreshnessBanner />
       <Column gap="xs">
         <ItemField value={itemId} onChange={chooseItem} />
-        <FormNumber control={control} name="qty" {...quantityField(words, itemId)} />
+        <FormNumber control={control} name="qty" {...quantityField(words, rowOf(rows, itemId))} />
         <FormNumber
           control={control}
           name="unitCost"
-          label={t(`tools.holding.unitCost.${unitOf(itemId)}`)}
+          label={t(`tools.holding.unitCost.${unitOf(rowOf(rows, itemId))}`)}
           hint={t('tools.holding.costHint')}
           places={pricePlaces(itemId)}
           suffix="₺"

@@ -1,10 +1,11 @@
-import { ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/prices/items';
+import type { BoardRow, ItemId } from '@gold-shop/core/prices/items';
 import { quantityPlaces, type AmountProblem } from '@gold-shop/core/tools/quantities';
 import type { ReactElement } from 'react';
 import { problemText } from '../../components/failureText';
 import type { NumberFieldProps } from '../../components/ui/NumberField';
 import { SelectField } from '../../components/ui/SelectField';
 import { useWords, type Words } from '../../i18n/useWords';
+import { useRowOptions } from '../../store/priceHooks';
 import { unitText } from './figureTexts';
 import { usePriceWarning } from './toolPrices';
 
@@ -15,12 +16,12 @@ interface ItemFieldProps {
 }
 
 export function ItemField(props: ItemFieldProps): ReactElement {
-  const { t, language } = useWords();
+  const { t } = useWords();
   return (
     <SelectField
       {...props}
       label={t('tools.item')}
-      options={ITEM_IDS.map((value) => ({ value, label: ITEMS[value].name[language] }))}
+      options={useRowOptions(props.value)}
       hint={usePriceWarning(props.value)}
     />
   );
@@ -29,12 +30,12 @@ export function ItemField(props: ItemFieldProps): ReactElement {
 /** What makes a number field take a quantity of this item. */
 export function quantityField(
   words: Words,
-  itemId: ItemId,
+  row: BoardRow,
 ): Pick<NumberFieldProps, 'label' | 'places' | 'suffix'> {
   return {
     label: words.t('tools.quantity'),
-    places: quantityPlaces(itemId),
-    suffix: unitText(words, itemId),
+    places: quantityPlaces(row),
+    suffix: unitText(words, row),
   };
 }
 

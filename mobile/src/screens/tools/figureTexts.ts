@@ -1,4 +1,4 @@
-import type { ItemId } from '@gold-shop/core/prices/items';
+import type { BoardRow } from '@gold-shop/core/prices/items';
 import type { Gain } from '@gold-shop/core/tools/portfolio';
 import { unitOf } from '@gold-shop/core/tools/quantities';
 import type { Words } from '../../i18n/useWords';
@@ -9,12 +9,12 @@ export function liraText({ format }: Words, lira: number | undefined): string {
   return lira === undefined ? '—' : format.money(lira);
 }
 
-export function unitText({ t }: Words, itemId: ItemId): string {
-  return t(`tools.units.${unitOf(itemId)}`);
+export function unitText({ t }: Words, row: BoardRow): string {
+  return t(`tools.units.${unitOf(row)}`);
 }
 
-export function quantityText(words: Words, itemId: ItemId, qty: number): string {
-  return `${words.format.number(qty)} ${unitText(words, itemId)}`;
+export function quantityText(words: Words, row: BoardRow, qty: number): string {
+  return `${words.format.number(qty)} ${unitText(words, row)}`;
 }
 
 export function gainTexts(

@@ -1,5 +1,5 @@
-import type { AlarmMessage, DeviceTokenInput, Direction } from '@gold-shop/core/alarms/schemas';
-import type { Currency, ItemId, Side } from '@gold-shop/core/prices/items';
+import type { DeviceTokenInput, Direction, FiredAlarm } from '@gold-shop/core/alarms/schemas';
+import type { Currency, Side } from '@gold-shop/core/prices/items';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { decimal, instant } from '../columns';
@@ -12,7 +12,7 @@ export const alarms = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    itemId: text().$type<ItemId>().notNull(),
+    itemId: text().notNull(),
     side: text().$type<Side>().notNull(),
     direction: text().$type<Direction>().notNull(),
     currency: text().$type<Currency>().notNull(),
@@ -55,7 +55,7 @@ export const inbox = pgTable(
       .notNull()
       .references(() => deviceTokens.tokenHash, { onDelete: 'cascade' }),
     messageId: uuid().notNull(),
-    message: jsonb().$type<AlarmMessage>().notNull(),
+    message: jsonb().$type<FiredAlarm>().notNull(),
     firedAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.tokenHash, table.messageId] }), index().on(table.firedAt)],

@@ -1,4 +1,4 @@
-import type { Currency, ItemId } from '@gold-shop/core/prices/items';
+import type { BoardRow, Currency, Margin } from '@gold-shop/core/prices/items';
 import type { Series } from '@gold-shop/core/prices/pricing';
 import type { Pricing, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
 import { sql } from 'drizzle-orm';
@@ -17,11 +17,25 @@ import {
 import { decimal, instant } from '../columns';
 import { users } from './accounts';
 
+/** A migration seeds a new shop's rows. None is ever deleted, since holdings on phones refer to them. */
+export const boardRows = pgTable('board_rows', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  nameEn: text(),
+  group: text().$type<BoardRow['group']>().notNull(),
+  unitGrams: decimal(),
+  purityMilli: integer(),
+  visible: boolean().notNull().default(true),
+  position: integer().notNull(),
+  /** Applies while `pricingInputs.margins` has none for the row. */
+  defaultMargin: jsonb().$type<Margin>().notNull(),
+});
+
 /** One row, since every publish reads and writes all of it. */
 export const pricingInputs = pgTable('price_desk', {
   id: integer().primaryKey(),
   references: jsonb().$type<Pricing['references']>().notNull().default({}),
-  margins: jsonb().$type<Partial<Pricing['margins']>>().notNull().default({}),
+  margins: jsonb().$type<Pricing['margins']>().notNull().default({}),
   overrides: jsonb().$type<Pricing['overrides']>().notNull().default({}),
   feedRefusal: jsonb().$type<Pricing['feedRefusal']>(),
 });
@@ -49,7 +63,7 @@ export const publishes = pgTable(
 export const prices = pgTable(
   'prices',
   {
-    itemId: text().$type<ItemId>().notNull(),
+    itemId: text().notNull(),
     currency: text().$type<Currency>().notNull(),
     buy: decimal().notNull(),
     sell: decimal().notNull(),
@@ -67,7 +81,7 @@ export const prices = pgTable(
 export const priceHistory = pgTable(
   'price_history',
   {
-    itemId: text().$type<ItemId>().notNull(),
+    itemId: text().notNull(),
     currency: text().$type<Currency>().notNull(),
     date: date().notNull(),
     buy: decimal().notNull(),

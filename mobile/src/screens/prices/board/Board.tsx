@@ -1,4 +1,4 @@
-import { ITEM_GROUPS, ITEM_IDS, ITEMS, type ItemId } from '@gold-shop/core/prices/items';
+import { ITEM_GROUPS, type ItemId } from '@gold-shop/core/prices/items';
 import type { ReactElement } from 'react';
 import { CartButton } from '../../../components/CartButton';
 import { FreshnessBanner } from '../../../components/notice/FreshnessBanner';
@@ -10,6 +10,7 @@ import { LedgerBones } from '../../../components/ui/Skeleton';
 import { Column } from '../../../components/ui/Stack';
 import { useWords } from '../../../i18n/useWords';
 import { useAppDispatch } from '../../../store/hooks';
+import { useRows } from '../../../store/priceHooks';
 import { refreshPrices } from '../../../store/prices';
 import { AlarmsButton } from '../AlarmsButton';
 import { BuySellHeading } from '../BuySellLine';
@@ -29,6 +30,7 @@ export function Board({ chosen, onOpen }: BoardProps): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
   const board = useBoardState();
+  const rows = useRows();
 
   return (
     <Screen
@@ -47,16 +49,17 @@ export function Board({ chosen, onOpen }: BoardProps): ReactElement {
       <FreshnessBanner />
       {board !== 'unreachable' &&
         ITEM_GROUPS.map((group) => {
-          const ids = ITEM_IDS.filter((id) => ITEMS[id].group === group);
+          const ids = rows.filter((row) => row.visible && row.group === group).map(({ id }) => id);
+          if (board === 'known' && ids.length === 0) return null;
           return (
             <Column key={group} gap="sm">
               <BuySellHeading title={t(`common.groups.${group}`)} />
               {board === 'awaited' ? (
-                <LedgerBones rows={ids.length} />
+                <LedgerBones rows={4} />
               ) : (
                 <Ledger>
                   {ids.map((id) => (
-                    <PriceRow key={id} id={id} chosen={chosen && chosen === id} onOpen={onOpen} />
+                    <PriceRow key={id} id={id} chosen={chosen ? chosen === id : undefined} onOpen={onOpen} />
                   ))}
                 </Ledger>
               )}

@@ -1,4 +1,3 @@
-import { ITEMS } from '@gold-shop/core/prices/items';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BandGradient } from '../../../components/ui/BandGradient';
@@ -10,7 +9,7 @@ import { Touch } from '../../../components/ui/Touch';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { useAppSelector } from '../../../store/hooks';
-import { usePrice } from '../../../store/priceHooks';
+import { usePrice, useRowNames } from '../../../store/priceHooks';
 import { useLayout } from '../../../theme/layout';
 import { RADIUS, SPACE, TYPE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
@@ -22,7 +21,8 @@ const NO_FIGURE = '–';
 
 /** Gram gold, the price most people come for, with its dollar and euro equivalents. */
 export function GramCard({ onPress }: { onPress(): void }): ReactElement {
-  const { t, format, language } = useWords();
+  const { t, format } = useWords();
+  const nameOf = useRowNames();
   const { card, rule } = usePalette();
   const { contentWidth } = useLayout();
   const { stacked } = useColumns();
@@ -32,8 +32,8 @@ export function GramCard({ onPress }: { onPress(): void }): ReactElement {
   const inEuros = useAppSelector((state) => state.prices.board?.gramEur);
   const cells = [
     { label: t('common.sides.buy'), value: gram?.buy, currency: 'TRY' },
-    { label: ITEMS.usd.name[language], value: inDollars, currency: 'USD' },
-    { label: ITEMS.eur.name[language], value: inEuros, currency: 'EUR' },
+    { label: nameOf('usd'), value: inDollars, currency: 'USD' },
+    { label: nameOf('eur'), value: inEuros, currency: 'EUR' },
   ] as const;
 
   return (
@@ -44,7 +44,7 @@ export function GramCard({ onPress }: { onPress(): void }): ReactElement {
         <Column>
           <Row wrap justify="space-between" style={styles.top}>
             <Txt variant="eyebrow" tone="secondary">
-              {`${ITEMS.gram.name[language]} · ${t('common.sides.sell')}`}
+              {`${nameOf('gram')} · ${t('common.sides.sell')}`}
             </Txt>
             {gram && <Change pill percent={gram.changePct} />}
           </Row>

@@ -1,4 +1,4 @@
-import { ITEMS, pricePlaces, type Currency, type ItemId } from '@gold-shop/core/prices/items';
+import { pricePlaces, type Currency, type ItemId } from '@gold-shop/core/prices/items';
 import type { PriceFigures } from '@gold-shop/core/prices/schemas';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { Touch } from '../../../components/ui/Touch';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { spokenAs } from '../../../platform/spokenAs';
-import { useFreshness, usePrice } from '../../../store/priceHooks';
+import { useFreshness, usePrice, useRowNames } from '../../../store/priceHooks';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 import { BuySellLine, useColumns } from '../BuySellLine';
@@ -39,13 +39,14 @@ interface PriceRowProps {
 }
 
 export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowProps): ReactElement {
-  const { t, format, language } = useWords();
+  const { t, format } = useWords();
+  const nameOf = useRowNames();
   const { link, linkWash } = usePalette();
   const { inset } = useColumns();
   const item = usePrice(id);
   const { moment, late } = useAge(item?.updatedAt);
 
-  const name = ITEMS[id].name[language];
+  const name = nameOf(id);
   const title = <Txt variant="strong">{id === 'gumus' ? t('prices.perGram', { name }) : name}</Txt>;
   const quotes: [Currency, PriceFigures][] = item ? [['TRY', item]] : [];
   if (item?.usd) quotes.unshift(['USD', item.usd]);

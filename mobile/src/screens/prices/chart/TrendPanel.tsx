@@ -1,5 +1,5 @@
 import type { HistoryRange } from '@gold-shop/core/prices/historyRanges';
-import { ITEMS, pricePlaces, type ItemId } from '@gold-shop/core/prices/items';
+import { pricePlaces, type ItemId } from '@gold-shop/core/prices/items';
 import type { DailyClose } from '@gold-shop/core/prices/schemas';
 import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { tick } from '../../../platform/feedback';
+import { useRowNames } from '../../../store/priceHooks';
 import { useLayout } from '../../../theme/layout';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
@@ -37,7 +38,8 @@ interface TrendPanelProps extends PriceKey {
 
 function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { trend: Trend }): ReactElement {
   const { itemId, currency } = priceKey;
-  const { t, format, language } = useWords();
+  const { t, format } = useWords();
+  const nameOf = useRowNames();
   const color = usePalette()[LINE_COLOURS[itemId] ?? 'gold'];
   const { contentWidth } = useLayout();
   const alarms = useAlarmLines(priceKey);
@@ -51,7 +53,7 @@ function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { t
     setTouchedDay(day);
   };
   const summary = t('prices.chart.summary', {
-    name: ITEMS[itemId].name[language],
+    name: nameOf(itemId),
     range: t(`prices.ranges.${range}.long`),
     firstDay: format.date(trend.first.date, 'long'),
     lastDay: format.date(trend.last.date, 'long'),

@@ -1,5 +1,11 @@
 import { HISTORY_RANGES, type HistoryRange } from '@gold-shop/core/prices/historyRanges';
-import { currenciesOf, ITEMS, type Currency, type ItemId } from '@gold-shop/core/prices/items';
+import {
+  currenciesOf,
+  rowName,
+  type BoardRow,
+  type Currency,
+  type ItemId,
+} from '@gold-shop/core/prices/items';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ListScreen } from '../../../components/ListScreen';
@@ -12,7 +18,7 @@ import { PinnedBar } from '../../../components/ui/PinnedBar';
 import { useWords, type Words } from '../../../i18n/useWords';
 import { useSignInFirst } from '../../../session/useSignInFirst';
 import { useAppDispatch } from '../../../store/hooks';
-import { usePrice } from '../../../store/priceHooks';
+import { usePrice, useRow } from '../../../store/priceHooks';
 import { refreshPrices } from '../../../store/prices';
 import { AlarmsButton } from '../AlarmsButton';
 import { TrendBones, TrendPanel } from '../chart/TrendPanel';
@@ -24,9 +30,8 @@ import { Headline, LateBanner } from './Headline';
 import { useCloses } from './useCloses';
 import { useLiveFigures } from './useLiveFigures';
 
-function describeUnit({ t, format }: Words, itemId: ItemId): string {
-  const { unitGrams, purityMilli } = ITEMS[itemId];
-  if (unitGrams === null) return `${itemId.toUpperCase()}/TRY`;
+function describeUnit({ t, format }: Words, { id, unitGrams, purityMilli }: BoardRow): string {
+  if (unitGrams === null || purityMilli === null) return `${id.toUpperCase()}/TRY`;
   return `${t('common.grams', { grams: format.number(unitGrams) })} · ${t('prices.fineness', { purity: purityMilli })}`;
 }
 
@@ -42,6 +47,7 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const signInFirst = useSignInFirst();
+  const row = useRow(itemId);
   const item = usePrice(itemId);
   const [wanted, setWanted] = useState(firstCurrency);
   const [range, setRange] = useState<HistoryRange>('1M');
@@ -66,8 +72,8 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
   return (
     <ListScreen
       pane={pane}
-      title={ITEMS[itemId].name[language]}
-      eyebrow={describeUnit(words, itemId)}
+      title={rowName(row, language)}
+      eyebrow={describeUnit(words, row)}
       // The tabs float over a pane's foot, so its action is pinned at the top.
       actions={pane ? setAlarm : <AlarmsButton />}
       band={

@@ -1,6 +1,7 @@
 import { derivePrice } from '@gold-shop/core/prices/pricing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { ROW } from '../../../../../core/test/rows';
 import { euroDollarParity, goldSilverRatio, perKilo, perOunceInDollars } from './relatedFigures';
 
 test("a dealer's silver and currencies in other units", () => {
@@ -24,7 +25,7 @@ test('without margins, silver per ounce gives back its reference', () => {
       fc.integer({ min: 32_0000, max: 200_0000 }),
       (cents, rate) => {
         const references = { xagUsd: cents / 100, usdTry: rate / 10_000 };
-        const [silver, dollar] = ['gumus', 'usd'].map((id) => derivePrice(id, references, flat).sell);
+        const [silver, dollar] = ['gumus', 'usd'].map((id) => derivePrice(ROW[id], references, flat).sell);
         expect(perOunceInDollars(silver, dollar)).toBe(references.xagUsd);
       },
     ),

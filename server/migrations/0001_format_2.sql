@@ -1,0 +1,25 @@
+CREATE TABLE "board_rows" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"name_en" text,
+	"group" text NOT NULL,
+	"unit_grams" numeric,
+	"purity_milli" integer,
+	"visible" boolean DEFAULT true NOT NULL,
+	"position" integer NOT NULL,
+	"default_margin" jsonb NOT NULL
+);
+--> statement-breakpoint
+INSERT INTO "board_rows" ("position", "id", "name", "name_en", "group", "unit_grams", "purity_milli", "default_margin") VALUES
+	(0, 'has', 'Has altın', 'Pure gold', 'gold', 1, 1000, '{"buyPct": -0.5, "sellPct": 1}'),
+	(1, 'gram', 'Gram altın', 'Gram gold', 'gold', 1, 995, '{"buyPct": -0.5, "sellPct": 2}'),
+	(2, 'ayar22', '22 ayar', '22 carat', 'gold', 1, 916, '{"buyPct": -1, "sellPct": 4}'),
+	(3, 'ceyrek', 'Çeyrek', 'Quarter', 'coin', 1.754, 916, '{"buyPct": -0.5, "sellPct": 2.5}'),
+	(4, 'yarim', 'Yarım', 'Half', 'coin', 3.508, 916, '{"buyPct": -0.5, "sellPct": 2.5}'),
+	(5, 'tam', 'Tam', 'Full', 'coin', 7.016, 916, '{"buyPct": -0.5, "sellPct": 2.5}'),
+	(6, 'ata', 'Ata', 'Ata', 'coin', 7.216, 916, '{"buyPct": -0.5, "sellPct": 2.5}'),
+	(7, 'gremse', 'Gremse', 'Gremse', 'coin', 17.54, 916, '{"buyPct": -0.5, "sellPct": 2.5}'),
+	(8, 'ons', 'Ons altın', 'Gold ounce', 'fx_metal', 31.1035, 1000, '{"buyPct": -0.01, "sellPct": 0.01}'),
+	(9, 'gumus', 'Gümüş', 'Silver', 'fx_metal', 1, 1000, '{"buyPct": -3, "sellPct": 5}'),
+	(10, 'usd', 'Dolar', 'US dollar', 'fx_metal', NULL, NULL, '{"buyPct": -0.25, "sellPct": 0.25}'),
+	(11, 'eur', 'Euro', 'Euro', 'fx_metal', NULL, NULL, '{"buyPct": -0.25, "sellPct": 0.25}');
