@@ -29,5 +29,12 @@ test.for([
 ])('%s is no answer', async ([, answers]) => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   onTestFinished(() => void vi.useRealTimers());
+  // Fake timers do not reach AbortSignal.timeout.
+  const timeout = vi.spyOn(AbortSignal, 'timeout').mockImplementation((ms) => {
+    const controller = new AbortController();
+    setTimeout(() => controller.abort(), ms);
+    return controller.signal;
+  });
+  onTestFinished(() => timeout.mockRestore());
   await expect(callBankThat(answers)).rejects.toThrow(BankError);
 });

@@ -1,6 +1,3 @@
-import http from 'node:http';
-import https from 'node:https';
-import { text as readText } from 'node:stream/consumers';
 import { z } from 'zod';
 import type { GatewaySettings } from '../../settings';
 import { BankError } from '../gateway';
@@ -32,21 +29,10 @@ const replySchema = z.object({
 });
 export type ApiReply = z.infer<typeof replySchema>['CC5Response'];
 
-// Every checkout makes this call, and fetch is heavier on both processor and memory.
-function post(url: string, xml: string): Promise<http.IncomingMessage> {
-  const headers = { 'content-type': 'text/xml; charset=UTF-8', 'user-agent': 'gold-shop' };
-  return new Promise((resolve, reject) => {
-    const request = (url.startsWith('https:') ? https : http).request(
-      url,
-      { method: 'POST', headers },
-      resolve,
-    );
-    const timer = setTimeout(() => request.destroy(new BankError('timeout')), TIMEOUT_MS);
-    request
-      .on('error', reject)
-      .on('close', () => clearTimeout(timer))
-      .end(xml);
-  });
+function failureCode(error: unknown): string {
+  if (error instanceof z.ZodError) return 'unreadable reply';
+  const { name, cause } = error as Error & { cause?: NodeJS.ErrnoException };
+  return name === 'TimeoutError' ? 'timeout' : (cause?.code ?? 'no reply');
 }
 
 /** One call to the bank's XML API. */
@@ -64,16 +50,18 @@ export async function callBank(
     ...operation,
   };
   try {
-    const response = await post(url + API_PATH, writeXml({ CC5Request }));
-    const body = await readText(response);
-    if (response.statusCode !== 200) throw new BankError(`HTTP ${response.statusCode}`);
+    const response = await fetch(url + API_PATH, {
+      method: 'POST',
+      headers: { 'content-type': 'text/xml; charset=UTF-8', 'user-agent': 'gold-shop' },
+      body: writeXml({ CC5Request }),
+      // Following a redirect would send the API password to another address.
+      redirect: 'error',
+      signal: AbortSignal.timeout(TIMEOUT_MS),
+    });
+    const body = await response.text();
+    if (response.status !== 200) throw new BankError(`HTTP ${response.status}`);
     return replySchema.parse(readXml(body)).CC5Response;
   } catch (error) {
-    if (error instanceof BankError) throw error;
-    throw new BankError(
-      error instanceof z.ZodError
-        ? 'unreadable reply'
-        : ((error as NodeJS.ErrnoException).code ?? 'no reply'),
-    );
+    throw error instanceof BankError ? error : new BankError(failureCode(error));
   }
 }
