@@ -10,6 +10,8 @@ CREATE TABLE "board_rows" (
 	"default_margin" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "payment_method" text DEFAULT 'card' NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "gateway" text;--> statement-breakpoint
 INSERT INTO "board_rows" ("position", "id", "name", "name_en", "group", "unit_grams", "purity_milli", "default_margin") VALUES
 	(0, 'has', 'Has altın', 'Pure gold', 'gold', 1, 1000, '{"buyPct": -0.5, "sellPct": 1}'),
 	(1, 'gram', 'Gram altın', 'Gram gold', 'gold', 1, 995, '{"buyPct": -0.5, "sellPct": 2}'),

@@ -16,7 +16,7 @@ export interface SignedForm {
   fields: Record<string, string>;
 }
 
-/** What a browser or the bank posted, with a good signature. A prompt to ask the bank, never proof. */
+/** What a browser or the bank posted, with a good signature. It triggers a status query and proves nothing. */
 export interface PostedResult {
   orderId: string;
   amount: number | null;
@@ -37,7 +37,7 @@ export interface Charge {
 }
 
 /**
- * The bank's own word on an order. `none` covers both an unknown order and one still under way.
+ * The bank's answer to a status query. `none` covers both an unknown order and one still under way.
  * A void is always whole; `refunded` is the amount of a refund, which may not be.
  */
 export type BankRecord =
@@ -61,6 +61,6 @@ export interface Gateway {
   readonly acknowledgement: string;
   /** Throws BankError. */
   lookUp(orderId: string): Promise<BankRecord>;
-  /** Gives a charge back whole. After a BankError it may still have happened: look up before retrying. */
+  /** Voids or refunds a whole charge. After a BankError it may still have happened: look up before retrying. */
   reverse(orderId: string, charge: Charge): Promise<void>;
 }

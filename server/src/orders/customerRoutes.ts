@@ -129,7 +129,7 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
     async (request) => {
       const order = await ownOrder(request);
       const ask = order.status === 'pending_payment' && (await mayAskBank(order));
-      return toOrder(ask ? (await settlement.settle(order.id)).order : order, services);
+      return toOrder(ask ? (await settlement.settle(order)).order : order, services);
     },
   );
 
@@ -139,7 +139,7 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
     async (request) => {
       const order = await ownOrder(request);
       const pending = order.status === 'pending_payment';
-      return toOrder(pending ? await settlement.end(order.id, 'abandoned') : order, services);
+      return toOrder(pending ? await settlement.end(order, 'abandoned') : order, services);
     },
   );
 }

@@ -10,7 +10,7 @@ export type Occasion =
   'paid' | 'shipped' | 'cancelled' | 'chargeReturned' | 'refunded' | 'staffPaid' | 'staffReversal';
 
 interface Wording {
-  letters: Record<Occasion, [subject: string, opening: string]>;
+  emails: Record<Occasion, [subject: string, opening: string]>;
   reasons: Record<EndReason, string>;
   labels: Record<'order' | 'total' | 'carrier' | 'trackingNo' | 'bankOrder' | 'carat' | 'size', string>;
   refundFollows: string;
@@ -21,7 +21,7 @@ interface Wording {
 
 const WORDING: Record<Language, Wording> = {
   en: {
-    letters: {
+    emails: {
       paid: [
         'payment received',
         'Thank you. Your payment has arrived, and we will write again when your order ships.',
@@ -71,7 +71,7 @@ const WORDING: Record<Language, Wording> = {
     terms: 'The terms of this sale are kept with your order in the app.',
   },
   tr: {
-    letters: {
+    emails: {
       paid: [
         'ödemeniz alındı',
         'Teşekkür ederiz. Ödemeniz bize ulaştı; siparişiniz kargoya verildiğinde haber vereceğiz.',
@@ -159,7 +159,7 @@ function detailsOf(occasion: Occasion, order: OrderRecord, wording: Wording): (s
   }
 }
 
-/** An order's prices bind the shop, so these letters never carry the information-only notice. */
+/** An order's prices bind the shop, so these e-mails never carry the information-only notice. */
 export function orderEmail(
   occasion: Occasion,
   order: OrderRecord,
@@ -167,7 +167,7 @@ export function orderEmail(
   shopName: string,
 ): Email {
   const wording = WORDING[language];
-  const [subject, opening] = wording.letters[occasion];
+  const [subject, opening] = wording.emails[occasion];
   const receipt = [
     ...order.lines.map((line) => describeLine(line, language)),
     `${wording.labels.total}: ${formatterFor(language).lira(order.total)}`,

@@ -22,9 +22,9 @@ function occasionsOf(before: OrderRow, after: OrderRow): Occasions {
     return { customer: became === 'cancelled' ? 'cancelled' : 'chargeReturned', staff: 'staffReversal' };
   }
   if (before.refund === 'due' && after.refund !== 'due') return { customer: 'refunded' };
-  // A customer who left the bank's page or ordered afresh needs no letter about it.
-  const ownDoing = after.endReason === 'abandoned' || after.endReason === 'replaced';
-  return became === 'cancelled' && !ownDoing ? { customer: 'cancelled' } : {};
+  // A customer who left the bank's page or ordered afresh needs no e-mail about it.
+  const byCustomer = after.endReason === 'abandoned' || after.endReason === 'replaced';
+  return became === 'cancelled' && !byCustomer ? { customer: 'cancelled' } : {};
 }
 
 interface OrderEmails {

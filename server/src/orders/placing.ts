@@ -1,89 +1,99 @@
+import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@gold-shop/core/common/istanbul';
-import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
-import type { OrderEvent, OrderRequest, SoldLine } from '@gold-shop/core/orders/schemas';
-import { eq, sql } from 'drizzle-orm';
-import { selectRows, type Queryable } from '../db/database';
-import { quotes } from '../db/schema/orders';
+import type { OrderEvent, OrderRequest } from '@gold-shop/core/orders/schemas';
+import { and, eq, getTableColumns, gt, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { placeholders, prepared } from '../db/prepared';
+import { users } from '../db/schema/accounts';
+import { addresses } from '../db/schema/addresses';
+import { orderLines, orders, quotes } from '../db/schema/orders';
 import type { Caller } from '../http/access';
 import { found, Refusal } from '../http/refusal';
 import type { Transaction } from '../runtime/changes';
 import type { Services } from '../services';
+import { gatewayId } from './gatewayId';
 import { paymentsOff } from './quotes';
-import { findOrder, ORDER_ROW, readOrders, lockCustomer, type OrderRecord } from './records';
+import { findOrder, isUsersPendingOrder, lockCustomer, type OrderRecord } from './records';
 import { nextCheck } from './schedule';
-import type { Settlement } from './settlement';
-import { holdClauses } from './stock';
+import type { OrderAtBank, Settlement } from './settlement';
+import { stockChange, stockUpdates } from './stock';
 import { pickFromStock, readStock } from './stockCheck';
-import { keepCurrentTerms } from './terms';
+import { storeCurrentTerms } from './terms';
 
 const MAX_UNPAID_A_DAY = 10;
 // Each round ends the pending order; another can appear only if the customer orders from two places at once.
 const MAX_ROUNDS = 3;
 
-interface Standing {
-  /** The order that this quote has already become. */
-  placedId: string | null;
-  pendingId: string | null;
-  quote: { lines: SoldLine[]; expiresAt: string; paidEarlierId: string | null } | null;
-  address: AddressFields | null;
-  unpaid: number;
-}
+/** Everything that decides whether the quote can be ordered, in one round trip. */
+const selectOrderChecks = prepared('order checks', (db) => {
+  const [placed, earlier] = [alias(orders, 'placed'), alias(orders, 'earlier')];
+  const { fullName, phone, city, district, line, postcode } = addresses;
+  const quoteId = sql.placeholder('quoteId');
+  const isRecent = gt(orders.createdAt, sql.placeholder('dayAgo'));
+  return db
+    .select({
+      placedId: placed.id,
+      pending: { id: orders.id, gateway: orders.gateway },
+      paidEarlierId: earlier.id,
+      quote: quotes,
+      address: { fullName, phone, city, district, line, postcode },
+      unpaid: db.$count(orders, and(eq(orders.userId, users.id), isNull(orders.paidAt), isRecent)),
+    })
+    .from(users)
+    .leftJoin(orders, isUsersPendingOrder)
+    .leftJoin(placed, and(eq(placed.quoteId, quoteId), eq(placed.userId, users.id)))
+    .leftJoin(quotes, and(eq(quotes.id, quoteId), eq(quotes.userId, users.id)))
+    .leftJoin(
+      earlier,
+      and(eq(earlier.id, quotes.earlierOrderId), isNotNull(earlier.paidAt), ne(earlier.status, 'cancelled')),
+    )
+    .leftJoin(addresses, and(eq(addresses.id, sql.placeholder('addressId')), eq(addresses.userId, users.id)))
+    .where(eq(users.id, sql.placeholder('userId')));
+});
 
-async function readStanding(
-  tx: Queryable,
-  userId: string,
-  request: OrderRequest,
-  at: Date,
-): Promise<Standing> {
-  const dayAgo = new Date(at.getTime() - DAY_MS).toISOString();
-  const [standing] = await selectRows<Standing>(
-    tx,
-    sql`select
-      (select id from orders where quote_id = ${request.quoteId} and user_id = ${userId}) as "placedId",
-      (select id from orders where user_id = ${userId} and status = 'pending_payment') as "pendingId",
-      (select json_build_object('lines', lines, 'expiresAt', expires_at, 'paidEarlierId', (
-          select id from orders where id = earlier_order_id and paid_at is not null and status <> 'cancelled'))
-        from quotes where id = ${request.quoteId} and user_id = ${userId}) as quote,
-      (select json_build_object(
-          'fullName', full_name, 'phone', phone, 'city', city, 'district', district, 'line', line, 'postcode', postcode)
-        from addresses where id = ${request.addressId} and user_id = ${userId}) as address,
-      (select count(*)::int from orders where user_id = ${userId} and paid_at is null and created_at > ${dayAgo}) as unpaid`,
+/** One statement, to shorten the time that the products stay locked. */
+const insertOrderRows = prepared('insert order', (db) => {
+  const lineColumns = Object.entries(getTableColumns(orderLines)).map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`,
   );
-  return found(standing, 'quote');
-}
+  const lines = sql`select * from json_to_recordset(${sql.placeholder('lines')}::text::json)
+    as line(${sql.raw(lineColumns.join(', '))})`;
+  return db
+    .with(
+      ...stockUpdates(db),
+      db.$with('used_quote').as(db.delete(quotes).where(eq(quotes.id, sql.placeholder('quoteId')))),
+      db.$with('new_lines').as(db.insert(orderLines).select(lines)),
+    )
+    .insert(orders)
+    .values({
+      ...placeholders('userId', 'quoteId', 'total', 'addressSnapshot', 'language', 'termsHash', 'gateway'),
+      ...placeholders('id', 'status', 'events', 'nextCheckAt', 'createdAt', 'updatedAt'),
+    })
+    .returning();
+});
 
-type Draft = Pick<OrderRecord, 'quoteId' | 'addressSnapshot' | 'language' | 'termsHash' | 'lines'>;
+type Draft = Pick<
+  OrderRecord,
+  'userId' | 'quoteId' | 'total' | 'lines' | 'addressSnapshot' | 'language' | 'termsHash' | 'gateway'
+>;
 
-/** Moves the quote into a new order, and holds its pieces. */
-async function insertOrder(tx: Transaction, draft: Draft, createdAt: Date): Promise<OrderRecord> {
-  const { quoteId, addressSnapshot, language, termsHash, lines } = draft;
+/** Replaces the quote with an order and holds its pieces. */
+async function insertOrder(
+  tx: Transaction,
+  { lines, ...draft }: Draft,
+  createdAt: Date,
+): Promise<OrderRecord> {
+  const id = randomUUID();
   const status = 'pending_payment';
-  const at = createdAt.toISOString();
-  const events: OrderEvent[] = [{ status, at }];
-  const firstCheck = nextCheck({ status, refund: 'none', events, createdAt }, createdAt)?.toISOString();
+  const events: OrderEvent[] = [{ status, at: createdAt.toISOString() }];
+  const nextCheckAt = nextCheck({ status, refund: 'none', events, createdAt }, createdAt);
+  const lineRows = lines.map((line, position) => ({ ...line, orderId: id, position }));
 
   pickFromStock(await readStock(tx, lines, true), lines);
-  const [order] = await readOrders(
-    tx,
-    sql`with ${holdClauses(tx, lines)}, quote as (
-      delete from quotes where id = ${quoteId} returning *
-    ), placed as (
-      insert into orders (user_id, quote_id, total, address_snapshot, language, terms_hash, status, events,
-        next_check_at, created_at, updated_at)
-      select user_id, id, total, ${JSON.stringify(addressSnapshot)}::text::jsonb, ${language}, ${termsHash}, ${status},
-        ${JSON.stringify(events)}::text::jsonb, ${firstCheck}, ${at}, ${at}
-      from quote returning *
-    ), sold as (
-      insert into order_lines (order_id, position, product_id, size_id, name, inner_diameter_mm, grams, purity_milli,
-        qty, unit_price)
-      select placed.id, ordinality - 1, "productId", "sizeId", name, "innerDiameterMm", grams, "purityMilli",
-        qty, "unitPrice"
-      from placed, quote, rows from (jsonb_to_recordset(quote.lines) as ("productId" uuid, "sizeId" uuid, name text,
-        "innerDiameterMm" numeric, grams numeric, "purityMilli" int, qty int, "unitPrice" numeric)) with ordinality
-    )
-    select ${ORDER_ROW} from placed`,
-  );
-  return { ...found(order, 'quote'), lines };
+  const row = { ...draft, id, status, events, nextCheckAt, createdAt, updatedAt: createdAt };
+  const hold = stockChange(tx, lineRows, { held: 1, sold: 0 });
+  const [order] = await insertOrderRows(tx).execute({ ...row, ...hold });
+  return { ...found(order, 'order'), lines };
 }
 
 /** Turns a quote into a pending order that holds its pieces. Asking again returns the same order. */
@@ -95,29 +105,30 @@ export async function placeOrder(
 ): Promise<OrderRecord> {
   const { transact, now, settings } = services;
   const { id: userId } = customer;
-  const { quoteId, language = customer.language } = request;
-  if (!settings.gateway) throw paymentsOff();
+  const { quoteId, addressId, language = customer.language } = request;
+  const gateway = gatewayId(settings);
+  if (!gateway) throw paymentsOff();
   // Time spent waiting for the bank is not counted against the quote.
   const askedAt = now();
-  const termsHash = await keepCurrentTerms(services);
+  const termsHash = await storeCurrentTerms(services);
 
-  const attempt = async (tx: Transaction): Promise<OrderRecord | { pendingId: string }> => {
+  const attempt = async (tx: Transaction): Promise<OrderRecord | { pending: OrderAtBank }> => {
     await lockCustomer(tx, userId);
-    const { placedId, pendingId, unpaid, ...standing } = await readStanding(tx, userId, request, askedAt);
+    const dayAgo = new Date(askedAt.getTime() - DAY_MS);
+    const [checks] = await selectOrderChecks(tx).execute({ userId, quoteId, addressId, dayAgo });
+    const { placedId, pending, paidEarlierId, quote, address, unpaid } = found(checks, 'quote');
     if (placedId) return found(await findOrder(tx, placedId), 'order');
 
-    const { lines, expiresAt, paidEarlierId } = found(standing.quote ?? undefined, 'quote');
-    const addressSnapshot = found(standing.address ?? undefined, 'address');
+    const { lines, total, expiresAt } = found(quote ?? undefined, 'quote');
+    const addressSnapshot = found(address ?? undefined, 'address');
     if (paidEarlierId) {
       throw new Refusal(
         'earlier_order_paid',
         'Your earlier order was paid after all, so no new one was placed.',
-        {
-          existingId: paidEarlierId,
-        },
+        { existingId: paidEarlierId },
       );
     }
-    if (askedAt.getTime() >= Date.parse(expiresAt)) {
+    if (askedAt >= expiresAt) {
       throw new Refusal('quote_expired', 'The locked price has expired. Ask for a new total.');
     }
     if (unpaid >= MAX_UNPAID_A_DAY) {
@@ -126,17 +137,18 @@ export async function placeOrder(
         `${MAX_UNPAID_A_DAY} orders were left unpaid within a day. Try again later.`,
       );
     }
-    if (pendingId) {
-      await tx.update(quotes).set({ earlierOrderId: pendingId }).where(eq(quotes.id, quoteId));
-      return { pendingId };
+    if (pending) {
+      await tx.update(quotes).set({ earlierOrderId: pending.id }).where(eq(quotes.id, quoteId));
+      return { pending };
     }
-    return insertOrder(tx, { quoteId, addressSnapshot, language, termsHash, lines }, now());
+    const draft = { userId, quoteId, total, lines, addressSnapshot, language, termsHash, gateway };
+    return insertOrder(tx, draft, now());
   };
 
   for (let round = 0; round < MAX_ROUNDS; round++) {
-    const outcome = await transact(attempt);
-    if (!('pendingId' in outcome)) return outcome;
-    await settlement.end(outcome.pendingId, 'replaced');
+    const result = await transact(attempt);
+    if (!('pending' in result)) return result;
+    await settlement.end(result.pending, 'replaced');
   }
   throw new Refusal('rate_limited', 'Another order of yours is being placed. Try again.');
 }

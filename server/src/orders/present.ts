@@ -1,24 +1,24 @@
 import { PAYMENT_URL_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
 import type { Order, StaffOrder } from '@gold-shop/core/orders/schemas';
 import type { Context } from '../context';
+import { usesCurrentGateway } from './gatewayId';
 import type { OrderRecord, OrderRow, StaffRecord } from './records';
 
 export const PAYMENT_PAGE_PATH = '/pay/start';
 
 type Shop = Pick<Context, 'now' | 'settings'>;
 
-export function isPayable(order: OrderRow, now: Date): boolean {
-  return (
-    order.status === 'pending_payment' && now.getTime() - order.createdAt.getTime() < PAYMENT_URL_LIFETIME_MS
-  );
+export function isPayable(order: OrderRow, { now, settings }: Shop): boolean {
+  const isFresh = now().getTime() - order.createdAt.getTime() < PAYMENT_URL_LIFETIME_MS;
+  return order.status === 'pending_payment' && isFresh && usesCurrentGateway(order, settings);
 }
 
 /** The route's response schema drops the columns that are not part of the API. */
-export function toOrder(order: OrderRecord, { now, settings }: Shop): Order {
+export function toOrder(order: OrderRecord, shop: Shop): Order {
   return {
     ...order,
     refund: order.refund === 'by_hand' ? 'done' : order.refund,
-    paymentUrl: isPayable(order, now()) ? `${settings.publicUrl}${PAYMENT_PAGE_PATH}/${order.id}` : null,
+    paymentUrl: isPayable(order, shop) ? `${shop.settings.publicUrl}${PAYMENT_PAGE_PATH}/${order.id}` : null,
     hasTerms: order.termsHash !== null,
     createdAt: order.createdAt.toISOString(),
     updatedAt: order.updatedAt.toISOString(),

@@ -3,19 +3,38 @@ import { gramsOf, totalOfLines, unitPrice } from '@gold-shop/core/catalogue/prod
 import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
 import type { Quote, QuoteRequest, SoldLine } from '@gold-shop/core/orders/schemas';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
-import { lt, sql } from 'drizzle-orm';
-import { selectRows } from '../db/database';
-import { quotes } from '../db/schema/orders';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { placeholders, prepared } from '../db/prepared';
+import { users } from '../db/schema/accounts';
+import { orders, quotes } from '../db/schema/orders';
 import { Refusal } from '../http/refusal';
 import { itemOn } from '../prices/board';
 import type { Services } from '../services';
-import { findOrder } from './records';
+import { findOrder, isUsersPendingOrder } from './records';
 import { pickFromStock, readStock, refuseLine } from './stockCheck';
 
 const MAX_OPEN_QUOTES = 100;
 // Until it is swept, an expired quote answers "expired" and not "no such quote".
 const KEPT_AFTER_EXPIRY_MS = 24 * 3_600_000;
 const SWEEP_INTERVAL_MS = 10 * 60_000;
+
+const selectCustomer = prepared('quote checks', (db) =>
+  db
+    .select({
+      pendingId: orders.id,
+      openQuotes: db.$count(
+        quotes,
+        and(eq(quotes.userId, users.id), gt(quotes.expiresAt, sql.placeholder('quotedAt'))),
+      ),
+    })
+    .from(users)
+    .leftJoin(orders, isUsersPendingOrder)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
+const insertQuote = prepared('insert quote', (db) =>
+  db.insert(quotes).values(placeholders('id', 'userId', 'lines', 'total', 'earlierOrderId', 'expiresAt')),
+);
 
 export const paymentsOff = (): Refusal =>
   new Refusal('payments_off', 'This shop does not take online payments.');
@@ -35,12 +54,7 @@ export async function createQuote(
     );
   }
 
-  const [customer] = await selectRows<{ pendingId: string | null; openQuotes: number }>(
-    db,
-    sql`select
-      (select id from orders where user_id = ${userId} and status = 'pending_payment') as "pendingId",
-      (select count(*)::int from quotes where user_id = ${userId} and expires_at > ${quotedAt.toISOString()}) as "openQuotes"`,
-  );
+  const [customer] = await selectCustomer(db).execute({ userId, quotedAt });
   if (customer && customer.openQuotes >= MAX_OPEN_QUOTES) {
     throw new Refusal('rate_limited', 'Too many totals were asked for. Wait a minute.');
   }
@@ -69,10 +83,9 @@ export async function createQuote(
   });
 
   const quote = { id: randomUUID(), lines, total: totalOfLines(lines) };
-  const expiresAt = new Date(quotedAt.getTime() + QUOTE_LIFETIME_MS).toISOString();
-  await db.execute(sql`insert into quotes (id, user_id, lines, total, earlier_order_id, expires_at)
-    values (${quote.id}, ${userId}, ${JSON.stringify(lines)}::text::jsonb, ${quote.total}, ${earlier?.id ?? null}, ${expiresAt})`);
-  return { ...quote, expiresAt };
+  const expiresAt = new Date(quotedAt.getTime() + QUOTE_LIFETIME_MS);
+  await insertQuote(db).execute({ ...quote, userId, earlierOrderId: earlier?.id ?? null, expiresAt });
+  return { ...quote, expiresAt: expiresAt.toISOString() };
 }
 
 export function sweepOldQuotes({ db, now, jobs }: Services): void {

@@ -71,7 +71,7 @@ test('carts that list the same products in opposite orders all get through', asy
 
   expect((await ok(shop.staff.get('/staff/orders?status=paid'))).items).toHaveLength(12);
   await expect
-    .poll(() => Promise.all(products.map(shop.levels)))
+    .poll(() => Promise.all(products.map(shop.stockOf)))
     .toEqual(Array(2).fill({ stock: 0, held: 0 }));
 });
 

@@ -10,7 +10,7 @@ type Watched = Pick<OrderRow, 'status' | 'refund' | 'events' | 'createdAt'>;
 export const paymentDeadline = (order: Pick<OrderRow, 'createdAt'>): number =>
   order.createdAt.getTime() + PENDING_LIFETIME_MS;
 
-/** When to ask the bank again: soon after a change, ever more rarely since, and never once nothing can come. */
+/** When to ask the bank again: the wait grows with the time since the last change. Null ends the checks. */
 export function nextCheck(order: Watched, now: Date, bankAnswered = true): Date | null {
   const quietMs = now.getTime() - Date.parse(order.events.at(-1)?.at ?? now.toISOString());
   const wait = (leastMs: number, mostMs: number): number =>

@@ -2,47 +2,56 @@ import type { EndReason } from '@gold-shop/core/orders/schemas';
 import { BankError, type BankRecord, type Gateway } from '../gateway/gateway';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { usesCurrentGateway } from './gatewayId';
 import type { OrderRecord } from './records';
 import type { OrderUpdates } from './updates';
 import { isCharge, judge, type Prompt } from './verdict';
 
+export type OrderAtBank = Pick<OrderRecord, 'id' | 'gateway'>;
+
 interface Settled {
   order: OrderRecord;
-  /** Absent when the bank gave no answer, which leaves the order as it was. */
+  /** Absent when the bank gave no answer or is not this order's bank. The order then stays as it was. */
   record?: BankRecord;
 }
 
 export interface Settlement {
-  /** Asks the bank and brings the order into line with its answer. */
-  settle(id: string, prompt?: Prompt): Promise<Settled>;
+  /** Asks the bank and updates the order from its answer. */
+  settle(order: OrderAtBank, prompt?: Prompt): Promise<Settled>;
   /** Ends a pending order, unless the bank shows it paid. Refuses while the bank cannot say. */
-  end(id: string, reason: EndReason): Promise<OrderRecord>;
-  /** Gives back the charge that `settle` has just found. Only the holder of the order's lease may. */
+  end(order: OrderAtBank, reason: EndReason): Promise<OrderRecord>;
+  /** Reverses the charge that `settle` has just found. The caller must hold the order's lease. */
   refundIfDue(settled: Settled): Promise<OrderRecord>;
-  /** Takes staff's word that the refunds in the bank's panel add up, since the bank shows only one. Moves no money. */
-  recordRefundByHand(id: string): Promise<void>;
+  /** Records a refund that the server cannot confirm: one made in parts, or at a former bank. Moves no money. */
+  recordRefundByHand(order: OrderAtBank): Promise<void>;
 }
 
 export function createSettlement(
-  { log }: Services,
+  { log, settings }: Services,
   updates: OrderUpdates,
   gateway: Gateway | undefined,
 ): Settlement {
-  const unanswered = (err: unknown): undefined => {
+  const logBankError = (err: unknown): undefined => {
     if (!(err instanceof BankError)) throw err;
     log.warn({ err }, 'bank call failed');
   };
 
-  const settle: Settlement['settle'] = async (id, prompt = {}) => {
-    const record = await gateway?.lookUp(id).catch(unanswered);
-    return { order: await updates.change(id, (order) => judge(order, record, prompt)), record };
+  const lookUp = async (order: OrderAtBank): Promise<BankRecord | undefined> => {
+    if (usesCurrentGateway(order, settings)) return gateway?.lookUp(order.id).catch(logBankError);
+    log.warn({ orderId: order.id }, 'bank not asked: the order was placed under other GATEWAY_* settings');
+    return undefined;
+  };
+
+  const settle: Settlement['settle'] = async (order, prompt = {}) => {
+    const record = await lookUp(order);
+    return { order: await updates.change(order.id, (current) => judge(current, record, prompt)), record };
   };
 
   return {
     settle,
 
-    async end(id, reason) {
-      const { order } = await settle(id, { endAs: reason });
+    async end(pending, reason) {
+      const { order } = await settle(pending, { endAs: reason });
       if (order.status !== 'pending_payment') return order;
       throw new Refusal(
         'bank_unavailable',
@@ -52,20 +61,23 @@ export function createSettlement(
 
     async refundIfDue({ order, record }) {
       if (order.refund !== 'due' || !gateway || !record || !isCharge(record)) return order;
-      const reversed = await gateway.reverse(order.id, record).then(() => true, unanswered);
+      const reversed = await gateway.reverse(order.id, record).then(() => true, logBankError);
       return reversed
         ? updates.change(order.id, () => ({ refund: 'done', paymentRef: record.reference }))
         : order;
     },
 
-    async recordRefundByHand(id) {
-      const { record } = await settle(id);
-      await updates.change(id, ({ refund }) => {
+    async recordRefundByHand(order) {
+      const { record } = await settle(order);
+      // With no stored gateway, a charge that this bank does not know was made at another.
+      const atFormerBank =
+        !usesCurrentGateway(order, settings) || (order.gateway === null && record?.state === 'none');
+      await updates.change(order.id, ({ refund }) => {
         if (refund === 'none') throw new Refusal('step_not_allowed', 'No refund is due on this order.');
         if (refund !== 'due') return {};
+        if (atFormerBank || record?.state === 'reversed') return { refund: 'by_hand' };
         if (!record)
           throw new Refusal('bank_unavailable', 'The bank cannot be reached to check the refund. Try again.');
-        if (record.state === 'reversed') return { refund: 'by_hand' };
         throw new Refusal(
           'refund_not_at_bank',
           'The bank shows no refund, so the server keeps trying its own. Do not repay the customer another way.',

@@ -21,8 +21,8 @@ test('acceptance check 9: shipping needs a carrier and a number, and the custome
   await ok(shop.step(order, 'shipped', PARCEL));
   expect(await buyer.read(order)).toMatchObject({ status: 'shipped', ...PARCEL });
   await shop.wait();
-  const letter = shop.mailbox.to(buyer.email).find(({ subject }) => subject.endsWith('kargoya verildi'));
-  expect(letter.text).toContain('Kargo firması: Örnek Kargo\nTakip numarası: TR 0001');
+  const message = shop.mailbox.to(buyer.email).find(({ subject }) => subject.endsWith('kargoya verildi'));
+  expect(message.text).toContain('Kargo firması: Örnek Kargo\nTakip numarası: TR 0001');
 });
 
 test('only the next step is allowed, a repeat changes nothing, and a tracking number can be corrected', async ({

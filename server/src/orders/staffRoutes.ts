@@ -12,7 +12,7 @@ import type { Api } from '../http/api';
 import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { toStaffOrder } from './present';
-import { listOrders } from './records';
+import { listOrders, type StaffRecord } from './records';
 import type { Settlement } from './settlement';
 import { staffChange } from './staffSteps';
 import type { OrderUpdates } from './updates';
@@ -33,21 +33,22 @@ export function registerStaffOrders(
   const config = { access: 'staff' } as const;
   const oneOrder = { params: idParams, response: { 200: staffOrderSchema } };
 
-  const readOrder = async (id: string): Promise<StaffOrder> => {
-    const { items } = await listOrders(db, eq(orders.id, id), { limit: 1 });
-    return staffOrderSchema.parse(toStaffOrder(found(items[0], 'order'), services));
-  };
+  const readRecord = async (id: string): Promise<StaffRecord> =>
+    found((await listOrders(db, eq(orders.id, id), { limit: 1 })).items[0], 'order');
+
+  const readOrder = async (id: string): Promise<StaffOrder> =>
+    staffOrderSchema.parse(toStaffOrder(await readRecord(id), services));
 
   const changedMeanwhile = async (id: string): Promise<Refusal> =>
     new Refusal('record_changed', 'The order changed in the meantime.', { current: await readOrder(id) });
 
   /** Staff need not wait for a bank that is down: a charge found later is reversed. */
-  const cancelPending = async (id: string): Promise<void> => {
-    await settlement.settle(id, { endAs: 'cancelled_by_shop' });
-    const order = await updates.change(id, (current) =>
+  const cancelPending = async (pending: StaffRecord): Promise<void> => {
+    await settlement.settle(pending, { endAs: 'cancelled_by_shop' });
+    const order = await updates.change(pending.id, (current) =>
       current.status === 'pending_payment' ? staffChange(current, { status: 'cancelled' }) : {},
     );
-    if (order.paidAt && order.status !== 'cancelled') throw await changedMeanwhile(id);
+    if (order.paidAt && order.status !== 'cancelled') throw await changedMeanwhile(order.id);
   };
 
   app.get(
@@ -83,9 +84,10 @@ export function registerStaffOrders(
       },
     },
     async ({ params, body }) => {
-      const { id, status } = await readOrder(params.id);
+      const record = await readRecord(params.id);
+      const { id, status } = record;
       if (body.from && status !== body.from && status !== body.status) throw await changedMeanwhile(id);
-      if (status === 'pending_payment' && body.status === 'cancelled') await cancelPending(id);
+      if (status === 'pending_payment' && body.status === 'cancelled') await cancelPending(record);
       else await updates.change(id, (order) => staffChange(order, body));
       return readOrder(id);
     },
@@ -98,9 +100,8 @@ export function registerStaffOrders(
       schema: { summary: "Record that a due refund was completed in the bank's panel", ...oneOrder },
     },
     async ({ params }) => {
-      const { id } = await readOrder(params.id);
-      await settlement.recordRefundByHand(id);
-      return readOrder(id);
+      await settlement.recordRefundByHand(await readRecord(params.id));
+      return readOrder(params.id);
     },
   );
 }

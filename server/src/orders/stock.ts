@@ -1,13 +1,16 @@
 import type { OrderStatus } from '@gold-shop/core/orders/orderStatus';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL, type WithSubquery } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { prepared } from '../db/prepared';
+import { products, productSizes } from '../db/schema/catalogue';
 import type { Transaction } from '../runtime/changes';
 import type { Wanted } from './stockCheck';
 
 const FREE = { held: 0, sold: 0 };
 const SOLD = { held: 0, sold: 1 };
 
-/** Where an order's pieces are. Stock moves by the difference, so it returns once and only if it was taken. */
-const CLAIM: Record<OrderStatus, typeof FREE> = {
+/** Stock moves by the difference between two statuses, so it returns once and only if it was taken. */
+const STOCK_USE: Record<OrderStatus, typeof FREE> = {
   pending_payment: { held: 1, sold: 0 },
   paid: SOLD,
   preparing: SOLD,
@@ -17,43 +20,65 @@ const CLAIM: Record<OrderStatus, typeof FREE> = {
   cancelled: FREE,
 };
 
-/** `with` clauses that add `held` and `sold` times each line. Products are locked in id order, before their sizes. */
-function shift(tx: Transaction, lines: readonly Wanted[], held: number, sold: number): SQL {
-  const productIds = [...new Set(lines.map((line) => line.productId))];
-  const moves = lines.map(({ productId, sizeId, qty }) => ({
-    productId,
-    sizeId,
-    held: held * qty,
-    sold: sold * qty,
-  }));
-  tx.announce('products', productIds);
-  return sql`locked as (
-      select id from products where id in ${productIds} order by id for no key update
-    ), move as (
-      select * from json_to_recordset(${JSON.stringify(moves)}::text::json)
-        as move("productId" uuid, "sizeId" uuid, held int, sold int)
-    ), moved_sizes as (
-      update product_sizes as size set held = size.held + total.held, stock = stock - total.sold
-      from (select "sizeId", sum(held) as held, sum(sold) as sold from move group by 1) as total
-      where id = total."sizeId" and product_id = any(array(select id from locked))
-    ), moved_products as (
-      update products
-      set held = products.held + coalesce(total.held, 0),
-        stock = stock - coalesce(total.sold, 0),
-        version = version + ${Math.abs(sold)}::int
-      from (
-        select "productId",
-          sum(held) filter (where "sizeId" is null) as held, sum(sold) filter (where "sizeId" is null) as sold
-        from move group by 1
-      ) as total
-      where id = total."productId" and id = any(array(select id from locked))
-    )`;
+/**
+ * `with` clauses that add `held` and `sold` times each of `lines`, for the values of `stockChange`.
+ * Products are locked in id order before anything is updated, so two orders cannot deadlock.
+ */
+export function stockUpdates(db: Queryable): WithSubquery[] {
+  const [held, sold] = [sql.placeholder('held'), sql.placeholder('sold')];
+  const lines = sql`json_to_recordset(${sql.placeholder('lines')}::text::json)
+    as line("productId" uuid, "sizeId" uuid, qty int)`;
+  const change = (
+    table: typeof products | typeof productSizes,
+    isItsLine: SQL,
+  ): Record<'held' | 'stock', SQL> => {
+    const qty = sql`(select coalesce(sum(qty), 0) from ${lines} where ${isItsLine})`;
+    return { held: sql`${table.held} + ${held} * ${qty}`, stock: sql`${table.stock} - ${sold} * ${qty}` };
+  };
+  const locked = db.$with('locked').as(
+    db
+      .select({ id: products.id })
+      .from(products)
+      .where(sql`${products.id} = any(array(select "productId" from ${lines}))`)
+      .orderBy(products.id)
+      .for('no key update'),
+  );
+  const lockedIds = sql`array(select id from ${locked})`;
+  const updateProducts = db
+    .update(products)
+    .set({
+      ...change(products, sql`"productId" = ${products.id} and "sizeId" is null`),
+      version: sql`${products.version} + abs(${sold}::int)`,
+    })
+    .where(sql`${products.id} = any(${lockedIds})`);
+  const updateSizes = db
+    .update(productSizes)
+    .set(change(productSizes, sql`"sizeId" = ${productSizes.id}`))
+    .where(
+      and(
+        sql`${productSizes.productId} = any(${lockedIds})`,
+        sql`${productSizes.id} = any(array(select "sizeId" from ${lines}))`,
+      ),
+    );
+  return [locked, db.$with('moved_products').as(updateProducts), db.$with('moved_sizes').as(updateSizes)];
 }
 
-/** For the `with` of the statement that inserts an order: other buyers wait on the lock for one statement fewer. */
-export function holdClauses(tx: Transaction, lines: readonly Wanted[]): SQL {
-  return shift(tx, lines, 1, 0);
+/** Announces the products as changed, and returns the parameters of `stockUpdates`. */
+export function stockChange(
+  tx: Transaction,
+  lines: readonly Wanted[],
+  by: typeof FREE,
+): Record<string, unknown> {
+  tx.announce('products', [...new Set(lines.map((line) => line.productId))]);
+  return { ...by, lines: JSON.stringify(lines) };
 }
+
+const updateStock = prepared('update stock', (db) =>
+  db
+    .with(...stockUpdates(db))
+    .select({})
+    .from(sql`locked`),
+);
 
 export async function moveStock(
   tx: Transaction,
@@ -61,6 +86,6 @@ export async function moveStock(
   from: OrderStatus,
   to: OrderStatus,
 ): Promise<void> {
-  const [held, sold] = [CLAIM[to].held - CLAIM[from].held, CLAIM[to].sold - CLAIM[from].sold];
-  if (held !== 0 || sold !== 0) await tx.execute(sql`with ${shift(tx, lines, held, sold)} select 1`);
+  const [held, sold] = [STOCK_USE[to].held - STOCK_USE[from].held, STOCK_USE[to].sold - STOCK_USE[from].sold];
+  if (held !== 0 || sold !== 0) await updateStock(tx).execute(stockChange(tx, lines, { held, sold }));
 }

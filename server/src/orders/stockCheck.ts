@@ -1,7 +1,9 @@
 import type { ErrorCode } from '@gold-shop/core/api/errors';
-import { inArray, sql } from 'drizzle-orm';
-import { selectRows, type Queryable } from '../db/database';
-import { productSizes, type products } from '../db/schema/catalogue';
+import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Queryable } from '../db/database';
+import { prepared } from '../db/prepared';
+import { products, productSizes } from '../db/schema/catalogue';
 import { Refusal } from '../http/refusal';
 
 export interface Wanted {
@@ -10,10 +12,7 @@ export interface Wanted {
   qty: number;
 }
 
-type ProductRow = Pick<
-  typeof products.$inferSelect,
-  'id' | 'category' | 'name' | 'grams' | 'purityMilli' | 'laborFeeTry' | 'stock' | 'held'
->;
+type ProductRow = typeof products.$inferSelect;
 type SizeRow = typeof productSizes.$inferSelect;
 
 /** The visible products among those wanted, and the sizes asked for. */
@@ -22,23 +21,25 @@ interface StockLevels {
   sizes: SizeRow[];
 }
 
+const isWanted = and(sql`${products.id} = any(${sql.placeholder('productIds')})`, eq(products.visible, true));
+const selectProducts = prepared('stock', (db) => db.select().from(products).where(isWanted));
+const selectProductsLocked = prepared('stock locked', (db) =>
+  db.select().from(products).where(isWanted).orderBy(products.id).for('no key update'),
+);
+
 /** With `lock`, the products stay as read until the transaction ends, and their sizes with them. */
 export async function readStock(db: Queryable, lines: readonly Wanted[], lock = false): Promise<StockLevels> {
   const productIds = lines.map((line) => line.productId);
   const sizeIds = lines.flatMap((line) => line.sizeId ?? []);
   return {
-    products: await selectRows<ProductRow>(
-      db,
-      sql`select id, category, name, grams::float8, purity_milli as "purityMilli",
-        labor_fee_try::float8 as "laborFeeTry", stock, held
-      from products where id in ${productIds} and visible order by id ${sql.raw(lock ? 'for no key update' : '')}`,
-    ),
+    products: await (lock ? selectProductsLocked : selectProducts)(db).execute({ productIds }),
     sizes:
       sizeIds.length > 0 ? await db.select().from(productSizes).where(inArray(productSizes.id, sizeIds)) : [],
   };
 }
 
-function piecesLike({ productId, sizeId }: Wanted, lines: readonly Wanted[]): number {
+/** The quantity of one product and size across all lines. */
+function quantityOf({ productId, sizeId }: Wanted, lines: readonly Wanted[]): number {
   return lines
     .filter((line) => line.productId === productId && line.sizeId === sizeId)
     .reduce((pieces, line) => pieces + line.qty, 0);
@@ -71,7 +72,7 @@ export function pickFromStock(
       const name = 'name' in line ? String(line.name) : undefined;
       throw refuseLine('product_unavailable', 'is no longer on sale', index, name);
     }
-    if (product.category === 'bracelet' && line.sizeId === null) {
+    if (hasSizes(product.category) && line.sizeId === null) {
       throw refuseLine('size_required', 'needs a size', index, product.name);
     }
     const size = levels.sizes.find(({ id, productId }) => id === line.sizeId && productId === product.id);
@@ -79,8 +80,8 @@ export function pickFromStock(
       throw refuseLine('size_unavailable', 'is not offered in this size', index, product.name);
     }
     const { stock, held } = size ?? product;
-    const available = stock - held + piecesLike(line, ownHold);
-    if (piecesLike(line, lines) > available) {
+    const available = stock - held + quantityOf(line, ownHold);
+    if (quantityOf(line, lines) > available) {
       const problem = available > 0 ? `has only ${available} left` : 'is sold out';
       throw refuseLine('out_of_stock', problem, index, product.name, available);
     }

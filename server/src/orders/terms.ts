@@ -9,7 +9,7 @@ import type { Services } from '../services';
 const storedAs = new WeakMap<ShopInfo, string>();
 
 /** Stores the terms now in force, once per wording, and returns their key. Null while the shop has none. */
-export async function keepCurrentTerms({ db, shopInfo }: Services): Promise<string | null> {
+export async function storeCurrentTerms({ db, shopInfo }: Services): Promise<string | null> {
   const info = await shopInfo.get();
   const { saleTerms, privacyNotice } = info;
   if (!saleTerms && !privacyNotice) return null;

@@ -16,51 +16,53 @@ export interface OrderUpdates {
   onRefundDue(listener: () => void): void;
 }
 
-function newsOf(before: OrderRow, after: OrderRow): OrderEvent['status'][] {
-  const news: OrderEvent['status'][] = after.status === before.status ? [] : [after.status];
-  if (after.refund !== before.refund) news.push(after.refund === 'due' ? 'refund_due' : 'refunded');
-  return news;
+function eventsBetween(before: OrderRow, after: OrderRow): OrderEvent['status'][] {
+  const newEvents: OrderEvent['status'][] = after.status === before.status ? [] : [after.status];
+  if (after.refund !== before.refund) newEvents.push(after.refund === 'due' ? 'refund_due' : 'refunded');
+  return newEvents;
 }
 
 export function createOrderUpdates(services: Services): OrderUpdates {
   const { transact, now } = services;
-  const letters = createOrderEmails(services);
+  const emails = createOrderEmails(services);
   const listeners: (() => void)[] = [];
 
   return {
     onRefundDue: (listener) => void listeners.push(listener),
 
     async change(id, decide) {
-      const { order, news } = await transact(async (tx) => {
+      const { order, newEvents } = await transact(async (tx) => {
         const before = found(await lockOrder(tx, id), 'order');
         const change = decide(before);
         const same = Object.entries(change).every(
           ([key, value]) => before[key as keyof OrderChange] === value,
         );
-        if (same) return { order: before, news: [] };
+        if (same) return { order: before, newEvents: [] };
 
         const at = now();
-        const news = newsOf(before, { ...before, ...change });
-        const events = [...before.events, ...news.map((status) => ({ status, at: at.toISOString() }))];
+        const newEvents = eventsBetween(before, { ...before, ...change });
+        const events = [...before.events, ...newEvents.map((status) => ({ status, at: at.toISOString() }))];
         const next = { ...before, ...change, events };
-        const scrub = before.userId === null && CLOSED_STATUSES.includes(next.status);
+        const eraseAddress = before.userId === null && CLOSED_STATUSES.includes(next.status);
         const update = {
           ...change,
           events,
           updatedAt: at,
-          ...(news.includes('paid') && { paidAt: at }),
-          ...(news.length > 0 && { nextCheckAt: news.includes('refund_due') ? at : nextCheck(next, at) }),
-          ...(scrub && { addressSnapshot: null }),
+          ...(newEvents.includes('paid') && { paidAt: at }),
+          ...(newEvents.length > 0 && {
+            nextCheckAt: newEvents.includes('refund_due') ? at : nextCheck(next, at),
+          }),
+          ...(eraseAddress && { addressSnapshot: null }),
         };
         const after = { ...before, ...update };
 
         await tx.update(orders).set(update).where(eq(orders.id, id));
-        await letters.queue(tx, before, after);
+        await emails.queue(tx, before, after);
         // Last, because everyone who buys the same product waits for its lock.
         await moveStock(tx, before.lines, before.status, after.status);
-        return { order: after, news };
+        return { order: after, newEvents };
       });
-      if (news.some((status) => status === 'refund_due')) listeners.forEach((listener) => listener());
+      if (newEvents.some((status) => status === 'refund_due')) listeners.forEach((listener) => listener());
       return order;
     },
   };

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
 import { orders } from '../db/schema/orders';
 import type { Services } from '../services';
-import { lockOrder } from './records';
+import { lockOrder, type OrderRow } from './records';
 import { nextCheck, paymentDeadline } from './schedule';
 import type { Settlement } from './settlement';
 import type { OrderUpdates } from './updates';
@@ -11,10 +11,7 @@ const BATCH = 8;
 // Longer than a query, a void and a refund can take together. A killed server's orders are free after it.
 const LEASE_MS = 60_000;
 
-interface Claimed {
-  id: string;
-  createdAt: Date;
-}
+type Claimed = Pick<OrderRow, 'id' | 'gateway' | 'createdAt'>;
 
 /** The timer: finds lost payments, cancels at 30 minutes, catches late charges and retries refunds. */
 export function watchOrders(
@@ -35,13 +32,13 @@ export function watchOrders(
       .update(orders)
       .set({ leasedUntil: new Date(at.getTime() + LEASE_MS) })
       .where(inArray(orders.id, due))
-      .returning({ id: orders.id, createdAt: orders.createdAt });
+      .returning({ id: orders.id, gateway: orders.gateway, createdAt: orders.createdAt });
   };
 
   const check = async (claimed: Claimed): Promise<void> => {
     const askedAt = now();
     const overdue = askedAt.getTime() >= paymentDeadline(claimed);
-    const settled = await settlement.settle(claimed.id, { endAs: overdue ? 'timed_out' : undefined });
+    const settled = await settlement.settle(claimed, { endAs: overdue ? 'timed_out' : undefined });
     await settlement.refundIfDue(settled);
     await transact(async (tx) => {
       const order = await lockOrder(tx, claimed.id);

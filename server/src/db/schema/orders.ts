@@ -43,7 +43,7 @@ export const orderTerms = pgTable('order_terms', {
   privacyNotice: text().notNull(),
 });
 
-/** The id is also the order's name at the bank. */
+/** The id is also the order number at the bank. */
 export const orders = pgTable(
   'orders',
   {
@@ -58,6 +58,9 @@ export const orders = pgTable(
     status: text().$type<OrderStatus>().notNull(),
     endReason: text().$type<EndReason>(),
     events: jsonb().$type<OrderEvent[]>().notNull().default([]),
+    paymentMethod: text().$type<'card'>().notNull().default('card'),
+    /** The bank and merchant account that take the payment. Null on orders placed before this was stored. */
+    gateway: text(),
     paymentRef: text(),
     /** `by_hand` shows as done, and is final: whatever the bank says later, nothing more is sent back. */
     refund: text().$type<Order['refund'] | 'by_hand'>().notNull().default('none'),

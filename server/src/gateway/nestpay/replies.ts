@@ -58,7 +58,7 @@ export function toBankRecord(orderId: string, reply: ApiReply): BankRecord {
   const completed = (state === 'C' || state === 'S') && extra.PROC_RET_CD === '00';
   if (type === 'C') {
     if (completed) return { state: 'reversed', refunded: amountOf(extra) };
-    // The refund did not stand, so the sale still does.
+    // The refund was declined or voided, so the card is still charged.
     if (state === 'D' || state === 'V') return { ...toCharge('charged', extra), settled: true };
   } else {
     if (completed && type === 'S') return toCharge('charged', extra);

@@ -11,19 +11,22 @@ import { couldChange, isForAmountOf } from '../verdict';
 const MAX_RESULTS_A_MINUTE = 30;
 
 /** For an id that came from outside, and may be any text. */
-export async function orderNamed(db: Queryable, id: string | undefined): Promise<OrderRecord | undefined> {
+export async function findByUntrustedId(
+  db: Queryable,
+  id: string | undefined,
+): Promise<OrderRecord | undefined> {
   return id && idField.safeParse(id).success ? findOrder(db, id) : undefined;
 }
 
-export type ResultTaker = (body: unknown) => Promise<{ orderId?: string; refusal?: Refusal }>;
+export type ResultHandler = (body: unknown) => Promise<{ orderId?: string; refusal?: Refusal }>;
 
-/** Takes a posted result, from the bank or from a browser, as a prompt to ask the bank. */
-export function createResultTaker(db: Queryable, gateway: Gateway, settlement: Settlement): ResultTaker {
+/** A posted result, from the bank or from a browser, only triggers the server's own status query. */
+export function createResultHandler(db: Queryable, gateway: Gateway, settlement: Settlement): ResultHandler {
   const recentResults = new LRUCache<string, number>({ max: 10_000, ttl: 60_000, noUpdateTTL: true });
 
   return async (body) => {
     const posted = Buffer.isBuffer(body) ? gateway.readResult(body) : undefined;
-    const order = await orderNamed(db, posted?.orderId);
+    const order = await findByUntrustedId(db, posted?.orderId);
     if (!posted || !order) {
       return {
         refusal: new Refusal(
@@ -39,7 +42,7 @@ export function createResultTaker(db: Queryable, gateway: Gateway, settlement: S
       if (count > MAX_RESULTS_A_MINUTE) {
         return { orderId, refusal: new Refusal('rate_limited', 'Too many results for this order.') };
       }
-      await settlement.settle(orderId, { posted });
+      await settlement.settle(order, { posted });
     }
     if (isForAmountOf(order, posted)) return { orderId };
     return { orderId, refusal: new Refusal('callback_invalid', "The amount is not this order's total.") };

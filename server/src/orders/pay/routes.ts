@@ -7,7 +7,7 @@ import type { Services } from '../../services';
 import { isPayable, PAYMENT_PAGE_PATH } from '../present';
 import type { Settlement } from '../settlement';
 import { paymentPage, resultPage, resultScreen, unknownOrderPage } from './pages';
-import { createResultTaker, orderNamed, type ResultTaker } from './results';
+import { createResultHandler, findByUntrustedId, type ResultHandler } from './results';
 
 const RETURN_PATH = '/pay/return';
 const CALLBACK_PATH = '/pay/callback';
@@ -18,18 +18,18 @@ const config = { access: 'public' } as const;
 const inWebApp = (orderId?: string): string => `/app/${resultScreen(orderId)}`;
 const onResultPage = (orderId?: string): string => PAYMENT_RESULT_PATH + (orderId ? `?order=${orderId}` : '');
 
-/** A browser keeps its session by name, and a trial shop is opened as localhost as often as by its address. */
+/** A browser's session belongs to one origin, so a trial shop opened as localhost must return to localhost. */
 function originFor(host: string, publicUrl: string): string {
   const isTrialAlias = publicUrl.startsWith('http:') && /^(localhost|127\.0\.0\.1)(:\d+)?$/.test(host);
   return isTrialAlias ? `http://${host}` : publicUrl;
 }
 
-/** The way to the bank and back. A browser that left the web app takes one of its own, which ends there again. */
-function registerRoundTrip(
+/** The payment page and the bank's return address. The web app has its own pair, which redirects back into it. */
+function registerStartAndReturn(
   app: Api,
   { db, now, shopInfo, settings, log }: Services,
   gateway: Gateway,
-  takeResult: ResultTaker,
+  handleResult: ResultHandler,
   fromWebApp: boolean,
 ): void {
   const suffix = fromWebApp ? FROM_WEB_APP : '';
@@ -45,8 +45,8 @@ function registerRoundTrip(
       },
     },
     async ({ params, host }, reply) => {
-      const [order, { name }] = [await orderNamed(db, params.id), await shopInfo.get()];
-      if (order && isPayable(order, now())) {
+      const [order, { name }] = [await findByUntrustedId(db, params.id), await shopInfo.get()];
+      if (order && isPayable(order, { now, settings })) {
         const form = gateway.paymentForm({
           orderId: order.id,
           amount: order.total,
@@ -72,8 +72,10 @@ function registerRoundTrip(
       config,
       schema: { summary: `The browser returns from the bank${ending}` },
       async handler({ body }, reply) {
-        const taken = await takeResult(body).catch((err: unknown) => log.error({ err }, 'result not taken'));
-        return reply.redirect((fromWebApp ? inWebApp : onResultPage)(taken?.orderId), 303);
+        const handled = await handleResult(body).catch((err: unknown) =>
+          log.error({ err }, 'result not handled'),
+        );
+        return reply.redirect((fromWebApp ? inWebApp : onResultPage)(handled?.orderId), 303);
       },
     });
   }
@@ -81,14 +83,15 @@ function registerRoundTrip(
 
 function registerPages(app: Api, services: Services, gateway: Gateway, settlement: Settlement): void {
   const { db, shopInfo } = services;
-  const takeResult = createResultTaker(db, gateway, settlement);
-  for (const fromWebApp of [false, true]) registerRoundTrip(app, services, gateway, takeResult, fromWebApp);
+  const handleResult = createResultHandler(db, gateway, settlement);
+  for (const fromWebApp of [false, true])
+    registerStartAndReturn(app, services, gateway, handleResult, fromWebApp);
 
   app.post(
     CALLBACK_PATH,
     { config, schema: { summary: "The bank's server reports a result" } },
     async ({ body }, reply) => {
-      const { refusal } = await takeResult(body);
+      const { refusal } = await handleResult(body);
       if (refusal) throw refusal;
       return reply.type('text/plain').send(gateway.acknowledgement);
     },
@@ -104,7 +107,7 @@ function registerPages(app: Api, services: Services, gateway: Gateway, settlemen
       },
     },
     async ({ query }, reply) => {
-      const [order, { name }] = [await orderNamed(db, query.order), await shopInfo.get()];
+      const [order, { name }] = [await findByUntrustedId(db, query.order), await shopInfo.get()];
       return sendPage(reply, order ? resultPage(name, order) : unknownOrderPage(name, 'checking'));
     },
   );
