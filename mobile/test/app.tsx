@@ -27,7 +27,8 @@ export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-export const gone = (text) => waitFor(() => expect(screen.queryByText(text)).toBeNull());
+// Counted, because a failed check of an element formats it, which is slow on every try.
+export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 /** Goes through the sign-in screen, in English, with the code from the e-mail. */
 export async function signInOnScreen(shop, email = 'customer@example.test') {
@@ -36,5 +37,5 @@ export async function signInOnScreen(shop, email = 'customer@example.test') {
   await screen.findByLabelText('6-digit code');
   await type('6-digit code', await shop.codeFor(email));
   await press('Continue');
-  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByLabelText('6-digit code').length).toBe(0));
 }

@@ -1,9 +1,12 @@
-import { AxiosError, create } from 'axios';
+import { AxiosError, create, getAdapter } from 'axios';
 import { httpClient } from '../src/api/httpClient';
 import { phone } from './phone';
 
 const host = create({ baseURL: process.env.SHOP_HOST_URL, proxy: false });
-const realAdapter = httpClient.defaults.adapter;
+const send = getAdapter(httpClient.defaults.adapter);
+let timePassing;
+// A reply that came between the shop's jump in time and the phone's would move the app's clock twice.
+const realAdapter = (config) => send(config).finally(() => timePassing);
 
 const ask =
   (command) =>
@@ -50,8 +53,8 @@ export async function openShop(settings = {}) {
     saveRow: ask('saveRow'),
     /** Time passes for the shop and the phone alike. */
     async pass(ms) {
-      await ask('advance')(ms);
-      phone.elapsedMs += ms;
+      timePassing = ask('advance')(ms).then(() => (phone.elapsedMs += ms));
+      await timePassing;
     },
     ...Object.fromEntries(
       ['setTime', 'runJobs', 'mailTo', 'codeFor', 'pay', 'reachBank', 'refundInPanel', 'ledger'].map(

@@ -90,7 +90,7 @@ test('calculator rows persist, and a row without a price is named, not counted a
   await see('Rows left out of the total: 1');
 
   await press('Remove, row 1');
-  await waitFor(() => expect(screen.queryAllByText(/left out/)).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByText(/left out/).length).toBe(0));
   expect(screen.getByLabelText('Quantity, row 1')).toHaveDisplayValue('2.125');
   await press('Remove, row 1');
   await see('Add the items you want a total for.');
