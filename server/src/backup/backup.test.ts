@@ -8,6 +8,7 @@ import { freePort, ok } from '../../test/client';
 import { onPostgres } from '../../test/database';
 import { addProduct } from '../../test/ordering';
 import { oneLine, REQUIRED_SETTINGS, runCommand, scratchFolder, startShopProcess } from '../../test/process';
+import { prepareDataDir } from '../../test/templates';
 import { openEmbedded, openFolder } from '../db/embedded';
 import { claimDemoFolder } from '../demo/folder';
 import { restoreBackup } from './restore';
@@ -27,6 +28,7 @@ async function backedUp({ demo = false } = {}) {
   const home = await scratchFolder();
   const [dataDir, file] = [join(home, 'data'), join(home, 'shop.tar.gz')];
   if (demo) await claimDemoFolder(dataDir);
+  await prepareDataDir(dataDir);
   await (await openEmbedded(dataDir)).close();
   await saveBackup(dataDir, file);
   return { home, dataDir, file };
