@@ -1,5 +1,5 @@
 import { foldForSearch } from '@gold-shop/core/common/language';
-import type { HistoryImportQuery } from '@gold-shop/core/prices/publishSchemas';
+import type { HistoryImportQuery } from '@gold-shop/core/files/historyImport';
 
 export type DateOrder = NonNullable<HistoryImportQuery['dateOrder']>;
 

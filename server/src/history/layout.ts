@@ -1,6 +1,6 @@
 import { foldForSearch } from '@gold-shop/core/common/language';
 import type { Series } from '@gold-shop/core/prices/pricing';
-import type { HistoryImportQuery } from '@gold-shop/core/prices/publishSchemas';
+import type { HistoryImportQuery } from '@gold-shop/core/files/historyImport';
 import { Refusal } from '../http/refusal';
 import type { Row } from './csvRows';
 import { readWrittenDate } from './dates';

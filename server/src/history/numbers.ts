@@ -1,6 +1,6 @@
 import { roundTo } from '@gold-shop/core/common/decimal';
 import { readTypedNumber } from '@gold-shop/core/common/typedNumber';
-import type { HistoryImportQuery } from '@gold-shop/core/prices/publishSchemas';
+import type { HistoryImportQuery } from '@gold-shop/core/files/historyImport';
 
 export type DecimalMark = NonNullable<HistoryImportQuery['decimalMark']>;
 

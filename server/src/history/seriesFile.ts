@@ -1,10 +1,10 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import {
-  referenceField,
-  type HistoryImportQuery,
-  type HistoryImportReply,
-  type SeriesPoint,
-} from '@gold-shop/core/prices/publishSchemas';
+import type {
+  HistoryImportQuery,
+  HistoryImportReply,
+  SeriesPoint,
+} from '@gold-shop/core/files/historyImport';
+import { referenceField } from '@gold-shop/core/prices/publishSchemas';
 import { Refusal } from '../http/refusal';
 import { readRows, type Row } from './csvRows';
 import {

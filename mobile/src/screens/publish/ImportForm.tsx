@@ -1,4 +1,4 @@
-import { SERIES } from '@gold-shop/core/prices/pricing';
+import { HISTORY_SERIES } from '@gold-shop/core/files/historyImport';
 import type { ReactElement } from 'react';
 import { FailureBanner } from '../../components/Loaded';
 import { Screen } from '../../components/Screen';
@@ -49,7 +49,7 @@ export function ImportForm({ frame, pickFile }: { frame: FrameProps; pickFile: P
       <Section eyebrow={t('publish.history.series')}>
         <Chips
           label={t('publish.history.series')}
-          options={SERIES.map((value) => ({ value, label: t(`publish.series.${value}`) }))}
+          options={HISTORY_SERIES.map((value) => ({ value, label: t(`publish.series.${value}`) }))}
           value={series}
           onChange={job.chooseSeries}
         />

@@ -1,6 +1,6 @@
 import { movedMoreThan } from '@gold-shop/core/common/decimal';
 import type { Series } from '@gold-shop/core/prices/pricing';
-import type { HistoryImportReply } from '@gold-shop/core/prices/publishSchemas';
+import type { HistoryImportReply } from '@gold-shop/core/files/historyImport';
 import { useState, type ReactElement } from 'react';
 import { pricingApi } from '../../api/pricing';
 import { IconButton } from '../../components/ui/IconButton';

@@ -1,18 +1,18 @@
-import type { Series } from '@gold-shop/core/prices/pricing';
-import {
-  HISTORY_FILE_MAX_BYTES,
-  type HistoryImportQuery,
-  type HistoryImportReply,
-} from '@gold-shop/core/prices/publishSchemas';
+import type {
+  HistoryImportQuery,
+  HistoryImportReply,
+  HistorySeries,
+} from '@gold-shop/core/files/historyImport';
+import { FILE_MAX_BYTES } from '@gold-shop/core/files/limits';
 import { useState } from 'react';
 import { toFailure, type Failure } from '../../api/failure';
-import { pricingApi } from '../../api/pricing';
+import { filesApi } from '../../api/files';
 import type { PickFile } from '../../platform/filePicker';
 
 export type Answers = Pick<HistoryImportQuery, 'column' | 'dateOrder' | 'decimalMark'>;
 
 interface Choices {
-  series?: Series;
+  series?: HistorySeries;
   /** Without `bytes` it is refused before any upload. */
   file?: { name: string; bytes?: ArrayBuffer; failure?: Failure };
   answers?: Answers;
@@ -26,7 +26,7 @@ export interface HistoryImport extends Choices {
   saving: boolean;
   saved: boolean;
   saveError?: unknown;
-  chooseSeries(series: Series): void;
+  chooseSeries(series: HistorySeries): void;
   chooseFile(): void;
   /** Replaces the answers given so far, and reads the file again. */
   answer(answers: Answers | undefined): void;
@@ -37,8 +37,8 @@ const FILE_TYPES = '.csv,.tsv,.txt,text/csv';
 
 export function useHistoryImport(pickFile: PickFile): HistoryImport {
   const [choices, setChoices] = useState<Choices>({});
-  const [read, trial] = pricingApi.useImportHistoryMutation();
-  const [write, written] = pricingApi.useImportHistoryMutation();
+  const [read, trial] = filesApi.useImportHistoryMutation();
+  const [write, written] = filesApi.useImportHistoryMutation();
 
   const upload = ({ series, file, answers }: Choices, dryRun: boolean): void => {
     if (series && file?.bytes)
@@ -53,7 +53,7 @@ export function useHistoryImport(pickFile: PickFile): HistoryImport {
   const chooseFile = async (): Promise<void> => {
     const picked = await pickFile(FILE_TYPES);
     if (!picked) return;
-    const content: Omit<NonNullable<Choices['file']>, 'name'> = picked.size > HISTORY_FILE_MAX_BYTES
+    const content: Omit<NonNullable<Choices['file']>, 'name'> = picked.size > FILE_MAX_BYTES
       ? { failure: { code: 'too_large' } }
       : await picked.arrayBuffer().then(
           (bytes) => ({ bytes }),
