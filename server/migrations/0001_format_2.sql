@@ -10,8 +10,26 @@ CREATE TABLE "board_rows" (
 	"default_margin" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "labor_fee_try" numeric;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD COLUMN "code" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "customer_email" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "quoted_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "payment_method" text DEFAULT 'card' NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "gateway" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "refunded_at" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "restocked" boolean;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "needs_price_review" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "total_when_paid" numeric;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "unpaid_excused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "unknown_bank_state" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "bank_silent_since" timestamp with time zone;--> statement-breakpoint
+ALTER TABLE "quotes" ADD COLUMN "terms_hash" text;--> statement-breakpoint
+CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint
+CREATE INDEX "orders_bank_silent" ON "orders" USING btree ("bank_silent_since") WHERE "orders"."bank_silent_since" is not null;--> statement-breakpoint
+UPDATE "orders" SET
+	"customer_email" = (SELECT "email" FROM "users" WHERE "users"."id" = "orders"."user_id"),
+	"refunded_at" = (SELECT max(("event"->>'at')::timestamptz) FROM jsonb_array_elements("events") AS "event" WHERE "event"->>'status' = 'refunded');
+--> statement-breakpoint
 INSERT INTO "board_rows" ("position", "id", "name", "name_en", "group", "unit_grams", "purity_milli", "default_margin") VALUES
 	(0, 'has', 'Has altın', 'Pure gold', 'gold', 1, 1000, '{"buyPct": -0.5, "sellPct": 1}'),
 	(1, 'gram', 'Gram altın', 'Gram gold', 'gold', 1, 995, '{"buyPct": -0.5, "sellPct": 2}'),

@@ -25,6 +25,8 @@ const soldLine = z.object({
   purityMilli: z.int(),
   qty: z.int(),
   unitPrice: z.number(),
+  laborFeeTry: z.number().nullish().describe('Of one piece, and part of unitPrice; null on older orders'),
+  code: z.string().nullish().describe("The shop's own code for the product"),
 });
 export type SoldLine = z.infer<typeof soldLine>;
 
@@ -53,6 +55,8 @@ const endReason = z.enum([
   'replaced',
   'abandoned',
   'cancelled_by_shop',
+  'reversed_at_bank',
+  'returned',
 ]);
 export type EndReason = z.infer<typeof endReason>;
 

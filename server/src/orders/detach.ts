@@ -15,6 +15,7 @@ export async function detachOrders(tx: Queryable, userId: string, now?: Date): P
     .update(orders)
     .set({
       userId: null,
+      customerEmail: null,
       addressSnapshot: sql`case when ${closed} then null else ${orders.addressSnapshot} end`,
       updatedAt: now,
     })

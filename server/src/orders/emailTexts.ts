@@ -55,6 +55,8 @@ const WORDING: Record<Language, Wording> = {
       replaced: 'A newer order had replaced it.',
       abandoned: "The bank's page was left before the payment was complete.",
       cancelled_by_shop: 'The shop cancelled the order.',
+      reversed_at_bank: 'The payment was voided or refunded at the bank.',
+      returned: 'The order was returned to the shop.',
     },
     labels: {
       order: 'Order',
@@ -105,6 +107,8 @@ const WORDING: Record<Language, Wording> = {
       replaced: 'Yerine daha yeni bir sipariş verilmişti.',
       abandoned: 'Ödeme tamamlanmadan banka sayfasından çıkılmıştı.',
       cancelled_by_shop: 'Siparişi mağaza iptal etti.',
+      reversed_at_bank: 'Ödeme bankada iptal ya da iade edildi.',
+      returned: 'Sipariş mağazaya iade edildi.',
     },
     labels: {
       order: 'Sipariş',

@@ -49,6 +49,7 @@ export function createOrderUpdates(services: Services): OrderUpdates {
           events,
           updatedAt: at,
           ...(newEvents.includes('paid') && { paidAt: at }),
+          ...(newEvents.includes('refunded') && { refundedAt: at }),
           ...(newEvents.length > 0 && {
             nextCheckAt: newEvents.includes('refund_due') ? at : nextCheck(next, at),
           }),

@@ -40,6 +40,11 @@ export const orders = {
     ],
     abandoned: ['Ödemeden vazgeçtiniz.', 'You cancelled the payment.'],
     cancelled_by_shop: ['Mağaza bu siparişi iptal etti.', 'The shop cancelled this order.'],
+    reversed_at_bank: [
+      'Ödeme bankada iptal ya da iade edildiği için sipariş gönderilmedi.',
+      'The order was not shipped, because its payment was voided or refunded at the bank.',
+    ],
+    returned: ['Sipariş mağazaya iade edildi.', 'The order was returned to the shop.'],
   } satisfies Record<EndReason, Texts[string]>,
   lineSize: ['Ölçü {{size}}', 'Size {{size}}'],
   lineQuantity: ['{{qty}} adet × {{price}}', '{{qty}} × {{price}}'],
@@ -191,6 +196,11 @@ export const orders = {
       replaced: ['Müşteri yerine yeni bir sipariş verdi.', 'The customer placed a new order instead.'],
       abandoned: ['Müşteri ödemeden vazgeçti.', 'The customer cancelled the payment.'],
       cancelled_by_shop: ['Mağaza personeli iptal etti.', 'Staff cancelled it.'],
+      reversed_at_bank: [
+        'Ödeme banka panelinden iptal ya da iade edilmiş. Göndermeyin; ürünler stoğa döndü.',
+        "The charge was voided or refunded in the bank's panel. Do not ship it: the pieces are back in stock.",
+      ],
+      returned: ['Sipariş iade alındı.', 'The order was returned.'],
     } satisfies Record<EndReason, Texts[string]>,
   },
 } satisfies Texts;

@@ -31,6 +31,8 @@ export const quotes = pgTable(
     total: decimal().notNull(),
     /** The pending order this quote would replace. If that turns out paid, the quote cannot be ordered. */
     earlierOrderId: uuid(),
+    /** The terms in force when it was made. It cannot be ordered under others. */
+    termsHash: text(),
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId, table.expiresAt)],
@@ -50,7 +52,11 @@ export const orders = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 1001 }),
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Kept here so that one index serves the search. Erased with the account. */
+    customerEmail: text(),
     quoteId: uuid().notNull().unique(),
+    /** Null on orders placed before this was stored. */
+    quotedAt: instant(),
     addressSnapshot: jsonb().$type<AddressFields>(),
     total: decimal().notNull(),
     language: text().$type<Language>().notNull().default('tr'),
@@ -64,7 +70,21 @@ export const orders = pgTable(
     paymentRef: text(),
     /** `by_hand` shows as done, and is final: whatever the bank says later, nothing more is sent back. */
     refund: text().$type<Order['refund'] | 'by_hand'>().notNull().default('none'),
+    refundedAt: instant(),
+    /** Whether a returned order's pieces went back into stock. Null unless it was returned. */
+    restocked: boolean(),
+    /** Charged, but the bank did not confirm full 3D Secure. */
     needsReview: boolean().notNull().default(false),
+    /** Charged late, when its lines cost more or prices were delayed. */
+    needsPriceReview: boolean().notNull().default(false),
+    /** What the lines cost when a late charge was found. Null if prices were delayed. */
+    totalWhenPaid: decimal(),
+    /** Staff lifted the customer's block, so this order no longer counts as one left unpaid. */
+    unpaidExcused: boolean().notNull().default(false),
+    /** The bank's code for a state that the server does not know. */
+    unknownBankState: text(),
+    /** Set while the bank gives no answer about an order that is waiting for one. */
+    bankSilentSince: instant(),
     /** What the bank's signed results have said, kept for the status query that decides. */
     postedSecurity: text().$type<Security>(),
     postedFailure: text().$type<EndReason>(),
@@ -91,6 +111,12 @@ export const orders = pgTable(
     index('orders_refund_due')
       .on(table.number)
       .where(sql`${table.refund} = 'due'`),
+    index('orders_to_review')
+      .on(table.number)
+      .where(sql`${table.needsReview} or ${table.needsPriceReview}`),
+    index('orders_bank_silent')
+      .on(table.bankSilentSince)
+      .where(sql`${table.bankSilentSince} is not null`),
     index('orders_watched')
       .on(table.nextCheckAt)
       .where(sql`${table.nextCheckAt} is not null`),
@@ -114,6 +140,9 @@ export const orderLines = pgTable(
     purityMilli: integer().notNull(),
     qty: integer().notNull(),
     unitPrice: decimal().notNull(),
+    /** Of one piece, and part of `unitPrice`. Null on lines sold before this was stored. */
+    laborFeeTry: decimal(),
+    code: text(),
   },
   (table) => [primaryKey({ columns: [table.orderId, table.position] }), index().on(table.sizeId)],
 );
