@@ -24,6 +24,17 @@ ALTER TABLE "orders" ADD COLUMN "unpaid_excused" boolean DEFAULT false NOT NULL;
 ALTER TABLE "orders" ADD COLUMN "unknown_bank_state" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "bank_silent_since" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "terms_hash" text;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "iban_holder" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "closed_days" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "sales_paused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "sell_only_when_open" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "daily_limit_try" numeric DEFAULT 185000 NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "trade_name" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "tax_office" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "tax_number" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "mersis_number" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "kep_address" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_info" ADD COLUMN "etbis_record" text DEFAULT '' NOT NULL;--> statement-breakpoint
 CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint
 CREATE INDEX "orders_bank_silent" ON "orders" USING btree ("bank_silent_since") WHERE "orders"."bank_silent_since" is not null;--> statement-breakpoint
 UPDATE "orders" SET

@@ -19,13 +19,15 @@ test.each([
   ['on Monday in Istanbul while Sunday in UTC', '2026-03-01T21:30:00Z', closedUntil('mon', '09:00', 0)],
   ['on a Sunday night in California', '2026-03-01T23:00:00-08:00', { open: true, closesAt: '18:30' }],
 ])('%s', (_when, now, expected) => {
-  expect(openingState(hours, now)).toEqual(expected);
+  expect(openingState({ hours, closedDays: [] }, now)).toEqual(expected);
 });
 
 test('a shop open one day a week opens again in seven', () => {
-  expect(openingState({ mon: day }, '2026-03-02T20:00:00+03:00')).toEqual(closedUntil('mon', '09:00', 7));
+  expect(openingState({ hours: { mon: day }, closedDays: [] }, '2026-03-02T20:00:00+03:00')).toEqual(
+    closedUntil('mon', '09:00', 7),
+  );
 });
 
 test('without hours the shop is neither open nor closed', () => {
-  expect(openingState({ sun: null }, '2026-03-02T12:00:00+03:00')).toBeNull();
+  expect(openingState({ hours: { sun: null }, closedDays: [] }, '2026-03-02T12:00:00+03:00')).toBeNull();
 });

@@ -1,14 +1,14 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
-import { lineField, textField } from '../common/fields';
+import { decimalField, lineField, textField } from '../common/fields';
 import { phoneField } from '../common/phoneField';
 import { failsAs } from '../common/problems';
-import { NOTICE_MAX_LENGTH } from '../prices/notice';
+import { scheduleSchema } from './boardShop';
 import { WEEKDAYS } from './openingHours';
 
 export const MAX_SHOP_PHONES = 5;
-
-const weekday = z.enum(WEEKDAYS);
+export const NOTICE_MAX_LENGTH = 500;
+const MAX_CLOSED_DAYS = 400;
 
 const timeOfDay = z
   .string()
@@ -21,10 +21,12 @@ const timeOfDay = z
   )
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, failsAs('time_of_day'));
 
-const openingDay = z.object({ open: timeOfDay, close: timeOfDay }).refine(({ open, close }) => open < close, {
-  ...failsAs('closes_before_opening', 'close'),
-  when: ({ issues }) => issues.length === 0,
-});
+const openingDay = z
+  .object({ open: timeOfDay, close: timeOfDay })
+  .refine(({ open, close }) => open !== close, {
+    ...failsAs('closes_before_opening', 'close'),
+    when: ({ issues }) => issues.length === 0,
+  });
 
 const iban = z
   .string()
@@ -32,18 +34,46 @@ const iban = z
   .overwrite((typed) => electronicFormatIBAN(typed.replace(/\s/g, '')) ?? '')
   .refine((compact) => compact === '' || (compact.startsWith('TR') && isValidIBAN(compact)), failsAs('iban'));
 
+/** Blank, or a registry number, which people write in groups. */
+const registryNumber = (pattern: RegExp): z.ZodString =>
+  lineField(40)
+    .overwrite((typed) => typed.replace(/[\s.-]/g, ''))
+    .refine((digits) => digits === '' || pattern.test(digits), failsAs('invalid'));
+
+const kepAddress = lineField(120).refine(
+  (typed) => typed === '' || /^[^\s@]+@[\w.-]+\.kep\.tr$/i.test(typed),
+  failsAs('invalid'),
+);
+
 export const shopChangeSchema = z
   .object({
     name: lineField(80),
     iban,
+    ibanHolder: lineField(200),
     phones: z
       .array(phoneField)
       .max(MAX_SHOP_PHONES)
       .overwrite((phones) => [...new Set(phones)].filter(Boolean))
       .describe('Blank and repeated numbers are dropped'),
     hours: z
-      .partialRecord(weekday, openingDay.nullable())
-      .describe('Istanbul time; null or left out is closed'),
+      .partialRecord(z.enum(WEEKDAYS), openingDay.nullable())
+      .describe('Istanbul time; null or left out is closed; a `close` before `open` is on the next day'),
+    closedDays: z
+      .array(z.iso.date())
+      .max(MAX_CLOSED_DAYS)
+      .overwrite((days) => [...new Set(days)].sort()),
+    salesPaused: z.boolean(),
+    sellOnlyWhenOpen: z.boolean(),
+    dailyLimitTry: decimalField(2)
+      .positive()
+      .max(1e12)
+      .describe("A customer's orders of the last 24 hours stay under this sum"),
+    tradeName: lineField(200),
+    taxOffice: lineField(80),
+    taxNumber: registryNumber(/^\d{10,11}$/),
+    mersisNumber: registryNumber(/^\d{16}$/),
+    kepAddress,
+    etbisRecord: lineField(200),
     address: textField(300),
     whatsapp: phoneField,
     disclaimer: textField(NOTICE_MAX_LENGTH),
@@ -59,8 +89,18 @@ export const shopInfoSchema = z
   .object({
     name: z.string(),
     iban: z.string(),
+    ibanHolder: z.string(),
     phones: z.array(z.string()),
-    hours: z.partialRecord(weekday, z.object({ open: z.string(), close: z.string() }).nullable()),
+    ...scheduleSchema.shape,
+    salesPaused: z.boolean(),
+    sellOnlyWhenOpen: z.boolean(),
+    dailyLimitTry: z.number(),
+    tradeName: z.string(),
+    taxOffice: z.string(),
+    taxNumber: z.string(),
+    mersisNumber: z.string(),
+    kepAddress: z.string(),
+    etbisRecord: z.string(),
     address: z.string(),
     whatsapp: z.string(),
     disclaimer: z.string(),

@@ -1,7 +1,7 @@
 import type { ShopInfo } from '@gold-shop/core/shop/schemas';
 import type { Context } from '../context';
 import type { Queryable } from '../db/database';
-import { shopInfoTable } from '../db/schema/store';
+import { DEFAULT_DAILY_LIMIT_TRY, shopInfoTable } from '../db/schema/store';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
 
 const NOTHING_ENTERED: ShopInfo = {
@@ -15,6 +15,17 @@ const NOTHING_ENTERED: ShopInfo = {
   disclaimerEn: '',
   saleTerms: '',
   privacyNotice: '',
+  ibanHolder: '',
+  closedDays: [],
+  salesPaused: false,
+  sellOnlyWhenOpen: false,
+  dailyLimitTry: DEFAULT_DAILY_LIMIT_TRY,
+  tradeName: '',
+  taxOffice: '',
+  taxNumber: '',
+  mersisNumber: '',
+  kepAddress: '',
+  etbisRecord: '',
   version: 0,
 };
 

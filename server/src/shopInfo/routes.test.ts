@@ -33,7 +33,7 @@ test('a wrong IBAN checksum is refused by field and nothing changes', async ({ s
 });
 
 test('a wrong time is blamed on its own field only', async ({ shop }) => {
-  const hours = { mon: { open: '25', close: '18' }, tue: { open: '18', close: '9' } };
+  const hours = { mon: { open: '25', close: '18' }, tue: { open: '18', close: '18:00' } };
   expect((await shop.staff.patch('/staff/store', { hours })).body.fields).toEqual([
     { field: 'hours.mon.open', problem: 'time_of_day' },
     { field: 'hours.tue.close', problem: 'closes_before_opening' },

@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 export function useOpeningText(hours: OpeningHours | undefined): { open: boolean; next: string } | null {
   const { t } = useWords();
   const minute = useServerClock((now) => now - (now % MINUTE_MS));
-  const state = hours && openingState(hours, minute);
+  const state = hours && openingState({ hours, closedDays: [] }, minute);
   if (!state) return null;
   if (state.open) return { open: true, next: t('common.opening.closes', { time: state.closesAt }) };
   const when = (['today', 'tomorrow'] as const)[state.inDays] ?? 'later';

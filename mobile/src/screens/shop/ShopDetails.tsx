@@ -85,7 +85,7 @@ export function WeekHours({ hours }: { hours: OpeningHours }): ReactNode {
                 {isToday && <Tag label={t('shop.today')} />}
               </Row>
               <Txt variant={isToday ? 'strong' : 'value'} tone={day ? 'text' : 'secondary'}>
-                {day ? t('shop.span', day) : t('shop.closed')}
+                {day ? t('shop.span', { ...day }) : t('shop.closed')}
               </Txt>
             </Row>
           );

@@ -1,5 +1,6 @@
 import type { Language } from '@gold-shop/core/common/language';
-import { BUILT_IN_NOTICE, NOTICE_MAX_LENGTH, noticeText } from '@gold-shop/core/prices/notice';
+import { BUILT_IN_NOTICE, noticeText } from '@gold-shop/core/prices/notice';
+import { NOTICE_MAX_LENGTH } from '@gold-shop/core/shop/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { problemText } from '../../components/failureText';
