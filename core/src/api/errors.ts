@@ -32,6 +32,11 @@ export const ERROR_STATUS = {
   address_limit: 409,
   prices_delayed: 409,
   payments_off: 409,
+  sales_paused: 409,
+  shop_closed: 409,
+  under_buy_back: 409,
+  price_moved: 409,
+  daily_limit: 409,
   product_unavailable: 409,
   size_required: 400,
   size_unavailable: 409,
@@ -70,6 +75,9 @@ export interface ErrorDetails {
   /** History import refusals: where in the file, and what stands there. */
   fileLine?: number;
   value?: string;
+  /** `daily_limit`: the limit, and what the customer has ordered in the last 24 hours. */
+  limitTry?: number;
+  orderedTry?: number;
 }
 
 export interface ErrorReply extends ErrorDetails {

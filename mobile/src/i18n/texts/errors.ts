@@ -102,4 +102,21 @@ export const errors = {
     'The bank shows no refund, so the automatic one is still being tried. Do not repay the customer another way.',
   ],
   review_needed: ['Önce bu ödemeyi bankayla doğrulayın.', 'Check this payment with the bank first.'],
+  daily_limit: [
+    'Bu sipariş günlük çevrim içi alışveriş sınırını aşıyor. Mağazaya ulaşın.',
+    'This order is over the daily limit for online orders. Contact the shop.',
+  ],
+  price_moved: [
+    'Altın fiyatı hızla değişti. Yeni tutarı onaylayın.',
+    'The gold price has moved sharply. Confirm the new total.',
+  ],
+  under_buy_back: [
+    '{{name}} şu an çevrim içi satılmıyor. Fiyatını mağazaya sorabilirsiniz.',
+    '{{name}} cannot be ordered online just now. Ask the shop for its price.',
+  ],
+  shop_closed: [
+    'Mağaza şu an kapalı. Siparişler çalışma saatlerinde alınır.',
+    'The shop is closed now. It takes orders during opening hours.',
+  ],
+  sales_paused: ['Mağaza çevrim içi satışa ara verdi.', 'The shop has paused online orders.'],
 } satisfies Record<FailureCode, Texts[string]>;
