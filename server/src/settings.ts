@@ -22,6 +22,10 @@ export interface Settings {
   staffEmails: readonly string[];
   smtpUrl: string;
   mailFrom: string;
+  /** How many e-mails are sent at once. */
+  smtpConnections?: number;
+  /** A customer account with a fixed code, for the phone stores' reviewers. */
+  reviewAccount?: { email: string; code: string };
   publishKey?: string;
   /** Absent: online payment is off. */
   gateway?: GatewaySettings;
@@ -81,6 +85,7 @@ const environment = z.object({
     'must write a % in the user or password as %25',
   ),
   MAIL_FROM: z.string().regex(/\S@\S/, 'must hold an e-mail address'),
+  SMTP_CONNECTIONS: z.coerce.number('must be a whole number from 1 to 100').int().min(1).max(100).optional(),
   PUBLISH_KEY: z.string().min(16, 'must have at least 16 characters').optional(),
   MAX_MOVE_PCT: z.coerce.number('must be a number').positive('must be above zero').default(5),
   TRUSTED_PROXIES: commaList
@@ -100,6 +105,13 @@ const gatewayEnvironment = z.object({
   GATEWAY_API_PASSWORD: z.string(),
 });
 
+const reviewEnvironment = z.object({
+  REVIEW_EMAIL: z
+    .string()
+    .refine((email) => emailField.safeParse(email).success, 'must be an e-mail address'),
+  REVIEW_CODE: z.string().regex(/^\d{6}$/, 'must be 6 digits'),
+});
+
 type Environment = Record<string, string | undefined>;
 
 function parse<Schema extends z.ZodType>(schema: Schema, env: Environment): z.output<Schema> {
@@ -111,8 +123,19 @@ function parse<Schema extends z.ZodType>(schema: Schema, env: Environment): z.ou
   throw new StartupError(name in given ? `${name} ${issue?.message}.` : `${name} is not set.`);
 }
 
+const noneIsSet = (schema: z.ZodObject, env: Environment): boolean =>
+  Object.keys(schema.shape).every((name) => !env[name]?.trim());
+
+function readReviewAccount(env: Environment, staffEmails: readonly string[]): Settings['reviewAccount'] {
+  if (noneIsSet(reviewEnvironment, env)) return undefined;
+  const values = parse(reviewEnvironment, env);
+  const email = emailField.parse(values.REVIEW_EMAIL);
+  if (staffEmails.includes(email)) throw new StartupError('REVIEW_EMAIL must not be one of STAFF_EMAILS.');
+  return { email, code: values.REVIEW_CODE };
+}
+
 function readGateway(env: Environment): GatewaySettings | undefined {
-  if (Object.keys(gatewayEnvironment.shape).every((name) => !env[name]?.trim())) return undefined;
+  if (noneIsSet(gatewayEnvironment, env)) return undefined;
   const values = parse(gatewayEnvironment, env);
   return {
     url: values.GATEWAY_URL,
@@ -131,14 +154,17 @@ export function readDatabaseSettings(env: Environment): Pick<Settings, 'database
 /** A real shop's settings. The first missing or wrong one is named in a StartupError. */
 export function readSettings(env: Environment): Settings {
   const values = parse(environment, env);
+  const staffEmails = values.STAFF_EMAILS.map((email) => emailField.parse(email));
   return {
     demo: false,
     host: values.HOST,
     port: values.PORT,
     publicUrl: values.PUBLIC_URL,
     ...readDatabaseSettings(env),
-    staffEmails: values.STAFF_EMAILS.map((email) => emailField.parse(email)),
+    staffEmails,
+    reviewAccount: readReviewAccount(env, staffEmails),
     smtpUrl: values.SMTP_URL,
+    smtpConnections: values.SMTP_CONNECTIONS,
     mailFrom: values.MAIL_FROM,
     publishKey: values.PUBLISH_KEY,
     gateway: readGateway(env),

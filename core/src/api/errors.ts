@@ -16,6 +16,7 @@ export const ERROR_STATUS = {
   code_locked: 429,
   mail_unavailable: 503,
   record_changed: 409,
+  outcome_unknown: 409,
 
   confirmation_needed: 409,
   file_unreadable: 400,
@@ -78,6 +79,8 @@ export interface ErrorDetails {
   /** `daily_limit`: the limit, and what the customer has ordered in the last 24 hours. */
   limitTry?: number;
   orderedTry?: number;
+  /** `code_invalid`: how many more tries this code allows. At 0, only a new code helps. */
+  triesLeft?: number;
 }
 
 export interface ErrorReply extends ErrorDetails {

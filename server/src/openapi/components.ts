@@ -29,6 +29,9 @@ export const errorSchema = z.object({
   columns: detail(z.array(z.string()), '`column_unclear`: the columns to choose from'),
   fileLine: detail(z.int(), 'Where a history file was refused'),
   value: detail(z.string(), 'What stands on that line'),
+  limitTry: detail(z.number(), '`daily_limit`: the limit'),
+  orderedTry: detail(z.number(), '`daily_limit`: what was ordered in the last 24 hours'),
+  triesLeft: detail(z.int(), '`code_invalid`: how many more tries the code allows'),
 } satisfies Record<keyof ErrorReply, z.ZodType>);
 
 const NAMED_SCHEMAS = {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import type { Database, Queryable } from '../db/database';
 
-type Topic = 'prices' | 'history' | 'shopInfo' | 'products' | 'outbox';
+type Topic = 'prices' | 'history' | 'shopInfo' | 'products' | 'outbox' | 'inbox';
 
 /** `ids` names what changed; without it, anything under the topic may have. */
 type Listener = (ids?: readonly string[]) => void;

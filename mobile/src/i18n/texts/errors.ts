@@ -119,4 +119,8 @@ export const errors = {
     'The shop is closed now. It takes orders during opening hours.',
   ],
   sales_paused: ['Mağaza çevrim içi satışa ara verdi.', 'The shop has paused online orders.'],
+  outcome_unknown: [
+    'İşlem sırasında sunucu durdu. Yeniden denemeden önce kaydedilip kaydedilmediğine bakın.',
+    'The server stopped while it was saving. Check whether it was saved before you try again.',
+  ],
 } satisfies Record<FailureCode, Texts[string]>;
