@@ -14,7 +14,7 @@ const node = {
 
 /** In each list, a folder may import only the folders before it. */
 const LAYERS = {
-  'core/src': 'common accounts shop prices alarms tools catalogue orders api',
+  'core/src': 'common accounts shop prices alarms tools catalogue orders files api',
   'server/src':
     'db runtime http mail spreadsheet gateway shopInfo alarms prices history catalogue addresses orders accounts live monitoring feed openapi demo backup commands',
   'mobile/src': 'theme i18n platform api store components providers push session screens navigation',

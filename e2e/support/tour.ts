@@ -61,6 +61,7 @@ export async function furnish(staff, buyer, bracelet) {
       'staff/history',
       'staff/products',
       `staff/products/edit?productId=${bracelet.id}`,
+      'staff/products/spreadsheet',
       'staff/orders',
       `staff/orders/${order.id}`,
       'staff/store',

@@ -38,8 +38,9 @@ export type StackRoutes = {
   Staff: undefined;
   PricePublish: undefined;
   HistoryImport: undefined;
-  StaffProducts: undefined;
-  ProductEdit: { productId?: string } | undefined;
+  StaffProducts: { only?: 'sold_out' | 'hidden' | 'unorderable' } | undefined;
+  ProductEdit: { productId?: string; copyOf?: string } | undefined;
+  ProductSheet: undefined;
   StaffOrders: undefined;
   StaffOrder: { orderId: string };
   ShopEdit: undefined;

@@ -1,4 +1,5 @@
 import type { FieldProblem } from '../common/problems';
+import type { FileRefusalDetails } from '../files/refusals';
 import type { Concern } from '../prices/publishSchemas';
 
 /** Every refusal, with its HTTP status. The app translates by code. */
@@ -20,15 +21,18 @@ export const ERROR_STATUS = {
 
   confirmation_needed: 409,
   file_unreadable: 400,
+  file_not_utf8: 400,
   column_unclear: 400,
   dates_unclear: 400,
   numbers_unclear: 400,
+  lines_invalid: 400,
 
   alarm_limit: 409,
   alarm_twin: 409,
 
   image_unreadable: 400,
   stock_held: 409,
+  stock_code_taken: 409,
 
   address_limit: 409,
   prices_delayed: 409,
@@ -56,7 +60,7 @@ export type ErrorCode = keyof typeof ERROR_STATUS;
 /** A request can also get no reply at all. */
 export type FailureCode = ErrorCode | 'offline' | 'timeout';
 
-export interface ErrorDetails {
+export interface ErrorDetails extends FileRefusalDetails {
   /** `invalid_input`: each refused field. */
   fields?: FieldProblem[];
   /** `confirmation_needed`: what looks wrong. */
@@ -71,11 +75,6 @@ export interface ErrorDetails {
   available?: number;
   /** `stock_held`: the pending orders that hold the pieces. */
   orderNumbers?: number[];
-  /** `column_unclear`: the columns to choose from. */
-  columns?: string[];
-  /** History import refusals: where in the file, and what stands there. */
-  fileLine?: number;
-  value?: string;
   /** `daily_limit`: the limit, and what the customer has ordered in the last 24 hours. */
   limitTry?: number;
   orderedTry?: number;

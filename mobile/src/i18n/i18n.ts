@@ -9,6 +9,7 @@ import { catalogue } from './texts/catalogue';
 import { checkout } from './texts/checkout';
 import { common } from './texts/common';
 import { errors } from './texts/errors';
+import { files } from './texts/files';
 import { notice } from './texts/notice';
 import { orders } from './texts/orders';
 import { prices } from './texts/prices';
@@ -35,6 +36,7 @@ const TEXTS = {
   tools,
   shop,
   account,
+  files,
 };
 
 declare module 'i18next' {

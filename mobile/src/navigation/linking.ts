@@ -11,6 +11,7 @@ const parse = {
   currency: (text: string) => (text === 'USD' ? 'USD' : 'TRY'),
   kind: (text: string) => (text === 'privacyNotice' ? text : 'saleTerms'),
   productId: recordId,
+  copyOf: recordId,
   orderId: recordId,
 };
 
@@ -37,6 +38,7 @@ const PUSHED_PATHS = {
   HistoryImport: 'staff/history',
   StaffProducts: 'staff/products',
   ProductEdit: { path: 'staff/products/edit', parse },
+  ProductSheet: 'staff/products/spreadsheet',
   StaffOrders: 'staff/orders',
   StaffOrder: { path: 'staff/orders/:orderId', parse },
   ShopEdit: 'staff/store',

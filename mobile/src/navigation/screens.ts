@@ -20,6 +20,7 @@ import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { PriceDetailScreen } from '../screens/prices/PriceDetailScreen';
 import { ProductEditScreen } from '../screens/productEdit/ProductEditScreen';
 import { StaffProductsScreen } from '../screens/productEdit/StaffProductsScreen';
+import { ProductSheetScreen } from '../screens/productSheet/ProductSheetScreen';
 import { HistoryImportScreen } from '../screens/publish/HistoryImportScreen';
 import { PricePublishScreen } from '../screens/publish/PricePublishScreen';
 import { ShopScreen } from '../screens/shop/ShopScreen';
@@ -53,6 +54,7 @@ const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   HistoryImport: guarded('staff', HistoryImportScreen),
   StaffProducts: guarded('staff', StaffProductsScreen),
   ProductEdit: guarded('staff', ProductEditScreen),
+  ProductSheet: guarded('staff', ProductSheetScreen),
   StaffOrders: guarded('staff', StaffOrdersScreen),
   StaffOrder: guarded('staff', StaffOrderScreen),
   ShopEdit: guarded('staff', ShopEditScreen),

@@ -41,8 +41,8 @@ export const errors = {
 
   confirmation_needed: ['Bu değişiklik onayınızı bekliyor.', 'This change needs your confirmation.'],
   file_unreadable: [
-    'Dosyada tarih ve fiyat satırları bulunamadı. CSV olarak kaydedin.',
-    'No rows of dates and prices were found. Save the file as CSV.',
+    'Dosya okunamadı. CSV UTF-8 ya da Excel (.xlsx) olarak kaydedin.',
+    'The file could not be read. Save it as CSV UTF-8 or Excel (.xlsx).',
   ],
   column_unclear: ['Hangi sütunun okunacağı belli değil.', 'It is unclear which column to read.'],
   dates_unclear: ['Tarihlerde gün ile ayın sırası belli değil.', 'The order of day and month is unclear.'],
@@ -122,5 +122,17 @@ export const errors = {
   outcome_unknown: [
     'İşlem sırasında sunucu durdu. Yeniden denemeden önce kaydedilip kaydedilmediğine bakın.',
     'The server stopped while it was saving. Check whether it was saved before you try again.',
+  ],
+  file_not_utf8: [
+    'Dosyadaki Türkçe harfler okunamıyor. Excel’de Farklı Kaydet ile “CSV UTF-8” ya da “Excel Çalışma Kitabı (.xlsx)” türünü seçin.',
+    'The letters in this file cannot be read. In Excel, use Save As and choose “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+  ],
+  lines_invalid: [
+    'Dosyada hatalı satırlar var; hiçbir şey kaydedilmedi.',
+    'The file has bad lines, so nothing was saved.',
+  ],
+  stock_code_taken: [
+    'Bu stok kodu başka bir üründe kullanılıyor: {{name}}.',
+    'Another product has this stock code: {{name}}.',
   ],
 } satisfies Record<FailureCode, Texts[string]>;
