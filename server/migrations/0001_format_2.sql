@@ -12,7 +12,9 @@ CREATE TABLE "board_rows" (
 --> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "labor_fee_try" numeric;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "code" text;--> statement-breakpoint
+ALTER TABLE "order_terms" ADD COLUMN "seller" jsonb;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "customer_email" text;--> statement-breakpoint
+ALTER TABLE "orders" ADD COLUMN "buyer_key" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "quoted_at" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "payment_method" text DEFAULT 'card' NOT NULL;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "gateway" text;--> statement-breakpoint
@@ -35,6 +37,7 @@ ALTER TABLE "store_info" ADD COLUMN "tax_number" text DEFAULT '' NOT NULL;--> st
 ALTER TABLE "store_info" ADD COLUMN "mersis_number" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "kep_address" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "etbis_record" text DEFAULT '' NOT NULL;--> statement-breakpoint
+CREATE INDEX "orders_buyer" ON "orders" USING btree ("buyer_key") WHERE "orders"."buyer_key" is not null;--> statement-breakpoint
 CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint
 CREATE INDEX "orders_bank_silent" ON "orders" USING btree ("bank_silent_since") WHERE "orders"."bank_silent_since" is not null;--> statement-breakpoint
 UPDATE "orders" SET

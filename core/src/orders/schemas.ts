@@ -121,6 +121,14 @@ export type OrderPage = z.infer<typeof orderPageSchema>;
 export const staffOrderPageSchema = orderPageSchema.extend({ items: z.array(staffOrderSchema) });
 export type StaffOrderPage = z.infer<typeof staffOrderPageSchema>;
 
+export const orderCountsSchema = z.object({
+  paid: z.int(),
+  preparing: z.int(),
+  review: z.int(),
+  refundDue: z.int(),
+});
+export type OrderCounts = z.infer<typeof orderCountsSchema>;
+
 export const orderStepSchema = z
   .object({
     status,

@@ -3,6 +3,7 @@ import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
 import type { OrderStatus } from '@gold-shop/core/orders/orderStatus';
 import type { Security } from '@gold-shop/core/orders/payment';
 import type { EndReason, Order, OrderEvent, SoldLine } from '@gold-shop/core/orders/schemas';
+import type { Seller } from '@gold-shop/core/shop/seller';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -38,11 +39,13 @@ export const quotes = pgTable(
   (table) => [index().on(table.userId, table.expiresAt)],
 );
 
-/** Each wording of the terms, once. */
+/** Each wording of the terms and the seller's details, once. */
 export const orderTerms = pgTable('order_terms', {
   hash: text().primaryKey(),
   saleTerms: text().notNull(),
   privacyNotice: text().notNull(),
+  /** Null for terms stored before the seller's details were. */
+  seller: jsonb().$type<Seller>(),
 });
 
 /** The id is also the order number at the bank. */
@@ -54,6 +57,8 @@ export const orders = pgTable(
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Kept here so that one index serves the search. Erased with the account. */
     customerEmail: text(),
+    /** Groups a customer's orders for the daily limit. Cleared after a day. */
+    buyerKey: text(),
     quoteId: uuid().notNull().unique(),
     /** Null on orders placed before this was stored. */
     quotedAt: instant(),
@@ -108,6 +113,9 @@ export const orders = pgTable(
     index('orders_unpaid')
       .on(table.userId, table.createdAt)
       .where(sql`${table.paidAt} is null`),
+    index('orders_buyer')
+      .on(table.buyerKey)
+      .where(sql`${table.buyerKey} is not null`),
     index('orders_refund_due')
       .on(table.number)
       .where(sql`${table.refund} = 'due'`),
