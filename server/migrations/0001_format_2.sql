@@ -26,6 +26,7 @@ ALTER TABLE "orders" ADD COLUMN "unpaid_excused" boolean DEFAULT false NOT NULL;
 ALTER TABLE "orders" ADD COLUMN "unknown_bank_state" text;--> statement-breakpoint
 ALTER TABLE "orders" ADD COLUMN "bank_silent_since" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "terms_hash" text;--> statement-breakpoint
+ALTER TABLE "price_desk" ADD COLUMN "tick_refused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "iban_holder" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "closed_days" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "sales_paused" boolean DEFAULT false NOT NULL;--> statement-breakpoint

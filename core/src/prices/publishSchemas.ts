@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { roundTo } from '../common/decimal';
-import { instantField, lineField } from '../common/fields';
+import { instantField } from '../common/fields';
 import { failsAs } from '../common/problems';
 import { CURRENCIES, pricePlaces, SIDES } from './items';
 import { SERIES } from './pricing';
@@ -18,7 +18,14 @@ export const referencesSchema = z.strictObject({
   usdTry: referenceField,
   eurTry: referenceField,
   xagUsd: referenceField.optional(),
+  hasTry: referenceField
+    .nullable()
+    .optional()
+    .describe(
+      'The lira price of a pure gram, for gold and coin rows. Staff return to the formula with null.',
+    ),
   asOf: instantField.optional().describe("The source's own time"),
+  readAt: instantField.optional().describe('When a source that gives no time was read, if not just now'),
 });
 export type References = z.infer<typeof referencesSchema>;
 
@@ -107,6 +114,7 @@ export const pricingSchema = z.object({
   ),
   maxMovePct: z.number(),
   lastPublish: publishRecord.nullable(),
+  tickRefused: priceBoardSchema.shape.tickRefused,
   feedRefusal: z
     .object({
       at: instantField,
@@ -120,43 +128,3 @@ export const pricingSchema = z.object({
     .describe('Why the latest feed tick was refused; null once later references go through'),
 });
 export type Pricing = z.infer<typeof pricingSchema>;
-
-export const HISTORY_FILE_MAX_BYTES = 5 * 1024 * 1024;
-
-export const historyImportQuerySchema = z.object({
-  series: z.enum(SERIES),
-  column: lineField(200).optional().describe('The heading of the column to read, where the file has several'),
-  dateOrder: z.enum(['dmy', 'mdy']).optional().describe('Where the file leaves day and month unclear'),
-  decimalMark: z.enum(['comma', 'point']).optional().describe('Where the file leaves its numbers unclear'),
-  dryRun: z.stringbool().optional().describe('Reads the file and reports, but writes nothing'),
-});
-export type HistoryImportQuery = z.infer<typeof historyImportQuerySchema>;
-
-const seriesPoint = z.object({ date: z.iso.date(), value: z.number() });
-export type SeriesPoint = z.infer<typeof seriesPoint>;
-
-export const historyImportReplySchema = z.object({
-  imported: z.int(),
-  skipped: z.int(),
-  column: z.string(),
-  first: seriesPoint.optional().describe('The earliest day read'),
-  last: seriesPoint.optional().describe('The latest day read'),
-  low: z.number().optional(),
-  high: z.number().optional(),
-  skippedLines: z.array(
-    z.object({
-      line: z.int(),
-      reason: z.enum([
-        'no_value',
-        'not_data',
-        'missing_cell',
-        'bad_date',
-        'bad_number',
-        'not_past',
-        'repeated_day',
-      ]),
-      text: z.string(),
-    }),
-  ),
-});
-export type HistoryImportReply = z.infer<typeof historyImportReplySchema>;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { instantField } from '../common/fields';
 import { failsAs } from '../common/problems';
-import { HISTORY_RANGES } from './historyRanges';
+import { boardShopSchema } from '../shop/boardShop';
+import { CHART_RANGES } from './historyRanges';
 import { CURRENCIES, ITEM_GROUPS, ITEM_ID_PATTERN, type BoardRow } from './items';
 
 export const itemIdField = z
@@ -44,14 +45,21 @@ export const priceBoardSchema = z.object({
   gramUsd: z.number().nullable(),
   gramEur: z.number().nullable(),
   notice: z.object({ tr: z.string(), en: z.string() }),
-  shop: z.object({ name: z.string(), demo: z.boolean(), onlinePayment: z.boolean() }),
+  tickRefused: z.boolean().describe('A feed tick awaits confirmation, so these prices may be wrong'),
+  shop: boardShopSchema,
 });
 export type PriceBoard = z.infer<typeof priceBoardSchema>;
 
 export const historyQuerySchema = z.object({
-  range: z.enum(HISTORY_RANGES).default('1M'),
+  range: z.enum(CHART_RANGES).default('1M'),
   currency: z.enum(CURRENCIES).default('TRY'),
 });
 
-export const dailyCloseSchema = z.object({ date: z.iso.date(), buy: z.number(), sell: z.number() });
-export type DailyClose = z.infer<typeof dailyCloseSchema>;
+export const chartPointSchema = z.object({
+  date: z.string().describe('An Istanbul day; for `1D`, the instant at which a five-minute step starts'),
+  buy: z.number(),
+  sell: z.number(),
+});
+export type ChartPoint = z.infer<typeof chartPointSchema>;
+/** A point whose `date` is a day. */
+export type DailyClose = ChartPoint;

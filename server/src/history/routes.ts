@@ -1,6 +1,6 @@
 import { listOf } from '@gold-shop/core/common/fields';
 import { currenciesOf } from '@gold-shop/core/prices/items';
-import { dailyCloseSchema, historyQuerySchema } from '@gold-shop/core/prices/schemas';
+import { chartPointSchema, historyQuerySchema } from '@gold-shop/core/prices/schemas';
 import { z } from 'zod';
 import type { Api } from '../http/api';
 import { found, invalidInput } from '../http/refusal';
@@ -19,7 +19,7 @@ export async function registerHistory(app: Api, services: Services): Promise<voi
         summary: "An item's daily closes, oldest first",
         params: z.object({ id: z.string().describe("A board row's id, such as `gram`") }),
         querystring: historyQuerySchema,
-        response: { 200: listOf(dailyCloseSchema) },
+        response: { 200: listOf(chartPointSchema) },
       },
     },
     async ({ params, query: { currency, range } }) => {
@@ -28,7 +28,7 @@ export async function registerHistory(app: Api, services: Services): Promise<voi
       if (!currenciesOf(itemId).includes(currency)) {
         throw invalidInput({ field: 'currency', problem: 'currency_not_quoted' });
       }
-      return { items: await readCloses(itemId, currency, range) };
+      return { items: range === '1D' ? [] : await readCloses(itemId, currency, range) };
     },
   );
 

@@ -8,7 +8,8 @@ import type { ShopInfo } from '@gold-shop/core/shop/schemas';
 import type { Context } from '../context';
 import { prices } from '../db/schema/prices';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
-import { readBoardRows } from './pricingQueries';
+import { toBoardShop } from '../shopInfo/boardShop';
+import { readPricing } from './pricingQueries';
 
 export type StoredPrice = typeof prices.$inferSelect;
 
@@ -50,9 +51,9 @@ export function itemOn(board: Pick<PriceBoard, 'items'>, id: ItemId): PriceItem 
 export function watchPriceBoard(ctx: Context, shopInfo: Snapshot<ShopInfo>): Snapshot<PriceBoard> {
   let dayStartMs = 0;
   const snapshot = createSnapshot<PriceBoard>(async () => {
-    const { rows } = await readBoardRows(ctx.db);
+    const { rows, tickRefused } = await readPricing(ctx.db, ctx.settings);
     const items = toItems(rows, await ctx.db.select().from(prices), istanbulDay(ctx.now()));
-    const { name, disclaimer, disclaimerEn } = await shopInfo.get();
+    const info = await shopInfo.get();
     const gramIn = (id: ItemId): number | null => {
       const [gram, currency] = [itemOn({ items }, 'gram'), itemOn({ items }, id)];
       return gram && currency ? inForeignCurrency(gram.sell, currency.sell) : null;
@@ -62,8 +63,9 @@ export function watchPriceBoard(ctx: Context, shopInfo: Snapshot<ShopInfo>): Sna
       items,
       gramUsd: gramIn('usd'),
       gramEur: gramIn('eur'),
-      notice: { tr: noticeText(disclaimer, 'tr'), en: noticeText(disclaimerEn, 'en') },
-      shop: { name, demo: ctx.settings.demo, onlinePayment: ctx.settings.gateway !== undefined },
+      notice: { tr: noticeText(info.disclaimer, 'tr'), en: noticeText(info.disclaimerEn, 'en') },
+      tickRefused,
+      shop: toBoardShop(info, ctx.settings),
     };
   });
   ctx.onChange('prices', snapshot.invalidate);

@@ -27,6 +27,7 @@ export async function readPricing(db: Queryable, { maxMovePct }: Settings): Prom
     margins: { ...margins, ...stored?.margins },
     overrides: stored?.overrides ?? {},
     feedRefusal: stored?.feedRefusal ?? null,
+    tickRefused: stored?.tickRefused ?? false,
     maxMovePct,
   };
 }

@@ -112,12 +112,16 @@ async function publishInTurn(
   const feedRefusal =
     feedRefusalOf(outcome, request.references, at, pricing.rows) ?? unsettled(pricing, request, at);
   if (outcome.refusal) {
-    if (byFeed) await savePricing(tx, { feedRefusal });
+    if (!byFeed) return outcome;
+    const tickRefused = pricing.tickRefused || outcome.refusal.details.concerns !== undefined;
+    await savePricing(tx, { feedRefusal, tickRefused });
+    if (tickRefused !== pricing.tickRefused) tx.announce('prices');
     return outcome;
   }
 
   const { references, margins, overrides } = plan.pricing;
-  await savePricing(tx, { references, margins, overrides, feedRefusal });
+  const tickRefused = pricing.tickRefused && !request.references;
+  await savePricing(tx, { references, margins, overrides, feedRefusal, tickRefused });
   await savePrices(tx, stored, plan.prices, today);
   await tx.insert(publishes).values({ at, byFeed, userId: byFeed ? null : author.id, request });
   await fireAlarms(tx, plan.moves, at);

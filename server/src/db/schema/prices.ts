@@ -38,6 +38,8 @@ export const pricingInputs = pgTable('price_desk', {
   margins: jsonb().$type<Pricing['margins']>().notNull().default({}),
   overrides: jsonb().$type<Pricing['overrides']>().notNull().default({}),
   feedRefusal: jsonb().$type<Pricing['feedRefusal']>(),
+  /** Apart from `feedRefusal`, which a later malformed tick replaces. */
+  tickRefused: boolean().notNull().default(false),
 });
 
 export const publishes = pgTable(
