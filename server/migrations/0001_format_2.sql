@@ -10,6 +10,14 @@ CREATE TABLE "board_rows" (
 	"default_margin" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "product_sizes" ADD COLUMN "sold" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE "product_sizes" ADD COLUMN "removed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "code" text;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "code_key" text;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "description" text;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "price_item_id" text;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "price_item_qty" integer DEFAULT 1 NOT NULL;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "sold" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "labor_fee_try" numeric;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD COLUMN "code" text;--> statement-breakpoint
 ALTER TABLE "order_terms" ADD COLUMN "seller" jsonb;--> statement-breakpoint
@@ -38,6 +46,7 @@ ALTER TABLE "store_info" ADD COLUMN "tax_number" text DEFAULT '' NOT NULL;--> st
 ALTER TABLE "store_info" ADD COLUMN "mersis_number" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "kep_address" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "etbis_record" text DEFAULT '' NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "products_code_key_index" ON "products" USING btree ("code_key");--> statement-breakpoint
 CREATE INDEX "orders_buyer" ON "orders" USING btree ("buyer_key") WHERE "orders"."buyer_key" is not null;--> statement-breakpoint
 CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint
 CREATE INDEX "orders_bank_silent" ON "orders" USING btree ("bank_silent_since") WHERE "orders"."bank_silent_since" is not null;--> statement-breakpoint

@@ -4,6 +4,9 @@ export type Category = (typeof CATEGORIES)[number];
 /** Whether its products are stocked and ordered by size. */
 export const hasSizes = (category: Category | undefined): boolean => category === 'bracelet';
 
+/** 24, 22, 18, 14 and 8 carat, as Turkish shops stamp them. */
+export const USUAL_PURITIES = [995, 916, 750, 585, 333] as const;
+
 export const DIAMETER_MM = { min: 40, max: 90 } as const;
 export const MAX_SIZES = 60;
 export const MAX_IMAGES = 8;
@@ -12,4 +15,9 @@ export const MAX_CART_LINES = 50;
 
 export function thumbnailPath(imagePath: string): string {
   return `${imagePath}/thumb`;
+}
+
+/** Stock codes match whatever their case, with any of the four Turkish i's. */
+export function codeKey(code: string): string {
+  return code.normalize().replace(/[İı]/g, 'i').toLowerCase();
 }

@@ -1,27 +1,21 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { withFacts } from '../../test/rows';
-import {
-  buyBackAbovePrice,
-  caratOf,
-  goldPartOf,
-  listPrice,
-  totalOfLines,
-  unitPrice,
-  weightRange,
-} from './productPrice';
+import { buyBackAbovePrice } from './buyBack';
+import { caratOf, goldPartOf, listPrice, piecePrice, totalOfLines, weightRange } from './productPrice';
 
 const seeded = { seed: 916, numRuns: 500 };
+const gramAt = (sell) => withFacts({ id: 'gram', sell });
 const BANGLE = { grams: 20, purityMilli: 916, laborFeeTry: 1500 };
 
 test('a price is the gold plus the labour, to the nearest lira', () => {
-  expect(unitPrice(3000, BANGLE)).toBe(56_460);
-  expect(unitPrice(3000, BANGLE, { grams: 21.5 })).toBe(60_582);
-  expect(unitPrice(3000, BANGLE, { grams: null })).toBe(56_460);
+  expect(piecePrice(gramAt(3000), BANGLE)).toBe(56_460);
+  expect(piecePrice(gramAt(3000), BANGLE, { grams: 21.5 })).toBe(60_582);
+  expect(piecePrice(gramAt(3000), BANGLE, { grams: null })).toBe(56_460);
 });
 
 test('half a lira rounds up where binary floats would round it down', () => {
-  expect(unitPrice(100, { grams: 1.005, purityMilli: 1000, laborFeeTry: 0 })).toBe(101);
+  expect(piecePrice(gramAt(100), { grams: 1.005, purityMilli: 1000, laborFeeTry: 0 })).toBe(101);
 });
 
 test('the price agrees with whole-number arithmetic, and is rounded before the quantity', () => {
@@ -37,7 +31,7 @@ test('the price agrees with whole-number arithmetic, and is rounded before the q
         const exact =
           BigInt(kurus) * BigInt(milligrams) * BigInt(purityMilli) + BigInt(feeKurus) * 1_000_000n;
         const lira = Number((exact + 50_000_000n) / 100_000_000n);
-        const price = unitPrice(kurus / 100, {
+        const price = piecePrice(gramAt(kurus / 100), {
           grams: milligrams / 1000,
           purityMilli,
           laborFeeTry: feeKurus / 100,
@@ -55,8 +49,10 @@ test('the list price is the lowest that can be ordered', () => {
   fc.assert(
     fc.property(fc.array(size, { minLength: 1 }), (sizes) => {
       const inStock = sizes.filter(({ stock }) => stock > 0);
-      const prices = (inStock.length > 0 ? inStock : sizes).map((each) => unitPrice(3000, BANGLE, each));
-      expect(listPrice(3000, { ...BANGLE, sizes })).toEqual({
+      const prices = (inStock.length > 0 ? inStock : sizes).map((each) =>
+        piecePrice(gramAt(3000), BANGLE, each),
+      );
+      expect(listPrice(gramAt(3000), { ...BANGLE, sizes })).toEqual({
         price: Math.min(...prices),
         varies: new Set(prices).size > 1,
       });
@@ -110,7 +106,7 @@ test('weight and price follow the chosen size, and the sizes in stock until then
   const product = { grams: 20, purityMilli: 916, laborFeeTry: 1500, sizes };
   expect(weightRange(product)).toEqual([20, 22]);
   expect(weightRange(product, sizes[2])).toEqual([22, 22]);
-  expect(listPrice(3000, product, sizes[2])).toEqual({ price: 61_956, varies: false });
+  expect(listPrice(gramAt(3000), product, sizes[2])).toEqual({ price: 61_956, varies: false });
 });
 
 test('the gold and a labour fee with kuruş add up to the unit price', () => {

@@ -1,26 +1,62 @@
 import Big from 'big.js';
 import { difference, roundTo, sumOf } from '../common/decimal';
-import type { PriceItem } from '../prices/schemas';
+import type { BoardRow, ItemId } from '../prices/items';
 import type { Category } from './catalogue';
 
-interface Piece {
+/** What a product's price is worked out from. */
+export interface Piece {
+  category?: Category;
   grams: number;
   purityMilli: number;
   laborFeeTry: number;
+  /** The board row that it follows. Without one, the gram gold formula applies. */
+  priceItemId?: ItemId | null;
+  /** The coins in the pack, where it follows a coin row. */
+  priceItemQty?: number;
 }
 
-interface SizeWeight {
+export interface SizeWeight {
   grams: number | null;
 }
+
+export type RowFacts = Pick<BoardRow, 'id' | 'group' | 'unitGrams' | 'purityMilli'>;
+export type RowPrice = RowFacts & { buy: number; sell: number };
 
 export function gramsOf(piece: Pick<Piece, 'grams'>, size?: SizeWeight | null): number {
   return size?.grams ?? piece.grams;
 }
 
-/** Whole lira, rounded before any quantity applies. */
+/** Products are gold, so the ounce, silver and currency rows cannot price them. */
+export const canPriceProducts = (row: Pick<BoardRow, 'group'>): boolean => row.group !== 'fx_metal';
+
+export const priceRowId = (piece: Pick<Piece, 'priceItemId'>): ItemId => piece.priceItemId ?? 'gram';
+
+/** The row that prices this piece; undefined while it is not published. */
+export function priceRowOf<Row extends { id: ItemId }>(
+  items: readonly Row[],
+  piece: Pick<Piece, 'priceItemId'>,
+): Row | undefined {
+  const id = priceRowId(piece);
+  return items.find((item) => item.id === id);
+}
+
+/** The piece's price before labour and rounding. `row` is its `priceRowOf`. */
+export function goldValue(row: RowFacts & { sell: number }, piece: Piece, size?: SizeWeight | null): Big {
+  const sell = new Big(row.sell);
+  if (!piece.priceItemId) return sell.times(gramsOf(piece, size)).times(piece.purityMilli).times(0.001);
+  if (row.group === 'coin') return sell.times(piece.priceItemQty ?? 1);
+  return sell.times(gramsOf(piece, size)).div(row.unitGrams ?? 1);
+}
+
+/** Whole lira, rounded before any quantity applies. `row` is the piece's `priceRowOf`. */
+export function piecePrice(row: RowPrice, piece: Piece, size?: SizeWeight | null): number {
+  return roundTo(goldValue(row, piece, size).plus(piece.laborFeeTry), 0);
+}
+
+/** By the gram gold formula only. */
 export function unitPrice(gramSell: number, piece: Piece, size?: SizeWeight | null): number {
-  const gold = new Big(gramSell).times(gramsOf(piece, size)).times(piece.purityMilli).times(0.001);
-  return roundTo(gold.plus(piece.laborFeeTry), 0);
+  const gram = { id: 'gram', group: 'gold', unitGrams: 1, purityMilli: 995, buy: 0, sell: gramSell } as const;
+  return piecePrice(gram, { ...piece, priceItemId: null }, size);
 }
 
 /** The gold's part of a unit price. It takes the rounding, so that it and the labour fee add up to that price. */
@@ -28,10 +64,10 @@ export function goldPartOf(price: number, piece: Pick<Piece, 'laborFeeTry'>): nu
   return difference(price, piece.laborFeeTry);
 }
 
-type SizedPiece = Piece & { sizes: readonly (SizeWeight & { stock: number })[] };
+type Sized = Pick<Piece, 'grams'> & { sizes: readonly (SizeWeight & { stock: number })[] };
 
 /** Until a size is `chosen`: among those in stock, or among all of them once the product has sold out. */
-export function weightRange(product: SizedPiece, chosen?: SizeWeight): [lightest: number, heaviest: number] {
+export function weightRange(product: Sized, chosen?: SizeWeight): [lightest: number, heaviest: number] {
   if (chosen || product.sizes.length === 0) return [gramsOf(product, chosen), gramsOf(product, chosen)];
   const inStock = product.sizes.filter((size) => size.stock > 0);
   const weights = (inStock.length > 0 ? inStock : product.sizes).map((size) => gramsOf(product, size));
@@ -40,49 +76,15 @@ export function weightRange(product: SizedPiece, chosen?: SizeWeight): [lightest
 
 /** The lowest price a customer can order at; `varies` calls for a "from" label. */
 export function listPrice(
-  gramSell: number,
-  product: SizedPiece,
+  row: RowPrice,
+  product: Piece & Sized,
   chosen?: SizeWeight,
 ): { price: number; varies: boolean } {
   const [lightest, heaviest] = weightRange(product, chosen);
-  return { price: unitPrice(gramSell, product, { grams: lightest }), varies: heaviest > lightest };
-}
-
-/** Coins are listed at 1.75 g as often as at 1.754 g. */
-const COIN_WEIGHT_TOLERANCE = 0.005;
-
-/** What this row of the price board pays for the piece, if the shop would buy it as that item. */
-function paidAs(
-  { group, unitGrams, purityMilli, buy }: PriceItem,
-  piece: Piece & { category?: Category },
-  grams: number,
-): Big | null {
-  if (unitGrams === null || purityMilli === null) return null;
-  const buysAnyCarat = group === 'gold' && purityMilli === 1000;
-  if (!buysAnyCarat && caratOf(purityMilli) !== caratOf(piece.purityMilli)) return null;
-  if (group === 'gold')
-    return new Big(buy).times(grams).times(piece.purityMilli).div(purityMilli).div(unitGrams);
-  const isThatCoin =
-    group === 'coin' &&
-    piece.category === 'adornment' &&
-    Math.abs(grams / unitGrams - 1) <= COIN_WEIGHT_TOLERANCE;
-  return isThatCoin ? new Big(buy) : null;
-}
-
-/**
- * The most the shop would pay to buy this piece back (as pure gold, by its carat, or as the coin it is)
- * when that is more than it sells for; otherwise null.
- */
-export function buyBackAbovePrice(
-  board: readonly PriceItem[],
-  piece: Piece & { category?: Category },
-  size?: SizeWeight | null,
-): number | null {
-  const gram = board.find((row) => row.id === 'gram');
-  if (!gram) return null;
-  const offers = board.map((row) => roundTo(paidAs(row, piece, gramsOf(piece, size)) ?? 0, 0));
-  const best = Math.max(...offers);
-  return best > unitPrice(gram.sell, piece, size) ? best : null;
+  return {
+    price: piecePrice(row, product, { grams: lightest }),
+    varies: heaviest > lightest && row.group !== 'coin',
+  };
 }
 
 export function totalOfLines(lines: readonly { unitPrice: number; qty: number }[]): number {

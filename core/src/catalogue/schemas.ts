@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { decimalField, idField, lineField } from '../common/fields';
+import { decimalField, idField, lineField, textField } from '../common/fields';
 import { failsAs } from '../common/problems';
+import { itemIdField } from '../prices/schemas';
 import { CATEGORIES, DIAMETER_MM, hasSizes, MAX_IMAGES, MAX_SIZES } from './catalogue';
 
 const category = z.enum(CATEGORIES);
@@ -21,13 +22,17 @@ export const productSchema = z.object({
   id: idField,
   category,
   name: z.string(),
+  code: z.string().nullable().describe("The shop's stock code"),
+  description: z.string().nullable(),
   images: z.array(z.string()).describe('Paths on this server; add /thumb for the small copy'),
   grams: z.number(),
   purityMilli: z.int(),
   laborFeeTry: z.number(),
+  priceItemId: z.string().nullable().describe('The board row it follows; null: the gram gold formula'),
+  priceItemQty: z.int().describe('The coins in the pack, where it follows a coin row'),
   stock: z.int().describe('Pieces that can be ordered now'),
   visible: z.boolean(),
-  price: z.number().nullable().describe('The lowest among its sizes; null until gram gold is published'),
+  price: z.number().nullable().describe('The lowest among its sizes; null until its row is published'),
   sizes: z.array(productSize).describe('Smallest first, without retired sizes'),
 });
 export type Product = z.infer<typeof productSchema>;
@@ -50,6 +55,9 @@ export type ProductQuery = z.infer<typeof productQuerySchema>;
 const inStockNow = {
   stock: z.int().describe('Pieces on the shelf, held ones included'),
   held: z.int().describe('Pieces held by pending orders'),
+  sold: z
+    .int()
+    .describe('Rises with each piece sold, online or at the counter, and falls when one comes back'),
 };
 
 export const staffProductSchema = productSchema.extend({
@@ -65,9 +73,13 @@ export type StaffProductPage = z.infer<typeof staffProductPageSchema>;
 const productFields = z.object({
   category,
   name: lineField(120).min(1),
+  code: lineField(40).nullish().describe('No two products share one, whatever its case'),
+  description: textField(2000).nullish(),
   grams,
   purityMilli: z.int().min(1).max(1000),
   laborFeeTry: decimalField(2).min(0).max(10_000_000),
+  priceItemId: itemIdField.nullish().describe('A gold or coin row to follow; null: the gram gold formula'),
+  priceItemQty: z.int().min(1).max(1000).optional().describe('The coins in the pack; 1 by default'),
   stock: stock.optional().describe("Ignored for bracelets, whose stock is their sizes'"),
   visible: z.boolean(),
   images: z.array(z.string().max(100)).max(MAX_IMAGES).optional().describe('Paths from POST /staff/images'),

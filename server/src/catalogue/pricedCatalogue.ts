@@ -1,16 +1,20 @@
+import { priceRowOf } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
-import { itemOn } from '../prices/board';
+import type { PriceBoard, PriceItem } from '@gold-shop/core/prices/schemas';
+import type { Context } from '../context';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
-import type { Services } from '../services';
 import { createProductCache, type ProductCache } from './productCache';
-import { customerView, readProducts, type ProductRecord } from './records';
+import { customerView, isOnSale, readProducts, type ProductRecord } from './records';
+import { findUnderBuyBack } from './underBuyBack';
 
-/** The catalogue at the current price of gram gold. */
+/** The catalogue at the board's current prices. */
 export interface PricedCatalogue {
   cache: ProductCache;
-  gramSell: number | null;
+  items: readonly PriceItem[];
   /** The same object for as long as the product and the price stay the same. */
   priced(record: ProductRecord): Product;
+  /** The visible products in stock that cost less than the board pays for them. */
+  underBuyBack(): Promise<ProductRecord[]>;
 }
 
 export type ReadCatalogue = () => Promise<PricedCatalogue>;
@@ -18,7 +22,7 @@ export type ReadCatalogue = () => Promise<PricedCatalogue>;
 /** Beyond this, reading everything is cheaper than naming each product. */
 const MAX_IDS_PER_REFRESH = 1000;
 
-function watchProductCache({ db, onChange }: Services): Snapshot<ProductCache> {
+function watchProductCache({ db, onChange }: Context): Snapshot<ProductCache> {
   let changed: Set<string> | 'all' = 'all';
   const snapshot = createSnapshot<ProductCache>(async (cache = createProductCache()) => {
     const ids = changed === 'all' ? undefined : [...changed];
@@ -39,21 +43,26 @@ function watchProductCache({ db, onChange }: Services): Snapshot<ProductCache> {
   return snapshot;
 }
 
-export function watchCatalogue(services: Services): ReadCatalogue {
-  const snapshot = watchProductCache(services);
-  const views = new WeakMap<ProductRecord, { gramSell: number | null; view: Product }>();
+export function watchCatalogue(ctx: Context, board: Snapshot<PriceBoard>): ReadCatalogue {
+  const snapshot = watchProductCache(ctx);
+  const views = new WeakMap<ProductRecord, { sell?: number; view: Product }>();
 
   return async () => {
     const cache = snapshot.peek() ?? (await snapshot.get());
-    const board = services.board.peek() ?? (await services.board.get());
-    const gramSell = itemOn(board, 'gram')?.sell ?? null;
+    const { items } = board.peek() ?? (await board.get());
     const priced = (record: ProductRecord): Product => {
+      const sell = priceRowOf(items, record)?.sell;
       const known = views.get(record);
-      if (known?.gramSell === gramSell) return known.view;
-      const view = customerView(record, gramSell);
-      views.set(record, { gramSell, view });
+      if (known && known.sell === sell) return known.view;
+      const view = customerView(record, items);
+      views.set(record, { sell, view });
       return view;
     };
-    return { cache, gramSell, priced };
+    return {
+      cache,
+      items,
+      priced,
+      underBuyBack: () => findUnderBuyBack(cache.all().filter(isOnSale), items),
+    };
   };
 }

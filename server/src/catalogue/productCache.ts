@@ -15,6 +15,7 @@ interface Entry {
 export interface ProductCache {
   /** Adds these products, or replaces those with the same ids. */
   put(records: readonly ProductRecord[]): void;
+  all(): ProductRecord[];
   /** Undefined for a hidden product too. */
   visibleProduct(id: string): ProductRecord | undefined;
   page(audience: Audience, query: ProductQuery): { records: ProductRecord[]; total: number };
@@ -99,6 +100,7 @@ export function createProductCache(): ProductCache {
       results.clear();
       diameters = undefined;
     },
+    all: () => ordered.map((entry) => entry.record),
     visibleProduct(id) {
       const record = entryOf(id)?.record;
       return record?.visible ? record : undefined;

@@ -1,7 +1,13 @@
 import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
-import { listPrice, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import {
+  listPrice,
+  piecePrice,
+  priceRowOf,
+  weightRange,
+  type RowPrice,
+} from '@gold-shop/core/catalogue/productPrice';
 import type { Product, StaffProduct } from '@gold-shop/core/catalogue/schemas';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
 
@@ -15,7 +21,7 @@ export async function readProducts(db: Queryable, ids?: readonly string[]): Prom
   const rows = await db
     .select({ product: products, size: productSizes })
     .from(products)
-    .leftJoin(productSizes, eq(productSizes.productId, products.id))
+    .leftJoin(productSizes, and(eq(productSizes.productId, products.id), not(productSizes.removed)))
     .where(ids && inArray(products.id, ids))
     .orderBy(productSizes.innerDiameterMm);
   const records = new Map<string, ProductRecord>();
@@ -36,53 +42,65 @@ export function diametersInStock(record: ProductRecord): number[] {
     .map((size) => size.innerDiameterMm);
 }
 
-export function piecesOf(record: ProductRecord): { stock: number; held: number } {
+export function weightsOnSale(record: ProductRecord): [lightest: number, heaviest: number] {
+  const sizes = offeredSizes(record).map(({ grams, stock, held }) => ({ grams, stock: stock - held }));
+  return weightRange({ grams: record.grams, sizes });
+}
+
+export function piecesOf(record: ProductRecord): Record<'stock' | 'held' | 'sold', number> {
   const rows = hasSizes(record.category) ? offeredSizes(record) : [record];
   return {
     stock: rows.reduce((total, row) => total + row.stock, 0),
     held: rows.reduce((total, row) => total + row.held, 0),
+    sold: rows.reduce((total, row) => total + row.sold, 0),
   };
 }
 
-function sizeView(record: ProductRecord, size: SizeRow, gramSell: number | null): Product['sizes'][number] {
+export const isOnSale = (record: ProductRecord): boolean => record.visible && piecesOf(record).stock > 0;
+
+function sizeView(record: ProductRecord, size: SizeRow, row: RowPrice | undefined): Product['sizes'][number] {
   return {
     id: size.id,
     innerDiameterMm: size.innerDiameterMm,
     stock: size.stock - size.held,
     grams: size.grams,
-    price: gramSell === null ? null : unitPrice(gramSell, record, size),
+    price: row ? piecePrice(row, record, size) : null,
   };
 }
 
-export function customerView(record: ProductRecord, gramSell: number | null): Product {
-  const { id, category, name, images, grams, purityMilli, laborFeeTry, visible } = record;
+export function customerView(record: ProductRecord, items: readonly RowPrice[]): Product {
+  const row = priceRowOf(items, record);
   const { stock, held } = piecesOf(record);
-  const sizes = offeredSizes(record).map((size) => sizeView(record, size, gramSell));
-  const price = gramSell === null ? null : listPrice(gramSell, { ...record, sizes }).price;
+  const sizes = offeredSizes(record).map((size) => sizeView(record, size, row));
   return {
-    id,
-    category,
-    name,
-    images,
-    grams,
-    purityMilli,
-    laborFeeTry,
+    id: record.id,
+    category: record.category,
+    name: record.name,
+    code: record.code,
+    description: record.description,
+    images: record.images,
+    grams: record.grams,
+    purityMilli: record.purityMilli,
+    laborFeeTry: record.laborFeeTry,
+    priceItemId: record.priceItemId,
+    priceItemQty: record.priceItemQty,
     stock: stock - held,
-    visible,
-    price,
+    visible: record.visible,
+    price: row ? listPrice(row, { ...record, sizes }).price : null,
     sizes,
   };
 }
 
-export function staffView(record: ProductRecord, gramSell: number | null): StaffProduct {
+export function staffView(record: ProductRecord, items: readonly RowPrice[]): StaffProduct {
   return {
-    ...customerView(record, gramSell),
+    ...customerView(record, items),
     ...piecesOf(record),
     version: record.version,
     sizes: record.sizes.map((size) => ({
-      ...sizeView(record, size, gramSell),
+      ...sizeView(record, size, priceRowOf(items, record)),
       stock: size.stock,
       held: size.held,
+      sold: size.sold,
       retired: size.retired,
     })),
   };

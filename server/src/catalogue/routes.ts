@@ -72,7 +72,7 @@ function registerBrowsing(app: Api, readCatalogue: ReadCatalogue): void {
 }
 
 export async function registerCatalogue(app: Api, services: Services): Promise<void> {
-  const readCatalogue = watchCatalogue(services);
+  const readCatalogue = watchCatalogue(services, services.board);
   registerBrowsing(app, readCatalogue);
   registerProductEditing(app, services, readCatalogue);
   registerFavourites(app, services, readCatalogue);

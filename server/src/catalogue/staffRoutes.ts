@@ -32,27 +32,27 @@ export function registerProductEditing(
       },
     },
     async ({ query }) => {
-      const { cache, gramSell } = await readCatalogue();
+      const { cache, items } = await readCatalogue();
       const { records, total } = cache.page('staff', query);
-      return { items: records.map((record) => staffView(record, gramSell)), total };
+      return { items: records.map((record) => staffView(record, items)), total };
     },
   );
 
   app.get(
     '/staff/products/:id',
     { config, schema: { summary: 'A product, for editing', params: idParams, response } },
-    async ({ params }) => staffView(await readProduct(db, params.id), (await readCatalogue()).gramSell),
+    async ({ params }) => staffView(await readProduct(db, params.id), (await readCatalogue()).items),
   );
 
   app.post(
     '/staff/products',
     { config, schema: { summary: 'Create a product', body: newProductSchema, response } },
     async ({ body }) => {
-      const { gramSell } = await readCatalogue();
+      const { items } = await readCatalogue();
       const created = await transact((tx) => createProduct(tx, body, now()));
-      if (created) return staffView(created, gramSell);
+      if (created) return staffView(created, items);
       throw new Refusal('record_changed', 'A product with this id exists already.', {
-        current: staffView(await readProduct(db, found(body.id, 'product')), gramSell),
+        current: staffView(await readProduct(db, found(body.id, 'product')), items),
       });
     },
   );
@@ -64,15 +64,15 @@ export function registerProductEditing(
       schema: { summary: 'Edit or hide a product', params: idParams, body: productChangeSchema, response },
     },
     async ({ params, body }) => {
-      const { gramSell } = await readCatalogue();
+      const { items } = await readCatalogue();
       return transact(async (tx) => {
         const current = await lockProduct(tx, params.id);
         if (body.version !== current.version) {
           throw new Refusal('record_changed', 'The product was sold or edited in the meantime.', {
-            current: staffView(current, gramSell),
+            current: staffView(current, items),
           });
         }
-        return staffView(await changeProduct(tx, current, body, now()), gramSell);
+        return staffView(await changeProduct(tx, current, body, now()), items);
       });
     },
   );

@@ -2,7 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { CATEGORIES } from '@gold-shop/core/catalogue/catalogue';
-import { buyBackAbovePrice } from '@gold-shop/core/catalogue/productPrice';
+import { buyBackAbovePrice } from '@gold-shop/core/catalogue/buyBack';
 import { stockLevel } from '@gold-shop/core/catalogue/sizes';
 import { DAY_MS } from '@gold-shop/core/common/istanbul';
 import { shopChangeSchema } from '@gold-shop/core/shop/schemas';

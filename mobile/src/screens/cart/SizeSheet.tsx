@@ -1,9 +1,10 @@
-import { unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { piecePrice } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { piecesLike } from '@gold-shop/core/orders/cartRules';
 import { useState, type ReactElement } from 'react';
 import { mmText } from '../../components/product/productWords';
 import { SizeTiles } from '../../components/product/SizeTiles';
+import { usePriceRow } from '../../components/product/usePriceRow';
 import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Sheet } from '../../components/ui/Sheet';
@@ -13,7 +14,6 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { sizeChanged, type CartLine } from '../../store/cart';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { useGramSell } from '../../store/priceHooks';
 
 interface SizeSheetProps {
   line: CartLine;
@@ -29,7 +29,7 @@ export function SizeSheet({ line, product, sizeId, onClose }: SizeSheetProps): R
   const { t, format } = words;
   const { toast } = usePrompts();
   const dispatch = useAppDispatch();
-  const gramSell = useGramSell();
+  const row = usePriceRow(product);
   const [chosenId, setChosenId] = useState(sizeId);
   const chosen = product.sizes.find(({ id, stock }) => id === chosenId && stock > 0);
   const next = chosenId === line.sizeId ? undefined : chosen;
@@ -52,9 +52,9 @@ export function SizeSheet({ line, product, sizeId, onClose }: SizeSheetProps): R
         <Txt tone="secondary" style={{ flexShrink: 1 }}>
           {product.name}
         </Txt>
-        {chosen && gramSell !== undefined && (
+        {chosen && row && (
           <Txt variant="strong">
-            {t('catalogue.cart.each', { price: format.lira(unitPrice(gramSell, product, chosen)) })}
+            {t('catalogue.cart.each', { price: format.lira(piecePrice(row, product, chosen)) })}
           </Txt>
         )}
       </Row>

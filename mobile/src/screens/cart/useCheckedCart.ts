@@ -1,4 +1,4 @@
-import { totalOfLines, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { piecePrice, priceRowOf, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { checkLine, withOwnHold, type LineCheck } from '@gold-shop/core/orders/cartRules';
 import { productsApi } from '../../api/products';
@@ -6,7 +6,6 @@ import { useOwnHold } from '../../components/product/useOwnHold';
 import { useStockRefresh } from '../../components/product/useStockRefresh';
 import type { CartLine } from '../../store/cart';
 import { useAppSelector } from '../../store/hooks';
-import { useGramSell } from '../../store/priceHooks';
 
 /** A saved line with what the shop says of it now. Until the shop has answered there is only the line. */
 export interface CheckedLine {
@@ -37,7 +36,7 @@ function totalOf(lines: readonly CheckedLine[]): number | undefined {
 
 export function useCheckedCart(): CheckedCart {
   const saved = useAppSelector((state) => state.cart.lines);
-  const gramSell = useGramSell();
+  const items = useAppSelector((state) => state.prices.board?.items);
   const ownHold = useOwnHold();
   const ids = [...new Set(saved.map((line) => line.productId))].sort();
   const query = productsApi.useProductsByIdQuery(ids, { skip: ids.length === 0 });
@@ -49,8 +48,8 @@ export function useCheckedCart(): CheckedCart {
     if (listed === undefined) return { line };
     const product = listed && withOwnHold(listed, ownHold.lines);
     const check = checkLine(line, product);
-    const onSale = product && check.stock > 0 && gramSell !== undefined;
-    return { line, product, check, unitPrice: onSale ? unitPrice(gramSell, product, check.size) : undefined };
+    const row = product && check.stock > 0 && priceRowOf(items ?? [], product);
+    return { line, product, check, unitPrice: row ? piecePrice(row, product, check.size) : undefined };
   });
 
   return {

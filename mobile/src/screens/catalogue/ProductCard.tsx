@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { productsApi } from '../../api/products';
 import { ProductImage } from '../../components/product/ProductImage';
 import { gramsText, mmText } from '../../components/product/productWords';
+import { usePriceRow } from '../../components/product/usePriceRow';
 import { Icon } from '../../components/ui/Icon';
 import { Tag } from '../../components/ui/Marks';
 import { Panel } from '../../components/ui/Panel';
@@ -14,7 +15,6 @@ import { Touch } from '../../components/ui/Touch';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { useAppDispatch } from '../../store/hooks';
-import { useGramSell } from '../../store/priceHooks';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { Heart } from './Heart';
@@ -24,9 +24,9 @@ const unbreakable = (text: string): string => text.replace(/ /g, '\u00a0');
 /** Worked out here from gram gold, so a refresh redraws this line and fetches no product. */
 function LivePrice({ product, size }: { product: Product; size?: ProductSize }): ReactElement {
   const { t, format } = useWords();
-  const gramSell = useGramSell();
-  if (gramSell === undefined) return <Txt tone="secondary">{t('catalogue.noPrice')}</Txt>;
-  const { price, varies } = listPrice(gramSell, product, size);
+  const row = usePriceRow(product);
+  if (!row) return <Txt tone="secondary">{t('catalogue.noPrice')}</Txt>;
+  const { price, varies } = listPrice(row, product, size);
   return (
     <Txt variant="lead">
       {varies && <Txt variant="note" tone="secondary">{`${t('catalogue.from')} `}</Txt>}

@@ -1,4 +1,4 @@
-import { CATEGORIES, hasSizes } from '@gold-shop/core/catalogue/catalogue';
+import { CATEGORIES, hasSizes, USUAL_PURITIES } from '@gold-shop/core/catalogue/catalogue';
 import { caratOf } from '@gold-shop/core/catalogue/productPrice';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
@@ -11,7 +11,6 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { FieldPair } from './FieldPair';
-import { USUAL_PURITIES } from './productDraft';
 import type { ProductForm } from './useProductForm';
 
 export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: number }): ReactElement {

@@ -1,5 +1,6 @@
-import { hasSizes, MAX_SIZES, type Category } from '@gold-shop/core/catalogue/catalogue';
-import { buyBackAbovePrice, goldPartOf, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { buyBackAbovePrice } from '@gold-shop/core/catalogue/buyBack';
+import { hasSizes, MAX_SIZES, USUAL_PURITIES, type Category } from '@gold-shop/core/catalogue/catalogue';
+import { goldPartOf, unitPrice } from '@gold-shop/core/catalogue/productPrice';
 import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
 
 /** Null while its field is empty, NaN while the text cannot be read. */
@@ -23,9 +24,6 @@ export interface ProductDraft {
   images: string[];
   sizes: SizeDraft[];
 }
-
-/** 24, 22, 18, 14 and 8 carat, as Turkish shops stamp them. */
-export const USUAL_PURITIES = [995, 916, 750, 585, 333] as const;
 
 export const BLANK_DRAFT: ProductDraft = {
   category: 'bracelet',

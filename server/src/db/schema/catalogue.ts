@@ -28,18 +28,29 @@ export const products = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     category: text().$type<Category>().notNull(),
     name: text().notNull(),
+    code: text(),
+    /** The code without its case. */
+    codeKey: text(),
+    description: text(),
     images: jsonb().$type<string[]>().notNull().default([]),
     grams: decimal().notNull(),
     purityMilli: integer().notNull(),
     laborFeeTry: decimal().notNull(),
+    priceItemId: text(),
+    priceItemQty: integer().notNull().default(1),
     stock: integer().notNull().default(0),
     held: integer().notNull().default(0),
+    /** Counts sales less restocked returns, which tells a sale from a colleague's stock correction. */
+    sold: integer().notNull().default(0),
     visible: boolean().notNull(),
     /** Rises with every edit, and every sale or return of the product or one of its sizes. */
     version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },
-  (table) => [check('products_held_within_stock', sql`${table.held} between 0 and ${table.stock}`)],
+  (table) => [
+    uniqueIndex().on(table.codeKey),
+    check('products_held_within_stock', sql`${table.held} between 0 and ${table.stock}`),
+  ],
 );
 
 /** Whoever changes a size first locks its product's row. */
@@ -54,7 +65,10 @@ export const productSizes = pgTable(
     grams: decimal(),
     stock: integer().notNull(),
     held: integer().notNull().default(0),
+    sold: integer().notNull().default(0),
     retired: boolean().notNull().default(false),
+    /** Retired and never ordered: shown to nobody, and kept only for its id. */
+    removed: boolean().notNull().default(false),
   },
   (table) => [
     uniqueIndex().on(table.productId, table.innerDiameterMm),

@@ -2,11 +2,11 @@ import { caratOf, goldPartOf, listPrice, weightRange } from '@gold-shop/core/cat
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
 import { gramsText, mmText, stockText } from '../../../components/product/productWords';
+import { usePriceRow } from '../../../components/product/usePriceRow';
 import { ValueRow } from '../../../components/ui/LedgerRows';
 import { Ledger } from '../../../components/ui/Panel';
 import { Section } from '../../../components/ui/Section';
 import { useWords } from '../../../i18n/useWords';
-import { useGramSell } from '../../../store/priceHooks';
 
 interface Choice {
   product: Product;
@@ -44,8 +44,8 @@ export function ProductFacts({ product, size }: Choice): ReactElement {
 export function PriceBreakdown({ product, size }: Choice): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const gramSell = useGramSell();
-  const offer = gramSell === undefined ? undefined : { gramSell, ...listPrice(gramSell, product, size) };
+  const row = usePriceRow(product);
+  const offer = row && { gramSell: row.sell, ...listPrice(row, product, size) };
   const [grams] = weightRange(product, size);
   const places = Number.isInteger(product.laborFeeTry) ? 0 : 2;
   const lightestNote = offer?.varies ? t('catalogue.product.lightestSize') : undefined;

@@ -2,6 +2,7 @@ import { listPrice, totalOfLines } from '@gold-shop/core/catalogue/productPrice'
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
 import { mmText } from '../../../components/product/productWords';
+import { usePriceRow } from '../../../components/product/usePriceRow';
 import { Button } from '../../../components/ui/Button';
 import { PinnedBar } from '../../../components/ui/PinnedBar';
 import { Column, Row } from '../../../components/ui/Stack';
@@ -9,7 +10,6 @@ import { Stepper } from '../../../components/ui/Stepper';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { useRestored } from '../../../store/hooks';
-import { useGramSell } from '../../../store/priceHooks';
 import type { Purchase } from './usePurchase';
 
 export function QuantityRow({ purchase }: { purchase: Purchase }): ReactElement {
@@ -49,9 +49,9 @@ export function PurchaseBar({
 }: PurchaseBarProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const gramSell = useGramSell();
+  const row = usePriceRow(product);
   const restored = useRestored('cart');
-  const offer = gramSell === undefined ? undefined : listPrice(gramSell, product, size);
+  const offer = row && listPrice(row, product, size);
   const soldOut = product.stock <= 0;
   const pieces = t('catalogue.pieces', { qty });
   const choice = size ? `${mmText(words, size.innerDiameterMm)} · ${pieces}` : pieces;
