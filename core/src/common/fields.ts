@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { roundTo } from './decimal';
 import { failsAs } from './problems';
+import { visibleText } from './visibleText';
 
 export const idField = z.uuid();
 export const idParams = z.object({ id: idField });
@@ -8,15 +9,14 @@ export const instantField = z.iso.datetime({ offset: true });
 export const emptyReply = z.undefined().describe('Done');
 
 // PostgreSQL refuses NUL and half a surrogate pair, and no field has a use for the other control characters.
-const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
+const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
+
+/** The start of every field that people type or paste into. */
+export const pastedField = z.string().overwrite(visibleText).trim();
 
 /** Plain text that may span lines. */
 export function textField(max: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(max)
-    .refine((text) => !UNSTORABLE.test(text), failsAs('invalid'));
+  return pastedField.max(max).refine((text) => !UNSTORABLE.test(text), failsAs('invalid'));
 }
 
 export function lineField(max: number): z.ZodString {

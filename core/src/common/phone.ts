@@ -1,9 +1,8 @@
 import { parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js/min';
+import { visibleText } from './visibleText';
 
 function parse(typed: string): PhoneNumber | undefined {
-  // A number copied from a phone's contacts comes wrapped in invisible direction marks.
-  const visible = typed.replace(/[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g, '');
-  return parsePhoneNumberFromString(visible, { defaultCountry: 'TR', extract: false });
+  return parsePhoneNumberFromString(visibleText(typed), { defaultCountry: 'TR', extract: false });
 }
 
 /** "0 (532) 000 00 00" and its other spellings as +905320000000; undefined if it is no Turkish number. */

@@ -17,3 +17,8 @@ export function toFailure(error: unknown): Failure {
   if (hasCode(error.response.data)) return error.response.data;
   return { code: error.response.status === 413 ? 'too_large' : 'unavailable' };
 }
+
+/** The shop gave no answer, so the same request may work later. */
+export function isUnanswered(error: unknown): boolean {
+  return ['offline', 'timeout', 'unavailable'].includes(toFailure(error).code);
+}

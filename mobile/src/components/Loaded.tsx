@@ -4,15 +4,21 @@ import { failureText } from './failureText';
 import { Button } from './ui/Button';
 import { LedgerBones } from './ui/Skeleton';
 import { SpokenBanner } from './ui/SpokenBanner';
+import { useStandingFailure } from './useStandingFailure';
 
-/** A failed request, in words, with a way to try again. Nothing while there is no error. */
-export function FailureBanner({
-  error,
-  onRetry,
-  children,
-}: PropsWithChildren<{ error: unknown; onRetry?(): unknown }>): ReactNode {
+interface FailureBannerProps extends PropsWithChildren {
+  error: unknown;
+  /** Whether this refusal's own cause is still there; see `useStandingFailure`. */
+  causeHolds?: boolean;
+  onRetry?(): unknown;
+}
+
+/** A failed request, in words, with a way to try again. It goes when its cause does. */
+export function FailureBanner({ error, causeHolds, onRetry, children }: FailureBannerProps): ReactNode {
   const words = useWords();
-  if (!error) return null;
+  const standing = useStandingFailure(error, causeHolds);
+  // The retry may be the only way on, so its banner stays until the request has been made again.
+  if (!(onRetry ? error : standing)) return null;
   return (
     <SpokenBanner mood="down" message={failureText(words, error)}>
       {onRetry && (

@@ -24,7 +24,7 @@ interface Question {
 }
 
 interface Prompts {
-  /** Not from inside another sheet: iOS shows one modal at a time. */
+  /** Close any other sheet first: iOS shows one modal at a time. */
   confirm(question: Question): Promise<boolean>;
   toast(text: string, options?: Omit<ToastMessage, 'text'>): void;
 }
@@ -75,14 +75,25 @@ export function PromptsProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       {message && <Toast message={message} onDone={() => setMessage(undefined)} />}
       {question && (
-        <Sheet title={question.title} onClose={answer(false)}>
+        <Sheet
+          title={question.title}
+          onClose={answer(false)}
+          actions={
+            <>
+              <Button
+                kind={question.destructive ? 'danger' : 'fill'}
+                label={question.confirmLabel}
+                onPress={answer(true)}
+              />
+              <Button
+                kind="outline"
+                label={question.cancelLabel ?? t('common.cancel')}
+                onPress={answer(false)}
+              />
+            </>
+          }
+        >
           <Txt tone="secondary">{question.body}</Txt>
-          <Button
-            kind={question.destructive ? 'danger' : 'fill'}
-            label={question.confirmLabel}
-            onPress={answer(true)}
-          />
-          <Button kind="outline" label={question.cancelLabel ?? t('common.cancel')} onPress={answer(false)} />
         </Sheet>
       )}
     </PromptsContext>

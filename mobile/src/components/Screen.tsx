@@ -6,8 +6,8 @@ import { SPACE } from '../theme/metrics';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Column } from './ui/Stack';
 
-// Keeps a focused field and its message clear of the keyboard, and of a pinned bar riding on it.
-const FIELD_CLEARANCE = { plain: 48, withFooter: 140 };
+// Room under a focused field for its message and for the choices of a number that is asked about.
+const UNDER_FIELD = 80;
 
 interface ScreenProps extends FrameProps {
   scrollRef?: Ref<ScrollView>;
@@ -17,10 +17,10 @@ interface ScreenProps extends FrameProps {
 export function Screen({ children, scrollRef, ...frame }: PropsWithChildren<ScreenProps>): ReactElement {
   return (
     <ScreenFrame {...frame}>
-      {({ header, pageStyle, endPadding, scrollProps }) => (
+      {({ header, pageStyle, endPadding, footerHeight, scrollProps }) => (
         <KeyboardScroll
           ref={scrollRef as Ref<KeyboardAwareScrollViewRef>}
-          bottomOffset={frame.footer ? FIELD_CLEARANCE.withFooter : FIELD_CLEARANCE.plain}
+          bottomOffset={footerHeight + UNDER_FIELD}
           {...scrollProps}
         >
           {header}

@@ -25,6 +25,8 @@ export interface FrameProps {
   band?: ReactNode;
   /** A card that lies across the seam between band and page. */
   straddle?: ReactNode;
+  /** One line that stays in view above the controls, in the band's colours. */
+  notice?: ReactNode;
   /** A PinnedBar. */
   footer?: ReactNode;
   /** The detail half of Panes, which has no way back of its own. */
@@ -39,6 +41,8 @@ interface FrameParts {
   /** For everything that scrolls below the header. */
   pageStyle: ViewStyle;
   endPadding: number;
+  /** How much of the screen the pinned bar covers while it rides on the keyboard. */
+  footerHeight: number;
   scrollProps: ScrollViewProps;
 }
 
@@ -96,6 +100,7 @@ export function ScreenFrame({
   const [titleGone, setTitleGone] = useState(false);
   const [refreshing, setRefreshing] = useState(false);
   const [headerHeight, setHeaderHeight] = useState(BACKDROP_SLACK);
+  const [footerHeight, setFooterHeight] = useState(0);
   const titleInBar = pane || tabBarHeight !== undefined;
 
   const refresh = (): void => {
@@ -137,6 +142,7 @@ export function ScreenFrame({
       <OnBand>
         <View style={{ paddingTop: insets.top }}>
           <DemoRibbon blank={Boolean(pane) && paneWidth !== undefined} />
+          {frame.notice ? <View style={{ paddingHorizontal: gutter }}>{frame.notice}</View> : null}
           <Row style={[styles.controls, { paddingHorizontal: gutter }]}>
             {!titleInBar && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
             <Column grow>
@@ -160,6 +166,7 @@ export function ScreenFrame({
           marginTop: -StyleSheet.hairlineWidth,
         },
         endPadding: SPACE.xl + (footer ? 0 : (tabBarHeight ?? insets.bottom)),
+        footerHeight: footer ? Math.max(0, footerHeight - insets.bottom) : 0,
         scrollProps: {
           style: styles.fill,
           contentContainerStyle: styles.content,
@@ -181,6 +188,8 @@ export function ScreenFrame({
       {footer ? (
         <AboveKeyboard>
           <View
+            testID="pinned-footer"
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
             style={{
               backgroundColor: palette.card,
               paddingBottom: tabBarHeight ? tabBarHeight - insets.bottom : 0,

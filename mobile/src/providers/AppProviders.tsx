@@ -8,11 +8,13 @@ import { CrashBoundary } from './CrashBoundary';
 import { LaunchGate } from './LaunchGate';
 import { LookProvider } from './LookProvider';
 import { PricePoller } from './PricePoller';
+import { QueryRetrier } from './QueryRetrier';
 
 export function AppProviders({ store, children }: PropsWithChildren<{ store: AppStore }>): ReactElement {
   return (
     <Provider store={store}>
       <PricePoller />
+      <QueryRetrier />
       <SafeAreaProvider>
         <KeyboardRoot>
           <LookProvider>

@@ -5,7 +5,7 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { FOIL, ON_FOIL } from '../../theme/palettes';
 import { Icon, type IconName } from './Icon';
-import { Touch } from './Touch';
+import { Touch, type TouchProps } from './Touch';
 import { Txt } from './Txt';
 
 export interface Action {
@@ -13,7 +13,7 @@ export interface Action {
   onPress(): void;
 }
 
-interface ButtonProps extends Action {
+interface ButtonProps extends Action, Pick<TouchProps, 'repeatable'> {
   /** `foil` is only for buttons that move money; `link` is bare text. */
   kind?: 'fill' | 'foil' | 'outline' | 'danger' | 'link';
   icon?: IconName;
@@ -33,6 +33,7 @@ export function Button({
   small,
   busy,
   disabled,
+  repeatable,
   spokenLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -54,6 +55,7 @@ export function Button({
     <Touch
       onPress={onPress}
       disabled={disabled || busy}
+      repeatable={repeatable}
       aria-busy={busy}
       aria-label={spokenLabel ?? label}
       style={[styles.button, compact && styles.small, surface, style]}

@@ -5,10 +5,10 @@ import { usePalette } from '../../theme/PaletteContext';
 import type { Tone } from '../../theme/palettes';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Touch } from './Touch';
+import { Touch, type TouchProps } from './Touch';
 import { Txt } from './Txt';
 
-interface IconButtonProps extends Action {
+interface IconButtonProps extends Action, Pick<TouchProps, 'repeatable'> {
   icon: IconName;
   tone?: Tone;
   /** Without the outlined square. */
@@ -25,6 +25,7 @@ export function IconButton({
   bare,
   badge = 0,
   disabled,
+  repeatable,
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
   return (
@@ -32,6 +33,7 @@ export function IconButton({
       aria-label={badge > 0 ? `${label}, ${badge}` : label}
       onPress={onPress}
       disabled={disabled}
+      repeatable={repeatable}
       style={[styles.square, { borderColor: bare ? 'transparent' : palette.outline }]}
     >
       <Icon name={icon} tone={tone} color={disabled ? palette.outline : undefined} />

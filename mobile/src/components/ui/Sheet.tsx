@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWords } from '../../i18n/useWords';
 import { KeyboardAvoider } from '../../platform/keyboard';
@@ -8,26 +8,52 @@ import { OnPage, usePalette } from '../../theme/PaletteContext';
 import { SCRIM } from '../../theme/palettes';
 import { useReducedMotion } from '../../theme/useReducedMotion';
 import { IconButton } from './IconButton';
-import { Row } from './Stack';
+import { Column, Row } from './Stack';
 import { Txt } from './Txt';
+import { useSingleTap } from './useSingleTap';
 
-type SheetProps = PropsWithChildren<{ title: string; onClose(): void }>;
+interface SheetProps extends PropsWithChildren {
+  title: string;
+  /** Buttons that stay in view while the content scrolls. */
+  actions?: ReactNode;
+  onClose(): void;
+}
 
 const MAX_WIDTH = 520;
+const IOS_CLOSING_MS = 500;
 
-function Paper({ title, onClose, children }: SheetProps): ReactElement {
+let lastClosedAt = -Infinity;
+
+/** iOS drops a modal that is presented while another is closing, and an unmounted one reports no `onDismiss`. */
+function useMayShow(): boolean {
+  const [mayShow, setMayShow] = useState(Platform.OS !== 'ios');
+  useLayoutEffect(() => {
+    if (mayShow) return () => void (lastClosedAt = performance.now());
+    const waitMs = IOS_CLOSING_MS - Math.abs(performance.now() - lastClosedAt);
+    const show = (): void => setMayShow(true);
+    if (waitMs <= 0) return show();
+    const timer = setTimeout(show, waitMs);
+    return () => clearTimeout(timer);
+  }, [mayShow]);
+  return mayShow;
+}
+
+function Paper({ title, actions, onClose, children }: SheetProps): ReactElement {
   const { t } = useWords();
   const { top, bottom } = useSafeAreaInsets();
   const floating = useWindowDimensions().width > MAX_WIDTH + 2 * SPACE.gutter;
+  const { page, rule } = usePalette();
+  const closeFromOutside = useSingleTap(onClose);
+  const end = { paddingBottom: SPACE.gutter + (floating ? 0 : bottom) };
   return (
     <KeyboardAvoider
       behavior="padding"
       style={[styles.scrim, { paddingTop: top + SPACE.section }, floating && styles.centred]}
     >
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Pressable aria-hidden tabIndex={-1} onPress={closeFromOutside} style={StyleSheet.absoluteFill} />
       <View
         onAccessibilityEscape={onClose}
-        style={[styles.paper, floating && styles.floating, { backgroundColor: usePalette().page }]}
+        style={[styles.paper, floating && styles.floating, { backgroundColor: page }]}
       >
         <Row style={styles.heading}>
           <Txt variant="heading" role="heading" style={styles.title}>
@@ -38,10 +64,15 @@ function Paper({ title, onClose, children }: SheetProps): ReactElement {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: SPACE.gutter + (floating ? 0 : bottom) }]}
+          contentContainerStyle={[styles.content, !actions && end]}
         >
           {children}
         </ScrollView>
+        {actions ? (
+          <Column gap="md" style={[styles.actions, { borderColor: rule }, end]}>
+            {actions}
+          </Column>
+        ) : null}
       </View>
     </KeyboardAvoider>
   );
@@ -51,6 +82,7 @@ function Paper({ title, onClose, children }: SheetProps): ReactElement {
 export function Sheet(props: SheetProps): ReactElement {
   return (
     <Modal
+      visible={useMayShow()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -78,5 +110,6 @@ const styles = StyleSheet.create({
   floating: { maxWidth: MAX_WIDTH, marginBottom: SPACE.section, borderRadius: RADIUS.page },
   heading: { padding: SPACE.gutter, paddingBottom: SPACE.md },
   title: { flex: 1 },
-  content: { paddingHorizontal: SPACE.gutter, gap: SPACE.md },
+  content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg, gap: SPACE.md },
+  actions: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.lg, borderTopWidth: 1 },
 });

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { FONT, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { FieldFrame, type FieldTexts } from './FieldFrame';
+import { Input } from './Input';
 import { Txt } from './Txt';
 
 export interface TextFieldProps extends FieldTexts, Omit<TextInputProps, 'onBlur' | 'onFocus'> {
@@ -30,7 +31,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint} focused={focused}>
-      <TextInput
+      <Input
         aria-label={spokenLabel ?? label}
         placeholderTextColor={secondary}
         cursorColor={link}

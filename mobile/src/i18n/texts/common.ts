@@ -28,6 +28,7 @@ export const common = {
   staff: ['Personel', 'Staff'],
   total: ['Toplam', 'Total'],
   quantity: ['Adet', 'Quantity'],
+  atMost: ['En çok {{limit}} adet', 'At most {{limit}}'],
   more: ['Artır', 'Increase'],
   fewer: ['Azalt', 'Decrease'],
   sides: { buy: ['Alış', 'Buy'], sell: ['Satış', 'Sell'] },
@@ -37,8 +38,8 @@ export const common = {
   },
   groups: {
     gold: ['Altın', 'Gold'],
-    coin: ['Sikke', 'Coins'],
-    fx_metal: ['Döviz ve metal', 'Currencies and metals'],
+    coin: ['Sarrafiye', 'Coins'],
+    fx_metal: ['Döviz ve madenler', 'Currencies and metals'],
   },
   weekdays: {
     mon: ['Pazartesi', 'Monday'],
