@@ -41,7 +41,7 @@ export type StackRoutes = {
   StaffProducts: { only?: 'sold_out' | 'hidden' | 'unorderable' } | undefined;
   ProductEdit: { productId?: string; copyOf?: string } | undefined;
   ProductSheet: undefined;
-  StaffOrders: undefined;
+  StaffOrders: { queue?: string } | undefined;
   StaffOrder: { orderId: string };
   ShopEdit: undefined;
 };

@@ -23,6 +23,7 @@ export const ERROR_STATUS = {
   file_unreadable: 400,
   file_not_utf8: 400,
   column_unclear: 400,
+  sheet_unclear: 400,
   dates_unclear: 400,
   numbers_unclear: 400,
   lines_invalid: 400,
@@ -54,6 +55,10 @@ export const ERROR_STATUS = {
   step_not_allowed: 409,
   review_needed: 409,
   refund_not_at_bank: 409,
+  payment_unconfirmed: 409,
+  charge_part_refunded: 409,
+  charge_reversed: 409,
+  terms_changed: 409,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

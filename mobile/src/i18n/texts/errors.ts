@@ -101,7 +101,7 @@ export const errors = {
     'Bankada iade görünmüyor; otomatik iade denenmeye devam ediyor. Müşteriye başka yoldan ödeme yapmayın.',
     'The bank shows no refund, so the automatic one is still being tried. Do not repay the customer another way.',
   ],
-  review_needed: ['Önce bu ödemeyi bankayla doğrulayın.', 'Check this payment with the bank first.'],
+  review_needed: ['Bu sipariş, incelenmeden kargoya verilemez.', 'Review this order before you ship it.'],
   daily_limit: [
     'Bu sipariş günlük çevrim içi alışveriş sınırını aşıyor. Mağazaya ulaşın.',
     'This order is over the daily limit for online orders. Contact the shop.',
@@ -135,4 +135,21 @@ export const errors = {
     'Bu stok kodu başka bir üründe kullanılıyor: {{name}}.',
     'Another product has this stock code: {{name}}.',
   ],
+  terms_changed: [
+    'Satış koşulları değişti. Ödemeden önce yeni koşulları okuyun.',
+    'The sale terms have changed. Read them before you pay.',
+  ],
+  charge_reversed: [
+    'Göndermeyin: ödeme bankada iptal ya da iade edilmiş. Sipariş iptal edildi.',
+    'Do not ship it: the charge was voided or refunded at the bank. The order is now cancelled.',
+  ],
+  charge_part_refunded: [
+    'Bankada bu ödemenin bir kısmı iade edilmiş görünüyor.',
+    'The bank shows that a part of this payment was refunded.',
+  ],
+  payment_unconfirmed: [
+    'Ödemenin hâlâ geçerli olduğu bankadan doğrulanamadı.',
+    'The bank did not confirm that the payment still stands.',
+  ],
+  sheet_unclear: ['Dosyada birden çok sayfa var.', 'The file has several sheets.'],
 } satisfies Record<FailureCode, Texts[string]>;
