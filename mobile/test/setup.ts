@@ -2,6 +2,7 @@ import { configure } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import * as mockSystem from './notifications';
 import { phone as mockPhone, resetPhone } from './phone';
+import { PhoneSocket } from './socket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -45,6 +46,7 @@ performance.now = () => Number(monotonicClock() / 1000n) / 1000 + mockPhone.elap
 // The preset's own asks Jest for the time, which fails for a frame that comes after the last test.
 globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), 0);
 
+globalThis.WebSocket = PhoneSocket;
 Linking.getInitialURL = async () => mockPhone.launchUrl;
 AppState.addEventListener = (_event, listener) => {
   mockPhone.appStateListeners.add(listener);

@@ -1,6 +1,7 @@
 import { AxiosError, create, getAdapter } from 'axios';
 import { httpClient } from '../src/api/httpClient';
 import { phone } from './phone';
+import { allowSockets } from './socket';
 
 const host = create({ baseURL: process.env.SHOP_HOST_URL, proxy: false });
 const send = getAdapter(httpClient.defaults.adapter);
@@ -38,8 +39,12 @@ function clientFor(baseURL, account) {
   };
 }
 
-/** A fresh real server with its SMTP listener and sandbox bank (`payments: false` for none), which the app then calls. */
-export async function openShop(settings = {}) {
+/**
+ * A fresh real server with its SMTP listener and sandbox bank (`payments: false` for none), which the app then calls.
+ * Its socket is reachable only with `live: true`; otherwise the test decides when the app learns of a change.
+ */
+export async function openShop({ live = false, ...settings } = {}) {
+  allowSockets(live);
   const url = await ask('open')(settings);
   Object.assign(httpClient.defaults, { baseURL: url, proxy: false, adapter: realAdapter });
   const signedIn = async (email, role) => clientFor(url, { ...(await ask('signedIn')(email)), role });
@@ -68,5 +73,9 @@ export async function openShop(settings = {}) {
 export function goOffline() {
   httpClient.defaults.adapter = (config) =>
     Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
-  return () => void (httpClient.defaults.adapter = realAdapter);
+  const wereAllowed = allowSockets(false);
+  return () => {
+    httpClient.defaults.adapter = realAdapter;
+    allowSockets(wereAllowed);
+  };
 }

@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+const PUSH_SLACK_MS = 5000;
+
 let offsetMs = 0;
 let anchor: { serverMs: number; monotonicMs: number } | undefined;
 let ticker: ReturnType<typeof setInterval> | undefined;
@@ -31,6 +33,21 @@ export function startClockCheck(): (stampMs: number) => void {
     const aheadMs = serverNow() - stampMs;
     if (!anchor || aheadMs < 0 || aheadMs > roundTripMs) setServerTime(stampMs);
   };
+}
+
+/**
+ * A time that the server pushed may have been held up for any length of time, so it only moves the clock forward.
+ * Returns whether the two then agree.
+ */
+export function notePushedTime(stampMs: number): boolean {
+  const aheadMs = serverNow() - stampMs;
+  if (aheadMs < 0) setServerTime(stampMs);
+  return aheadMs < PUSH_SLACK_MS;
+}
+
+/** Server time minus the phone's. */
+export function clockOffset(): number {
+  return Math.round(serverNow() - Date.now());
 }
 
 /** The offset of an earlier run, which serves until the first reply of this one. */

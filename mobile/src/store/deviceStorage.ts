@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAction, type Reducer } from '@reduxjs/toolkit';
+import { createAction, type Reducer, type UnknownAction } from '@reduxjs/toolkit';
 import {
   createMigrate,
   KEY_PREFIX,
@@ -83,11 +83,14 @@ function migrateOrHold(migrations: MigrationManifest): PersistMigrate {
     (saved?._persist?.version ?? 0) > version ? hold() : migrate(saved, version).catch(hold);
 }
 
+const isUnsaved = ({ meta }: UnknownAction): boolean =>
+  Boolean((meta as { unsaved?: boolean } | undefined)?.unsaved);
+
 interface Keeping<State> {
   only?: (keyof State & string)[];
   /** A field set while a slow read is under way is newer than the saved one, and stays. Not for lists. */
   newestWins?: boolean;
-  /** A copy of the shop's data: the user is not told when it cannot be written. */
+  /** A copy of the shop's data: the user is not told when it cannot be written, and an action may skip the write. */
   cache?: boolean;
   /** Takes over what another browser tab saves, which its own next write would otherwise undo. */
   followsOtherTabs?: boolean;
@@ -121,6 +124,7 @@ export function keptOnDevice<State extends object>(
     writeFailHandler: cache ? undefined : () => writeFailureListeners.forEach((listener) => listener()),
   };
   const kept = persistReducer(config, slice.reducer) as Reducer<State & { _persist?: PersistState }>;
+  if (cache) return (state, action) => (isUnsaved(action) ? slice.reducer : kept)(state, action);
   if (!followsOtherTabs) return kept;
   return (state, action) => {
     if (!savedByOtherTab.match(action) || !state?._persist?.rehydrated) return kept(state, action);

@@ -1,18 +1,20 @@
 import type { PriceBoard } from '@gold-shop/core/prices/schemas';
-import { createAsyncThunk, createSlice, original } from '@reduxjs/toolkit';
+import { createAsyncThunk, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import type { PersistedState } from 'redux-persist';
 import { httpClient } from '../api/httpClient';
-import { serverNow } from '../api/serverClock';
+import { clockOffset } from '../api/serverClock';
 
 interface PricesState {
   board: PriceBoard | null;
   /** Server time minus the phone's, kept so that cached prices show their true age at the next launch. */
   clockOffsetMs: number;
   connection: 'unknown' | 'up' | 'down';
-  /** When the request behind `connection` set out: an overtaken request changes nothing. */
+  /** When the last pushed board came or the last request set out: an overtaken request changes nothing. */
   answeredAt: number;
 }
+
+type Answer = Pick<PricesState, 'board' | 'clockOffsetMs' | 'answeredAt'>;
 
 const initialState: PricesState = { board: null, clockOffsetMs: 0, connection: 'unknown', answeredAt: 0 };
 
@@ -24,33 +26,41 @@ export function addRowsToCache(saved: PersistedState): PersistedState {
   return Object.assign(saved, { board: { ...board, items, rows: items } });
 }
 
-export const refreshPrices = createAsyncThunk<
-  Pick<PricesState, 'board' | 'clockOffsetMs' | 'answeredAt'>,
-  void,
-  { rejectValue: number }
->('prices/refresh', async (_, { rejectWithValue }) => {
-  const askedAt = performance.now();
-  const reply = await httpClient.get<PriceBoard | undefined>('/prices').catch(() => undefined);
-  // A hotel's Wi-Fi login page also answers 200.
-  if (!reply?.data || !Array.isArray(reply.data.items)) return rejectWithValue(askedAt);
-  return { board: reply.data, clockOffsetMs: Math.round(serverNow() - Date.now()), answeredAt: askedAt };
-});
+export const refreshPrices = createAsyncThunk<Answer, void, { rejectValue: number }>(
+  'prices/refresh',
+  async (_, { rejectWithValue }) => {
+    const askedAt = performance.now();
+    const reply = await httpClient.get<PriceBoard | undefined>('/prices').catch(() => undefined);
+    // A hotel's Wi-Fi login page also answers 200.
+    if (!reply?.data || !Array.isArray(reply.data.items)) return rejectWithValue(askedAt);
+    return { board: reply.data, clockOffsetMs: clockOffset(), answeredAt: askedAt };
+  },
+);
+
+function takeAnswer(state: PricesState, { payload }: PayloadAction<Answer>): PricesState {
+  if (payload.answeredAt < state.answeredAt) return state;
+  // Unchanged items keep their identity, so only changed rows render again.
+  const board = copyWithStructuralSharing(original(state)?.board, payload.board);
+  return { ...state, ...payload, board, connection: 'up' };
+}
 
 export const pricesSlice = createSlice({
   name: 'prices',
   initialState,
-  reducers: {},
+  reducers: {
+    boardPushed: {
+      prepare: (payload: Answer, meta: { unsaved: boolean }) => ({ payload, meta }),
+      reducer: takeAnswer,
+    },
+  },
   extraReducers: (builder) =>
     builder
-      .addCase(refreshPrices.fulfilled, (state, { payload }) => {
-        if (payload.answeredAt < state.answeredAt) return state;
-        // Unchanged items keep their identity, so only changed rows render again.
-        const board = copyWithStructuralSharing(original(state)?.board, payload.board);
-        return { ...payload, board, connection: 'up' };
-      })
+      .addCase(refreshPrices.fulfilled, takeAnswer)
       .addCase(refreshPrices.rejected, (state, { payload: askedAt = 0 }) => {
         if (askedAt < state.answeredAt) return;
         state.connection = 'down';
         state.answeredAt = askedAt;
       }),
 });
+
+export const { boardPushed } = pricesSlice.actions;

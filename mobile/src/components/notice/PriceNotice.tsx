@@ -1,20 +1,14 @@
-import { useState, type ReactElement } from 'react';
-import { TOUCH_TARGET } from '../../theme/metrics';
-import { Touch } from '../ui/Touch';
+import type { ReactElement } from 'react';
 import { NoticeLine } from './NoticeLine';
-import { NoticeSheet } from './NoticeSheet';
+import { NoticeOpener, useShortNotice } from './ShortNotice';
 import { useNoticeText } from './useNoticeText';
 
-/** The information-only notice. It goes under every indicative price. */
+/** The information-only notice. It goes under every indicative price, and puts its short form on the band. */
 export function PriceNotice(): ReactElement {
-  const text = useNoticeText();
-  const [open, setOpen] = useState(false);
+  useShortNotice();
   return (
-    <>
-      <Touch onPress={() => setOpen(true)} style={{ minHeight: TOUCH_TARGET }}>
-        <NoticeLine text={text} />
-      </Touch>
-      {open && <NoticeSheet onClose={() => setOpen(false)} />}
-    </>
+    <NoticeOpener>
+      <NoticeLine text={useNoticeText()} />
+    </NoticeOpener>
   );
 }

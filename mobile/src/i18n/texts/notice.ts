@@ -2,6 +2,8 @@ import type { Texts } from '../pairs';
 
 export const notice = {
   open: ['Fiyatlar hakkında', 'About these prices'],
+  short: ['Fiyatlar bilgi amaçlıdır', 'Prices for information only'],
+  shortest: ['Bilgi amaçlıdır', 'For information only'],
   askShop: ['Mağazaya ulaşın', 'Contact the shop'],
   points: {
     binding: {

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { Board } from '../board/Board';
+
+export function ShopWindowScreen(): ReactElement {
+  return <Board onOpen={() => {}} />;
+}

@@ -1,0 +1,20 @@
+import { existsSync, readFileSync } from 'node:fs';
+
+const MAX_CLIENTS = 30_000;
+// Kept for requests, the database and files, so that open apps can never shut out a checkout.
+const SPARE_FILES = 500;
+const LIMITS_FILE = '/proc/self/limits';
+
+/** How many files and sockets this process may hold, where the system says. */
+function openFileLimit(): number {
+  const limits = existsSync(LIMITS_FILE) ? readFileSync(LIMITS_FILE, 'utf8') : '';
+  return Number(/^Max open files +(\d+)/m.exec(limits)?.[1] ?? Infinity);
+}
+
+export const LIMITS = {
+  clients: Math.min(MAX_CLIENTS, openFileLimit() - SPARE_FILES),
+  messageBytes: 1024,
+  /** A client that has not answered one ping by the next is dropped. */
+  pingMs: 60_000,
+  framesPerPing: 20,
+};
