@@ -1,3 +1,12 @@
+CREATE TABLE "idempotent_writes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"status" integer,
+	"content_type" text,
+	"encrypted_body" text,
+	"leased_until" timestamp with time zone NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "board_rows" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -10,6 +19,7 @@ CREATE TABLE "board_rows" (
 	"default_margin" jsonb NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD COLUMN "sold" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD COLUMN "removed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "code" text;--> statement-breakpoint
@@ -46,6 +56,7 @@ ALTER TABLE "store_info" ADD COLUMN "tax_number" text DEFAULT '' NOT NULL;--> st
 ALTER TABLE "store_info" ADD COLUMN "mersis_number" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "kep_address" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "etbis_record" text DEFAULT '' NOT NULL;--> statement-breakpoint
+CREATE INDEX "idempotent_writes_created_at_index" ON "idempotent_writes" USING btree ("created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_code_key_index" ON "products" USING btree ("code_key");--> statement-breakpoint
 CREATE INDEX "orders_buyer" ON "orders" USING btree ("buyer_key") WHERE "orders"."buyer_key" is not null;--> statement-breakpoint
 CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint

@@ -51,7 +51,7 @@ export async function startShop(
   await shop.listen();
   const { db } = database;
 
-  /** A session made in the database, for tests that are not about signing in. */
+  /** A session made in the database, for tests that are not about signing in. No jump of the clock ends it. */
   const signedIn = async (email) => {
     const token = randomToken();
     const createdAt = clock.now();
@@ -60,7 +60,10 @@ export async function startShop(
       .values({ email, createdAt })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning();
-    await db.insert(sessions).values({ tokenHash: hashSecret(token), userId: user.id, createdAt });
+    const lastUsedAt = new Date('2100-01-01');
+    await db
+      .insert(sessions)
+      .values({ tokenHash: hashSecret(token), userId: user.id, createdAt, lastUsedAt });
     return { ...clientFor(url, token), userId: user.id, email };
   };
   const staff = await signedIn(STAFF_EMAIL);

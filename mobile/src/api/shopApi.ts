@@ -1,23 +1,40 @@
+import { IDEMPOTENCY_KEY_HEADER } from '@gold-shop/core/api/headers';
 import { createApi, type BaseQueryFn, type InfiniteQueryConfigOptions } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import { toFailure, type Failure } from './failure';
 import { httpClient } from './httpClient';
+import { confirmWrite, idempotencyKeyFor } from './idempotencyKeys';
 import { sessionExpired } from './sessionExpired';
 import { sessionToken } from './sessionToken';
 
-type Call = string | (AxiosRequestConfig & { url: string });
+interface Request extends AxiosRequestConfig {
+  url: string;
+  /** In place of the key that a mutation gets by itself. Null where a repeat is harmless and needs a fresh reply. */
+  idempotencyKey?: string | null;
+}
 
 const PUBLIC_PATH = /^\/(prices|products|product-sizes|store|demo|auth\/(code|verify))\b/;
 
-const callShop: BaseQueryFn<Call, unknown, Failure> = async (call, { dispatch, getState }) => {
+const callShop: BaseQueryFn<string | Request, unknown, Failure> = async (
+  call,
+  { type, dispatch, getState },
+) => {
   const request = typeof call === 'string' ? { url: call } : call;
+  const isWrite = type === 'mutation' && (request.method ?? 'GET') !== 'GET';
+  const { idempotencyKey: key = isWrite ? idempotencyKeyFor(request) : null } = request;
   const userNow = (): object | null => (getState() as { session: { user: object | null } }).session.user;
   const user = PUBLIC_PATH.test(request.url) ? null : userNow();
   try {
     // A keychain that cannot be read throws here: the call fails, and the user stays signed in.
     const token = user && (await sessionToken.read());
-    const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
-    return { data: (await httpClient.request({ ...request, headers })).data };
+    const headers = {
+      ...request.headers,
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(key && { [IDEMPOTENCY_KEY_HEADER]: key }),
+    };
+    const { data } = await httpClient.request<unknown>({ ...request, headers });
+    if (key) confirmWrite(key);
+    return { data };
   } catch (error) {
     const failure = toFailure(error);
     // A late answer to an earlier session says nothing about this one.

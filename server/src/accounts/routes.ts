@@ -17,10 +17,12 @@ import type { Services } from '../services';
 import { sweepCodes } from './codes';
 import { eraseAccount } from './deletion';
 import { requesterOf } from './requester';
+import { sweepIdleSessions } from './sessions';
 import { exchangeCode, mailCode } from './signIn';
 import { registerUnlockPage } from './unlockPage';
 
-const SWEEP_INTERVAL_MS = 5 * 60_000;
+const CODE_SWEEP_INTERVAL_MS = 5 * 60_000;
+const SESSION_SWEEP_INTERVAL_MS = 60 * 60_000;
 
 function toProfile({ id, email, role, language, theme, alarmEmails }: Caller): Profile {
   return { userId: id, email, role, language, theme, alarmEmails };
@@ -28,7 +30,8 @@ function toProfile({ id, email, role, language, theme, alarmEmails }: Caller): P
 
 export function registerAccounts(app: Api, services: Services): void {
   const { db, transact, jobs, now } = services;
-  jobs.every('old sign-in codes', SWEEP_INTERVAL_MS, () => sweepCodes(db, now()));
+  jobs.every('old sign-in codes', CODE_SWEEP_INTERVAL_MS, () => sweepCodes(db, now()));
+  jobs.every('idle sessions', SESSION_SWEEP_INTERVAL_MS, () => sweepIdleSessions(services));
   registerUnlockPage(app, services);
 
   app.post(
@@ -52,13 +55,25 @@ export function registerAccounts(app: Api, services: Services): void {
   app.post(
     '/auth/sign-out',
     {
-      config: { access: 'user' },
+      config: { access: 'user', endsSession: true },
       schema: { summary: 'End this session and unbind its device', response: { 204: emptyReply } },
     },
     async (request, reply) => {
       await transact((tx) =>
         tx.delete(sessions).where(eq(sessions.tokenHash, callerOf(request).sessionHash)),
       );
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/sign-out-everywhere',
+    {
+      config: { access: 'user', endsSession: true },
+      schema: { summary: 'End all your sessions and unbind their devices', response: { 204: emptyReply } },
+    },
+    async (request, reply) => {
+      await transact((tx) => tx.delete(sessions).where(eq(sessions.userId, callerOf(request).id)));
       return reply.code(204).send();
     },
   );
@@ -94,7 +109,7 @@ export function registerAccounts(app: Api, services: Services): void {
   app.delete(
     '/account',
     {
-      config: { access: 'user' },
+      config: { access: 'user', endsSession: true },
       schema: { summary: 'Delete your account; orders are kept anonymised', response: { 204: emptyReply } },
     },
     async (request, reply) => {

@@ -53,7 +53,9 @@ export async function exchangeCode(
       .returning({ id: users.id });
     const userId = found(user, 'account').id;
     const token = randomToken();
-    await tx.insert(sessions).values({ tokenHash: hashSecret(token), userId, createdAt });
+    await tx
+      .insert(sessions)
+      .values({ tokenHash: hashSecret(token), userId, createdAt, lastUsedAt: createdAt });
     return { token, role: roleOf(email, settings), userId, email };
   });
   if (outcome instanceof Refusal) throw outcome;

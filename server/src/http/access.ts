@@ -1,4 +1,5 @@
 import type { Role } from '@gold-shop/core/accounts/schemas';
+import { DAY_MS } from '@gold-shop/core/common/istanbul';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
@@ -29,6 +30,12 @@ declare module 'fastify' {
   }
 }
 
+const IDLE_DAYS: Record<Role, number> = { staff: 14, customer: 180 };
+const LAST_USE_STEP_MS = 60 * 60_000;
+
+/** A session that was last used at or before this time has ended. */
+export const idleCutoff = (role: Role, now: Date): Date => new Date(now.getTime() - IDLE_DAYS[role] * DAY_MS);
+
 export const signInFirst = (): Refusal => new Refusal('unauthenticated', 'Sign in first.');
 
 export function roleOf(email: string, settings: Settings): Role {
@@ -47,8 +54,27 @@ export function callerOf(request: FastifyRequest): Caller {
   return request.caller;
 }
 
+/** The user of a live session. Its use is recorded once an hour, so that most requests write nothing. */
+export async function findCaller({ db, settings, now }: Context, token: string): Promise<Caller | undefined> {
+  const sessionHash = hashSecret(token);
+  const isThisSession = eq(sessions.tokenHash, sessionHash);
+  const [row] = await db
+    .select({ user: users, lastUsedAt: sessions.lastUsedAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(isThisSession);
+  if (!row) return undefined;
+  const role = roleOf(row.user.email, settings);
+  if (row.lastUsedAt <= idleCutoff(role, now())) return undefined;
+  if (now().getTime() - row.lastUsedAt.getTime() >= LAST_USE_STEP_MS) {
+    await db.update(sessions).set({ lastUsedAt: now() }).where(isThisSession);
+  }
+  return { ...row.user, role, sessionHash };
+}
+
 /** Guards each route by its `config.access`, before its body is read, and lists the routes. */
-export function guardRoutes(app: Api, { db, settings }: Context): RouteEntry[] {
+export function guardRoutes(app: Api, ctx: Context): RouteEntry[] {
+  const { settings } = ctx;
   const table: RouteEntry[] = [];
 
   const guard =
@@ -58,14 +84,8 @@ export function guardRoutes(app: Api, { db, settings }: Context): RouteEntry[] {
       if (access === 'device') return;
       if (access === 'publisher' && settings.publishKey && sameSecret(token, settings.publishKey)) return;
 
-      const sessionHash = hashSecret(token);
-      const [row] = await db
-        .select({ user: users })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .where(eq(sessions.tokenHash, sessionHash));
-      if (!row) throw signInFirst();
-      request.caller = { ...row.user, role: roleOf(row.user.email, settings), sessionHash };
+      request.caller = (await findCaller(ctx, token)) ?? null;
+      if (!request.caller) throw signInFirst();
       if (access !== 'user' && request.caller.role !== 'staff')
         throw new Refusal('forbidden', 'This is for staff only.');
     };

@@ -21,6 +21,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: instant().notNull(),
+    /** Accurate to an hour. The default gives sessions older than this column their full idle time. */
+    lastUsedAt: instant().notNull().defaultNow(),
   },
   (table) => [index().on(table.userId)],
 );
