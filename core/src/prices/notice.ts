@@ -1,7 +1,5 @@
 import type { Language } from '../common/language';
 
-export const NOTICE_MAX_LENGTH = 500;
-
 export const BUILT_IN_NOTICE: Record<Language, string> = {
   tr: 'Fiyatlar yalnızca bilgi amaçlıdır. Mağaza içi indirim ve kampanyalar ayrıca sunulur.',
   en: 'Prices are for information only. In-store discounts and campaigns are offered separately.',

@@ -12,10 +12,12 @@ import { calculatorSlice } from './calculator';
 import { cartSlice } from './cart';
 import { checkoutSlice } from './checkout';
 import { keptOnDevice, savedByOtherTab } from './deviceStorage';
+import { pinnedRowsSlice } from './pinnedRows';
 import { portfolioSlice } from './portfolio';
 import { preferencesSlice } from './preferences';
 import { addRowsToCache, pricesSlice } from './prices';
 import { sessionSlice } from './session';
+import { shopInfoSlice } from './shopInfo';
 
 const reducer = combineReducers({
   preferences: keptOnDevice(preferencesSlice, { newestWins: true }),
@@ -26,6 +28,8 @@ const reducer = combineReducers({
     cache: true,
     migrations: { 2: addRowsToCache },
   }),
+  shopInfo: keptOnDevice(shopInfoSlice, { newestWins: true, cache: true }),
+  pinnedRows: keptOnDevice(pinnedRowsSlice, { followsOtherTabs: true }),
   cart: keptOnDevice(cartSlice, { followsOtherTabs: true }),
   checkout: keptOnDevice(checkoutSlice),
   portfolio: keptOnDevice(portfolioSlice, { followsOtherTabs: true }),
