@@ -61,6 +61,7 @@ export const shopApi = createApi({
   // Cached data is drawn at once, and checked whenever a screen opens or the app returns.
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
+  refetchOnReconnect: true,
   endpoints: () => ({}),
 });
 
