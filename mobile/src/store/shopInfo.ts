@@ -1,6 +1,7 @@
 import type { ShopInfo } from '@gold-shop/core/shop/schemas';
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { shopInfoApi } from '../api/shopInfo';
+import { useAppSelector } from './hooks';
 
 const initialState: { info: ShopInfo | null } = { info: null };
 const { shopInfo, changeShopInfo } = shopInfoApi.endpoints;
@@ -19,3 +20,8 @@ export const shopInfoSlice = createSlice({
       },
     ),
 });
+
+/** Undefined until the shop has been reached once. `ShopInfoKeeper` keeps it current. */
+export function useShopInfo(): ShopInfo | undefined {
+  return useAppSelector((state) => state.shopInfo.info ?? undefined);
+}

@@ -17,6 +17,7 @@ export const shop = {
   legal: ['Yasal metinler', 'Legal'],
   openNow: ['Şu an açık', 'Open now'],
   closedNow: ['Şu an kapalı', 'Closed now'],
+  closedToday: ['Bugün gün boyu kapalı', 'Closed all day today'],
   closed: ['Kapalı', 'Closed'],
   span: ['{{open}} – {{close}}', '{{open}} – {{close}}'],
   today: ['Bugün', 'Today'],
@@ -25,6 +26,19 @@ export const shop = {
   tapToCall: ['Aramak için dokunun', 'Tap to call'],
   openInMaps: ['Haritada aç', 'Open in maps'],
   copyIban: ["IBAN'ı kopyala", 'Copy IBAN'],
+  stopped: {
+    title: ['Şu an sipariş alınamıyor', 'Orders are not being taken now'],
+    titleForOrder: ['Bu sipariş çevrim içi verilemiyor', 'This cannot be ordered online'],
+    rowDelayed: [
+      '{{name}} için güncel fiyat bekleniyor.',
+      '{{name}} cannot be ordered until its price is live again.',
+    ],
+    limit: [
+      'Bir müşterinin son 24 saatteki siparişleri toplamı {{limit}} altında kalmalıdır. Daha yüksek tutarlar için mağazaya ulaşın.',
+      "A customer's orders within 24 hours must stay under {{limit}}. For more, contact the shop.",
+    ],
+    ordered: ['Son 24 saatteki siparişleriniz: {{sum}}.', 'You have ordered {{sum}} in the last 24 hours.'],
+  },
   settings: {
     theme: ['Tema', 'Theme'],
     themes: { system: ['Sistem', 'System'], light: ['Açık', 'Light'], dark: ['Koyu', 'Dark'] },

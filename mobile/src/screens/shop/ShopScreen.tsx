@@ -44,7 +44,7 @@ export function ShopScreen(): ReactElement {
     <Screen
       title={t('common.tabs.Store')}
       measure={wide && !nothingEntered ? 'wide' : 'narrow'}
-      band={<ShopBand info={info} />}
+      band={<ShopBand />}
       onRefresh={refetch}
     >
       {nothingEntered ? personal : <TwoColumns first={details} second={personal} />}
