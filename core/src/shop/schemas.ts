@@ -1,6 +1,6 @@
 import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
-import { decimalField, lineField, textField } from '../common/fields';
+import { decimalField, lineField, pastedField, textField } from '../common/fields';
 import { phoneField } from '../common/phoneField';
 import { failsAs } from '../common/problems';
 import { scheduleSchema } from './boardShop';
@@ -10,9 +10,7 @@ export const MAX_SHOP_PHONES = 5;
 export const NOTICE_MAX_LENGTH = 500;
 const MAX_CLOSED_DAYS = 400;
 
-const timeOfDay = z
-  .string()
-  .trim()
+const timeOfDay = pastedField
   .overwrite((typed) =>
     typed.replace(
       /^(\d{1,2})(?:[:.,]?(\d\d))?$/,
@@ -28,8 +26,7 @@ const openingDay = z
     when: ({ issues }) => issues.length === 0,
   });
 
-const iban = z
-  .string()
+const iban = pastedField
   .max(60)
   .overwrite((typed) => electronicFormatIBAN(typed.replace(/\s/g, '')) ?? '')
   .refine((compact) => compact === '' || (compact.startsWith('TR') && isValidIBAN(compact)), failsAs('iban'));

@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { gramsOf, totalOfLines, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { goodsOf } from '@gold-shop/core/catalogue/goods';
+import { piecePrice, priceRowOf, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
 import { QUOTE_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
 import type { Quote, QuoteRequest, SoldLine } from '@gold-shop/core/orders/schemas';
-import { isDelayed } from '@gold-shop/core/prices/freshness';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { placeholders, prepared } from '../db/prepared';
 import { users } from '../db/schema/accounts';
 import { orders, quotes } from '../db/schema/orders';
-import { Refusal } from '../http/refusal';
-import { itemOn } from '../prices/board';
+import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { buyerKeyOf, dayBefore, orderedTry } from './dailyLimit';
 import { findOrder, isUsersPendingOrder } from './records';
-import { pickFromStock, readStock, refuseLine } from './stockCheck';
+import { assertSellable } from './sellability';
+import { pickFromStock, readStock } from './stockCheck';
 
 const MAX_OPEN_QUOTES = 100;
 // Until it is swept, an expired quote answers "expired" and not "no such quote".
@@ -22,6 +23,7 @@ const selectCustomer = prepared('quote checks', (db) =>
   db
     .select({
       pendingId: orders.id,
+      orderedTry,
       openQuotes: db.$count(
         quotes,
         and(eq(quotes.userId, users.id), gt(quotes.expiresAt, sql.placeholder('quotedAt'))),
@@ -43,18 +45,14 @@ export async function createQuote(
   { db, now, board, settings }: Services,
   userId: string,
   request: QuoteRequest,
+  email = '',
 ): Promise<Quote> {
-  if (!settings.gateway) throw paymentsOff();
-  const gram = itemOn(await board.get(), 'gram');
+  const prices = await board.get();
   const quotedAt = now();
-  if (!gram || isDelayed(gram.updatedAt, quotedAt.getTime())) {
-    throw new Refusal(
-      'prices_delayed',
-      'Prices are delayed, so ordering is paused until they are live again.',
-    );
-  }
+  assertSellable(prices, quotedAt);
 
-  const [customer] = await selectCustomer(db).execute({ userId, quotedAt });
+  const [buyerKey, dayAgo] = [buyerKeyOf(settings, email), dayBefore(quotedAt)];
+  const [customer] = await selectCustomer(db).execute({ userId, quotedAt, buyerKey, dayAgo });
   if (customer && customer.openQuotes >= MAX_OPEN_QUOTES) {
     throw new Refusal('rate_limited', 'Too many totals were asked for. Wait a minute.');
   }
@@ -67,20 +65,16 @@ export async function createQuote(
     qty,
   }));
   const picked = pickFromStock(await readStock(db, wanted), wanted, ownHold);
-  const lines = picked.map(({ product, size, qty }, index): SoldLine => {
-    const price = unitPrice(gram.sell, product, size);
-    if (price <= 0) throw refuseLine('product_unavailable', 'has no price', index, product.name);
-    return {
-      productId: product.id,
-      sizeId: size?.id ?? null,
-      name: product.name,
-      innerDiameterMm: size?.innerDiameterMm ?? null,
-      grams: gramsOf(product, size),
-      purityMilli: product.purityMilli,
-      qty,
-      unitPrice: price,
-    };
-  });
+  assertSellable(prices, quotedAt, picked, customer?.orderedTry);
+  const lines = picked.map(({ product, size, qty }): SoldLine => ({
+    productId: product.id,
+    sizeId: size?.id ?? null,
+    ...goodsOf(product, size),
+    innerDiameterMm: size?.innerDiameterMm ?? null,
+    qty,
+    unitPrice: piecePrice(found(priceRowOf(prices.items, product), 'price'), product, size),
+    code: product.code,
+  }));
 
   const quote = { id: randomUUID(), lines, total: totalOfLines(lines) };
   const expiresAt = new Date(quotedAt.getTime() + QUOTE_LIFETIME_MS);

@@ -7,8 +7,15 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Stack';
 import { useDeviceActions } from '../useDeviceActions';
 
-/** Call and WhatsApp, as far as the shop has entered them. `asLinks` is for use inside a banner. */
-export function ContactButtons({ asLinks }: { asLinks?: boolean }): ReactNode {
+interface ContactProps {
+  /** For use inside a banner. */
+  asLinks?: boolean;
+  /** What the WhatsApp chat starts with. */
+  message?: string;
+}
+
+/** Call and WhatsApp, as far as the shop has entered them. */
+export function ContactButtons({ asLinks, message }: ContactProps): ReactNode {
   const { t } = useWords();
   const { openLink } = useDeviceActions();
   const info = useShopInfo();
@@ -33,7 +40,7 @@ export function ContactButtons({ asLinks }: { asLinks?: boolean }): ReactNode {
           kind={asLinks ? 'link' : 'outline'}
           icon="logo-whatsapp"
           label={t('shop.fields.whatsapp')}
-          onPress={() => openLink(whatsappChatUrl(whatsapp))}
+          onPress={() => openLink(whatsappChatUrl(whatsapp, message))}
           style={style}
         />
       ) : null}

@@ -27,9 +27,20 @@ export const shop = {
   openInMaps: ['Haritada aç', 'Open in maps'],
   copyIban: ["IBAN'ı kopyala", 'Copy IBAN'],
   stopped: {
-    title: ['Şu an sipariş alınamıyor', 'Orders are not being taken now'],
-    titleForOrder: ['Bu sipariş çevrim içi verilemiyor', 'This cannot be ordered online'],
-    rowDelayed: [
+    offline: ['Sipariş vermek için bağlantı gerekir.', 'Ordering needs a connection to the shop.'],
+    prices_unpublished: [
+      'Fiyatlar yayımlanınca sipariş verebilirsiniz.',
+      'Ordering opens once prices are published.',
+    ],
+    prices_delayed: [
+      'Fiyatlar güncellenene kadar sipariş verilemez.',
+      'Ordering is paused until prices are live again.',
+    ],
+    tick_refused: [
+      'Piyasa sert hareket etti. Mağaza fiyatları teyit edene kadar sipariş verilemez.',
+      'The market has moved sharply. Ordering is paused until the shop confirms its prices.',
+    ],
+    row_delayed: [
       '{{name}} için güncel fiyat bekleniyor.',
       '{{name}} cannot be ordered until its price is live again.',
     ],
