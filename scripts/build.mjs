@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { PGlite } from '@electric-sql/pglite';
 import { build } from 'esbuild';
+import { create } from 'tar';
 import { exportApp } from './exportApp.mjs';
 import { ROOT } from './run.mjs';
 
@@ -37,7 +39,8 @@ function hashOfSources() {
 async function buildCommand() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   await build({
-    entryPoints: [join(ROOT, 'server/src/cli.ts')],
+    entryPoints: ['cli.ts', 'db/engineWorker.ts'].map((file) => join(ROOT, 'server/src', file)),
+    entryNames: '[name]',
     outdir: DIST,
     bundle: true,
     // Each command, and each database driver, loads only its own code.
@@ -50,6 +53,13 @@ async function buildCommand() {
   for (const folder of ['migrations', 'demo-pictures']) {
     cpSync(join(ROOT, 'server', folder), join(DIST, folder), { recursive: true });
   }
+}
+
+async function buildBlankDatabase() {
+  const folder = join(DIST, 'blank-database');
+  await (await PGlite.create(folder)).close();
+  await create({ cwd: folder, file: `${folder}.tar.gz`, gzip: true, portable: true }, ['.']);
+  rmSync(folder, { recursive: true });
 }
 
 function buildWebApp() {
@@ -65,6 +75,7 @@ const upToDate = existsSync(DIST) && existsSync(STAMP) && readFileSync(STAMP, 'u
 if (!upToDate || !process.argv.includes('--if-stale')) {
   for (const path of [STAMP, DIST]) rmSync(path, { recursive: true, force: true });
   await buildCommand();
+  await buildBlankDatabase();
   buildWebApp();
   writeFileSync(STAMP, sources);
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { drizzle } from 'drizzle-orm/pglite';
 import pg from 'pg';
 import { selectRows } from '../src/db/database';
+import { answer } from '../src/db/engine';
+import { enginePool } from '../src/db/enginePool';
+import { queryThrough } from '../src/db/pool';
 import { openPostgres } from '../src/db/postgres';
 import { migratedInMemory, migrationsHash } from './templates';
 
@@ -91,11 +93,12 @@ export async function createTestDatabase() {
     const destroy = () => own.close().then(drop);
     return { url, connect: () => openPostgres(url), empty: await restorePoint(own.db), destroy };
   }
-  const client = await migratedInMemory();
-  const db = drizzle({ client, casing: 'snake_case' });
+  const engine = await migratedInMemory();
+  const pool = enginePool((messages) => answer(engine, messages));
+  const db = queryThrough(pool);
   return {
     connect: async () => ({ db, close: async () => {} }),
     empty: await restorePoint(db),
-    destroy: () => client.close(),
+    destroy: () => pool.end().then(() => engine.close()),
   };
 }

@@ -137,6 +137,7 @@ export async function startShopProcess(settings = {}) {
     run: (args, changed) => runCommand(args, { cwd, env: { ...env, ...changed } }).exited,
     signal: (name) => running.child.kill(name),
     start,
+    exited: () => running.exited,
     stop: () => end('SIGTERM'),
     kill: () => end('SIGKILL'),
   };

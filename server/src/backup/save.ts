@@ -5,8 +5,8 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { create } from 'tar';
 import { withCopy } from '../db/copies';
-import { syncPath } from '../db/durableFiles';
-import { openFolder } from '../db/embedded';
+import { startEngine } from '../db/engineThread';
+import { syncPath } from '../db/folders';
 import { copyDemoFiles } from '../demo/folder';
 import { databaseFolder } from '../paths';
 import { codeOf, StartupError } from '../startupError';
@@ -34,7 +34,7 @@ export async function saveBackup(dataDir: string, file: string): Promise<void> {
   if (!existsSync(databaseFolder(dataDir))) throw new StartupError(`DATA_DIR ${dataDir} holds no shop.`);
   await withCopy(dataDir, async (copy) => {
     // Opening the copy replays its log, and proves that the backup will start.
-    await (await openFolder(copy)).close();
+    await (await startEngine(copy)).close();
     await copyDemoFiles(dataDir, copy);
     await writeArchive(copy, file);
   });

@@ -1,3 +1,5 @@
+import type { Database } from '../db/database';
+
 // Every acknowledged write is committed and every job resumes after a restart, so giving up loses nothing.
 const LONGEST_CLOSE_MS = 30_000;
 
@@ -17,4 +19,12 @@ export function closeOnSignal(close: () => Promise<void>): void {
     void close().then(() => process.exit(0));
   };
   process.on('SIGINT', stop).on('SIGTERM', stop);
+}
+
+/** Says why the database stopped, and exits so that the service manager starts the shop again. */
+export function exitWhenFailed({ failed }: Pick<Database, 'failed'>): void {
+  void failed?.then(({ message }) => {
+    console.error(message);
+    process.exit(1);
+  });
 }

@@ -4,7 +4,7 @@ import { availablePort } from '../http/port';
 import { readSettings } from '../settings';
 import { createShop } from '../shop';
 import { StartupError } from '../startupError';
-import { closeOnSignal } from './lifecycle';
+import { closeOnSignal, exitWhenFailed } from './lifecycle';
 
 export async function serve(): Promise<void> {
   const settings = readSettings(process.env);
@@ -15,6 +15,7 @@ export async function serve(): Promise<void> {
   }
   await availablePort(settings);
   const database = await openDatabase(settings);
+  exitWhenFailed(database);
   const shop = await createShop(settings, database);
   closeOnSignal(async () => {
     await shop.close();

@@ -16,10 +16,12 @@ export interface Database {
   listen?(channel: string, listener: ChangeListener): Promise<void>;
   /** Set for the embedded database, which has no autovacuum or checkpointer of its own. */
   maintain?(): Promise<void>;
+  /** Set for the embedded database. Resolves if it stops, which only a restart of the process mends. */
+  failed?: Promise<Error>;
   close(): Promise<void>;
 }
 
-/** Raw SQL. Cast counts to int and instants to text: the two drivers convert them differently. */
+/** Raw SQL. A bigint, and so a count, comes back as text unless it is cast to int. */
 export async function selectRows<Row>(db: Queryable, query: SQL): Promise<Row[]> {
   return ((await db.execute(query)) as { rows: Row[] }).rows;
 }

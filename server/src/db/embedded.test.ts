@@ -2,11 +2,15 @@ import { fsyncSync } from 'node:fs';
 import { readdir, utimes, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/pglite';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { freePort, ok } from '../../test/client';
 import { onPostgres } from '../../test/database';
 import { oneLine, scratchFolder, startShopProcess } from '../../test/process';
+import { prepareDataDir } from '../../test/templates';
+import { databaseFolder } from '../paths';
 import { openEmbedded } from './embedded';
+import { openFolder } from './engine';
 import { claimDataDir } from './ownership';
 
 vi.mock('node:fs', async (original) => {
@@ -16,8 +20,12 @@ vi.mock('node:fs', async (original) => {
 
 describe.skipIf(onPostgres)('the embedded database', { timeout: 180_000 }, () => {
   test('every commit reaches fsync before it is acknowledged, and a read does not', async () => {
-    const { db, close } = await openEmbedded(await scratchFolder());
-    onTestFinished(close);
+    const dataDir = await scratchFolder();
+    await prepareDataDir(dataDir);
+    // In this thread, where the mock can see it.
+    const client = await openFolder(databaseFolder(dataDir));
+    onTestFinished(() => client.close());
+    const db = drizzle({ client });
     await db.execute(sql`create table notes (n int)`);
     for (let n = 0; n < 10; n++) {
       await db.transaction(async (tx) => {

@@ -22,7 +22,7 @@ const NOBODY_THERE = ['ENOENT', 'ECONNREFUSED', 'ENOTSOCK'];
 const inUse = (dataDir: string, cause?: unknown): StartupError =>
   new StartupError(`DATA_DIR ${dataDir} is in use by another gold-shop process.`, { cause });
 
-function explain(error: unknown, dataDir: string): never {
+export function explainUnusable(error: unknown, dataDir: string): never {
   const code = codeOf(error);
   if (code === 'ELOCKED' || code === 'EAGAIN') throw inUse(dataDir, error);
   throw new StartupError(`DATA_DIR ${dataDir} cannot be used (${code}).`, { cause: error });
@@ -51,11 +51,11 @@ export function callOwner(dataDir: string): Promise<Socket | undefined> {
     const socket = connect(path);
     await once(socket, 'connect');
     return socket.on('error', () => socket.destroy());
-  }).catch((error: unknown) => (NOBODY_THERE.includes(codeOf(error)) ? undefined : explain(error, dataDir)));
+  }).catch((error: unknown) => (NOBODY_THERE.includes(codeOf(error)) ? undefined : explainUnusable(error, dataDir)));
 }
 
-/** Claimants take turns, so that two cannot both replace a dead owner's socket. */
-async function waitForTurn(dataDir: string): Promise<() => Promise<void>> {
+/** One claim at a time, so that two cannot both replace a dead owner's socket. */
+async function lockFolder(dataDir: string): Promise<() => Promise<void>> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   return lock(dataDir, {
     lockfilePath: join(dataDir, 'lock'),
@@ -66,12 +66,12 @@ async function waitForTurn(dataDir: string): Promise<() => Promise<void>> {
 }
 
 export async function claimDataDir(dataDir: string): Promise<Ownership> {
-  const endTurn = await waitForTurn(dataDir).catch((error: unknown) => explain(error, dataDir));
+  const unlock = await lockFolder(dataDir).catch((error: unknown) => explainUnusable(error, dataDir));
   try {
     if ((await callOwner(dataDir))?.destroy()) throw inUse(dataDir);
     await rm(join(dataDir, SOCKET), { force: true });
   } catch (error) {
-    await endTurn();
+    await unlock();
     throw error;
   }
 
@@ -83,9 +83,9 @@ export async function claimDataDir(dataDir: string): Promise<Ownership> {
   try {
     await atSocket(dataDir, (path) => once(server.listen(path), 'listening'));
   } catch {
-    // A virtual machine's shared folder may hold no sockets. There the turn itself is kept as the lock.
-    return { onRequest, release: endTurn };
+    // A virtual machine's shared folder may hold no sockets. There the lock is kept instead.
+    return { onRequest, release: unlock };
   }
-  await endTurn();
+  await unlock();
   return { onRequest, release: async () => void server.close() };
 }

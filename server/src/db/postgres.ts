@@ -1,20 +1,17 @@
 import { Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { codeOf, StartupError } from '../startupError';
-import type { ChangeListener, Database, Queryable } from './database';
-import { MIGRATIONS, refuseNewerSchema } from './version';
+import type { ChangeListener, Database } from './database';
+import { createPool, ignore, queryThrough } from './pool';
+import { bringUpToDate } from './version';
 
 const HEARTBEAT_MS = 250;
 const CONNECT_TIMEOUT_MS = 5000;
 const SILENCE_LIMIT_MS = 20_000;
 // PostgreSQL would otherwise keep the session of a vanished host, and its locks, for over two hours.
 const PROBE_CLIENTS = '-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3';
-
-// A broken connection also fails the query that uses it, which is where it is reported.
-const ignore = (): void => {};
 
 /** pg's own query_timeout leaves the connection open, so the rollback and every later user would wait on it. */
 function socketEndedBySilence(limitMs: number): Socket {
@@ -31,31 +28,12 @@ async function migrateOnce(connection: pg.ClientConfig): Promise<void> {
     throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message || codeOf(cause)}`, { cause });
   });
   try {
-    // Servers that start together take turns; the lock ends with the connection.
+    // Servers that start together migrate one at a time; the lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    const db = drizzle({ client });
-    await refuseNewerSchema(db, 'DATABASE_URL');
-    await migrate(db, MIGRATIONS);
+    await bringUpToDate(drizzle({ client }), 'DATABASE_URL');
   } finally {
     await client.end();
   }
-}
-
-/** Drizzle never returns a connection whose BEGIN failed, so outages would drain the pool for good. */
-function queryThrough(pool: pg.Pool): Queryable {
-  const sessions = new WeakMap<pg.PoolClient, Queryable>();
-  const db: Queryable = drizzle({ client: pool, casing: 'snake_case' });
-  db.transaction = async (work, config) => {
-    const client = await pool.connect();
-    const session = sessions.get(client) ?? drizzle({ client, casing: 'snake_case' });
-    sessions.set(client, session);
-    try {
-      return await session.transaction(work, config);
-    } finally {
-      client.release();
-    }
-  };
-  return db;
 }
 
 async function keepListening(
@@ -102,8 +80,7 @@ export async function openPostgres(url: string, silenceLimitMs = SILENCE_LIMIT_M
     // A server that vanishes in mid-transaction loses its locks before those who wait for them give up.
     options: `${PROBE_CLIENTS} -c jit=off -c idle_in_transaction_session_timeout=${silenceLimitMs / 2}`,
   };
-  const pool = new pg.Pool({ ...connection, max: 16 });
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const pool = createPool({ ...connection, max: 16 });
 
   const closing = new AbortController();
   const listeners: Promise<void>[] = [];

@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { MIGRATIONS_DIR } from '../paths';
 import { StartupError } from '../startupError';
 import { selectRows, type Queryable } from './database';
@@ -20,10 +22,11 @@ async function schemaVersion(db: Queryable): Promise<number> {
   return Number(row?.version);
 }
 
-/** An older release would write to tables whose meaning has changed. `subject` starts the refusal. */
-export async function refuseNewerSchema(db: Queryable, subject: string): Promise<void> {
+/** Runs the migrations, or refuses a newer release's database. `subject` starts the refusal. */
+export async function bringUpToDate(db: NodePgDatabase, subject: string): Promise<void> {
   const known = Math.max(...readMigrationFiles(MIGRATIONS).map(({ folderMillis }) => folderMillis));
   if ((await schemaVersion(db)) > known) {
     throw new StartupError(`${subject} holds a database from a newer release. Install that release.`);
   }
+  await migrate(db, MIGRATIONS);
 }

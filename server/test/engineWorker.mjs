@@ -1,0 +1,5 @@
+// Starts the database's thread from its TypeScript source.
+import { register } from 'tsx/esm/api';
+
+register();
+await import('../src/db/engineWorker.ts');
