@@ -18,6 +18,7 @@ export type StackRoutes = {
   Account: undefined;
 
   PriceDetail: { itemId: ItemId; currency?: Currency };
+  ShopWindow: undefined;
   Alarms: undefined;
   AlarmEdit: { alarmId?: string; itemId?: ItemId; currency?: Currency } | undefined;
   HoldingEdit: { holdingId?: string } | undefined;

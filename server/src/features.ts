@@ -3,6 +3,7 @@ import { registerAlarms } from './alarms/routes';
 import { registerCatalogue } from './catalogue/routes';
 import { registerHistory } from './history/routes';
 import type { Api } from './http/api';
+import { registerLive } from './live/routes';
 import { registerOrders } from './orders/routes';
 import { registerPrices } from './prices/routes';
 import type { Services } from './services';
@@ -18,4 +19,5 @@ export const FEATURES: readonly Feature[] = [
   registerAlarms,
   registerCatalogue,
   registerOrders,
+  registerLive,
 ];

@@ -1,5 +1,6 @@
 import type { PriceBoard } from '@gold-shop/core/prices/schemas';
 import type { ShopInfo } from '@gold-shop/core/shop/schemas';
+import { watchCatalogue, type ReadCatalogue } from './catalogue/pricedCatalogue';
 import type { Context } from './context';
 import { createOutbox, type Outbox } from './mail/outbox';
 import { watchPriceBoard } from './prices/board';
@@ -11,9 +12,11 @@ export interface Services extends Context {
   outbox: Outbox;
   shopInfo: Snapshot<ShopInfo>;
   board: Snapshot<PriceBoard>;
+  catalogue: ReadCatalogue;
 }
 
 export function createServices(ctx: Context): Services {
   const shopInfo = watchShopInfo(ctx);
-  return { ...ctx, outbox: createOutbox(ctx), shopInfo, board: watchPriceBoard(ctx, shopInfo) };
+  const board = watchPriceBoard(ctx, shopInfo);
+  return { ...ctx, outbox: createOutbox(ctx), shopInfo, board, catalogue: watchCatalogue(ctx, board) };
 }

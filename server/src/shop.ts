@@ -4,6 +4,7 @@ import type { Database } from './db/database';
 import { FEATURES } from './features';
 import { guardRoutes, type RouteEntry } from './http/access';
 import type { Api } from './http/api';
+import { replayRepeatedWrites } from './http/idempotency';
 import { explainListenError } from './http/port';
 import { closeHttpServer, createHttpServer } from './http/server';
 import { serveWebApp } from './http/webApp';
@@ -60,6 +61,7 @@ export async function createShop(
 
   await beforeRoutes?.(app);
   const routes = guardRoutes(app, services);
+  replayRepeatedWrites(app, services);
   app.get(
     '/health',
     {

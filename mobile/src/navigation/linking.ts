@@ -19,6 +19,7 @@ const PUSHED_PATHS = {
   SignIn: 'sign-in',
   Account: 'account',
   PriceDetail: { path: 'prices/:itemId', parse },
+  ShopWindow: 'board',
   Alarms: 'alarms',
   AlarmEdit: { path: 'alarms/edit', parse },
   HoldingEdit: 'tools/holding',

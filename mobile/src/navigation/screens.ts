@@ -18,6 +18,7 @@ import { StaffOrdersScreen } from '../screens/orderAdmin/StaffOrdersScreen';
 import { OrderScreen } from '../screens/orders/OrderScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { PriceDetailScreen } from '../screens/prices/PriceDetailScreen';
+import { ShopWindowScreen } from '../screens/prices/window/ShopWindowScreen';
 import { ProductEditScreen } from '../screens/productEdit/ProductEditScreen';
 import { StaffProductsScreen } from '../screens/productEdit/StaffProductsScreen';
 import { ProductSheetScreen } from '../screens/productSheet/ProductSheetScreen';
@@ -35,6 +36,7 @@ const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   SignIn: SignInScreen,
   Account: guarded('customer', AccountScreen),
   PriceDetail: PriceDetailScreen,
+  ShopWindow: ShopWindowScreen,
   Alarms: guarded('customer', AlarmsScreen),
   AlarmEdit: guarded('customer', AlarmEditScreen),
   HoldingEdit: HoldingEditScreen,

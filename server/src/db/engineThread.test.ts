@@ -43,7 +43,11 @@ describe.skipIf(onPostgres)("the embedded database's thread", { timeout: 180_000
       db.execute(sql`selekt ${1}`),
       everyone.execute(),
     ]);
-    expect(results.flatMap(({ reason }) => reason?.cause.code ?? []).sort()).toEqual(['23505', '23505', '42601']);
+    expect(results.flatMap(({ reason }) => reason?.cause.code ?? []).sort()).toEqual([
+      '23505',
+      '23505',
+      '42601',
+    ]);
     expect(await everyone.execute()).toHaveLength(1);
   });
 

@@ -25,7 +25,9 @@ export async function startEngine(folder: string): Promise<EngineThread> {
   worker.on('error', (error) => (reason ||= error.message));
   const exited = new Promise<StartupError>((resolve) =>
     worker.once('exit', () => {
-      stopped = new StartupError(`The database in ${folder} stopped: ${reason || 'it cannot use its files'}.`);
+      stopped = new StartupError(
+        `The database in ${folder} stopped: ${reason || 'it cannot use its files'}.`,
+      );
       resolve(stopped);
       for (const { reject } of waiting.splice(0)) reject(stopped);
     }),

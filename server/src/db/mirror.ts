@@ -13,7 +13,9 @@ export function createMirror(from: string, to: string): () => Promise<void> {
     for (const name of await readdir(to, { recursive: true })) {
       if (!names.has(name)) await rm(join(to, name), { recursive: true, force: true });
     }
-    const entries = await Promise.all([...names].map(async (name) => ({ name, file: await stat(join(from, name)) })));
+    const entries = await Promise.all(
+      [...names].map(async (name) => ({ name, file: await stat(join(from, name)) })),
+    );
     const settledBefore = Date.now() - SETTLED_AFTER_MS;
     for (const { name, file } of entries) {
       const version = `${file.ino} ${file.size} ${file.mtimeMs}`;

@@ -51,7 +51,9 @@ export function callOwner(dataDir: string): Promise<Socket | undefined> {
     const socket = connect(path);
     await once(socket, 'connect');
     return socket.on('error', () => socket.destroy());
-  }).catch((error: unknown) => (NOBODY_THERE.includes(codeOf(error)) ? undefined : explainUnusable(error, dataDir)));
+  }).catch((error: unknown) =>
+    NOBODY_THERE.includes(codeOf(error)) ? undefined : explainUnusable(error, dataDir),
+  );
 }
 
 /** One claim at a time, so that two cannot both replace a dead owner's socket. */

@@ -25,4 +25,3 @@ export function queryThrough(pool: pg.Pool): Queryable {
   };
   return db;
 }
-
