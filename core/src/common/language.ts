@@ -3,9 +3,17 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const DECIMAL_MARK: Record<Language, string> = { tr: ',', en: '.' };
 
-/** Capitals by the app's language; the engine's own casing follows the phone's instead. */
+// A Turkish letter, or a word of the trade that has none.
+const TURKISH_NAME = /[çğıİöşü]|kuyum|sarraf|bilezik|kolye|zincir|ziynet|cumhuriyet/i;
+
+/**
+ * Capitals by the app's language; the engine's own casing follows the phone's instead.
+ * A Turkish name keeps its dotted İ in English too, alone or between the dots of a list.
+ */
 export function toCapitals(text: string, language: Language): string {
-  return (language === 'tr' ? text.replace(/i/g, 'İ') : text).toUpperCase();
+  const dotted = (part: string): string =>
+    language === 'tr' || TURKISH_NAME.test(part) ? part.replace(/i/g, 'İ') : part;
+  return text.replace(/[^·]+/g, dotted).toUpperCase();
 }
 
 /** Drops case and accents, so that "ceyrek altin" and "ÇEYREK ALTIN" both match "Çeyrek Altın". */

@@ -12,5 +12,10 @@ export function normalisePhone(typed: string): string | undefined {
 }
 
 export function displayPhone(stored: string): string {
-  return parse(stored)?.formatNational() ?? stored;
+  // The library has no pattern for nationwide 444 numbers.
+  return (
+    parse(stored)
+      ?.formatNational()
+      .replace(/^(444)(\d)(\d{3})$/, '$1 $2 $3') ?? stored
+  );
 }

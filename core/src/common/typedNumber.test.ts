@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatterFor } from './format';
 import { LANGUAGES } from './language';
-import { readTypedNumber } from './typedNumber';
+import { groupedForTyping, mayBeUnfinished, readTypedNumber } from './typedNumber';
 
 const seeded = { seed: 3010, numRuns: 1000 };
 const anyLanguage = fc.constantFrom(...LANGUAGES);
@@ -19,8 +19,7 @@ test.each([
   ['3’010.50', 2, 3010.5],
   ['₺3010,50', 2, 3010.5],
   ['\u200e3.010,50\u00a0TL\n', 2, 3010.5],
-  ['3.010', 2, 3010],
-  ['3,010', 0, 3010],
+  ['\ufeff3\u00ad010', 2, 3010],
   ['1.234.567', 3, 1_234_567],
   ['0.500', 2, 0.5],
   ['0.125', 3, 0.125],
@@ -69,6 +68,59 @@ test("three digits after the language's own mark are decimals; after the other, 
   expect(readTypedNumber('3.010', 3, 'en')).toEqual({ value: 3.01 });
   expect(readTypedNumber('3.010', 3, 'tr')).toEqual(ambiguous);
   expect(readTypedNumber('3,010', 4, 'en')).toEqual(ambiguous);
+});
+
+const either = (asDecimal, asGrouped) => ({ problem: 'ambiguous', asDecimal, asGrouped });
+
+test.each([
+  ['3.010', 2, { value: 3010 }],
+  ['3.010', 0, { value: 3010 }],
+  ['36,500', 2, either(36.5, 36_500)],
+  ['5,000', 0, either(5, 5000)],
+  ['32,125', 2, { problem: 'too_many_decimals' }],
+  ['₺32,125', 1, { problem: 'too_many_decimals' }],
+  ['1,500', 0, { problem: 'whole_number' }],
+])(
+  'in Turkish, %j in a field of %d decimals is %j, as it is in English with the other mark',
+  (text, places, reading) => {
+    const english = text.replace(/[.,]/, (mark) => (mark === ',' ? '.' : ','));
+    expect(readTypedNumber(text, places, 'tr')).toEqual(reading);
+    expect(readTypedNumber(english, places, 'en')).toEqual(reading);
+  },
+);
+
+test("a figure with the language's decimal mark is never read a thousand times too high", () => {
+  const thousandths = fc.integer({ min: 1, max: 999_999 });
+  fc.assert(
+    fc.property(thousandths, fc.integer({ min: 0, max: 4 }), anyLanguage, (units, places, language) => {
+      const { value } = readTypedNumber(formatterFor(language).number(units / 1000, 3), places, language);
+      expect([undefined, units / 1000]).toContain(value);
+    }),
+    seeded,
+  );
+});
+
+test('every step on the way to a grouped sum is a number or unfinished', () => {
+  fc.assert(
+    fc.property(valueWith(2), anyLanguage, anyLanguage, (value, written, read) => {
+      const text = formatterFor(written).number(value, 2);
+      const steps = [...text].map((_key, index) => text.slice(0, index + 1));
+      expect(
+        steps.filter((step) => readTypedNumber(step, 2, read).problem && !mayBeUnfinished(step)),
+      ).toEqual([]);
+    }),
+    seeded,
+  );
+  expect(['1..', '1.25.0', '1250.000.', 'abc'].filter(mayBeUnfinished)).toEqual([]);
+});
+
+test.each([
+  [3_731_992.2, 2, '3.731.992,20'],
+  [1250.5, 3, '1.250,5'],
+  [1250, 3, '1250'],
+  [1250, 0, '1.250'],
+])('%d is grouped for a field of %d decimals as %j', (value, places, text) => {
+  expect(groupedForTyping(value, places, 'tr')).toBe(text);
 });
 
 test('a prefilled field reads back unchanged', () => {

@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
 import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View, type ScrollViewProps, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +12,7 @@ import { BandGradient } from './ui/BandGradient';
 import { IconButton } from './ui/IconButton';
 import { Column, Row } from './ui/Stack';
 import { Txt } from './ui/Txt';
+import { useGoBack } from './useGoBack';
 
 export interface FrameProps {
   title: string;
@@ -91,7 +91,7 @@ export function ScreenFrame({
 }: FrameProps & { children(parts: FrameParts): ReactElement }): ReactElement {
   const { title, lead, actions, band, straddle, footer, pane, measure, onRefresh } = frame;
   const { t } = useWords();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout(measure);
@@ -107,7 +107,6 @@ export function ScreenFrame({
     setRefreshing(true);
     void onRefresh?.().finally(() => setRefreshing(false));
   };
-  const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs'));
 
   const header = (
     <View

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
+import { TrailFinder } from '../components/useGoBack';
 import { useWords } from '../i18n/useWords';
 import { AlarmListener } from '../push/AlarmListener';
 import type { StackRoutes } from '../routes';
@@ -11,6 +12,7 @@ import { usePalette } from '../theme/PaletteContext';
 import { lazyScreen } from './lazyScreen';
 import { linking, PUSHED_ROUTES } from './linking';
 import { TabNavigator } from './TabNavigator';
+import { trailTo } from './trail';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -31,12 +33,14 @@ export function RootNavigator(): ReactElement {
       documentTitle={{ formatter: () => shopName }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {PUSHED_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} component={lazyScreen(name)} />
-        ))}
-      </Stack.Navigator>
+      <TrailFinder value={trailTo}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {PUSHED_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} component={lazyScreen(name)} />
+          ))}
+        </Stack.Navigator>
+      </TrailFinder>
       {/* These navigate by themselves, so they wait for the navigator. */}
       {ready && (
         <>

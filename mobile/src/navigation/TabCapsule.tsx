@@ -57,7 +57,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
             key={route.key}
             name={route.name as keyof TabRoutes}
             selected={index === state.index}
-            onPress={() => navigation.navigate(route.name)}
+            onPress={() => navigation.navigate(route.name, route.params)}
           />
         ))}
       </BandGradient>

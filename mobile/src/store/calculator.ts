@@ -1,7 +1,11 @@
 import type { CalcRow } from '@gold-shop/core/tools/calculator';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type KeyedCalcRow = CalcRow & { id: number };
+export interface KeyedCalcRow extends CalcRow {
+  id: number;
+  /** Typed text that is not yet a number, such as an unanswered "1.500". */
+  unread?: string;
+}
 
 const blankRow = (id: number): KeyedCalcRow => ({ id, itemId: 'gram', qty: null });
 
@@ -12,7 +16,7 @@ export const calculatorSlice = createSlice({
     calcRowAdded({ rows }) {
       rows.push(blankRow((rows.at(-1)?.id ?? 0) + 1));
     },
-    calcRowChanged({ rows }, { payload }: PayloadAction<Partial<CalcRow> & { id: number }>) {
+    calcRowChanged({ rows }, { payload }: PayloadAction<Partial<KeyedCalcRow> & { id: number }>) {
       const row = rows.find(({ id }) => id === payload.id);
       if (row) Object.assign(row, payload);
     },
@@ -21,5 +25,11 @@ export const calculatorSlice = createSlice({
     },
   },
 });
+
+/** Puts back the NaN of an unread quantity, which is stored as null. */
+export const selectCalcRows = createSelector(
+  (state: { calculator: { rows: KeyedCalcRow[] } }) => state.calculator.rows,
+  (rows) => rows.map((row) => (row.unread === undefined ? row : { ...row, qty: NaN })),
+);
 
 export const { calcRowAdded, calcRowChanged, calcRowRemoved } = calculatorSlice.actions;

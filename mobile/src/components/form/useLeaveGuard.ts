@@ -1,7 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useWords } from '../../i18n/useWords';
+import { useUnloadGuard } from '../../platform/unloadGuard';
 import { usePrompts } from '../Prompts';
+import { useGoBack } from '../useGoBack';
 
 /** Resolves to whether typed text may be lost. For a form that gives way without navigating, as a pane does. */
 export function useLeaveQuestion(): () => Promise<boolean> {
@@ -20,16 +22,18 @@ export function useLeaveQuestion(): () => Promise<boolean> {
 export function useLeaveGuard(hasUnsavedChanges: boolean): () => void {
   const askToLeave = useLeaveQuestion();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const saved = useRef(false);
 
+  useUnloadGuard(hasUnsavedChanges);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (saved.current || (await askToLeave())) navigation.dispatch(data.action);
   });
 
   return () => {
-    // A double tap on Save leaves once.
+    // Two saves that both succeed leave once.
     if (saved.current) return;
     saved.current = true;
-    navigation.goBack();
+    goBack();
   };
 }

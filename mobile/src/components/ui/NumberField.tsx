@@ -1,7 +1,13 @@
-import { readTypedNumber, type NumberReading } from '@gold-shop/core/common/typedNumber';
+import {
+  groupedForTyping,
+  mayBeUnfinished,
+  readTypedNumber,
+  type NumberReading,
+} from '@gold-shop/core/common/typedNumber';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWords } from '../../i18n/useWords';
 import { problemText } from '../failureText';
+import { useSettled } from '../useSettled';
 import { Button } from './Button';
 import { Column, Row } from './Stack';
 import { TextField, type TextFieldProps } from './TextField';
@@ -9,11 +15,18 @@ import { TextField, type TextFieldProps } from './TextField';
 export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
   /** Null while empty, NaN while the text cannot be read. */
   value: number | null;
-  onChange(value: number | null): void;
+  /** `unread` is the text behind a NaN. */
+  onChange(value: number | null, unread?: string): void;
+  /** The last `unread`, from a caller that keeps the value for longer than the field is on screen. */
+  unread?: string;
   places: number;
   /** Needs a keypad with a minus sign. */
   signed?: boolean;
+  /** A value that is set from outside is written in groups of three digits. */
+  grouped?: boolean;
 }
+
+const TYPING_PAUSE_MS = 1000;
 
 const valueOf = (reading: NumberReading): number | null =>
   reading.problem === 'required' ? null : (reading.value ?? NaN);
@@ -22,25 +35,35 @@ const valueOf = (reading: NumberReading): number | null =>
 export function NumberField({
   value,
   onChange,
+  unread,
   places,
   signed,
+  grouped,
   error,
   hint,
+  onFocus,
+  onBlur,
   ...field
 }: NumberFieldProps): ReactElement {
   const words = useWords();
   const { t, format, language } = words;
-  const [typed, setTyped] = useState('');
+  const [typedHere, setTyped] = useState('');
+  const [focused, setFocused] = useState(false);
+  const typed = unread ?? typedHere;
+  const paused = useSettled(typed, TYPING_PAUSE_MS) === typed;
   const read = (text: string): NumberReading => readTypedNumber(text, places, language);
+  const write = (number: number): string =>
+    grouped ? groupedForTyping(number, places, language) : format.editable(number);
 
   // What was typed stands for as long as it means the current value; a value set from outside replaces it.
-  const written = value === null || Number.isNaN(value) ? '' : format.editable(value);
+  const written = value === null || Number.isNaN(value) ? '' : write(value);
   const meaning = valueOf(read(typed));
   const text = Object.is(meaning, value) ? typed : written;
   const reading = read(text);
   const enter = (next: string): void => {
+    const number = valueOf(read(next));
     setTyped(next);
-    onChange(valueOf(read(next)));
+    onChange(number, Number.isNaN(number) ? next : undefined);
   };
 
   // "1,5" is no number of coins, and becomes one when the field turns to grams.
@@ -51,12 +74,13 @@ export function NumberField({
 
   const shown = reading.value === undefined ? undefined : format.number(reading.value);
   const readBack = shown !== undefined && shown !== text ? t('common.readAs', { value: shown }) : undefined;
-  // A lone sign or mark is a number just begun.
-  const unreadable = /^\s*[-−+]?[.,]?\s*$/.test(text) ? undefined : reading.problem;
+  // "1.250." can only be unfinished. "1,5" may be all there is, so its error comes when typing pauses.
+  const stillTyping = focused && mayBeUnfinished(text) && (reading.problem === 'not_a_number' || !paused);
+  const problem = stillTyping || reading.problem === 'required' ? undefined : reading.problem;
   const ownError =
-    unreadable === 'ambiguous'
+    problem === 'ambiguous'
       ? t('common.whichNumber')
-      : unreadable && problemText(words, { problem: unreadable, limit: places });
+      : problem && problemText(words, { problem, limit: places });
 
   return (
     <Column>
@@ -72,11 +96,19 @@ export function NumberField({
         autoCorrect={false}
         value={text}
         onChangeText={enter}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
         error={ownError ?? error}
         hint={text === typed ? (readBack ?? hint) : hint}
         {...field}
       />
-      {reading.problem === 'ambiguous' && (
+      {reading.problem === 'ambiguous' && !stillTyping && (
         <Row wrap>
           {[reading.asDecimal, reading.asGrouped].map(format.editable).map((meant) => (
             <Button key={meant} small kind="outline" label={meant} onPress={() => enter(meant)} />

@@ -12,7 +12,7 @@ import { Ledger } from '../../components/ui/Panel';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import { calcRowAdded, type KeyedCalcRow } from '../../store/calculator';
+import { calcRowAdded, selectCalcRows, type KeyedCalcRow } from '../../store/calculator';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { CalculatorRow } from './CalculatorRow';
 import { liraText } from './figureTexts';
@@ -45,7 +45,7 @@ function Rows({ rows }: { rows: KeyedCalcRow[] }): ReactElement {
 export function Calculator(): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const rows = useAppSelector((state) => state.calculator.rows);
+  const rows = useAppSelector(selectCalcRows);
   const { totals, leftOut } = calculate(rows, usePriceList());
   return (
     <Screen

@@ -40,7 +40,8 @@ export function CalculatorRow({ row, position }: { row: KeyedCalcRow; position: 
             {...quantityField(words, boardRow)}
             spokenLabel={inRow(t('tools.quantity'))}
             value={qty}
-            onChange={(next) => dispatch(calcRowChanged({ id, qty: next }))}
+            unread={row.unread}
+            onChange={(next, unread) => dispatch(calcRowChanged({ id, qty: next, unread }))}
             error={qty === null ? undefined : limitText(words, quantityProblem(boardRow, qty))}
           />
         </Column>

@@ -35,9 +35,11 @@ function bandTexts(
   };
 }
 
+export type TypedEntry = ConverterEntry & Pick<NumberFieldProps, 'unread'>;
+
 interface ConverterProps {
-  entry: ConverterEntry;
-  onChange(entry: ConverterEntry): void;
+  entry: TypedEntry;
+  onChange(entry: TypedEntry): void;
 }
 
 /** Two linked fields: the one typed last leads, and the other follows the sell price. */
@@ -53,10 +55,12 @@ export function Converter({ entry, onChange }: ConverterProps): ReactElement {
   const linked = (
     from: ConverterEntry['from'],
     derived: number | undefined,
-  ): Pick<NumberFieldProps, 'value' | 'onChange' | 'error' | 'selectTextOnFocus'> => ({
-    value: entry.from === from ? entry.amount : (derived ?? null),
-    error: entry.from === from ? limitText(words, problem) : undefined,
-    onChange: (amount) => onChange({ itemId, from, amount }),
+  ): Omit<NumberFieldProps, 'label' | 'places'> => ({
+    ...(entry.from === from
+      ? { value: entry.amount, unread: entry.unread, error: limitText(words, problem) }
+      : { value: derived ?? null }),
+    onChange: (amount, unread) => onChange({ itemId, from, amount, unread }),
+    grouped: true,
     selectTextOnFocus: true,
   });
 

@@ -1,0 +1,2 @@
+/** A phone has no reload. */
+export function useUnloadGuard(_hasUnsavedChanges: boolean): void {}
