@@ -8,6 +8,7 @@ import { useShopFacts } from '../store/priceHooks';
 import { PaneWidth, useLayout } from '../theme/layout';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/metrics';
 import { OnBand, usePalette } from '../theme/PaletteContext';
+import { NoticeScope, ShortNotice } from './notice/ShortNotice';
 import { BandGradient } from './ui/BandGradient';
 import { IconButton } from './ui/IconButton';
 import { Column, Row } from './ui/Stack';
@@ -25,8 +26,6 @@ export interface FrameProps {
   band?: ReactNode;
   /** A card that lies across the seam between band and page. */
   straddle?: ReactNode;
-  /** One line that stays in view above the controls, in the band's colours. */
-  notice?: ReactNode;
   /** A PinnedBar. */
   footer?: ReactNode;
   /** The detail half of Panes, which has no way back of its own. */
@@ -136,69 +135,75 @@ export function ScreenFrame({
   );
 
   return (
-    <View style={[styles.fill, { backgroundColor: palette.page }]}>
-      <BandGradient style={[styles.backdrop, { height: headerHeight + BACKDROP_SLACK }]} />
-      <OnBand>
-        <View style={{ paddingTop: insets.top }}>
-          <DemoRibbon blank={Boolean(pane) && paneWidth !== undefined} />
-          {frame.notice ? <View style={{ paddingHorizontal: gutter }}>{frame.notice}</View> : null}
-          <Row style={[styles.controls, { paddingHorizontal: gutter }]}>
-            {!titleInBar && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
-            <Column grow>
-              {titleInBar
-                ? (lead ?? <Titles {...frame} />)
-                : titleGone && (
-                    <Txt variant="lead" numberOfLines={1} aria-hidden>
-                      {title}
-                    </Txt>
-                  )}
-            </Column>
-            {actions}
-          </Row>
-        </View>
-      </OnBand>
-      {children({
-        header,
-        pageStyle: {
-          backgroundColor: palette.page,
-          paddingHorizontal: gutter,
-          marginTop: -StyleSheet.hairlineWidth,
-        },
-        endPadding: SPACE.xl + (footer ? 0 : (tabBarHeight ?? insets.bottom)),
-        footerHeight: footer ? Math.max(0, footerHeight - insets.bottom) : 0,
-        scrollProps: {
-          style: styles.fill,
-          contentContainerStyle: styles.content,
-          keyboardShouldPersistTaps: 'handled',
-          // Lets a keyboard scroll a page that has no controls.
-          tabIndex: 0,
-          scrollEventThrottle: 100,
-          onScroll: ({ nativeEvent }) => setTitleGone(nativeEvent.contentOffset.y > TITLE_GONE_AT),
-          refreshControl: onRefresh && (
-            <RefreshControl
-              refreshing={refreshing}
-              onRefresh={refresh}
-              tintColor={palette.onFill}
-              colors={[palette.fill]}
-            />
-          ),
-        },
-      })}
-      {footer ? (
-        <AboveKeyboard>
-          <View
-            testID="pinned-footer"
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={{
-              backgroundColor: palette.card,
-              paddingBottom: tabBarHeight ? tabBarHeight - insets.bottom : 0,
-            }}
-          >
-            {footer}
+    <NoticeScope>
+      <View style={[styles.fill, { backgroundColor: palette.page }]}>
+        <BandGradient style={[styles.backdrop, { height: headerHeight + BACKDROP_SLACK }]} />
+        <OnBand>
+          <View style={{ paddingTop: insets.top }}>
+            <DemoRibbon blank={Boolean(pane) && paneWidth !== undefined} />
+            <Row style={[styles.controls, { paddingHorizontal: gutter }]}>
+              {!titleInBar && <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />}
+              <Column grow>
+                {titleInBar ? (
+                  (lead ?? <Titles {...frame} />)
+                ) : (
+                  <ShortNotice>
+                    {titleGone && (
+                      <Txt variant="lead" numberOfLines={1} aria-hidden>
+                        {title}
+                      </Txt>
+                    )}
+                  </ShortNotice>
+                )}
+              </Column>
+              {actions}
+            </Row>
+            {titleInBar && <ShortNotice indent={gutter} />}
           </View>
-        </AboveKeyboard>
-      ) : null}
-    </View>
+        </OnBand>
+        {children({
+          header,
+          pageStyle: {
+            backgroundColor: palette.page,
+            paddingHorizontal: gutter,
+            marginTop: -StyleSheet.hairlineWidth,
+          },
+          endPadding: SPACE.xl + (footer ? 0 : (tabBarHeight ?? insets.bottom)),
+          footerHeight: footer ? Math.max(0, footerHeight - insets.bottom) : 0,
+          scrollProps: {
+            style: styles.fill,
+            contentContainerStyle: styles.content,
+            keyboardShouldPersistTaps: 'handled',
+            // Lets a keyboard scroll a page that has no controls.
+            tabIndex: 0,
+            scrollEventThrottle: 100,
+            onScroll: ({ nativeEvent }) => setTitleGone(nativeEvent.contentOffset.y > TITLE_GONE_AT),
+            refreshControl: onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={refresh}
+                tintColor={palette.onFill}
+                colors={[palette.fill]}
+              />
+            ),
+          },
+        })}
+        {footer ? (
+          <AboveKeyboard>
+            <View
+              testID="pinned-footer"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={{
+                backgroundColor: palette.card,
+                paddingBottom: tabBarHeight ? tabBarHeight - insets.bottom : 0,
+              }}
+            >
+              {footer}
+            </View>
+          </AboveKeyboard>
+        ) : null}
+      </View>
+    </NoticeScope>
   );
 }
 

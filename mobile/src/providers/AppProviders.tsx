@@ -6,14 +6,14 @@ import { KeyboardRoot } from '../platform/keyboard';
 import type { AppStore } from '../store/createAppStore';
 import { CrashBoundary } from './CrashBoundary';
 import { LaunchGate } from './LaunchGate';
+import { LivePrices } from './LivePrices';
 import { LookProvider } from './LookProvider';
-import { PricePoller } from './PricePoller';
 import { QueryRetrier } from './QueryRetrier';
 
 export function AppProviders({ store, children }: PropsWithChildren<{ store: AppStore }>): ReactElement {
   return (
     <Provider store={store}>
-      <PricePoller />
+      <LivePrices />
       <QueryRetrier />
       <SafeAreaProvider>
         <KeyboardRoot>

@@ -105,6 +105,8 @@ test('a holding is added once, edited and removed', async () => {
   await choose('Quarter');
   await type('Quantity', '2');
   await type('Cost per piece', '5.000');
+  await see('Which did you mean?');
+  await press('5000');
   const save = screen.getByRole('button', { name: 'Save' });
   fireEvent.press(save);
   fireEvent.press(save);
