@@ -20,6 +20,9 @@ export const ERROR_STATUS = {
   outcome_unknown: 409,
 
   confirmation_needed: 409,
+  edit_in_force: 409,
+  row_fixed: 409,
+  row_limit: 409,
   file_unreadable: 400,
   file_not_utf8: 400,
   column_unclear: 400,

@@ -152,4 +152,10 @@ export const errors = {
     'The bank did not confirm that the payment still stands.',
   ],
   sheet_unclear: ['Dosyada birden çok sayfa var.', 'The file has several sheets.'],
+  row_limit: ['Fiyat tablosunda en fazla 60 satır olabilir.', 'The board holds at most 60 rows.'],
+  row_fixed: ['Gram altın satırı değiştirilemez.', 'The gram gold row cannot be changed.'],
+  edit_in_force: [
+    'Bu değer hâlâ yayında. Önce doğrusunu yayımlayın.',
+    'This figure is still in force. Publish the right one first.',
+  ],
 } satisfies Record<FailureCode, Texts[string]>;
