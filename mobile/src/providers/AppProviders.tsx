@@ -9,12 +9,14 @@ import { LaunchGate } from './LaunchGate';
 import { LivePrices } from './LivePrices';
 import { LookProvider } from './LookProvider';
 import { QueryRetrier } from './QueryRetrier';
+import { ShopInfoKeeper } from './ShopInfoKeeper';
 
 export function AppProviders({ store, children }: PropsWithChildren<{ store: AppStore }>): ReactElement {
   return (
     <Provider store={store}>
       <LivePrices />
       <QueryRetrier />
+      <ShopInfoKeeper />
       <SafeAreaProvider>
         <KeyboardRoot>
           <LookProvider>

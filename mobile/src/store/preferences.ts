@@ -8,11 +8,19 @@ export interface Preferences {
   /** Null follows the phone. */
   language: Language | null;
   mySizeMm: number | null;
+  /** The least inner diameter that passes over the hand, if the size guide measured it. */
+  myLeastMm: number | null;
   /** The one last open in the Tools tab. */
   tool: Tool;
 }
 
-const initialState: Preferences = { theme: 'system', language: null, mySizeMm: null, tool: 'converter' };
+const initialState: Preferences = {
+  theme: 'system',
+  language: null,
+  mySizeMm: null,
+  myLeastMm: null,
+  tool: 'converter',
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',

@@ -41,6 +41,7 @@ dl div{display:flex;justify-content:space-between;gap:16px;padding:10px 0}
 dl div+div{border-top:1px solid var(--rule)}
 dd{margin:0;font-weight:600;text-align:right}
 button,a{display:block;width:100%;min-height:48px;margin-top:10px;padding:11px 16px;text-align:center;text-decoration:none;border:1px solid var(--rule);border-radius:14px;background:var(--card);color:inherit;font:inherit;font-weight:600;cursor:pointer}
+.text{white-space:pre-wrap}
 .main{border-color:var(--fill);background:var(--fill);color:#fff}
 button:active,a:active{opacity:.75}`;
 

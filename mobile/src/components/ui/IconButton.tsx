@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import type { Tone } from '../../theme/palettes';
+import { Badge } from './Badge';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Touch, type TouchProps } from './Touch';
-import { Txt } from './Txt';
 
 interface IconButtonProps extends Action, Pick<TouchProps, 'repeatable'> {
   icon: IconName;
@@ -37,13 +37,7 @@ export function IconButton({
       style={[styles.square, { borderColor: bare ? 'transparent' : palette.outline }]}
     >
       <Icon name={icon} tone={tone} color={disabled ? palette.outline : undefined} />
-      {badge > 0 && (
-        <View style={[styles.badge, { backgroundColor: palette.fill }]}>
-          <Txt variant="label" tone="onFill" maxFontSizeMultiplier={1.2}>
-            {badge > 99 ? '99+' : badge}
-          </Txt>
-        </View>
-      )}
+      <Badge corner count={badge} />
     </Touch>
   );
 }
@@ -56,15 +50,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderWidth: 1,
     borderRadius: RADIUS.control,
-  },
-  badge: {
-    position: 'absolute',
-    top: -6,
-    right: -6,
-    minWidth: 20,
-    padding: 1,
-    paddingHorizontal: 5,
-    alignItems: 'center',
-    borderRadius: RADIUS.pill,
   },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import type { Tone } from '../../theme/palettes';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Stack';
 import { Touch } from './Touch';
@@ -54,12 +55,15 @@ interface LinkRowProps extends Labelled {
   icon?: IconName;
   /** What a tap does; a chevron by default. */
   endIcon?: IconName;
+  /** How many things wait there. */
+  badge?: number;
   onPress(): void;
 }
 
 export function LinkRow({
   icon,
   endIcon = 'chevron-forward',
+  badge,
   onPress,
   ...labels
 }: LinkRowProps): ReactElement {
@@ -67,6 +71,7 @@ export function LinkRow({
     <Touch onPress={onPress} style={styles.row}>
       {icon && <Icon name={icon} tone="link" />}
       <Labels {...labels} />
+      <Badge count={badge} />
       <Icon name={endIcon} size={18} tone="secondary" />
     </Touch>
   );
