@@ -1,7 +1,14 @@
 import { sql } from 'drizzle-orm';
 import type { Queryable } from './database';
+import { prepared } from './prepared';
 
-/** Transactions that name the same thing take turns, across servers too. */
-export async function takeLock(tx: Queryable, name: string): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+const selectLocks = prepared('take locks', (db) =>
+  db
+    .select({ taken: sql`pg_advisory_xact_lock(hashtextextended(name, 0))` })
+    .from(sql`unnest(${sql.placeholder('names')}::text[]) as name`),
+);
+
+/** Locks each name, in the order given, on every server until the transaction ends. */
+export async function takeLock(tx: Queryable, ...names: string[]): Promise<void> {
+  await selectLocks(tx).execute({ names });
 }
