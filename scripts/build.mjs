@@ -1,4 +1,5 @@
 // Builds dist/: the gold-shop command, its migrations and the web app. With --if-stale, only after a change.
+// With --no-web, only the command.
 import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
@@ -76,6 +77,7 @@ if (!upToDate || !process.argv.includes('--if-stale')) {
   for (const path of [STAMP, DIST]) rmSync(path, { recursive: true, force: true });
   await buildCommand();
   await buildBlankDatabase();
+  if (process.argv.includes('--no-web')) process.exit();
   buildWebApp();
   writeFileSync(STAMP, sources);
 }
