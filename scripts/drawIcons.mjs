@@ -1,4 +1,4 @@
-// Draws the app's icons and splash marks into mobile/src/assets: a twisted bracelet around a rising price.
+// Draws the app's icons and splash marks: a twisted bracelet around a rising price.
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { ROOT } from './run.mjs';
@@ -34,7 +34,7 @@ const mark = (shape, fill, share) =>
   `<g transform="scale(${share})"><mask id="mark">${shape}</mask>${square(fill, 'mask="url(#mark)"')}</g>`;
 
 // Android may crop an adaptive icon to a circle of 61% of its width.
-const PICTURES = {
+const APP_PICTURES = {
   icon: [1024, square('url(#band)') + mark(DETAILED, 'url(#gold)', 0.72)],
   'adaptive-icon': [1024, mark(DETAILED, 'url(#gold)', 0.5)],
   'monochrome-icon': [1024, mark(DETAILED, '#fff', 0.5)],
@@ -44,11 +44,23 @@ const PICTURES = {
   favicon: [96, square('url(#band)', 'rx="22"') + mark(PLAIN, 'url(#gold)', 0.78)],
 };
 
-for (const [name, [size, body]] of Object.entries(PICTURES)) {
+// A maskable icon may be cropped to a circle of 80% of its width. iOS rounds the corners itself.
+const ROUNDED = square('url(#band)', 'rx="22"') + mark(DETAILED, 'url(#gold)', 0.72);
+const HOME_SCREEN_ICONS = {
+  'icon-192': [192, ROUNDED],
+  'icon-512': [512, ROUNDED],
+  'maskable-512': [512, square('url(#band)') + mark(DETAILED, 'url(#gold)', 0.62)],
+  'apple-180': [180, APP_PICTURES.icon[1]],
+};
+
+async function draw(folder, [name, [size, body]]) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="-50 -50 100 100">
     ${Object.entries(GRADIENTS).map(gradient).join('')}${body}</svg>`;
   const picture = sharp(Buffer.from(svg));
   // The App Store refuses an icon with an alpha channel.
   if (name === 'icon') picture.removeAlpha();
-  await picture.png({ compressionLevel: 9 }).toFile(join(ROOT, 'mobile/src/assets', `${name}.png`));
+  await picture.png({ compressionLevel: 9 }).toFile(join(ROOT, folder, `${name}.png`));
 }
+
+for (const picture of Object.entries(APP_PICTURES)) await draw('mobile/src/assets', picture);
+for (const picture of Object.entries(HOME_SCREEN_ICONS)) await draw('mobile/public/icons', picture);

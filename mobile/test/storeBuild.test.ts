@@ -18,6 +18,10 @@ const NATIVE_CHECKS = {
     ]);
     expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true);
     expect(infoPlist.UIBackgroundModes).toContain('processing');
+    // Without a scene, a build with the iOS 27 SDK stops at launch.
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
   },
   android({ manifest: { manifest } }) {
     const asked = manifest['uses-permission'].filter(({ $ }) => $['tools:node'] !== 'remove');
@@ -31,7 +35,7 @@ const NATIVE_CHECKS = {
   },
 };
 
-test('the native project asks only for the permissions in use, and keeps its data out of OS backups', () => {
+test('the native project has a scene, asks only for the permissions in use, and keeps its data out of OS backups', () => {
   const { _internal } = JSON.parse(expo(['config', '--type', 'introspect', '--json']).stdout);
   NATIVE_CHECKS[Platform.OS](_internal.modResults[Platform.OS]);
 });

@@ -25,6 +25,8 @@ const PROBLEM_TEXTS = {
   postcode: 'must be five digits',
   time_of_day: 'must be a time such as 09:30',
   closes_before_opening: 'must differ from the opening time',
+  day: 'must be a day such as 2026-12-31',
+  ends_before_start: 'must not be before the first day',
   buy_above_sell: 'must not be above sell',
   price_rounds_to_zero: 'would make a price zero',
   time_ahead: "is more than 30 seconds ahead of the server's clock",

@@ -25,6 +25,8 @@ export const problems = {
   postcode: ['5 rakam yazın', 'Enter 5 digits'],
   time_of_day: ['09:30 gibi yazın', 'Enter it as 09:30'],
   closes_before_opening: ['Açılış saatinden farklı olmalı', 'Must differ from the opening time'],
+  day: ['31.12.2026 gibi yazın', 'Enter it as 31.12.2026'],
+  ends_before_start: ['İlk günden önce olamaz', 'Cannot be before the first day'],
   buy_above_sell: ['Alış, satışı geçemez', 'Buy cannot exceed sell'],
   price_rounds_to_zero: ['Bir fiyatı sıfır yapar', 'This would make a price zero'],
   time_ahead: ['Zaman ileri bir tarihte', 'This time is in the future'],
