@@ -12,11 +12,11 @@ export interface ConflictState<Values> {
   scrollRef: RefObject<ScrollView | null>;
 }
 
-/** `mergeWith` makes the server's current values the form's defaults, and keeps what was typed. */
+/** `mergeWith` makes the server's current values the form's defaults, and keeps what was typed since `base`. */
 export function useEditConflict<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   merge: Merge<Values>,
-): ConflictState<Values> & { mergeWith(current: Values): void } {
+): ConflictState<Values> & { mergeWith(current: Values, base?: Values): void } {
   const [conflict, setConflict] = useState<Conflict<Values>>();
   const scrollRef = useRef<ScrollView>(null);
 
@@ -24,8 +24,7 @@ export function useEditConflict<Values extends FieldValues, Output>(
     if (conflict) scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [conflict]);
 
-  const mergeWith = (current: Values): void => {
-    const base = form.formState.defaultValues as Values;
+  const mergeWith = (current: Values, base = form.formState.defaultValues as Values): void => {
     const versions = { base, typed: structuredClone(form.getValues()), current };
     const merged = merge(versions);
     form.reset(current);
