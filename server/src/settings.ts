@@ -30,6 +30,8 @@ export interface Settings {
   /** Absent: online payment is off. */
   gateway?: GatewaySettings;
   maxMovePct: number;
+  /** How long GET /prices waits for a changed board to load, before it sends the last one. */
+  boardPatienceMs?: number;
   /** Addresses whose X-Forwarded-For is believed. */
   trustedProxies: readonly string[];
   logLevel: string;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type Sharp from 'sharp';
 import { Refusal } from '../http/refusal';
 
@@ -57,12 +58,10 @@ async function encode(upload: Buffer): Promise<EncodedImage> {
   return encodeCopies(sharp(upload, { autoOrient: true, failOn: 'error' })).catch(refuseUnreadable);
 }
 
-let previous: Promise<unknown> = Promise.resolve();
+const oneAtATime = pLimit(1);
 
 /** Upright, without metadata, in two sizes. Uploads are decoded one at a time, to bound the memory. */
 export function encodeImage(upload: Buffer): Promise<EncodedImage> {
   if (upload.length === 0) return Promise.reject(unreadable());
-  const result = previous.then(() => encode(upload));
-  previous = result.catch(() => undefined);
-  return result;
+  return oneAtATime(encode, upload);
 }

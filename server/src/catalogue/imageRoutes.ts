@@ -1,26 +1,37 @@
 import { IMAGE_MAX_BYTES, thumbnailPath } from '@gold-shop/core/catalogue/catalogue';
 import { uploadedImageSchema } from '@gold-shop/core/catalogue/schemas';
 import { idParams } from '@gold-shop/core/common/fields';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { encodeImage, IMAGE_TYPE } from './imageEncoding';
 import { readImage, storeImage, sweepImages } from './images';
 
 const SWEEP_INTERVAL_MS = 60 * 60_000;
+const CACHE_BYTES = 16 * 1024 * 1024;
 const COPIES = [
   { copy: 'large', url: '/images/:id', summary: 'A product image' },
   { copy: 'thumb', url: thumbnailPath('/images/:id'), summary: "A product image's small copy" },
 ] as const;
 
 export async function registerImages(app: Api, { db, now, jobs }: Services): Promise<void> {
-  jobs.every('image sweep', SWEEP_INTERVAL_MS, () => sweepImages(db, now()));
+  const cache = new LRUCache<string, Buffer>({ maxSize: CACHE_BYTES, sizeCalculation: ({ length }) => length });
+  jobs.every('image sweep', SWEEP_INTERVAL_MS, async () => {
+    await sweepImages(db, now());
+    cache.clear();
+  });
 
+  // A page of photos would otherwise fill the database's queue ahead of a publish or a checkout.
+  const oneAtATime = pLimit(1);
   for (const { copy, url, summary } of COPIES) {
     app.get(
       url,
       { config: { access: 'public' }, schema: { summary, params: idParams, produces: [IMAGE_TYPE] } },
       async ({ params }, reply) => {
-        const bytes = await readImage(db, params.id, copy);
+        const key = `${copy} ${params.id}`;
+const bytes = cache.get(key) ?? (await oneAtATime(readImage, db, params.id, copy));
+cache.set(key, bytes);
         return reply
           .type(IMAGE_TYPE)
           .header('cache-control', 'public, max-age=31536000, immutable')

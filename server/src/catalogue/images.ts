@@ -40,13 +40,12 @@ export async function claimImages(tx: Queryable, paths: readonly string[], now: 
 }
 
 export async function sweepImages(db: Queryable, now: Date): Promise<void> {
-  const attached = sql`select jsonb_array_elements_text(${products.images}) from ${products}`;
-  await db
-    .delete(images)
-    .where(
-      and(
-        lt(images.touchedAt, new Date(now.getTime() - UNATTACHED_LIFETIME_MS)),
-        sql`${PATH_PREFIX}::text || ${images.id} not in (${attached})`,
-      ),
-    );
+  const isOld = lt(images.touchedAt, new Date(now.getTime() - UNATTACHED_LIFETIME_MS));
+  const old = await db.select({ id: images.id }).from(images).where(isOld);
+  const rows = await db.select({ paths: products.images }).from(products);
+  const attached = new Set(rows.flatMap(({ paths }) => paths));
+  for (const { id } of old) {
+    // An image that a product claimed meanwhile is no longer old.
+    if (!attached.has(PATH_PREFIX + id)) await db.delete(images).where(and(eq(images.id, id), isOld));
+  }
 }

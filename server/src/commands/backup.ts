@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { moveToPostgres } from '../backup/moveToPostgres';
 import { restoreBackup } from '../backup/restore';
 import { saveBackup } from '../backup/save';
 import { isDemoFolder } from '../demo/folder';
@@ -9,14 +10,9 @@ export interface BackupFlags {
   overwrite?: boolean;
 }
 
-function embeddedDataDir(): string {
-  const { databaseUrl, dataDir } = readDatabaseSettings(process.env);
-  if (!databaseUrl) return dataDir;
-  throw new StartupError('DATABASE_URL is set: use pg_dump and pg_restore, which cover the images too.');
-}
-
 export async function backup(file: string, { overwrite }: BackupFlags): Promise<void> {
-  const dataDir = embeddedDataDir();
+  const { databaseUrl, dataDir } = readDatabaseSettings(process.env);
+  if (databaseUrl) throw new StartupError('DATABASE_URL is set: use pg_dump, which covers the images too.');
   // Typing "backup" for "restore" must not destroy the only good copy.
   if (existsSync(file) && !overwrite) {
     throw new StartupError(`${file} exists. Choose another name, or add --overwrite.`);
@@ -26,7 +22,11 @@ export async function backup(file: string, { overwrite }: BackupFlags): Promise<
 }
 
 export async function restore(file: string): Promise<void> {
-  const dataDir = embeddedDataDir();
+  const { databaseUrl, dataDir } = readDatabaseSettings(process.env);
+  if (databaseUrl) {
+    const rows = await moveToPostgres(file, databaseUrl);
+    return console.log(`Moved ${rows} rows from ${file} into the database of DATABASE_URL`);
+  }
   const kept = await restoreBackup(dataDir, file);
   console.log(`Restored ${file} to ${dataDir}`);
   if (kept) console.log(`The database it replaced is kept in ${kept}`);

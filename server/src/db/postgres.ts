@@ -21,16 +21,24 @@ function socketEndedBySilence(limitMs: number): Socket {
   );
 }
 
-/** On a connection of its own, because a migration may rightly be silent for long. */
-async function migrateOnce(connection: pg.ClientConfig): Promise<void> {
-  const client = new pg.Client(connection).on('error', ignore);
+const patientConfig = (url: string): pg.ClientConfig => ({
+  connectionString: url,
+  connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  options: PROBE_CLIENTS,
+});
+
+/** Runs `work` while no other process changes the tables, on a connection that may be silent for long. */
+export async function withSchemaLock<Result>(url: string, work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+  const client = new pg.Client(patientConfig(url)).on('error', ignore);
   await client.connect().catch((cause: Error) => {
     throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message || codeOf(cause)}`, { cause });
   });
   try {
-    // Servers that start together migrate one at a time; the lock ends with the connection.
+    // The lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await bringUpToDate(drizzle({ client }), 'DATABASE_URL');
+    return await work(client);
   } finally {
     await client.end();
   }
@@ -65,17 +73,10 @@ async function keepListening(
 }
 
 export async function openPostgres(url: string, silenceLimitMs = SILENCE_LIMIT_MS): Promise<Database> {
-  const patient: pg.ClientConfig = {
-    connectionString: url,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    options: PROBE_CLIENTS,
-  };
-  await migrateOnce(patient);
+  await withSchemaLock(url, (client) => bringUpToDate(drizzle({ client }), 'DATABASE_URL'));
 
   const connection: pg.ClientConfig = {
-    ...patient,
+    ...patientConfig(url),
     stream: () => socketEndedBySilence(silenceLimitMs),
     // A server that vanishes in mid-transaction loses its locks before those who wait for them give up.
     options: `${PROBE_CLIENTS} -c jit=off -c idle_in_transaction_session_timeout=${silenceLimitMs / 2}`,

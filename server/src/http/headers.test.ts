@@ -29,3 +29,13 @@ test.for([200, 404])('a slow %i carries the time when it was sent', async (statu
     headers: { 'x-server-time': '9000' },
   });
 });
+
+test.for([
+  ['https://shop.example.test', 'max-age=31536000'],
+  ['http://127.0.0.1', null],
+])('at %s every reply has the HSTS header %s', async ([publicUrl, policy], { openShop }) => {
+  const { visitor } = await openShop({ settings: { publicUrl } });
+  for (const path of ['/prices', '/prices', '/health', '/nowhere']) {
+    expect((await visitor.get(path)).headers.get('strict-transport-security'), path).toBe(policy);
+  }
+});

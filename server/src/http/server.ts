@@ -5,7 +5,7 @@ import { loggerOptions } from '../runtime/logging';
 import { isHttps, type Settings } from '../settings';
 import type { Api } from './api';
 import { sendError } from './errors';
-import { standardHeaders } from './headers';
+import { standardHeadersOf } from './headers';
 import { invalidBySchema, Refusal } from './refusal';
 
 const JSON_BODY_LIMIT = 512 * 1024;
@@ -55,8 +55,9 @@ export async function closeHttpServer(app: Api): Promise<void> {
 
 /** Fastify with the shop's validation, error shape and headers, and no routes yet. */
 export function createHttpServer(settings: Settings, now: () => Date): Api {
+  const standardHeaders = standardHeadersOf(settings.publicUrl, now);
   const setHeaders = (reply: FastifyReply): FastifyReply =>
-    reply.headers(standardHeaders(now(), reply.getHeader('cache-control')));
+    reply.headers(standardHeaders(reply.getHeader('cache-control')));
   const app = Fastify({
     logger: loggerOptions(settings.logLevel),
     // Request logs would contain IP addresses and search terms.

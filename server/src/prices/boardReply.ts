@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 import { priceBoardSchema, type PriceBoard } from '@gold-shop/core/prices/schemas';
 import type { Api } from '../http/api';
-import { standardHeaders } from '../http/headers';
+import { standardHeadersOf } from '../http/headers';
 import type { Services } from '../services';
 
 interface Variant {
@@ -23,8 +23,7 @@ interface PreparedBoard {
 
 const PATH = '/prices';
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(?:\.0*)?\s*(?:,|$))/i;
-// Under the app's 10 s timeout, so a hung database still leaves time to answer.
-const RELOAD_PATIENCE_MS = 2000;
+const RELOAD_PATIENCE_MS = 100;
 
 function prepare(board: PriceBoard): PreparedBoard {
   const bytes = Buffer.from(JSON.stringify(board));
@@ -56,23 +55,30 @@ function variantFor({ headers }: IncomingMessage, prepared: PreparedBoard): Vari
 }
 
 /** GET /prices, which every open app polls: it sends bytes that are made once per board. */
-export function registerBoard(app: Api, { board, now }: Services): void {
+export function registerBoard(app: Api, { board, now, settings }: Services): void {
+  const standardHeaders = standardHeadersOf(settings.publicUrl, now);
   let prepared: PreparedBoard | undefined;
 
   const send = (request: IncomingMessage, response: ServerResponse, current: PriceBoard): void => {
     if (prepared?.board !== current) prepared = prepare(current);
     const { status, headers, body } = variantFor(request, prepared);
-    response.writeHead(status, Object.assign(headers, standardHeaders(now()))).end(body);
+    response.writeHead(status, Object.assign(headers, standardHeaders())).end(body);
   };
 
-  /** While the database is down or hung the last board is served; its `updatedAt` tells its true age. */
+  /** While the database is busy or down the last board is served; its `updatedAt` tells its true age. */
   const currentOrLast = async (): Promise<PriceBoard> => {
     const last = board.last();
     if (!last) return board.get();
     // /health and every other route report the outage, so it is not logged once per poll here.
     const loading = board.get().catch(() => last);
-    return Promise.race([loading, sleep(RELOAD_PATIENCE_MS, last, { ref: false })]);
+    return Promise.race([loading, sleep(settings.boardPatienceMs ?? RELOAD_PATIENCE_MS, last, { ref: false })]);
   };
+
+  // Whoever changes the board finds the change in their next GET /prices, however busy the database is.
+  app.addHook('onSend', ({ method, url }, _reply, _payload, done) => {
+    if (method === 'GET' || !url.startsWith('/staff/') || board.peek()) return done();
+    void Promise.allSettled([board.get()]).then(() => done());
+  });
 
   app.get(
     PATH,
