@@ -3,6 +3,7 @@ import { registerAlarms } from './alarms/routes';
 import { registerCatalogue } from './catalogue/routes';
 import { registerHistory } from './history/routes';
 import type { Api } from './http/api';
+import { registerManifest } from './http/manifest';
 import { registerLive } from './live/routes';
 import { registerOrders } from './orders/routes';
 import { registerPrices } from './prices/routes';
@@ -20,4 +21,5 @@ export const FEATURES: readonly Feature[] = [
   registerCatalogue,
   registerOrders,
   registerLive,
+  registerManifest,
 ];

@@ -46,4 +46,3 @@ export async function unpack(file: string, draft: string): Promise<void> {
     });
   }
 }
-

@@ -98,7 +98,7 @@ describe.skipIf(onPostgres)('the embedded database', { timeout: 300_000 }, () =>
 test('with nothing to save, or on PostgreSQL, one line says so and nothing is written', async () => {
   const cwd = await scratchFolder();
   expect(await runCommand(['backup', 'file'], { cwd }).exited).toEqual(oneLine('holds no shop'));
-    const env = { DATABASE_URL: 'postgres://db.example.test/shop' };
-    expect(await runCommand(['backup', 'file'], { cwd, env }).exited).toEqual(oneLine('pg_dump'));
+  const env = { DATABASE_URL: 'postgres://db.example.test/shop' };
+  expect(await runCommand(['backup', 'file'], { cwd, env }).exited).toEqual(oneLine('pg_dump'));
   expect(await readdir(cwd)).toEqual([]);
 });

@@ -35,11 +35,16 @@ async function createTables(target: pg.Client): Promise<void> {
   await target.query(`
     create schema drizzle;
     create table drizzle.__drizzle_migrations (id serial primary key, hash text not null, created_at bigint)`);
-  for (const statement of readMigrationFiles(MIGRATIONS).flatMap(({ sql }) => sql)) await target.query(statement);
+  for (const statement of readMigrationFiles(MIGRATIONS).flatMap(({ sql }) => sql))
+    await target.query(statement);
 }
 
 /** Rows travel in PostgreSQL's own text form, so no value passes through a JavaScript type. */
-async function copyTable(source: pg.Pool, target: pg.Client, { name, columns, holdsFiles }: Table): Promise<number> {
+async function copyTable(
+  source: pg.Pool,
+  target: pg.Client,
+  { name, columns, holdsFiles }: Table,
+): Promise<number> {
   let copied = 0;
   // The migrations seed some tables.
   await target.query(`delete from ${name}`);
@@ -59,7 +64,9 @@ async function copyTable(source: pg.Pool, target: pg.Client, { name, columns, ho
 
 async function copyDatabase(source: pg.Pool, target: pg.Client): Promise<number> {
   if ((await target.query(TABLES)).rows.length > 0) {
-    throw new StartupError('DATABASE_URL names a database that is not empty. Create a new one to restore into.');
+    throw new StartupError(
+      'DATABASE_URL names a database that is not empty. Create a new one to restore into.',
+    );
   }
   await target.query('begin');
   await createTables(target);
@@ -68,7 +75,8 @@ async function copyDatabase(source: pg.Pool, target: pg.Client): Promise<number>
   const { rows: keys } = await target.query<Record<'owner' | 'name' | 'definition', string>>(FOREIGN_KEYS);
   for (const { owner, name } of keys) await target.query(`alter table ${owner} drop constraint ${name}`);
   let copied = 0;
-  for (const table of (await source.query<Table>(TABLES)).rows) copied += await copyTable(source, target, table);
+  for (const table of (await source.query<Table>(TABLES)).rows)
+    copied += await copyTable(source, target, table);
   for (const { owner, name, definition } of keys) {
     await target.query(`alter table ${owner} add constraint ${name} ${definition}`);
   }

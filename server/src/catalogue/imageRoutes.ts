@@ -16,7 +16,10 @@ const COPIES = [
 ] as const;
 
 export async function registerImages(app: Api, { db, now, jobs }: Services): Promise<void> {
-  const cache = new LRUCache<string, Buffer>({ maxSize: CACHE_BYTES, sizeCalculation: ({ length }) => length });
+  const cache = new LRUCache<string, Buffer>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: ({ length }) => length,
+  });
   jobs.every('image sweep', SWEEP_INTERVAL_MS, async () => {
     await sweepImages(db, now());
     cache.clear();
@@ -30,8 +33,8 @@ export async function registerImages(app: Api, { db, now, jobs }: Services): Pro
       { config: { access: 'public' }, schema: { summary, params: idParams, produces: [IMAGE_TYPE] } },
       async ({ params }, reply) => {
         const key = `${copy} ${params.id}`;
-const bytes = cache.get(key) ?? (await oneAtATime(readImage, db, params.id, copy));
-cache.set(key, bytes);
+        const bytes = cache.get(key) ?? (await oneAtATime(readImage, db, params.id, copy));
+        cache.set(key, bytes);
         return reply
           .type(IMAGE_TYPE)
           .header('cache-control', 'public, max-age=31536000, immutable')

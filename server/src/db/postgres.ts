@@ -30,7 +30,10 @@ const patientConfig = (url: string): pg.ClientConfig => ({
 });
 
 /** Runs `work` while no other process changes the tables, on a connection that may be silent for long. */
-export async function withSchemaLock<Result>(url: string, work: (client: pg.Client) => Promise<Result>): Promise<Result> {
+export async function withSchemaLock<Result>(
+  url: string,
+  work: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client(patientConfig(url)).on('error', ignore);
   await client.connect().catch((cause: Error) => {
     throw new StartupError(`DATABASE_URL cannot be reached: ${cause.message || codeOf(cause)}`, { cause });

@@ -23,7 +23,7 @@ export async function serveWebApp(app: Api, root: string): Promise<void> {
   app.get<{ Params: { '*': string } }>('/app/*', page, (request, reply) => {
     const path = request.params['*'];
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, { maxAge: '1y', immutable: true });
-    if (path === 'favicon.ico') return reply.sendFile(path);
+    if (path === 'favicon.ico' || path.startsWith('icons/')) return reply.sendFile(path);
     return reply.header('content-security-policy', PAGE_POLICY).sendFile('index.html');
   });
 }

@@ -71,7 +71,10 @@ export function registerBoard(app: Api, { board, now, settings }: Services): voi
     if (!last) return board.get();
     // /health and every other route report the outage, so it is not logged once per poll here.
     const loading = board.get().catch(() => last);
-    return Promise.race([loading, sleep(settings.boardPatienceMs ?? RELOAD_PATIENCE_MS, last, { ref: false })]);
+    return Promise.race([
+      loading,
+      sleep(settings.boardPatienceMs ?? RELOAD_PATIENCE_MS, last, { ref: false }),
+    ]);
   };
 
   // Whoever changes the board finds the change in their next GET /prices, however busy the database is.
