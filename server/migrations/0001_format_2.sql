@@ -19,6 +19,23 @@ CREATE TABLE "board_rows" (
 	"default_margin" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "price_edits" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "price_edits_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"at" timestamp with time zone NOT NULL,
+	"user_id" uuid,
+	"input" text NOT NULL,
+	"change" jsonb NOT NULL,
+	"item_ids" jsonb NOT NULL,
+	"replaced_at" timestamp with time zone,
+	"withdrawn" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_steps" (
+	"at" timestamp with time zone PRIMARY KEY NOT NULL,
+	"base" numeric,
+	"figures" jsonb NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD COLUMN "sold" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD COLUMN "removed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -45,6 +62,8 @@ ALTER TABLE "orders" ADD COLUMN "unknown_bank_state" text;--> statement-breakpoi
 ALTER TABLE "orders" ADD COLUMN "bank_silent_since" timestamp with time zone;--> statement-breakpoint
 ALTER TABLE "quotes" ADD COLUMN "terms_hash" text;--> statement-breakpoint
 ALTER TABLE "price_desk" ADD COLUMN "tick_refused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "price_desk" ADD COLUMN "last_tick" jsonb;--> statement-breakpoint
+ALTER TABLE "price_history" ADD COLUMN "base" numeric;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "iban_holder" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "closed_days" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "sales_paused" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -56,7 +75,9 @@ ALTER TABLE "store_info" ADD COLUMN "tax_number" text DEFAULT '' NOT NULL;--> st
 ALTER TABLE "store_info" ADD COLUMN "mersis_number" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "kep_address" text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_info" ADD COLUMN "etbis_record" text DEFAULT '' NOT NULL;--> statement-breakpoint
+ALTER TABLE "price_edits" ADD CONSTRAINT "price_edits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "idempotent_writes_created_at_index" ON "idempotent_writes" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "price_edits_input_index" ON "price_edits" USING btree ("input") WHERE replaced_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "products_code_key_index" ON "products" USING btree ("code_key");--> statement-breakpoint
 CREATE INDEX "orders_buyer" ON "orders" USING btree ("buyer_key") WHERE "orders"."buyer_key" is not null;--> statement-breakpoint
 CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint

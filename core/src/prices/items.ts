@@ -17,6 +17,11 @@ export const GRAMS_PER_OUNCE = 31.1035;
 export interface Margin {
   buyPct: number;
   sellPct: number;
+  /** Lira added after the percentage. */
+  buyTry?: number;
+  sellTry?: number;
+  /** The step that buy is rounded down to and sell up to. */
+  roundTo?: number;
 }
 
 /** What the board says about an item, whether or not it has a price. */

@@ -170,6 +170,32 @@ describe('concerns', () => {
     ]);
   });
 
+  test.each([
+    [{ xauUsd: 446_955 }, 'xauUsd'],
+    [{ xauUsd: 446.955 }, 'xauUsd'],
+    [{ usdTry: 484.412, eurTry: 563.1 }, 'usdTry'],
+  ])('a first publish of %j is questioned, and the same level is not questioned again', (typo, reference) => {
+    const request = { references: { ...GOLD, ...typo } };
+    expect(planned(request).concerns).toEqual([
+      { kind: 'unusual_reference', reference, value: typo[reference] },
+    ]);
+    expect(planned(request, request).concerns).toEqual([]);
+  });
+
+  test('a reference is checked where a manual price hides its effect', () => {
+    const first = { references: { ...GOLD, eurTry: 56.31 }, overrides: { eur: { buy: 56, sell: 57 } } };
+    expect(planned(first, { references: { ...GOLD, eurTry: 65.31 } }).concerns).toEqual([
+      { kind: 'reference_move', reference: 'eurTry', from: 56.31, to: 65.31, movePct: 15.98 },
+    ]);
+  });
+
+  test("a feed's silver that jumps under a manual price is left out alone", () => {
+    const { pricing, prices } = planned({ references: ALL, overrides: { gumus: { buy: 33, sell: 35 } } });
+    const plan = planFeedTick(pricing, prices, { ...GOLD, xauUsd: 2610, xagUsd: 40 }, Date.parse(minute(1)));
+    expect(plan).toMatchObject({ concerns: [], silverRefused: [{ reference: 'xagUsd' }] });
+    expect(plan.pricing.references).toMatchObject({ xauUsd: { value: 2610 }, xagUsd: { value: 30 } });
+  });
+
   test.each([33, 300, 0.0001])("a feed's silver at %d is left out and gold goes on", (xagUsd) => {
     const { pricing, prices } = planned({ references: ALL });
     const plan = planFeedTick(pricing, prices, { ...GOLD, xauUsd: 2610, xagUsd }, Date.parse(minute(1)));
@@ -178,4 +204,51 @@ describe('concerns', () => {
     expect(priceOf(plan, 'gumus')).toEqual(priceOf({ prices }, 'gumus'));
     expect(priceOf(plan, 'gram').updatedAt).toBe(minute(1));
   });
+});
+
+describe('hasTry', () => {
+  // The formula's base is 3,000 with these.
+  const WORLD = { xauUsd: 3110.35, usdTry: 30, eurTry: 33 };
+  const local = (hasTry) => ({ references: { ...WORLD, hasTry } });
+
+  test('prices gold and coins, never the ounce, until null returns to the formula', () => {
+    const sells = (plan) => ['has', 'ceyrek', 'ons'].map((id) => priceOf(plan, id).sell);
+    expect(sells(planned(local(2900)))).toEqual([2929, 4775.81, 93_319.83]);
+    expect(sells(planned(local(2900), local(null)))).toEqual([3030, 4940.49, 93_319.83]);
+  });
+
+  test('ages when later references leave it out', () => {
+    const plan = planned(local(2900), { references: { ...WORLD, xauUsd: 3120 } });
+    expect(priceOf(plan, 'has')).toMatchObject({ sell: 2929, updatedAt: minute(0) });
+    expect(priceOf(plan, 'ons').updatedAt).toBe(minute(1));
+  });
+
+  test.each([
+    [2550, []],
+    [3450, []],
+    [2549, ['has_try_ratio']],
+    [3451, ['has_try_ratio']],
+  ])('%d gives %j', (hasTry, kinds) => {
+    expect(planned(local(hasTry)).concerns.map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  test('is not brought back by a form that was prefilled before a colleague cleared it', () => {
+    const plan = planned(local(2900), local(null), { ...local(2900), prefilled: ['hasTry'] });
+    expect(plan.pricing.references.hasTry).toBeUndefined();
+  });
+
+  test("measures an override's drift", () => {
+    const pinned = { overrides: { gram: { buy: 2950, sell: 3010 } } };
+    const { gram } = planned(local(3000), pinned, local(3060)).pricing.overrides;
+    expect(gram).toMatchObject({ driftPct: 2, ageing: true });
+  });
+});
+
+test.each([
+  [{ buyTry: 100 }, 'buyTry', 'buy_above_sell'],
+  [{ buyTry: -5000 }, 'buyTry', 'price_rounds_to_zero'],
+  [{ roundTo: 5000 }, 'roundTo', 'price_rounds_to_zero'],
+])('a margin with %j is refused', (part, field, problem) => {
+  const { problems } = planned(gold(2600), { margins: { gram: { buyPct: 0, sellPct: 1, ...part } } });
+  expect(problems).toEqual([{ field: `margins.gram.${field}`, problem }]);
 });

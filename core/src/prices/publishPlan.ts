@@ -1,16 +1,33 @@
 import { movedMoreThan, percentChange } from '../common/decimal';
 import type { FieldProblem } from '../common/problems';
-import type { ItemId } from './items';
-import { derivePrice, referenceProduct, SERIES, seriesUsedBy, type Series } from './pricing';
+import { oldIfInFuture } from './freshness';
+import { SIDES, type ItemId, type Margin } from './items';
 import {
+  derivePrice,
+  referenceProduct,
+  REFERENCES,
+  referencesUsedBy,
+  sidePrice,
+  type ReferenceValues,
+} from './pricing';
+import {
+  hiddenReferenceMoves,
   implausibleRatios,
   isAboutSilver,
   largeMoves,
   movesBetween,
+  unusualFirstReferences,
   type ItemPrice,
   type PriceMove,
 } from './publishConcerns';
 import type { Concern, Pricing, PublishRequest, References } from './publishSchemas';
+import {
+  nextReferences,
+  referenceValuesOf,
+  timeOfReference,
+  timeProblems,
+  withoutFutureTimes,
+} from './references';
 
 /** Everything that decides prices. */
 export type PricingInputs = Pick<Pricing, 'rows' | 'references' | 'margins' | 'overrides' | 'maxMovePct'>;
@@ -33,44 +50,26 @@ export interface PublishPlan {
   concerns: Concern[];
 }
 
-const MAX_CLOCK_LEAD_MS = 30_000;
 const MAX_OVERRIDE_DRIFT_PCT = 1;
 
 const toInstant = (ms: number): string => new Date(ms).toISOString();
 
-export function referenceValuesOf(references: PricingInputs['references']): Partial<Record<Series, number>> {
-  return Object.fromEntries(Object.entries(references).map(([series, { value }]) => [series, value]));
-}
-
-function latestAsOf(references: PricingInputs['references']): number {
-  return Math.max(...Object.values(references).map(({ asOf }) => Date.parse(asOf)));
-}
-
-function nextReferences(
-  held: PricingInputs['references'],
-  { references: sent, prefilled }: PublishRequest,
-  nowMs: number,
-): PricingInputs['references'] {
-  if (!sent) return held;
-  // Without a time of its own a tick is the latest, even after a source whose clock runs ahead.
-  const asOf = toInstant(sent.asOf ? Date.parse(sent.asOf) : Math.max(nowMs, latestAsOf(held)));
-  const next = { ...held };
-  for (const series of SERIES) {
-    const value = sent[series];
-    const overtaken = prefilled?.includes(series) && held[series] && held[series].value !== value;
-    if (value !== undefined && !overtaken) next[series] = { value, asOf, receivedAt: toInstant(nowMs) };
-  }
-  return next;
-}
-
-/** A source's clock running ahead earns no extra freshness. */
-export function timeOfReference(reference: PricingInputs['references'][Series]): number {
-  return reference ? Math.min(Date.parse(reference.asOf), Date.parse(reference.receivedAt)) : 0;
+/** Times stored by a clock that ran fast are made old, so that they neither look fresh nor block a tick. */
+export function afterClockCorrection<Inputs extends PricingInputs>(pricing: Inputs, nowMs: number): Inputs {
+  const overrides = Object.entries(pricing.overrides).map(
+    ([id, override]) => [id, { ...override, setAt: oldIfInFuture(override.setAt, nowMs) }] as const,
+  );
+  return {
+    ...pricing,
+    references: withoutFutureTimes(pricing.references, nowMs),
+    overrides: Object.fromEntries(overrides),
+  };
 }
 
 /** The time of the item's oldest reference. */
 function referencedAt(id: ItemId, references: PricingInputs['references']): number {
-  return Math.min(...seriesUsedBy(id).map((series) => timeOfReference(references[series])));
+  const used = referencesUsedBy(id, referenceValuesOf(references));
+  return Math.min(...used.map((name) => timeOfReference(references[name])));
 }
 
 /** Once past the drift limit, an override ages until a person looks at it, even if the market returns. */
@@ -120,32 +119,61 @@ export function pricesAt(pricing: PricingInputs, current: readonly PlannedPrice[
   });
 }
 
-function requestProblems(pricing: PricingInputs, request: PublishRequest, nowMs: number): FieldProblem[] {
-  const problems: FieldProblem[] = [];
-  for (const part of ['margins', 'overrides'] as const) {
-    for (const id of Object.keys(request[part] ?? {})) {
-      if (!pricing.rows.some((row) => row.id === id))
-        problems.push({ field: `${part}.${id}`, problem: 'unknown' });
-    }
-  }
-  if (request.references?.asOf) {
-    const [field, asOf] = ['references.asOf', Date.parse(request.references.asOf)];
-    if (asOf > nowMs + MAX_CLOCK_LEAD_MS) problems.push({ field, problem: 'time_ahead' });
-    if (asOf < latestAsOf(pricing.references)) problems.push({ field, problem: 'time_out_of_order' });
-    // Phones and the database disagree about dates this early, and no source sends one on purpose.
-    else if (asOf < 0) problems.push({ field, problem: 'invalid' });
-  }
-  return problems;
+function unknownRows({ rows }: PricingInputs, request: PublishRequest): FieldProblem[] {
+  return (['margins', 'overrides'] as const).flatMap((part) =>
+    Object.keys(request[part] ?? {})
+      .filter((id) => !rows.some((row) => row.id === id))
+      .map((id) => ({ field: `${part}.${id}`, problem: 'unknown' as const })),
+  );
 }
 
-function zeroPriceProblems(prices: readonly PlannedPrice[], request: PublishRequest): FieldProblem[] {
+const buyFieldOf = (id: ItemId, margin: Margin | undefined): string =>
+  `margins.${id}.${margin?.buyTry ? 'buyTry' : 'buyPct'}`;
+
+function crossedMargins({ rows, references }: PricingInputs, { margins }: PublishRequest): FieldProblem[] {
+  const values = referenceValuesOf(references);
+  return rows.flatMap((row): FieldProblem | [] => {
+    const margin = margins?.[row.id];
+    const [buy, sell] = SIDES.map((side) => margin && sidePrice(row, values, margin, side));
+    return buy && sell && buy > sell ? { field: buyFieldOf(row.id, margin), problem: 'buy_above_sell' } : [];
+  });
+}
+
+function zeroPrices(
+  prices: readonly PlannedPrice[],
+  pricing: PricingInputs,
+  request: PublishRequest,
+): FieldProblem[] {
   const fields = prices
-    .filter(({ buy, usd }) => buy === 0 || usd?.buy === 0)
+    .filter(({ buy, usd }) => buy <= 0 || usd?.buy === 0)
     .map(({ id }) => {
       if (request.overrides?.[id] !== undefined) return `overrides.${id}.buy`;
-      return request.references ? `references.${seriesUsedBy(id)[0]}` : `margins.${id}.buyPct`;
+      const margin = request.margins?.[id];
+      if (margin?.roundTo) return `margins.${id}.roundTo`;
+      if (margin || !request.references) return buyFieldOf(id, margin);
+      return `references.${referencesUsedBy(id, referenceValuesOf(pricing.references))[0]}`;
     });
   return [...new Set(fields)].map((field) => ({ field, problem: 'price_rounds_to_zero' }));
+}
+
+function concernsOf(
+  held: PricingInputs,
+  next: PricingInputs,
+  sent: References | undefined,
+  moves: readonly PriceMove[],
+): Concern[] {
+  const large = largeMoves(moves, next.maxMovePct);
+  if (!sent) return large;
+  const [before, after] = [referenceValuesOf(held.references), referenceValuesOf(next.references)];
+  const movedRows = large.flatMap((concern) =>
+    concern.kind === 'large_move' && !next.overrides[concern.itemId] ? concern.itemId : [],
+  );
+  return [
+    ...unusualFirstReferences(before, sent),
+    ...implausibleRatios(sent),
+    ...hiddenReferenceMoves(before, after, movedRows, next.maxMovePct),
+    ...large,
+  ];
 }
 
 /**
@@ -158,31 +186,54 @@ export function planPublish(
   request: PublishRequest,
   nowMs: number,
 ): PublishPlan {
-  const next = nextPricing(pricing, request, nowMs);
-  const prices = pricesAt(next, current);
+  const held = afterClockCorrection(pricing, nowMs);
+  const shown = current.map((price) => ({ ...price, updatedAt: oldIfInFuture(price.updatedAt, nowMs) }));
+  const next = nextPricing(held, request, nowMs);
+  const prices = pricesAt(next, shown);
   const moves = movesBetween(current, prices);
   return {
     pricing: next,
     prices,
     moves,
-    problems: [...requestProblems(pricing, request, nowMs), ...zeroPriceProblems(prices, request)],
-    concerns: [
-      ...(request.references ? implausibleRatios(request.references) : []),
-      ...largeMoves(moves, pricing.maxMovePct),
+    problems: [
+      ...unknownRows(held, request),
+      ...(request.references ? timeProblems(held.references, request.references, nowMs) : []),
+      ...crossedMargins(next, request),
+      ...zeroPrices(prices, next, request),
     ],
+    concerns: concernsOf(held, next, request.references, moves),
   };
 }
 
-/** A feed cannot confirm, so a doubtful silver reference is left out rather than halting gold. */
+function repeats(tick: References, earlier: ReferenceValues | null | undefined): boolean {
+  return REFERENCES.every((name) => tick[name] === undefined || tick[name] === earlier?.[name]);
+}
+
+/**
+ * A feed cannot confirm, so a doubtful silver reference is left out rather than halting gold.
+ * Repeated figures without the source's own time change nothing: the source is frozen or the market closed.
+ */
 export function planFeedTick(
-  pricing: PricingInputs,
+  pricing: PricingInputs & { lastTick?: ReferenceValues | null },
   current: readonly PlannedPrice[],
-  references: References,
+  tick: References,
   nowMs: number,
 ): PublishPlan & { silverRefused?: Concern[] } {
-  const plan = planPublish(pricing, current, { references }, nowMs);
-  const silverRefused = plan.concerns.filter(isAboutSilver);
-  if (references.xagUsd === undefined || silverRefused.length === 0) return plan;
-  const withoutSilver = { references: { ...references, xagUsd: undefined } };
-  return { ...planPublish(pricing, current, withoutSilver, nowMs), silverRefused };
+  const planOf = (references?: References): PublishPlan =>
+    planPublish(pricing, current, { references }, nowMs);
+  // Only staff return to the formula.
+  if (tick.hasTry === null)
+    return { ...planOf(), problems: [{ field: 'references.hasTry', problem: 'not_a_number' }] };
+
+  const whole = planOf(tick);
+  const silverRefused = tick.xagUsd === undefined ? [] : whole.concerns.filter(isAboutSilver);
+  const taken = silverRefused.length > 0 ? { ...tick, xagUsd: undefined } : tick;
+  const frozen =
+    !tick.asOf && (repeats(taken, referenceValuesOf(pricing.references)) || repeats(taken, pricing.lastTick));
+  const plan = frozen ? planOf() : taken === tick ? whole : planOf(taken);
+  return {
+    ...plan,
+    concerns: plan.concerns.filter((concern) => !isAboutSilver(concern)),
+    ...(silverRefused.length > 0 && { silverRefused }),
+  };
 }

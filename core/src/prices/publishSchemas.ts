@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { roundTo } from '../common/decimal';
-import { instantField } from '../common/fields';
+import { decimalField, instantField } from '../common/fields';
 import { failsAs } from '../common/problems';
-import { CURRENCIES, pricePlaces, SIDES } from './items';
-import { SERIES } from './pricing';
+import { CURRENCIES, pricePlaces, SIDES, type Margin } from './items';
+import { REFERENCES } from './pricing';
 import { boardRowSchema, itemIdField, priceBoardSchema } from './schemas';
 
-const MAX_CONCERNS = 100;
+const MAX_CONCERNS = 200;
 
 export const referenceField = z.number().positive().max(1_000_000);
 const marginPct = z.number().min(-50).max(100);
+const marginTry = decimalField(4).min(-1_000_000).max(1_000_000).describe('Lira added after the percentage');
 const overridePrice = z.number().positive().max(1_000_000_000);
 
 // Strict, because a misspelt `asOf` would let an old tick pass as new.
@@ -29,9 +30,24 @@ export const referencesSchema = z.strictObject({
 });
 export type References = z.infer<typeof referencesSchema>;
 
+/** False if buy would be above sell at any value. `planPublish` checks the current one. */
+export function canBuyUnderSell({ buyPct, sellPct, buyTry = 0, sellTry = 0 }: Margin): boolean {
+  return buyPct < sellPct || buyTry < sellTry || (buyPct === sellPct && buyTry === sellTry);
+}
+
 export const marginSchema = z
-  .object({ buyPct: marginPct, sellPct: marginPct })
-  .refine(({ buyPct, sellPct }) => buyPct <= sellPct, failsAs('buy_above_sell', 'buyPct'));
+  .object({
+    buyPct: marginPct,
+    sellPct: marginPct,
+    buyTry: marginTry.optional(),
+    sellTry: marginTry.optional(),
+    roundTo: decimalField(4)
+      .min(0)
+      .max(10_000)
+      .optional()
+      .describe('Rounds buy down and sell up to this step'),
+  })
+  .refine(canBuyUnderSell, failsAs('buy_above_sell', 'buyPct'));
 
 export const overrideSchema = z
   .object({ buy: overridePrice, sell: overridePrice })
@@ -47,6 +63,15 @@ const concern = z.discriminatedUnion('kind', [
     to: z.number(),
     movePct: z.number(),
   }),
+  z.object({
+    kind: z.literal('reference_move'),
+    reference: z.enum(REFERENCES),
+    from: z.number().positive(),
+    to: z.number(),
+    movePct: z.number(),
+  }),
+  z.object({ kind: z.literal('unusual_reference'), reference: z.enum(REFERENCES), value: z.number() }),
+  z.object({ kind: z.literal('has_try_ratio'), value: z.number().describe("`hasTry` ÷ the formula's base") }),
   z.object({ kind: z.literal('euro_dollar_parity'), value: z.number() }),
   z.object({ kind: z.literal('gold_silver_ratio'), value: z.number() }),
 ]);
@@ -55,8 +80,8 @@ export type Concern = z.infer<typeof concern>;
 export const publishRequestSchema = z.strictObject({
   references: referencesSchema.optional(),
   prefilled: z
-    .array(z.enum(SERIES))
-    .max(SERIES.length)
+    .array(z.enum(REFERENCES))
+    .max(REFERENCES.length)
     .optional()
     .describe('References sent back untouched: each is renewed if it still stands, and left alone if not'),
   margins: z.record(itemIdField, marginSchema).optional(),
@@ -72,6 +97,14 @@ export const publishRequestSchema = z.strictObject({
     })
     .optional()
     .describe('null clears an override; sending it again reconfirms it'),
+  expected: z
+    .strictObject({
+      margins: z.record(itemIdField, marginSchema),
+      overrides: z.record(itemIdField, overrideSchema.nullable()),
+    })
+    .partial()
+    .optional()
+    .describe('What the sender saw. If someone has changed it since, the reply is `record_changed`.'),
   confirm: z.boolean().optional().describe('Accepts whatever needs confirmation'),
   confirmedConcerns: z
     .array(concern)
@@ -97,17 +130,22 @@ const publishRecord = z.object({
 export const pricingSchema = z.object({
   rows: z.array(boardRowSchema),
   references: z.partialRecord(
-    z.enum(SERIES),
-    z.object({ value: z.number(), asOf: instantField, receivedAt: instantField }),
+    z.enum(REFERENCES),
+    z.object({
+      value: z.number(),
+      asOf: instantField,
+      receivedAt: instantField,
+      quotedAt: instantField.optional().describe('Its `asOf` before it was reconfirmed'),
+    }),
   ),
-  margins: z.record(itemIdField, z.object({ buyPct: z.number(), sellPct: z.number() })),
+  margins: z.record(itemIdField, marginSchema),
   overrides: z.record(
     itemIdField,
     z.object({
       buy: z.number(),
       sell: z.number(),
       setAt: instantField,
-      basis: z.partialRecord(z.enum(SERIES), z.number()).describe('The references when it was set'),
+      basis: z.partialRecord(z.enum(REFERENCES), z.number()).describe('The references when it was set'),
       driftPct: z.number().nullable().describe('How far the formula has moved since'),
       ageing: z.boolean().describe('Drifted past 1%, so new references no longer renew it'),
     }),

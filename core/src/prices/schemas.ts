@@ -10,6 +10,8 @@ export const itemIdField = z
   .regex(ITEM_ID_PATTERN, failsAs('unknown'))
   .describe("A board row's id, such as `gram`");
 
+export const itemParams = z.object({ id: z.string().describe("A board row's id, such as `gram`") });
+
 export const boardRowSchema = z.object({
   id: itemIdField,
   name: z.string(),

@@ -1,5 +1,11 @@
-import { currenciesOf } from '@gold-shop/core/prices/items';
-import { derivePrice, seriesUsedBy, type ReferenceValues, type Series } from '@gold-shop/core/prices/pricing';
+import { currenciesOf, type BoardRow, type Margin } from '@gold-shop/core/prices/items';
+import {
+  derivePrice,
+  seriesUsedBy,
+  type BuySell,
+  type ReferenceValues,
+  type Series,
+} from '@gold-shop/core/prices/pricing';
 import { figuresIn } from '@gold-shop/core/prices/publishConcerns';
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
@@ -9,9 +15,18 @@ import { readPricing, type StoredPricing } from '../prices/pricingQueries';
 import { inBatches } from '../spreadsheet/batches';
 import { firstDayOf } from './closes';
 
-type Close = Omit<typeof priceHistory.$inferSelect, 'origin'>;
+type Close = Omit<typeof priceHistory.$inferSelect, 'origin' | 'base'>;
 
 const DAYS_PER_STATEMENT = 10;
+
+/** USD/TRY cancels out of the ounce's dollar price, but for a lira margin, so XAU/USD alone gives a chart. */
+function dollarsAlone(
+  row: BoardRow,
+  { xauUsd }: ReferenceValues,
+  margin: Margin | undefined,
+): BuySell | undefined {
+  return derivePrice(row, { xauUsd, usdTry: 1 }, margin && { ...margin, buyTry: 0, sellTry: 0 })?.usd;
+}
 
 function closesOn(
   date: string,
@@ -23,9 +38,10 @@ function closesOn(
     .filter(({ id }) => seriesUsedBy(id).includes(series))
     .flatMap((row) =>
       currenciesOf(row.id).flatMap((currency) => {
-        // USD/TRY cancels out of the ounce's dollar quote, so that chart needs XAU/USD alone.
-        const known = currency === 'USD' ? { ...references, usdTry: 1 } : references;
-        const quote = figuresIn(derivePrice(row, known, margins[row.id]) ?? undefined, currency);
+        const price = derivePrice(row, references, margins[row.id]);
+        const quote =
+          figuresIn(price ?? undefined, currency) ??
+          (currency === 'USD' && dollarsAlone(row, references, margins[row.id]));
         return quote && quote.buy > 0
           ? { itemId: row.id, currency, date, buy: quote.buy, sell: quote.sell }
           : [];

@@ -1,14 +1,14 @@
-import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
+import type { Pricing, References } from '@gold-shop/core/prices/publishSchemas';
 import { desc, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { users } from '../db/schema/accounts';
 import { boardRows, pricingInputs, publishes } from '../db/schema/prices';
 import type { Settings } from '../settings';
 
-export type StoredPricing = Omit<Pricing, 'lastPublish'>;
+export type StoredPricing = Omit<Pricing, 'lastPublish'> & { lastTick: References | null };
 
 /** The board's rows in order, and their default margins. */
-export async function readBoardRows(db: Queryable): Promise<Pick<Pricing, 'rows' | 'margins'>> {
+async function readBoardRows(db: Queryable): Promise<Pick<Pricing, 'rows' | 'margins'>> {
   const stored = await db.select().from(boardRows).orderBy(boardRows.position, boardRows.id);
   const margins: Pricing['margins'] = {};
   const rows = stored.map(({ defaultMargin, ...row }) => {
@@ -27,6 +27,7 @@ export async function readPricing(db: Queryable, { maxMovePct }: Settings): Prom
     margins: { ...margins, ...stored?.margins },
     overrides: stored?.overrides ?? {},
     feedRefusal: stored?.feedRefusal ?? null,
+    lastTick: stored?.lastTick ?? null,
     tickRefused: stored?.tickRefused ?? false,
     maxMovePct,
   };

@@ -1,17 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 import { ITEM_IDS } from '../../../core/test/rows';
 import { ok } from '../../test/client';
+import { onPostgres } from '../../test/database';
 import { test } from '../../test/fixtures';
+import { boardOf, chartOf, pricingOf, secondsFromNow, tick, withReferences } from '../../test/pricing';
 import { REFERENCES, STAFF_EMAIL } from '../../test/shop';
 import { users } from '../db/schema/accounts';
 import { publishes } from '../db/schema/prices';
 import { itemOn } from './board';
-
-const boardOf = (shop) => ok(shop.visitor.get('/prices'));
-const pricingOf = (shop) => ok(shop.staff.get('/staff/prices'));
-const withReferences = (change) => ({ references: { ...REFERENCES, ...change } });
-const tick = (shop, change) => shop.feed.post('/staff/prices', withReferences(change));
 
 test('acceptance check 1: a publish gives every item buy, sell and change, and gram gold in USD and EUR', async ({
   shop,
@@ -62,7 +59,7 @@ test('an override that gold has left behind ages, and the desk says so', async (
 test('bad input is refused by field and changes nothing', async ({ shop }) => {
   await shop.publish();
   const before = [await boardOf(shop), await pricingOf(shop)];
-  const secondsOn = (seconds) => new Date(shop.clock.now().getTime() + seconds * 1000).toISOString();
+  const secondsOn = (seconds) => secondsFromNow(shop, seconds);
   const cases = [
     [{}, 'references', 'required'],
     [withReferences({ xauUsd: 0 }), 'references.xauUsd', 'not_positive'],
@@ -149,7 +146,7 @@ test('the publish key sends references and nothing else', async ({ shop }) => {
 test('staff see why a tick was refused, until references go through again', async ({ shop }) => {
   const before = await ok(tick(shop));
   expect((await tick(shop, { xauUsd: 26_000 })).status).toBe(409);
-  expect(await boardOf(shop)).toEqual(before);
+  expect(await boardOf(shop)).toEqual({ ...before, tickRefused: true });
   expect(await pricingOf(shop)).toMatchObject({
     lastPublish: { author: 'feed' },
     feedRefusal: {
@@ -172,11 +169,100 @@ test('staff see why a tick was refused, until references go through again', asyn
   expect((await pricingOf(shop)).feedRefusal).toBeNull();
 });
 
+test('a refused jump stands on the board until a tick is accepted or staff publish references', async ({
+  shop,
+  openShop,
+}) => {
+  const stands = async (server = shop) => (await boardOf(server)).tickRefused;
+  const [before, jump] = [{ usdTry: 46.314 }, { usdTry: 51.87 }];
+  await ok(tick(shop, before));
+  expect(await stands()).toBe(false);
+
+  for (const change of [jump, jump, { usdTry: 0 }]) {
+    await tick(shop, change);
+    expect(await stands()).toBe(true);
+  }
+  await shop.publish({ margins: { tam: { buyPct: 0, sellPct: 2 } } });
+  expect(await stands(await openShop())).toBe(true);
+  await ok(tick(shop, before));
+  expect(await stands()).toBe(false);
+
+  await tick(shop, jump);
+  await shop.publish(withReferences(jump));
+  expect(await stands()).toBe(false);
+  expect((await tick(shop, { ...before, asOf: secondsFromNow(shop, -60) })).status).toBe(400);
+  expect(await stands()).toBe(false);
+});
+
+test.runIf(onPostgres)('a refused jump stands on every server', async ({ shop, openShop }) => {
+  const other = await openShop();
+  await ok(tick(shop));
+  await vi.waitFor(async () => expect((await boardOf(other)).items).toHaveLength(12), 20_000);
+  await tick(shop, { usdTry: 40 });
+  await vi.waitFor(async () => expect((await boardOf(other)).tickRefused).toBe(true), 20_000);
+});
+
+test("repeated figures renew nothing without the source's own time", async ({ shop }) => {
+  shop.clock.set('2026-03-06T18:00:00+03:00');
+  const { updatedAt } = itemOn(await ok(tick(shop)), 'gram');
+  shop.clock.advance(86_400_000);
+  for (const change of [{}, { readAt: secondsFromNow(shop, 0) }, { xagUsd: 300 }, { xagUsd: undefined }])
+    expect(itemOn(await ok(tick(shop, change)), 'gram').updatedAt).toBe(updatedAt);
+  expect(await chartOf(shop, 'gram', '1W')).toHaveLength(1);
+
+  const asOf = secondsFromNow(shop, 0);
+  expect(itemOn(await ok(tick(shop, { asOf })), 'gram').updatedAt).toBe(asOf);
+  shop.clock.advance(60_000);
+  const readAt = secondsFromNow(shop, -20);
+  expect(itemOn(await ok(tick(shop, { eurTry: 36.6, readAt })), 'gram').updatedAt).toBe(readAt);
+});
+
+test('a frozen feed does not replace the references that staff type meanwhile', async ({ shop }) => {
+  await ok(tick(shop));
+  const typed = await shop.publish(withReferences({ xauUsd: 2650 }));
+  expect(await ok(tick(shop))).toEqual(typed);
+});
+
+test('neither reconfirming nor typing silver locks out a source that lags', async ({ shop }) => {
+  const lagging = (xauUsd) => tick(shop, { xauUsd, xagUsd: undefined, asOf: secondsFromNow(shop, -45) });
+  await ok(lagging(2600));
+  const reconfirmed = itemOn(await shop.publish(), 'gram');
+  shop.clock.advance(5000);
+  expect(itemOn(await ok(lagging(2600)), 'gram')).toEqual(reconfirmed);
+  expect(itemOn(await ok(lagging(2626)), 'gram').sell).toBe(2999);
+});
+
+test('a publish is refused if a colleague has changed what its sender saw', async ({ shop }) => {
+  const [manual, margin] = [
+    { buy: 2900, sell: 2970 },
+    { buyPct: -0.5, sellPct: 2.5 },
+  ];
+  const reconfirm = { overrides: { gram: manual }, expected: { overrides: { gram: manual } } };
+  const edit = (sellPct) => ({
+    margins: { tam: { ...margin, sellPct } },
+    expected: { margins: { tam: margin } },
+  });
+  await shop.publish({ references: REFERENCES, overrides: { gram: manual } });
+  for (const request of [reconfirm, edit(3), edit(3)]) await shop.publish(request);
+
+  const board = await shop.publish({ overrides: { gram: null } });
+  for (const request of [reconfirm, edit(4)])
+    expect((await shop.staff.post('/staff/prices', request)).body.code).toBe('record_changed');
+  expect(await boardOf(shop)).toEqual(board);
+});
+
+test('only staff return from hasTry to the formula', async ({ shop }) => {
+  await ok(tick(shop, { hasTry: 2900 }));
+  expect((await tick(shop, { hasTry: null })).body.fields).toMatchObject([{ field: 'references.hasTry' }]);
+  expect(itemOn(await boardOf(shop), 'has').sell).toBe(2929);
+  expect(itemOn(await shop.publish(withReferences({ hasTry: null })), 'has').sell).toBe(2954.97);
+});
+
 test("a feed's doubtful silver is refused alone", async ({ shop }) => {
   const before = await ok(tick(shop));
   const reply = await ok(tick(shop, { xauUsd: 2626, xagUsd: 300 }));
   expect(reply.silverRefused.map(({ kind }) => kind)).toEqual(['gold_silver_ratio', 'large_move']);
-  expect(itemOn(reply, 'gram').changePct).toBe(1);
+  expect([itemOn(reply, 'gram').changePct, reply.tickRefused]).toEqual([1, false]);
   expect(itemOn(reply, 'gumus')).toEqual(itemOn(before, 'gumus'));
   expect(await pricingOf(shop)).toMatchObject({
     references: { xagUsd: { value: 30 } },

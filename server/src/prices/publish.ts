@@ -1,38 +1,30 @@
 import { istanbulDay } from '@gold-shop/core/common/istanbul';
-import { isDelayed } from '@gold-shop/core/prices/freshness';
-import type { BoardRow } from '@gold-shop/core/prices/items';
-import { describeConcern, isCoveredBy } from '@gold-shop/core/prices/publishConcerns';
-import { planFeedTick, planPublish, type PublishPlan } from '@gold-shop/core/prices/publishPlan';
-import type { Concern, PublishReply, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
+import { changesBetween, isCorrectedTypo, rowsChangedSince } from '@gold-shop/core/prices/priceEdits';
+import { goldBase } from '@gold-shop/core/prices/pricing';
+import { describeConcerns, isCoveredBy } from '@gold-shop/core/prices/publishConcerns';
+import {
+  planFeedTick,
+  planPublish,
+  type PricingInputs,
+  type PublishPlan,
+} from '@gold-shop/core/prices/publishPlan';
+import type { PublishReply, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
+import { referenceValuesOf } from '@gold-shop/core/prices/references';
 import { fireAlarms } from '../alarms/fire';
 import { takeLock } from '../db/locks';
 import { prices, publishes } from '../db/schema/prices';
 import { invalidInput, Refusal } from '../http/refusal';
 import type { Transaction } from '../runtime/changes';
 import type { Services } from '../services';
-import { toItems } from './board';
-import { savePrices } from './priceRows';
-import { readPricing, savePricing, type StoredPricing } from './pricingQueries';
+import { toItems, type StoredPrice } from './board';
+import { replaceEdits, saveEdits, withdrawEdit } from './edits';
+import { feedRefusalOf, putsPricesInDoubt, refusalLeftAfter, type PublishOutcome } from './feedRefusal';
+import { readPricing, savePricing } from './pricingQueries';
+import { latestStep, nextStepTime, saveStep } from './steps';
+import { savePrices } from './storedPrices';
 
 /** A staff user, or the holder of PUBLISH_KEY. */
 type Author = { id: string } | 'feed';
-
-interface PublishResult {
-  refusal?: Refusal;
-  silverRefused?: Concern[];
-}
-
-const MAX_CONCERNS_WORDED = 3;
-const MAX_FIELD_NAME_LENGTH = 60;
-
-function inWords(concerns: Concern[], rows: BoardRow[]): string {
-  const more = concerns.length - MAX_CONCERNS_WORDED;
-  const worded = concerns
-    .slice(0, MAX_CONCERNS_WORDED)
-    .map((concern) => describeConcern(concern, rows))
-    .join('; ');
-  return more > 0 ? `${worded}; and ${more} more.` : `${worded}.`;
-}
 
 function checkAuthority({ references, ...rest }: PublishRequest, author: Author): void {
   if (author === 'feed' && Object.values(rest).some(Boolean)) {
@@ -44,88 +36,82 @@ function checkAuthority({ references, ...rest }: PublishRequest, author: Author)
 }
 
 function refusalOf(
-  { problems, concerns, pricing }: PublishPlan,
-  { confirm, confirmedConcerns = [] }: PublishRequest,
+  held: PricingInputs,
+  { problems, concerns }: PublishPlan,
+  request: PublishRequest,
 ): Refusal | undefined {
   if (problems.length > 0) return invalidInput(...problems);
-  if (confirm || concerns.every((concern) => isCoveredBy(confirmedConcerns, concern))) return undefined;
-  return new Refusal(
-    'confirmation_needed',
-    `A person must confirm this. ${inWords(concerns, pricing.rows)}`,
-    { concerns },
-  );
-}
-
-function feedRefusalOf(
-  { refusal, silverRefused }: PublishResult,
-  references: PublishRequest['references'],
-  now: Date,
-  rows: BoardRow[] = [],
-): StoredPricing['feedRefusal'] {
-  const tick = { at: now.toISOString(), references };
-  if (refusal) {
-    const { concerns = [], fields = [] } = refusal.details;
-    const silverOnly = fields.length > 0 && fields.every(({ field }) => field === 'references.xagUsd');
-    return { ...tick, silverOnly, concerns, fields, message: refusal.message };
+  const changed = rowsChangedSince(held, request);
+  if (changed.length > 0) {
+    const current = { margins: held.margins, overrides: held.overrides };
+    return new Refusal('record_changed', `Someone else has changed ${changed.join(', ')}.`, { current });
   }
-  if (!silverRefused) return null;
-  return {
-    ...tick,
-    silverOnly: true,
-    concerns: silverRefused,
-    fields: [],
-    message: inWords(silverRefused, rows),
-  };
+  const { confirm, confirmedConcerns = [] } = request;
+  if (confirm || concerns.every((concern) => isCoveredBy(confirmedConcerns, concern))) return undefined;
+  const message = `A person must confirm this. ${describeConcerns(concerns, held.rows)}`;
+  return new Refusal('confirmation_needed', message, { concerns });
 }
 
-/** New references settle a refusal, but gold going on alone says nothing about silver just refused. */
-function unsettled(
-  { feedRefusal }: StoredPricing,
-  { references }: PublishRequest,
+/** Stores a plan's prices with their history. What a `userId` changed is recorded, so that it can be withdrawn. */
+export async function savePlan(
+  tx: Transaction,
+  before: { pricing: PricingInputs; stored: StoredPrice[] },
+  plan: PublishPlan,
   now: Date,
-): StoredPricing['feedRefusal'] {
-  if (!references) return feedRefusal;
-  const aboutSilverLeftOut = feedRefusal?.silverOnly && references.xagUsd === undefined;
-  return aboutSilverLeftOut && !isDelayed(feedRefusal.at, now.getTime()) ? feedRefusal : null;
+  userId?: string,
+): Promise<void> {
+  const latest = await latestStep(tx, now);
+  const at = nextStepTime(latest, now);
+  const changes = changesBetween(before.pricing, plan.pricing);
+  const replaced = await replaceEdits(tx, changes, at);
+  const isEdit = userId !== undefined && changes.length > 0;
+  if (isEdit) await saveEdits(tx, changes, plan.pricing, { at, userId });
+
+  const references = referenceValuesOf(plan.pricing.references);
+  const moment = { at, base: goldBase(references) };
+  const changed = await savePrices(tx, before.stored, plan.prices, moment);
+  await saveStep(tx, isEdit || replaced.length > 0 ? undefined : latest, moment, changed);
+
+  for (const edit of replaced) if (isCorrectedTypo(edit.change, references)) await withdrawEdit(tx, edit, at);
+  tx.announce('prices');
 }
 
 /** A refusal is returned, not thrown, so that the note of a refused tick is committed. */
-async function publishInTurn(
+async function publishLocked(
   tx: Transaction,
   { now, settings }: Services,
   request: PublishRequest,
   author: Author,
-): Promise<PublishResult> {
+): Promise<PublishOutcome> {
   await takeLock(tx, 'prices');
   const at = now();
-  const today = istanbulDay(at);
   const pricing = await readPricing(tx, settings);
   const stored = await tx.select().from(prices);
-  const current = toItems(pricing.rows, stored, today);
+  const current = toItems(pricing.rows, stored, istanbulDay(at));
 
-  const byFeed = author === 'feed';
-  const plan: ReturnType<typeof planFeedTick> =
-    byFeed && request.references
-      ? planFeedTick(pricing, current, request.references, at.getTime())
-      : planPublish(pricing, current, request, at.getTime());
-  const outcome = { refusal: refusalOf(plan, request), silverRefused: plan.silverRefused };
+  const userId = author === 'feed' ? undefined : author.id;
+  const tick = userId ? undefined : request.references;
+  const plan: ReturnType<typeof planFeedTick> = tick
+    ? planFeedTick(pricing, current, tick, at.getTime())
+    : planPublish(pricing, current, request, at.getTime());
+  const outcome = { refusal: refusalOf(pricing, plan, request), silverRefused: plan.silverRefused };
   const feedRefusal =
-    feedRefusalOf(outcome, request.references, at, pricing.rows) ?? unsettled(pricing, request, at);
+    feedRefusalOf(outcome, tick, at, pricing.rows) ??
+    refusalLeftAfter(pricing.feedRefusal, request.references, at);
   if (outcome.refusal) {
-    if (!byFeed) return outcome;
-    const tickRefused = pricing.tickRefused || outcome.refusal.details.concerns !== undefined;
-    await savePricing(tx, { feedRefusal, tickRefused });
-    if (tickRefused !== pricing.tickRefused) tx.announce('prices');
+    if (!tick) return outcome;
+    const inDoubt = putsPricesInDoubt(plan);
+    await savePricing(tx, { feedRefusal, ...(inDoubt && { tickRefused: true, lastTick: null }) });
+    if (inDoubt && !pricing.tickRefused) tx.announce('prices');
     return outcome;
   }
 
   const { references, margins, overrides } = plan.pricing;
   const tickRefused = pricing.tickRefused && !request.references;
-  await savePricing(tx, { references, margins, overrides, feedRefusal, tickRefused });
-  await savePrices(tx, stored, plan.prices, today);
-  await tx.insert(publishes).values({ at, byFeed, userId: byFeed ? null : author.id, request });
+  await savePricing(tx, { references, margins, overrides, feedRefusal, tickRefused, lastTick: tick });
+  await savePlan(tx, { pricing, stored }, plan, at, userId);
+  await tx.insert(publishes).values({ at, byFeed: !userId, userId, request });
   await fireAlarms(tx, plan.moves, at);
-  tx.announce('prices');
   return outcome;
 }
 
@@ -137,20 +123,8 @@ export async function publishPrices(
 ): Promise<PublishReply> {
   checkAuthority(request, author);
   const { refusal, silverRefused } = await services.transact((tx) =>
-    publishInTurn(tx, services, request, author),
+    publishLocked(tx, services, request, author),
   );
   if (refusal) throw refusal;
   return { ...(await services.board.get()), silverRefused };
-}
-
-/** Staff also see why a tick was refused when it was too malformed to plan. */
-export async function noteMalformedTick({ db, now }: Services, { details }: Refusal): Promise<void> {
-  // An unknown field's name is the sender's own text, of any length and with characters that JSONB refuses.
-  const refusal = invalidInput(
-    ...(details.fields ?? []).map((problem) => ({
-      ...problem,
-      field: problem.field.slice(0, MAX_FIELD_NAME_LENGTH).replace(/\p{C}/gu, '?'),
-    })),
-  );
-  await savePricing(db, { feedRefusal: feedRefusalOf({ refusal }, undefined, now()) });
 }

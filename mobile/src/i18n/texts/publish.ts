@@ -60,12 +60,14 @@ export const publish = {
     xagUsd: ['Gümüş ($/ons)', 'Silver ($/oz)'],
     usdTry: ['Dolar (₺)', 'Dollar (₺)'],
     eurTry: ['Euro (₺)', 'Euro (₺)'],
+    hasTry: ['Has altın (₺/g)', 'Pure gold (₺/g)'],
   },
   seriesNames: {
     xauUsd: ['altın', 'gold'],
     xagUsd: ['gümüş', 'silver'],
     usdTry: ['dolar', 'dollar'],
     eurTry: ['euro', 'euro'],
+    hasTry: ['has altın', 'pure gold'],
   },
   gramSell: ['Gram satış', 'Gram sell'],
   fromTo: ['{{from}} yerine {{to}}', 'from {{from}} to {{to}}'],
@@ -150,6 +152,14 @@ export const publish = {
     large_move: [
       '{{figure}} {{from}} yerine {{to}} olur ({{percent}}).',
       '{{figure}} would go from {{from}} to {{to}} ({{percent}}).',
+    ],
+    unusual_reference: [
+      '{{name}} için {{value}} yazılmış; olağan aralık {{low}}–{{high}}. Virgülün yerini kontrol edin.',
+      '{{name}} would be {{value}}, outside the usual {{low}}–{{high}}. Check the decimal point.',
+    ],
+    has_try_ratio: [
+      'Has altın, ons ve dolardan hesaplanan değerden çok uzak ({{percent}}).',
+      'Pure gold is far from what the ounce and the dollar give ({{percent}}).',
     ],
     euro_dollar_parity: [
       'Euro ile dolar uyuşmuyor: parite {{value}} çıkıyor, olağan aralık {{low}}–{{high}}.',

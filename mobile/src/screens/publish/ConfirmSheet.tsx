@@ -9,10 +9,10 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { useRows } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
-import { concernText, moveParts, type LargeMove } from './concernText';
+import { concernText, isMove, moveParts, type Move } from './concernText';
 import type { Publisher } from './usePublisher';
 
-function MoveRow({ move }: { move: LargeMove }): ReactElement {
+function MoveRow({ move }: { move: Move }): ReactElement {
   const { figure, from, to } = moveParts(useWords(), move, useRows());
   return (
     <Column accessible style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}>
@@ -40,21 +40,21 @@ export function ConfirmSheet({
   const words = useWords();
   const rows = useRows();
   const { t, format } = words;
-  const moves = concerns.filter((concern) => concern.kind === 'large_move');
+  const moves = concerns.filter(isMove);
   return (
     <Sheet title={t('publish.confirm.title')} onClose={onCancel}>
       {askedAgain && <Banner mood="caution" message={t('publish.confirm.askedAgain')} />}
       {concerns
-        .filter(({ kind }) => kind !== 'large_move')
-        .map((concern) => (
-          <Banner key={concern.kind} mood="down" message={concernText(words, concern, rows)} />
+        .filter((concern) => !isMove(concern))
+        .map((concern, index) => (
+          <Banner key={index} mood="down" message={concernText(words, concern, rows)} />
         ))}
       {moves.length > 0 && (
         <>
           <Txt tone="secondary">{t('publish.confirm.moves', { limit: format.number(maxMovePct) })}</Txt>
           <Ledger>
-            {moves.map((move) => (
-              <MoveRow key={`${move.itemId} ${move.currency} ${move.side}`} move={move} />
+            {moves.map((move, index) => (
+              <MoveRow key={index} move={move} />
             ))}
           </Ledger>
         </>

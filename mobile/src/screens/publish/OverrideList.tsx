@@ -1,6 +1,6 @@
 import { rowName, SIDES, type BoardRow, type ItemId } from '@gold-shop/core/prices/items';
 import { derivePrice, type BuySell } from '@gold-shop/core/prices/pricing';
-import { referenceValuesOf } from '@gold-shop/core/prices/publishPlan';
+import { referenceValuesOf } from '@gold-shop/core/prices/references';
 import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
 import type { ReactElement, ReactNode } from 'react';
 import { useServerClock } from '../../api/serverClock';

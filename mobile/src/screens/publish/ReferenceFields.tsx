@@ -1,6 +1,6 @@
 import { isDelayed } from '@gold-shop/core/prices/freshness';
 import type { Series } from '@gold-shop/core/prices/pricing';
-import { timeOfReference } from '@gold-shop/core/prices/publishPlan';
+import { timeOfReference } from '@gold-shop/core/prices/references';
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../api/serverClock';
 import { Button } from '../../components/ui/Button';

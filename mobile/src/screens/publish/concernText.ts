@@ -1,28 +1,35 @@
+import { percentChange } from '@gold-shop/core/common/decimal';
 import { rowName, rowOf, type BoardRow } from '@gold-shop/core/prices/items';
-import { PLAUSIBLE_RANGES } from '@gold-shop/core/prices/publishConcerns';
+import { PLAUSIBLE_RANGES, USUAL_RANGES } from '@gold-shop/core/prices/publishConcerns';
 import type { Concern } from '@gold-shop/core/prices/publishSchemas';
 import type { Words } from '../../i18n/useWords';
 
-export type LargeMove = Extract<Concern, { kind: 'large_move' }>;
+export type Move = Extract<Concern, { movePct: number }>;
+
+export const isMove = (concern: Concern): concern is Move => 'movePct' in concern;
 
 export function moveParts(
   { t, format, language }: Words,
-  { itemId, side, currency, from, to, movePct }: LargeMove,
+  move: Move,
   rows: BoardRow[],
 ): Record<'figure' | 'from' | 'to' | 'percent', string> {
-  return {
-    figure: t(`publish.concerns.figure.${side}`, { name: rowName(rowOf(rows, itemId), language) }),
-    from: format.price(from, itemId, currency),
-    to: format.price(to, itemId, currency),
-    percent: format.percent(movePct),
-  };
+  const write = (value: number): string =>
+    move.kind === 'large_move' ? format.price(value, move.itemId, move.currency) : format.number(value);
+  const figure =
+    move.kind === 'large_move'
+      ? t(`publish.concerns.figure.${move.side}`, { name: rowName(rowOf(rows, move.itemId), language) })
+      : t(`publish.series.${move.reference}`);
+  return { figure, from: write(move.from), to: write(move.to), percent: format.percent(move.movePct) };
 }
 
 export function concernText(words: Words, concern: Concern, rows: BoardRow[]): string {
   const { t, format } = words;
-  if (concern.kind === 'large_move') return t('publish.concerns.large_move', moveParts(words, concern, rows));
-  const [value, low, high] = [concern.value, ...PLAUSIBLE_RANGES[concern.kind]].map((figure) =>
-    format.number(figure),
-  );
-  return t(`publish.concerns.${concern.kind}`, { value, low, high });
+  if (isMove(concern)) return t('publish.concerns.large_move', moveParts(words, concern, rows));
+  if (concern.kind === 'has_try_ratio')
+    return t('publish.concerns.has_try_ratio', { percent: format.percent(percentChange(concern.value, 1)) });
+  const unusual = concern.kind === 'unusual_reference';
+  const range = unusual ? USUAL_RANGES[concern.reference] : PLAUSIBLE_RANGES[concern.kind];
+  const [value, low, high] = [concern.value, ...range].map((figure) => format.number(figure));
+  const name = unusual && t(`publish.series.${concern.reference}`);
+  return t(`publish.concerns.${concern.kind}`, { name, value, low, high });
 }

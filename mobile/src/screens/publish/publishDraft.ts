@@ -3,13 +3,14 @@ import { problemOf, type FieldProblem } from '@gold-shop/core/common/problems';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
 import type { ItemId, Side } from '@gold-shop/core/prices/items';
 import { derivePrice, SERIES, type BuySell, type Series } from '@gold-shop/core/prices/pricing';
-import { referenceValuesOf, timeOfReference, type PricingInputs } from '@gold-shop/core/prices/publishPlan';
+import type { PricingInputs } from '@gold-shop/core/prices/publishPlan';
 import {
   marginSchema,
   overrideSchema,
   referencesSchema,
   type PublishRequest,
 } from '@gold-shop/core/prices/publishSchemas';
+import { referenceValuesOf, timeOfReference } from '@gold-shop/core/prices/references';
 import type { z } from 'zod';
 
 /** A figure is absent until its field is touched, null while empty and NaN while unreadable. */

@@ -1,6 +1,7 @@
 import type { BoardRow, Currency, Margin } from '@gold-shop/core/prices/items';
-import type { Series } from '@gold-shop/core/prices/pricing';
-import type { Pricing, PublishRequest } from '@gold-shop/core/prices/publishSchemas';
+import type { InputChange } from '@gold-shop/core/prices/priceEdits';
+import type { BuySell, Series } from '@gold-shop/core/prices/pricing';
+import type { Pricing, PublishRequest, References } from '@gold-shop/core/prices/publishSchemas';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -40,6 +41,8 @@ export const pricingInputs = pgTable('price_desk', {
   feedRefusal: jsonb().$type<Pricing['feedRefusal']>(),
   /** Apart from `feedRefusal`, which a later malformed tick replaces. */
   tickRefused: boolean().notNull().default(false),
+  /** The feed's latest tick, if it was accepted. */
+  lastTick: jsonb().$type<References>(),
 });
 
 export const publishes = pgTable(
@@ -88,9 +91,45 @@ export const priceHistory = pgTable(
     date: date().notNull(),
     buy: decimal().notNull(),
     sell: decimal().notNull(),
-    origin: text().$type<'published' | 'imported'>().notNull(),
+    /** `derived`: worked out for a row that was added after that day. */
+    origin: text().$type<'published' | 'imported' | 'derived'>().notNull(),
+    /** The value of a pure gram at a published close, which prices that day for rows added later. */
+    base: decimal(),
   },
   (table) => [primaryKey({ columns: [table.itemId, table.currency, table.date] })],
+);
+
+/** The last buy and sell, and the first, lowest and highest sell. */
+export type StepFigures = BuySell & Record<'open' | 'low' | 'high', number>;
+
+/**
+ * The prices published within five minutes, in one row. A staff edit also starts a row, and so does
+ * the publish that replaces it, so that exactly its prices can be withdrawn.
+ */
+export const priceSteps = pgTable('price_steps', {
+  at: instant().primaryKey(),
+  base: decimal(),
+  figures: jsonb().$type<Partial<Record<string, StepFigures>>>().notNull(),
+});
+
+/** A figure that staff changed. Its prices are in the steps from `at` until before `replacedAt`. */
+export const priceEdits = pgTable(
+  'price_edits',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    at: instant().notNull(),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    input: text().notNull(),
+    change: jsonb().$type<InputChange>().notNull(),
+    itemIds: jsonb().$type<string[]>().notNull(),
+    replacedAt: instant(),
+    withdrawn: boolean().notNull().default(false),
+  },
+  (table) => [
+    index()
+      .on(table.input)
+      .where(sql`replaced_at is null`),
+  ],
 );
 
 /** Imported daily references, kept so that files for different series can come in any order. */
