@@ -4,9 +4,13 @@ import { shopInfoTable } from '../db/schema/store';
 import type { Api } from '../http/api';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { registerPublicPages } from './publicPages';
 import { readShopInfo } from './queries';
 
-export function registerShopInfo(app: Api, { transact, shopInfo }: Services): void {
+export function registerShopInfo(app: Api, services: Services): void {
+  const { transact, shopInfo } = services;
+  registerPublicPages(app, services);
+
   app.get(
     '/store',
     {
