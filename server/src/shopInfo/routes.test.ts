@@ -63,3 +63,52 @@ test.runIf(onPostgres)('an edit on one server shows on another', async ({ shop, 
   await ok(shop.staff.patch('/staff/store', { name: 'Shared' }));
   await vi.waitFor(async () => expect((await ok(other.visitor.get('/store'))).name).toBe('Shared'), 30_000);
 });
+
+test('text pasted from a PDF or a banking app is accepted', async ({ shop }) => {
+  const pasted = {
+    iban: '\u202aTR40 9999 9000\u200b 0000 0000 0000 42\u202c',
+    ibanHolder: '\u200eÖrnek Kuyumculuk ',
+    saleTerms: 'Sayfa 1\fSayfa 2',
+    taxNumber: '123 456 78 90',
+    mersisNumber: '0123-4567-8900-0015',
+    kepAddress: 'ornek@hs01.kep.tr',
+  };
+  expect(await ok(shop.staff.patch('/staff/store', pasted))).toMatchObject({
+    iban: 'TR409999900000000000000042',
+    ibanHolder: 'Örnek Kuyumculuk',
+    saleTerms: 'Sayfa 1\nSayfa 2',
+    taxNumber: '1234567890',
+    mersisNumber: '0123456789000015',
+  });
+});
+
+test("the seller's numbers, closed days and the limit are refused by field", async ({ shop }) => {
+  const wrong = {
+    closedDays: ['2027-02-30'],
+    dailyLimitTry: 0,
+    taxNumber: '12345',
+    mersisNumber: '1',
+    kepAddress: 'a@example.test',
+  };
+  expect((await shop.staff.patch('/staff/store', wrong)).body.fields).toEqual([
+    { field: 'closedDays.0', problem: 'invalid' },
+    { field: 'dailyLimitTry', problem: 'not_positive' },
+    { field: 'taxNumber', problem: 'tax_number' },
+    { field: 'mersisNumber', problem: 'mersis_number' },
+    { field: 'kepAddress', problem: 'kep_address' },
+  ]);
+});
+
+test('closed days are kept in order, once each, and travel with the prices when they stop sales', async ({
+  shop,
+}) => {
+  const shopOnBoard = async () => (await ok(shop.visitor.get('/prices'))).shop;
+  await ok(shop.staff.patch('/staff/store', { closedDays: ['2027-10-29', '2027-05-19', '2027-10-29'] }));
+  expect(await shopOnBoard()).toMatchObject({
+    salesPaused: false,
+    sellingHours: null,
+    dailyLimitTry: 185_000,
+  });
+  await ok(shop.staff.patch('/staff/store', { sellOnlyWhenOpen: true }));
+  expect((await shopOnBoard()).sellingHours).toEqual({ hours: {}, closedDays: ['2027-05-19', '2027-10-29'] });
+});
