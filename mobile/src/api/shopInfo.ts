@@ -1,3 +1,4 @@
+import type { Overview } from '@gold-shop/core/shop/overview';
 import type { ShopChange, ShopInfo } from '@gold-shop/core/shop/schemas';
 import { shopApi } from './shopApi';
 
@@ -11,6 +12,19 @@ export const shopInfoApi = shopApi.injectEndpoints({
     changeShopInfo: build.mutation<ShopInfo, ShopChange>({
       query: (data) => ({ method: 'PATCH', url: '/staff/store', data }),
       invalidatesTags: ['ShopInfo'],
+    }),
+    pauseSales: build.mutation<ShopInfo, boolean>({
+      query: (salesPaused) => ({
+        method: 'PATCH',
+        url: '/staff/store',
+        data: { salesPaused },
+        idempotencyKey: null,
+      }),
+      invalidatesTags: ['ShopInfo'],
+    }),
+    overview: build.query<Overview, void>({
+      query: () => '/staff/overview',
+      providesTags: ['StaffOrders'],
     }),
   }),
 });

@@ -1,13 +1,19 @@
 import type { Texts } from '../pairs';
+import { shopStaff } from './shopStaff';
 
 export const shop = {
+  staff: shopStaff,
   fields: {
     name: ['Mağaza adı', 'Shop name'],
     iban: ['IBAN', 'IBAN'],
+    ibanHolder: ['Hesap sahibi', 'Account holder'],
     phones: ['Telefon', 'Phone'],
     whatsapp: ['WhatsApp', 'WhatsApp'],
     address: ['Adres', 'Address'],
     hours: ['Çalışma saatleri', 'Opening hours'],
+    closedDays: ['Kapalı günler', 'Closed days'],
+    sellOnlyWhenOpen: ['Yalnızca mağaza açıkken sipariş al', 'Take orders only while open'],
+    dailyLimitTry: ['Müşteri başına günlük sınır (₺)', 'Daily limit per customer (₺)'],
     disclaimer: ['Türkçe not', 'Notice in Turkish'],
     disclaimerEn: ['İngilizce not', 'Notice in English'],
     saleTerms: ['Satış koşulları', 'Sale terms'],
@@ -15,6 +21,7 @@ export const shop = {
   },
   contact: ['İletişim', 'Contact'],
   legal: ['Yasal metinler', 'Legal'],
+  seller: ['Satıcı bilgileri', 'Seller details'],
   openNow: ['Şu an açık', 'Open now'],
   closedNow: ['Şu an kapalı', 'Closed now'],
   closedToday: ['Bugün gün boyu kapalı', 'Closed all day today'],
@@ -26,6 +33,11 @@ export const shop = {
   tapToCall: ['Aramak için dokunun', 'Tap to call'],
   openInMaps: ['Haritada aç', 'Open in maps'],
   copyIban: ["IBAN'ı kopyala", 'Copy IBAN'],
+  holder: ['Hesap sahibi: {{name}}', 'Account holder: {{name}}'],
+  savedCopy: [
+    'Bunlar en son alınan bilgilerdir. Para göndermeden önce IBAN’ı mağazayla teyit edin.',
+    'These are the details as last received. Check the IBAN with the shop before you send money.',
+  ],
   stopped: {
     offline: ['Sipariş vermek için bağlantı gerekir.', 'Ordering needs a connection to the shop.'],
     prices_unpublished: [
@@ -74,6 +86,40 @@ export const shop = {
     phone: ['Telefon {{number}}', 'Phone {{number}}'],
     addPhone: ['Telefon ekle', 'Add phone'],
     times: { open: ['Açılış', 'Opens'], close: ['Kapanış', 'Closes'] },
+    nextDay: ['Ertesi gün', 'The next day'],
+    closedDaysUse: ['Bayram, resmî tatil ve izin günleri.', 'Holidays and other days off.'],
+    pickDays: ['Gün seç', 'Choose days'],
+    daysPicked: ['Tamam', 'Done'],
+    previousMonth: ['Önceki ay', 'Previous month'],
+    nextMonth: ['Sonraki ay', 'Next month'],
+    weekdays: {
+      mon: ['Pzt', 'Mon'],
+      tue: ['Sal', 'Tue'],
+      wed: ['Çar', 'Wed'],
+      thu: ['Per', 'Thu'],
+      fri: ['Cum', 'Fri'],
+      sat: ['Cmt', 'Sat'],
+      sun: ['Paz', 'Sun'],
+    },
+    sales: ['Çevrim içi satış', 'Online sales'],
+    whenOpenNote: [
+      'Çalışma saatleri dışında ve kapalı günlerde satışı durdurur',
+      'Stops sales outside opening hours and on closed days',
+    ],
+    needsHours: [
+      'Çalışma saati girilmediği için satış yalnızca kapalı günlerde durur',
+      'No hours are entered, so sales stop only on closed days',
+    ],
+    limitNote: [
+      'Bir müşterinin 24 saat içindeki siparişleri bu tutarın altında kalır. Sektör kaynaklarına göre ₺185.000 ve üzeri satışta kimlik tespiti gerekir; güncel sınırı mali müşavirinize sorun.',
+      "A customer's orders within 24 hours stay under this sum. By trade sources, the buyer must be identified from ₺185,000; ask your accountant for the current figure.",
+    ],
+    sellerUse: [
+      'Ödemeden önce müşteriye gösterilir ve siparişle birlikte saklanır.',
+      'Customers see these before they pay, and each order keeps them.',
+    ],
+    on: ['Evet', 'Yes'],
+    off: ['Hayır', 'No'],
     notice: ['Fiyat notu', 'Price notice'],
     noticeUse: [
       'Fiyatların altında ve alarm e-postalarında görünür. Boş bırakırsanız hazır metin kullanılır.',

@@ -16,7 +16,7 @@ export function PricingSummary({ pricing, prices }: LivePricing): ReactElement {
     prices.find(({ id }) => id === itemId);
   const namesWhere = (matches: (id: ItemId) => unknown): string => {
     const ids = pricing.rows.map(({ id }) => id).filter(matches);
-    if (ids.length === pricing.rows.length) return t('publish.home.all');
+    if (ids.length === pricing.rows.length) return t('shop.staff.prices.all');
     return ids.map(nameOf).join(', ');
   };
 
@@ -31,7 +31,7 @@ export function PricingSummary({ pricing, prices }: LivePricing): ReactElement {
     [
       'feed',
       pricing.feedRefusal &&
-        t(`publish.home.${pricing.feedRefusal.silverOnly ? 'silverRefused' : 'refused'}`),
+        t(`shop.staff.prices.${pricing.feedRefusal.silverOnly ? 'silverRefused' : 'refused'}`),
     ],
   ] as const;
 
@@ -40,11 +40,11 @@ export function PricingSummary({ pricing, prices }: LivePricing): ReactElement {
       {gram && <ValueRow total label={t('publish.gramSell')} value={format.price(gram.sell, 'gram')} />}
       <ValueRow
         label={t('publish.overrides.title')}
-        value={namesWhere((id) => pricing.overrides[id]) || t('publish.home.none')}
+        value={namesWhere((id) => pricing.overrides[id]) || t('shop.staff.prices.none')}
       />
       {warnings.map(([kind, value]) =>
         value ? (
-          <ValueRow key={kind} tone="caution" label={t(`publish.home.warnings.${kind}`)} value={value} />
+          <ValueRow key={kind} tone="caution" label={t(`shop.staff.prices.warnings.${kind}`)} value={value} />
         ) : null,
       )}
     </Ledger>
