@@ -7,6 +7,22 @@ CREATE TABLE "idempotent_writes" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "list_alerts" (
+	"problem" text PRIMARY KEY NOT NULL,
+	"told" jsonb NOT NULL,
+	"mailed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_alerts" (
+	"service" text PRIMARY KEY NOT NULL,
+	"fault" text,
+	"since" timestamp with time zone NOT NULL,
+	"pending" boolean NOT NULL,
+	"told_fault" text,
+	"mailed_at" timestamp with time zone,
+	"recent_mails" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "board_rows" (
 	"id" text PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,

@@ -57,3 +57,19 @@ export function openingState({ hours, closedDays }: Schedule, now: Instant): Ope
 export function isClosed(schedule: Schedule, now: Instant): boolean {
   return schedule.closedDays.includes(istanbulDay(now)) || openingState(schedule, now)?.open === false;
 }
+
+export interface DaySpan {
+  from: string;
+  to: string;
+}
+
+/** The closed days from `today` on, with days that follow each other joined. `closedDays` is in order. */
+export function closedSpans(closedDays: readonly string[], today = ''): DaySpan[] {
+  const spans: DaySpan[] = [];
+  for (const day of closedDays.filter((closed) => closed >= today)) {
+    const last = spans.at(-1);
+    if (last && addDays(last.to, 1) === day) last.to = day;
+    else spans.push({ from: day, to: day });
+  }
+  return spans;
+}

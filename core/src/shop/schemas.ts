@@ -2,7 +2,7 @@ import { electronicFormatIBAN, isValidIBAN } from 'ibantools';
 import { z } from 'zod';
 import { decimalField, lineField, pastedField, textField } from '../common/fields';
 import { phoneField } from '../common/phoneField';
-import { failsAs } from '../common/problems';
+import { failsAs, type Problem } from '../common/problems';
 import { scheduleSchema } from './boardShop';
 import { WEEKDAYS } from './openingHours';
 
@@ -19,7 +19,7 @@ const timeOfDay = pastedField
   )
   .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, failsAs('time_of_day'));
 
-const openingDay = z
+export const openingDaySchema = z
   .object({ open: timeOfDay, close: timeOfDay })
   .refine(({ open, close }) => open !== close, {
     ...failsAs('closes_before_opening', 'close'),
@@ -32,14 +32,14 @@ const iban = pastedField
   .refine((compact) => compact === '' || (compact.startsWith('TR') && isValidIBAN(compact)), failsAs('iban'));
 
 /** Blank, or a registry number, which people write in groups. */
-const registryNumber = (pattern: RegExp): z.ZodString =>
+const registryNumber = (pattern: RegExp, problem: Problem): z.ZodString =>
   lineField(40)
     .overwrite((typed) => typed.replace(/[\s.-]/g, ''))
-    .refine((digits) => digits === '' || pattern.test(digits), failsAs('invalid'));
+    .refine((digits) => digits === '' || pattern.test(digits), failsAs(problem));
 
 const kepAddress = lineField(120).refine(
   (typed) => typed === '' || /^[^\s@]+@[\w.-]+\.kep\.tr$/i.test(typed),
-  failsAs('invalid'),
+  failsAs('kep_address'),
 );
 
 export const shopChangeSchema = z
@@ -53,7 +53,7 @@ export const shopChangeSchema = z
       .overwrite((phones) => [...new Set(phones)].filter(Boolean))
       .describe('Blank and repeated numbers are dropped'),
     hours: z
-      .partialRecord(z.enum(WEEKDAYS), openingDay.nullable())
+      .partialRecord(z.enum(WEEKDAYS), openingDaySchema.nullable())
       .describe('Istanbul time; null or left out is closed; a `close` before `open` is on the next day'),
     closedDays: z
       .array(z.iso.date())
@@ -67,8 +67,8 @@ export const shopChangeSchema = z
       .describe("A customer's orders of the last 24 hours stay under this sum"),
     tradeName: lineField(200),
     taxOffice: lineField(80),
-    taxNumber: registryNumber(/^\d{10,11}$/),
-    mersisNumber: registryNumber(/^\d{16}$/),
+    taxNumber: registryNumber(/^\d{10,11}$/, 'tax_number'),
+    mersisNumber: registryNumber(/^\d{16}$/, 'mersis_number'),
     kepAddress,
     etbisRecord: lineField(200),
     address: textField(300),

@@ -18,6 +18,8 @@ export function AccountLinks(): ReactElement {
   const navigation = useNavigation();
   const signInFirst = useSignInFirst();
   const user = useUser();
+  // Once signed in, orders are among the shortcuts at the top.
+  const lists = PRIVATE_LISTS.filter(({ route }) => !user || route !== 'Orders');
   return (
     <Section eyebrow={t('shop.account.title')}>
       <Ledger>
@@ -36,14 +38,7 @@ export function AccountLinks(): ReactElement {
             onPress={() => navigation.navigate('SignIn')}
           />
         )}
-        {user?.role === 'staff' && (
-          <LinkRow
-            icon="key-outline"
-            label={t('shop.account.staff')}
-            onPress={() => navigation.navigate('Staff')}
-          />
-        )}
-        {PRIVATE_LISTS.map(({ route, icon }) => (
+        {lists.map(({ route, icon }) => (
           <LinkRow
             key={route}
             icon={icon}

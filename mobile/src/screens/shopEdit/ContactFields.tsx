@@ -70,6 +70,12 @@ export function ContactFields({ form }: { form: ShopForm }): ReactElement {
           autoCapitalize="characters"
           autoCorrect={false}
         />
+        <FormText
+          control={control}
+          name="ibanHolder"
+          label={t('shop.fields.ibanHolder')}
+          autoCapitalize="words"
+        />
         <FormText control={control} name="address" label={t('shop.fields.address')} multiline />
         <FormText
           control={control}

@@ -1,4 +1,5 @@
-import { WEEKDAYS, type Weekday } from '@gold-shop/core/shop/openingHours';
+import { closesNextDay, WEEKDAYS, type Weekday } from '@gold-shop/core/shop/openingHours';
+import { openingDaySchema } from '@gold-shop/core/shop/schemas';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormText } from '../../components/form/FormFields';
@@ -16,7 +17,8 @@ function DayFields({ form, weekday }: { form: ShopForm; weekday: Weekday }): Rea
   const { t } = useWords();
   const { control } = form;
   const path = `hours.${weekday}` as const;
-  const isOpen = useWatch({ control, name: `${path}.isOpen` });
+  const { isOpen, ...typed } = useWatch({ control, name: path });
+  const times = openingDaySchema.safeParse(typed).data;
   const dayName = t(`common.weekdays.${weekday}`);
 
   const setOpen = (next: boolean): void => {
@@ -45,6 +47,7 @@ function DayFields({ form, weekday }: { form: ShopForm; weekday: Weekday }): Rea
                 name={`${path}.${end}`}
                 label={t(`shop.edit.times.${end}`)}
                 spokenLabel={`${t(`shop.edit.times.${end}`)}: ${dayName}`}
+                hint={end === 'close' && times && closesNextDay(times) ? t('shop.edit.nextDay') : undefined}
                 keyboardType="numeric"
                 selectTextOnFocus
               />

@@ -9,10 +9,13 @@ import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import { ClosedDaysFields } from './ClosedDaysFields';
 import { ContactFields } from './ContactFields';
 import { HoursFields } from './HoursFields';
 import { NoticeFields } from './NoticeFields';
 import { OtherEdits } from './OtherEdits';
+import { SalesFields } from './SalesFields';
+import { SellerFields } from './SellerFields';
 import { useShopForm } from './useShopForm';
 
 function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; title: string }): ReactElement {
@@ -33,6 +36,9 @@ function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; titl
       {conflict && <OtherEdits conflict={conflict} />}
       <ContactFields form={form} />
       <HoursFields form={form} />
+      <ClosedDaysFields form={form} />
+      <SalesFields form={form} />
+      <SellerFields form={form} />
       <NoticeFields form={form} />
       <Section title={t('shop.legal')}>
         {(['saleTerms', 'privacyNotice'] as const).map((name) => (
