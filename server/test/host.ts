@@ -16,6 +16,7 @@ const COMMANDS = {
     await worker.database.empty();
     const clock = createClock();
     worker.bank = await startSandboxBank({ now: clock.now });
+    Object.assign(worker.bank.quirks, settings?.bankQuirks);
     const withPayments = settings?.payments === false ? {} : { gateway: worker.bank.settings };
     worker.shop = await startShop(worker.database, { clock, settings: withPayments });
     return worker.shop.url;

@@ -2,7 +2,7 @@ import { hashOf } from '../src/gateway/nestpay/form';
 import { startSandboxBank } from '../src/gateway/sandbox/bank';
 import { ok } from './client';
 import { test as base } from './fixtures';
-import { submit } from './payer';
+import { pay, submit } from './payer';
 import { createClock } from './shop';
 
 export const MINUTE = 60_000;
@@ -15,6 +15,8 @@ export const ADDRESS = {
   line: 'Örnek Sokak No: 1',
   postcode: '34000',
 };
+
+export const PARCEL = { carrier: 'Örnek Kargo', trackingNo: 'TR 0001' };
 
 const PRODUCT = {
   category: 'packaged_gram',
@@ -69,6 +71,7 @@ function withOrdering(shop, bank) {
       asBuyer(await shop.signedIn(email), address),
     step: (order, status, fields = {}) =>
       shop.staff.patch(`/staff/orders/${order.id}`, { status, ...fields }),
+    asStaffSee: (order) => ok(shop.staff.get(`/staff/orders/${order.id}`)),
     async stockOf(product) {
       const { stock, held } = await ok(shop.staff.get(`/staff/products/${product.id}`));
       return { stock, held };
@@ -93,6 +96,14 @@ function withOrdering(shop, bank) {
 export async function pendingOrder(shop, email) {
   const [product, buyer] = [await addProduct(shop.staff), await shop.buyer(email)];
   return { product, buyer, order: await buyer.place(lineOf(product)) };
+}
+
+/** The same, paid and ready to ship. */
+export async function preparedOrder(shop) {
+  const scene = await pendingOrder(shop);
+  await pay(scene.order);
+  await ok(shop.step(scene.order, 'preparing'));
+  return scene;
 }
 
 /** `shop` has live prices and a sandbox `bank`; `openServer()` starts another on the same database, bank and clock. */

@@ -4,15 +4,24 @@ import { phoneField } from '../common/phoneField';
 import { failsAs } from '../common/problems';
 import { findProvince } from './provinces';
 
+/** Refuses what no carrier could deliver to, such as `a` or `---`. */
+function worded(field: z.ZodString, leastLength: number): z.ZodString {
+  return field
+    .min(1, { abort: true })
+    .min(leastLength, { abort: true })
+    .refine((text) => /\p{L}/u.test(text), failsAs('invalid'));
+}
+
 export const addressInputSchema = z.object({
-  fullName: lineField(100).min(1),
+  fullName: worded(lineField(100), 3),
   phone: phoneField.min(1),
   city: lineField(40)
     .min(1)
     .refine((typed) => findProvince(typed) !== undefined, failsAs('province'))
     .overwrite((typed) => findProvince(typed) ?? typed),
-  district: lineField(60).min(1),
-  line: textField(300).min(1),
+  // Of, in Trabzon, has the shortest name.
+  district: worded(lineField(60), 2),
+  line: worded(textField(300), 5),
   postcode: z
     .string()
     .trim()

@@ -12,6 +12,13 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 /** Nothing is left to deliver. */
 export const CLOSED_STATUSES: readonly OrderStatus[] = ['delivered', 'payment_failed', 'cancelled'];
 
+/** The parcel has left the shop, so the order can be returned but not cancelled. */
+export const isReturnable = ({ status }: { status: OrderStatus }): boolean =>
+  status === 'shipped' || status === 'delivered';
+
+export const isToPack = ({ status }: { status: OrderStatus }): boolean =>
+  status === 'paid' || status === 'preparing';
+
 export const QUOTE_LIFETIME_MS = 60_000;
 export const PAYMENT_URL_LIFETIME_MS = 120_000;
 export const PENDING_LIFETIME_MS = 30 * 60_000;

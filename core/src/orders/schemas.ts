@@ -3,6 +3,7 @@ import { MAX_CART_LINES } from '../catalogue/catalogue';
 import { idField, instantField, lineField } from '../common/fields';
 import { LANGUAGES } from '../common/language';
 import { failsAs } from '../common/problems';
+import { shopInfoSchema } from '../shop/schemas';
 import { addressSnapshotSchema } from './addressSchemas';
 import { ORDER_STATUSES } from './orderStatus';
 
@@ -34,6 +35,10 @@ export const quoteSchema = z.object({
   id: idField,
   lines: z.array(soldLine),
   total: z.number(),
+  termsId: z
+    .string()
+    .nullable()
+    .describe('The terms that it can be ordered under; null if the shop has none'),
   expiresAt: instantField,
 });
 export type Quote = z.infer<typeof quoteSchema>;
@@ -70,6 +75,7 @@ export const orderSchema = z.object({
   id: idField,
   number: z.int().describe('The short number people quote'),
   userId: idField.nullable().describe('null once the account is deleted'),
+  customerEmail: z.string().nullable(),
   status,
   endReason: endReason.nullable().describe('Why it failed or was cancelled'),
   refund: z.enum(['none', 'due', 'done']),
@@ -81,6 +87,7 @@ export const orderSchema = z.object({
   carrier: z.string().nullable(),
   trackingNo: z.string().nullable(),
   hasTerms: z.boolean(),
+  awaitingBank: z.boolean().describe('Pending, and it stays so until the bank can be asked about it'),
   lines: z.array(soldLine),
   events: z.array(orderEvent),
   createdAt: instantField,
@@ -89,8 +96,25 @@ export const orderSchema = z.object({
 export type Order = z.infer<typeof orderSchema>;
 
 export const staffOrderSchema = orderSchema.extend({
-  customerEmail: z.string().nullable(),
-  needsReview: z.boolean().describe('Charged, but the bank did not confirm full 3D Secure'),
+  needsReview: z.boolean().describe('It cannot ship until staff have reviewed it'),
+  reviewReasons: z
+    .array(z.enum(['security', 'late_charge']))
+    .describe(
+      'The bank did not confirm full 3D Secure; the charge came late, when the lines may have cost more',
+    ),
+  totalWhenPaid: z
+    .number()
+    .nullable()
+    .describe('What the lines cost when a late charge was found; null if prices were delayed'),
+  unknownBankState: z
+    .string()
+    .nullable()
+    .describe("The bank's code for a state that the server does not know"),
+  atFormerBank: z
+    .boolean()
+    .describe('Placed under other gateway settings, so the server cannot check or refund it'),
+  restocked: z.boolean().nullable().describe("Whether a returned order's pieces went back into stock"),
+  customerBlocked: z.boolean().describe('The customer left too many orders unpaid to place another'),
 });
 export type StaffOrder = z.infer<typeof staffOrderSchema>;
 
@@ -107,11 +131,18 @@ const orderQuerySchema = z.object({
 
 export const ownOrderQuerySchema = orderQuerySchema.extend({
   quoteId: idField.optional().describe('Only the order that this quote became, if it became one'),
+  open: z.literal('true').optional().describe('Only orders that are pending or on their way'),
 });
+
+const MAX_SEARCH_LENGTH = 254;
 
 export const staffOrderQuerySchema = orderQuerySchema.extend({
   status: status.optional(),
   refund: z.literal('due').optional(),
+  review: z.literal('needed').optional(),
+  q: lineField(MAX_SEARCH_LENGTH)
+    .optional()
+    .describe('An order number, name, e-mail, phone or tracking number'),
 });
 export type StaffOrderQuery = z.infer<typeof staffOrderQuerySchema>;
 
@@ -134,11 +165,38 @@ export const orderStepSchema = z
     status,
     carrier: lineField(60).nullish(),
     trackingNo: lineField(60).nullish(),
-    reviewed: z.boolean().optional().describe('Staff checked a flagged payment with the bank'),
+    reviewed: z.boolean().optional().describe('Staff reviewed a flagged order'),
+    confirm: z.boolean().optional().describe('Ship although the bank did not confirm the whole charge'),
+    from: status.optional().describe('The status that staff saw; refused if the order has changed since'),
+    fromShipment: z
+      .object({ carrier: z.string().nullable(), trackingNo: z.string().nullable() })
+      .optional()
+      .describe('The shipment that staff saw, likewise'),
   })
   .refine((step) => step.status !== 'shipped' || Boolean(step.carrier), failsAs('required', 'carrier'))
   .refine((step) => step.status !== 'shipped' || Boolean(step.trackingNo), failsAs('required', 'trackingNo'));
 export type OrderStep = z.infer<typeof orderStepSchema>;
 
-export const orderTermsSchema = z.object({ saleTerms: z.string(), privacyNotice: z.string() });
+export const orderReturnSchema = z.object({
+  restock: z.boolean().describe('Whether the pieces go back into stock'),
+});
+
+export const soldBySchema = shopInfoSchema.pick({
+  name: true,
+  address: true,
+  phones: true,
+  tradeName: true,
+  taxOffice: true,
+  taxNumber: true,
+  mersisNumber: true,
+  kepAddress: true,
+  etbisRecord: true,
+});
+export type SoldBy = z.infer<typeof soldBySchema>;
+
+export const orderTermsSchema = z.object({
+  saleTerms: z.string(),
+  privacyNotice: z.string(),
+  seller: soldBySchema.nullish().describe('null on older orders'),
+});
 export type OrderTerms = z.infer<typeof orderTermsSchema>;

@@ -4,10 +4,11 @@ import { shopApi } from './shopApi';
 export const checkoutApi = shopApi.injectEndpoints({
   endpoints: (build) => ({
     lockTotal: build.mutation<Quote, QuoteRequest>({
-      query: (data) => ({ method: 'POST', url: '/quotes', data }),
+      query: (data) => ({ method: 'POST', url: '/quotes', data, idempotencyKey: null }),
     }),
     placeOrder: build.mutation<Order, OrderRequest>({
-      query: (data) => ({ method: 'POST', url: '/orders', data }),
+      // A quote becomes one order in any case, and a stored reply could hold a link that has expired.
+      query: (data) => ({ method: 'POST', url: '/orders', data, idempotencyKey: null }),
     }),
     // A mutation, so that the answer is never one from the cache.
     findOrderOfQuote: build.mutation<Order | null, string>({

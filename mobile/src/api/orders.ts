@@ -1,5 +1,5 @@
 import type { Order, OrderPage, OrderTerms } from '@gold-shop/core/orders/schemas';
-import { shopApi } from './shopApi';
+import { itemsOf, shopApi } from './shopApi';
 
 export const ORDER_PAGING = {
   initialPageParam: null,
@@ -16,6 +16,12 @@ export const ordersApi = shopApi.injectEndpoints({
       query: ({ pageParam }) => ({ url: '/orders', params: { before: pageParam } }),
       providesTags: ['Orders'],
     }),
+    openOrders: build.query<Order[], void>({
+      query: () => '/orders?open=true',
+      transformResponse: itemsOf<Order>,
+      providesTags: ['Orders'],
+    }),
+    terms: build.query<OrderTerms, string>({ query: (termsId) => `/terms/${termsId}` }),
     order: build.query<Order, string>({ query: (id) => `/orders/${id}`, providesTags: ['Orders'] }),
     orderTerms: build.query<OrderTerms, string>({
       query: (id) => `/orders/${id}/terms`,

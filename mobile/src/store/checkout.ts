@@ -13,6 +13,8 @@ export interface Attempt {
 interface CheckoutState {
   attempts: Attempt[];
   addressId: string | null;
+  /** The terms that Checkout has shown since the last payment began; null if the shop had none. */
+  shownTermsId?: string | null;
 }
 
 const initialState: CheckoutState = { attempts: [], addressId: null };
@@ -24,14 +26,18 @@ export const checkoutSlice = createSlice({
     addressChosen(state, { payload }: PayloadAction<string>) {
       state.addressId = payload;
     },
+    termsShown(state, { payload }: PayloadAction<string | null>) {
+      state.shownTermsId = payload;
+    },
     attemptNoted({ attempts }, { payload }: PayloadAction<Omit<Attempt, 'bankOpened'>>) {
       const known = attempts.find(({ quoteId }) => quoteId === payload.quoteId);
       if (known) known.orderId ??= payload.orderId;
       else attempts.push({ ...payload, bankOpened: false });
     },
-    bankPageOpened({ attempts }, { payload: orderId }: PayloadAction<string>) {
-      const attempt = attempts.find((other) => other.orderId === orderId);
+    bankPageOpened(state, { payload: orderId }: PayloadAction<string>) {
+      const attempt = state.attempts.find((other) => other.orderId === orderId);
       if (attempt) attempt.bankOpened = true;
+      delete state.shownTermsId;
     },
     attemptEnded(state, { payload: quoteId }: PayloadAction<string>) {
       state.attempts = state.attempts.filter((attempt) => attempt.quoteId !== quoteId);
@@ -39,4 +45,5 @@ export const checkoutSlice = createSlice({
   },
 });
 
-export const { addressChosen, attemptNoted, bankPageOpened, attemptEnded } = checkoutSlice.actions;
+export const { addressChosen, termsShown, attemptNoted, bankPageOpened, attemptEnded } =
+  checkoutSlice.actions;

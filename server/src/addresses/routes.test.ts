@@ -37,6 +37,32 @@ test('each wrong field is named', async ({ shop }) => {
   ]);
 });
 
+test('a single letter or a row of dashes is no name, district or street, but Of is a district', async ({
+  shop,
+}) => {
+  const user = await shop.signedIn('buyer@example.test');
+  for (const [text, problem] of [
+    ['a', 'too_short'],
+    ['-----', 'invalid'],
+  ]) {
+    const { body } = await user.post('/addresses', {
+      ...ADDRESS,
+      fullName: text,
+      district: text,
+      line: text,
+    });
+    expect(body.fields).toMatchObject(['fullName', 'district', 'line'].map((field) => ({ field, problem })));
+  }
+  expect((await user.post('/addresses', { ...ADDRESS, city: 'Trabzon', district: 'Of' })).status).toBe(200);
+});
+
+test('an address saved again stands once', async ({ shop }) => {
+  const user = await shop.signedIn('buyer@example.test');
+  const [first, again] = await Promise.all([1, 2].map(() => ok(user.post('/addresses', ADDRESS))));
+  expect(again).toEqual(first);
+  expect((await ok(user.get('/addresses'))).items).toEqual([first]);
+});
+
 test('only its owner edits or deletes an address, and an order keeps the one it was placed with', async ({
   shop,
 }) => {
@@ -55,6 +81,8 @@ test('only its owner edits or deletes an address, and an order keeps the one it 
 
 test('twenty addresses are kept, also under parallel requests', async ({ shop }) => {
   const user = await shop.signedIn('buyer@example.test');
-  const replies = await Promise.all(Array.from({ length: 23 }, () => user.post('/addresses', ADDRESS)));
+  const replies = await Promise.all(
+    Array.from({ length: 23 }, (_, n) => user.post('/addresses', { ...ADDRESS, line: `Sokak No: ${n}` })),
+  );
   expect(replies.filter(({ body }) => body.code === 'address_limit')).toHaveLength(3);
 });

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { emptyReply, idParams, listOf } from '@gold-shop/core/common/fields';
 import { addressInputSchema, addressSchema } from '@gold-shop/core/orders/addressSchemas';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
@@ -28,13 +29,20 @@ export function registerAddresses(app: Api, { db, transact, now }: Services): vo
     '/addresses',
     {
       config,
-      schema: { summary: 'Add an address', body: addressInputSchema, response: { 200: addressSchema } },
+      schema: {
+        summary: 'Add an address; one that is saved already is returned, not added again',
+        body: addressInputSchema,
+        response: { 200: addressSchema },
+      },
     },
     (request) =>
       transact(async (tx) => {
         const userId = callerOf(request).id;
         await takeLock(tx, `addresses ${userId}`);
-        if ((await tx.$count(addresses, ownedBy(request))) >= MAX_ADDRESSES) {
+        const saved = await tx.select().from(addresses).where(ownedBy(request));
+        const twin = saved.find((address) => isDeepStrictEqual(address, { ...address, ...request.body }));
+        if (twin) return twin;
+        if (saved.length >= MAX_ADDRESSES) {
           throw new Refusal('address_limit', `You can keep ${MAX_ADDRESSES} addresses. Delete one first.`);
         }
         const [address] = await tx

@@ -26,9 +26,9 @@ export interface PostedResult {
   failure: EndReason | null;
 }
 
-/** Money taken from the card, or with `authorised` only blocked on it. */
+/** Money taken from the card. `authorised` is only blocked on it; `interrupted` broke off, and the bank asks for a void. */
 export interface Charge {
-  state: 'charged' | 'authorised';
+  state: 'charged' | 'authorised' | 'interrupted';
   reference: string;
   amount: number;
   security: Security | null;
@@ -39,12 +39,14 @@ export interface Charge {
 /**
  * The bank's answer to a status query. `none` covers both an unknown order and one still under way.
  * A void is always whole; `refunded` is the amount of a refund, which may not be.
+ * `unknown` is a state that the protocol's known facts do not explain, with the bank's code for it.
  */
 export type BankRecord =
   | Charge
   | { state: 'declined'; reason: EndReason }
   | { state: 'none' }
-  | { state: 'reversed'; refunded?: number };
+  | { state: 'reversed'; refunded?: number }
+  | { state: 'unknown'; code: string };
 
 /** The bank gave no usable answer, so what happened there is unknown. `code` is safe to log. */
 export class BankError extends Error {

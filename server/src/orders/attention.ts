@@ -28,9 +28,14 @@ export async function countOrders(db: Queryable): Promise<OrderCounts> {
   };
 }
 
+/** Some pending order has had no answer from the bank for a while. */
+export async function isBankDown({ db, now }: Pick<Context, 'db' | 'now'>): Promise<boolean> {
+  return (await db.$count(orders, lte(orders.bankSilentSince, new Date(now().getTime() - BANK_DOWN_MS)))) > 0;
+}
+
 /** What staff must be told about orders. It is read from the database, so all servers agree. */
 export async function readOrderAttention({ db, now }: Context): Promise<OrderAttention> {
-  const ago = (ms: number): Date => new Date(now().getTime() - ms);
+  const stuckBefore = new Date(now().getTime() - REFUND_STUCK_MS).toISOString();
   const numbersOf = async (filter?: SQL): Promise<number[]> => {
     const rows = await db.select({ number: orders.number }).from(orders).where(filter).orderBy(orders.number);
     return rows.map(({ number }) => number);
@@ -41,7 +46,7 @@ export async function readOrderAttention({ db, now }: Context): Promise<OrderAtt
   return {
     waiting: paid + preparing,
     review: await numbersOf(isToReview),
-    stuckRefunds: await numbersOf(and(isRefundDue, lte(dueSince, ago(REFUND_STUCK_MS).toISOString()))),
-    bankDown: (await db.$count(orders, lte(orders.bankSilentSince, ago(BANK_DOWN_MS)))) > 0,
+    stuckRefunds: await numbersOf(and(isRefundDue, lte(dueSince, stuckBefore))),
+    bankDown: await isBankDown({ db, now }),
   };
 }

@@ -197,6 +197,18 @@ test("a new order replaces the customer's pending one, even for the last piece",
   expect((await openPage(first.paymentUrl)).status).toBe(410);
 });
 
+test('a refused order leaves the pending one before it as it was', async ({ shop }) => {
+  const [gram, bracelet] = [await addProduct(shop.staff), await addBracelet(shop.staff)];
+  const buyer = await shop.buyer();
+  const first = await buyer.place(lineOf(gram));
+  const quote = await ok(buyer.quote(lineOf(bracelet)));
+  await (await shop.buyer('other@example.test')).place(lineOf(bracelet));
+
+  expect(await buyer.order(quote)).toMatchObject(refusal(409, 'out_of_stock'));
+  expect(await buyer.read(first)).toEqual(first);
+  expect(await shop.stockOf(gram)).toEqual({ stock: 5, held: 1 });
+});
+
 test.for(['lost_callback', 'approve'])(
   'an earlier order that turns out paid (%s) stops a second charge',
   async (outcome, { shop }) => {

@@ -1,4 +1,5 @@
 import { idParams } from '@gold-shop/core/common/fields';
+import { CLOSED_STATUSES } from '@gold-shop/core/orders/orderStatus';
 import {
   orderPageSchema,
   orderRequestSchema,
@@ -8,8 +9,9 @@ import {
   quoteRequestSchema,
   quoteSchema,
 } from '@gold-shop/core/orders/schemas';
-import { and, eq, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, isNull, lte, notInArray, or } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { orders } from '../db/schema/orders';
 import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
@@ -21,10 +23,16 @@ import { createQuote } from './quotes';
 import { findOrder, listOrders, type OrderRecord } from './records';
 import type { Settlement } from './settlement';
 import { readTerms } from './terms';
+import type { OrderUpdates } from './updates';
 
 const CHECK_GAP_MS = 2000;
 
-export function registerCustomerOrders(app: Api, services: Services, settlement: Settlement): void {
+export function registerCustomerOrders(
+  app: Api,
+  services: Services,
+  updates: OrderUpdates,
+  settlement: Settlement,
+): void {
   const { db, now } = services;
   const config = { access: 'user' } as const;
   const oneOrder = { params: idParams, response: { 200: orderSchema } };
@@ -57,7 +65,7 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
         response: { 200: quoteSchema },
       },
     },
-    (request) => createQuote(services, callerOf(request).id, request.body),
+    (request) => createQuote(services, callerOf(request), request.body),
   );
 
   app.post(
@@ -71,7 +79,7 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
       },
     },
     async (request) =>
-      toOrder(await placeOrder(services, settlement, callerOf(request), request.body), services),
+      toOrder(await placeOrder(services, updates, settlement, callerOf(request), request.body), services),
   );
 
   app.get(
@@ -85,10 +93,11 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
       },
     },
     async (request) => {
-      const { quoteId, ...page } = request.query;
+      const { quoteId, open, ...page } = request.query;
       const wanted = and(
         eq(orders.userId, callerOf(request).id),
         quoteId ? eq(orders.quoteId, quoteId) : undefined,
+        open && notInArray(orders.status, [...CLOSED_STATUSES]),
       );
       const { items, next } = await listOrders(db, wanted, page);
       return { items: items.map((order) => toOrder(order, services)), next };
@@ -116,8 +125,21 @@ export function registerCustomerOrders(app: Api, services: Services, settlement:
       const order = isStaff
         ? found(await findOrder(db, request.params.id), 'order')
         : await ownOrder(request);
-      return readTerms(db, order.termsHash);
+      return readTerms(services, order.termsHash);
     },
+  );
+
+  app.get(
+    '/terms/:id',
+    {
+      config,
+      schema: {
+        summary: "The terms that a quote's termsId stands for",
+        params: z.object({ id: z.string().regex(/^[\w-]+$/) }),
+        response: { 200: orderTermsSchema },
+      },
+    },
+    ({ params }) => readTerms(services, params.id),
   );
 
   app.post(

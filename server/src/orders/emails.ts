@@ -1,61 +1,55 @@
-import { inArray } from 'drizzle-orm';
-import { users } from '../db/schema/accounts';
 import { found } from '../http/refusal';
 import type { Transaction } from '../runtime/changes';
 import type { Services } from '../services';
-import { orderEmail, type Occasion } from './emailTexts';
+import { queueForStaff } from '../shopInfo/staffMail';
+import { orderEmail } from './emailTexts';
+import type { Occasion } from './emailWording';
 import { findOrder, type OrderRow } from './records';
+import { isSameShipment } from './staffSteps';
+import { readTerms } from './terms';
 
-interface Occasions {
-  customer?: Occasion;
-  staff?: Occasion;
-}
+const isFlagged = (order: OrderRow): boolean => order.needsReview || order.needsPriceReview;
 
-function occasionsOf(before: OrderRow, after: OrderRow): Occasions {
+function customerOccasion(before: OrderRow, after: OrderRow): Occasion | undefined {
   const became = after.status === before.status ? undefined : after.status;
-  if (became === 'paid') return { customer: 'paid', staff: 'staffPaid' };
-  if (after.status === 'shipped') {
-    const trackingChanged = after.carrier !== before.carrier || after.trackingNo !== before.trackingNo;
-    return trackingChanged ? { customer: 'shipped' } : {};
-  }
+  if (became === 'paid') return 'paid';
+  if (after.status === 'shipped') return isSameShipment(before, after) ? undefined : 'shipped';
+  if (became && after.endReason === 'returned') return 'returned';
   if (after.refund === 'due' && before.refund !== 'due') {
-    return { customer: became === 'cancelled' ? 'cancelled' : 'chargeReturned', staff: 'staffReversal' };
+    return became === 'cancelled' ? 'cancelled' : 'chargeReturned';
   }
-  if (before.refund === 'due' && after.refund !== 'due') return { customer: 'refunded' };
+  if (before.refund === 'due' && after.refund !== 'due') return 'refunded';
   // A customer who left the bank's page or ordered afresh needs no e-mail about it.
   const byCustomer = after.endReason === 'abandoned' || after.endReason === 'replaced';
-  return became === 'cancelled' && !byCustomer ? { customer: 'cancelled' } : {};
+  return became === 'cancelled' && !byCustomer ? 'cancelled' : undefined;
+}
+
+function staffOccasion(before: OrderRow, after: OrderRow): Occasion | undefined {
+  if (isFlagged(after) && !isFlagged(before)) return 'staffReview';
+  if (after.status === 'paid' && before.status !== 'paid') return 'staffPaid';
+  if (after.unknownBankState && !before.unknownBankState) return 'staffUnknownState';
+  const refundStarts = after.refund === 'due' && before.refund !== 'due';
+  return refundStarts && after.endReason !== 'returned' ? 'staffReversal' : undefined;
 }
 
 interface OrderEmails {
   queue(tx: Transaction, before: OrderRow, after: OrderRow): Promise<void>;
 }
 
-export function createOrderEmails({ outbox, db, shopInfo, settings }: Services): OrderEmails {
+export function createOrderEmails(services: Services): OrderEmails {
+  const { outbox, db, shopInfo, settings } = services;
   const mail = outbox.define<{ orderId: string; occasion: Occasion }>('order', async (payload, language) => {
     const order = found(await findOrder(db, payload.orderId), 'order');
-    return orderEmail(payload.occasion, order, language, (await shopInfo.get()).name);
+    const terms = await readTerms(services, order.termsHash);
+    return orderEmail(payload.occasion, { ...order, terms }, language, (await shopInfo.get()).name);
   });
 
   return {
     async queue(tx, before, after) {
       const { id: orderId, userId } = after;
-      const { customer, staff } = occasionsOf(before, after);
+      const [customer, staff] = [customerOccasion(before, after), staffOccasion(before, after)];
       if (customer && userId) await mail.queue(tx, { userId }, { orderId, occasion: customer });
-      if (!staff) return;
-
-      // Staff who have signed in get it in their own language.
-      const accounts = await tx
-        .select({ userId: users.id, email: users.email })
-        .from(users)
-        .where(inArray(users.email, [...settings.staffEmails]));
-      for (const address of settings.staffEmails) {
-        const account = accounts.find(({ email }) => email === address);
-        await mail.queue(tx, account ? { userId: account.userId } : { address }, {
-          orderId,
-          occasion: staff,
-        });
-      }
+      if (staff) await queueForStaff(tx, settings.staffEmails, mail, { orderId, occasion: staff });
     },
   };
 }

@@ -8,7 +8,26 @@ import { orderLines, orders } from '../db/schema/orders';
 
 export type OrderRow = typeof orders.$inferSelect;
 export type OrderRecord = OrderRow & { lines: SoldLine[] };
-export type StaffRecord = OrderRecord & { customerEmail: string | null };
+
+/** The columns needed to ask the bank about an order. */
+export const AT_BANK = {
+  id: orders.id,
+  gateway: orders.gateway,
+  status: orders.status,
+  quotedAt: orders.quotedAt,
+  createdAt: orders.createdAt,
+};
+export type OrderAtBank = Pick<OrderRow, keyof typeof AT_BANK>;
+
+export interface Page {
+  limit: number;
+  before?: number;
+}
+
+export interface RecordPage {
+  items: OrderRecord[];
+  next: number | null;
+}
 
 const { orderId, position, ...soldLine } = getTableColumns(orderLines);
 const linePairs = Object.entries(soldLine).map(([key, column]) => sql`${sql.raw(`'${key}'`)}, ${column}`);
@@ -29,9 +48,9 @@ export async function findOrder(db: Queryable, id: string): Promise<OrderRecord 
   return (await selectOrder(db).execute({ id }))[0];
 }
 
-/** Placing a customer's orders, and detaching them, happen one at a time. */
-export function lockCustomer(tx: Queryable, userId: string): Promise<void> {
-  return takeLock(tx, `ordering ${userId}`);
+/** Placing a customer's orders, and detaching them, happen one at a time. Accounts with one `buyerKey` take turns too. */
+export function lockCustomer(tx: Queryable, userId: string, buyerKey = userId): Promise<void> {
+  return takeLock(tx, `ordering ${userId}`, `ordering ${buyerKey}`);
 }
 
 /** Every change to an order is made under this lock, which comes before any product's. */
@@ -43,12 +62,11 @@ export async function lockOrder(tx: Queryable, id: string): Promise<OrderRecord 
 export async function listOrders(
   db: Queryable,
   filter: SQL | undefined,
-  { limit, before }: { limit: number; before?: number },
-): Promise<{ items: StaffRecord[]; next: number | null }> {
+  { limit, before }: Page,
+): Promise<RecordPage> {
   const rows = await db
-    .select({ ...RECORD, customerEmail: users.email })
+    .select(RECORD)
     .from(orders)
-    .leftJoin(users, eq(users.id, orders.userId))
     .where(and(filter, before ? lt(orders.number, before) : undefined))
     .orderBy(desc(orders.number))
     .limit(limit + 1);

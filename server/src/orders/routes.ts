@@ -3,6 +3,8 @@ import { createNestPay } from '../gateway/nestpay/nestpay';
 import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { registerCustomerOrders } from './customerRoutes';
+import { sweepBuyerKeys } from './dailyLimit';
+import { registerPackingSlip } from './packingSlip';
 import { registerPayPages } from './pay/routes';
 import { sweepOldQuotes } from './quotes';
 import { createSettlement } from './settlement';
@@ -16,9 +18,11 @@ export async function registerOrders(app: Api, services: Services): Promise<void
   const settlement = createSettlement(services, updates, gateway);
 
   registerAddresses(app, services);
-  registerCustomerOrders(app, services, settlement);
+  registerCustomerOrders(app, services, updates, settlement);
   registerStaffOrders(app, services, updates, settlement);
+  registerPackingSlip(app, services);
   if (gateway) await registerPayPages(app, services, gateway, settlement);
   watchOrders(services, updates, settlement);
   sweepOldQuotes(services);
+  sweepBuyerKeys(services);
 }

@@ -3,13 +3,18 @@ import { BankError, type BankRecord, type Gateway } from '../gateway/gateway';
 import { Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { usesCurrentGateway } from './gatewayId';
-import type { OrderRecord } from './records';
+import { lateChargeReview } from './lateCharge';
+import type { OrderAtBank, OrderRecord } from './records';
 import type { OrderUpdates } from './updates';
-import { isCharge, judge, type Prompt } from './verdict';
+import { isCharge, judge, type OrderChange, type Prompt } from './verdict';
 
-export type OrderAtBank = Pick<OrderRecord, 'id' | 'gateway'>;
+export const bankUnavailable = (): Refusal =>
+  new Refusal('bank_unavailable', 'The bank cannot be reached to check the pending payment. Try again.');
 
-interface Settled {
+// In these states the server's own refund can still succeed, or the charge can still appear.
+const REFUND_STILL_TRIED: readonly BankRecord['state'][] = ['charged', 'authorised', 'none'];
+
+export interface Settled {
   order: OrderRecord;
   /** Absent when the bank gave no answer or is not this order's bank. The order then stays as it was. */
   record?: BankRecord;
@@ -27,10 +32,11 @@ export interface Settlement {
 }
 
 export function createSettlement(
-  { log, settings }: Services,
+  services: Services,
   updates: OrderUpdates,
   gateway: Gateway | undefined,
 ): Settlement {
+  const { log, settings, now } = services;
   const logBankError = (err: unknown): undefined => {
     if (!(err instanceof BankError)) throw err;
     log.warn({ err }, 'bank call failed');
@@ -42,9 +48,23 @@ export function createSettlement(
     return undefined;
   };
 
-  const settle: Settlement['settle'] = async (order, prompt = {}) => {
-    const record = await lookUp(order);
-    return { order: await updates.change(order.id, (current) => judge(current, record, prompt)), record };
+  /** What staff are shown of the bank: its silence about a pending order, or a state that is not known. */
+  const noteBank = (order: OrderRecord, record: BankRecord | undefined): OrderChange => {
+    if (record)
+      return { bankSilentSince: null, unknownBankState: record.state === 'unknown' ? record.code : null };
+    const isWaiting = order.status === 'pending_payment' && usesCurrentGateway(order, settings);
+    return isWaiting ? { bankSilentSince: order.bankSilentSince ?? now() } : {};
+  };
+
+  const settle: Settlement['settle'] = async (asked, prompt = {}) => {
+    const record = await lookUp(asked);
+    // Read beforehand, since the board cannot be loaded inside a transaction.
+    const ifPaid = record?.state === 'charged' ? await lateChargeReview(services, asked) : {};
+    const order = await updates.change(asked.id, (current) => {
+      const change = judge(current, record, prompt);
+      return { ...noteBank(current, record), ...change, ...(change.status === 'paid' && ifPaid) };
+    });
+    return { order, record };
   };
 
   return {
@@ -53,10 +73,7 @@ export function createSettlement(
     async end(pending, reason) {
       const { order } = await settle(pending, { endAs: reason });
       if (order.status !== 'pending_payment') return order;
-      throw new Refusal(
-        'bank_unavailable',
-        'The bank cannot be reached to check the pending payment. Try again.',
-      );
+      throw bankUnavailable();
     },
 
     async refundIfDue({ order, record }) {
@@ -75,7 +92,8 @@ export function createSettlement(
       await updates.change(order.id, ({ refund }) => {
         if (refund === 'none') throw new Refusal('step_not_allowed', 'No refund is due on this order.');
         if (refund !== 'due') return {};
-        if (atFormerBank || record?.state === 'reversed') return { refund: 'by_hand' };
+        if (atFormerBank || (record && !REFUND_STILL_TRIED.includes(record.state)))
+          return { refund: 'by_hand' };
         if (!record)
           throw new Refusal('bank_unavailable', 'The bank cannot be reached to check the refund. Try again.');
         throw new Refusal(

@@ -1,10 +1,8 @@
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
-import { lineOf, pendingOrder, test } from '../../test/ordering';
+import { lineOf, PARCEL, pendingOrder, preparedOrder, test } from '../../test/ordering';
 import { pay, reachBank } from '../../test/payer';
 import { STAFF_EMAIL } from '../../test/shop';
-
-const PARCEL = { carrier: 'Örnek Kargo', trackingNo: 'TR 0001' };
 
 test('acceptance check 9: shipping needs a carrier and a number, and the customer sees both', async ({
   shop,
@@ -124,4 +122,46 @@ test('a step from a status that the order has left is refused, unless it only re
   });
   const prepared = await ok(shop.step(order, 'preparing', { from: 'paid' }));
   expect(await ok(shop.step(order, 'preparing', { from: 'paid' }))).toEqual(prepared);
+});
+
+test("of two staff who ship one order, the second is told and sees the first's details", async ({ shop }) => {
+  const { buyer, order } = await preparedOrder(shop);
+  const ship = (trackingNo, seen = { from: 'preparing' }) =>
+    shop.step(order, 'shipped', { ...PARCEL, trackingNo, ...seen });
+  const replies = [...(await Promise.all([ship('A'), ship('B')])), await ship('C')];
+  const { trackingNo } = await buyer.read(order);
+  const told = { status: 409, body: { code: 'record_changed', current: { trackingNo } } };
+  expect(replies.toSorted((a, b) => a.status - b.status)).toMatchObject([
+    { body: { trackingNo } },
+    told,
+    told,
+  ]);
+
+  expect(await ship('D', { fromShipment: { ...PARCEL, trackingNo: 'older' } })).toMatchObject(told);
+  expect((await ship(trackingNo)).status).toBe(200);
+  expect((await shop.subjectsFor(buyer.email)).sort()).toEqual(['kargoya verildi', 'ödemeniz alındı']);
+});
+
+test('staff lift the block on a customer with ten declined cards', async ({ shop }) => {
+  const { buyer, order, product } = await pendingOrder(shop);
+  await pay(order, 'decline');
+  for (let tried = 1; tried < 10; tried++) await pay(await buyer.place(lineOf(product)), 'decline');
+  const quote = await ok(buyer.quote(lineOf(product)));
+  expect((await buyer.order(quote)).body.code).toBe('unpaid_order_limit');
+  expect((await shop.asStaffSee(order)).customerBlocked).toBe(true);
+
+  expect((await ok(shop.staff.post(`/staff/orders/${order.id}/unblock`))).customerBlocked).toBe(false);
+  expect((await ok(buyer.order(quote))).status).toBe('pending_payment');
+});
+
+test('staff get a count of waiting orders, and a customer those on their way', async ({ shop }) => {
+  const { buyer, order, product } = await preparedOrder(shop);
+  await pay(await buyer.place(lineOf(product)), 'decline');
+  expect(await ok(shop.staff.get('/staff/orders/counts'))).toEqual({
+    paid: 0,
+    preparing: 1,
+    review: 0,
+    refundDue: 0,
+  });
+  expect((await ok(buyer.get('/orders?open=true'))).items).toMatchObject([{ id: order.id }]);
 });

@@ -1,8 +1,21 @@
-import { STAFF_STEPS } from '@gold-shop/core/orders/orderStatus';
+import { isReturnable, STAFF_STEPS } from '@gold-shop/core/orders/orderStatus';
 import type { OrderStep } from '@gold-shop/core/orders/schemas';
 import { Refusal } from '../http/refusal';
 import type { OrderRow } from './records';
 import type { OrderChange } from './verdict';
+
+type Shipment = Pick<OrderStep, 'carrier' | 'trackingNo'>;
+
+export const isSameShipment = (a: Shipment, b: Shipment): boolean =>
+  a.carrier === b.carrier && a.trackingNo === b.trackingNo;
+
+/** The order is no longer as staff saw it, and the step is not a repeat of the one that changed it. */
+export function isOutdated(order: OrderRow, step: OrderStep): boolean {
+  const isRepeat = order.status === step.status && (step.status !== 'shipped' || isSameShipment(order, step));
+  const isAsSeen =
+    order.status === (step.from ?? order.status) && isSameShipment(order, step.fromShipment ?? order);
+  return !isRepeat && !isAsSeen;
+}
 
 /** Naming the current status again is harmless: it repeats a step, corrects tracking details or ends a review. */
 export function staffChange(
@@ -18,21 +31,24 @@ export function staffChange(
     );
   }
   if (status === 'cancelled') {
-    if (!moves) return {};
-    return {
-      status,
-      endReason: 'cancelled_by_shop',
-      needsReview: false,
-      ...(order.paidAt && { refund: 'due' }),
-    };
+    return moves ? { status, endReason: 'cancelled_by_shop', ...(order.paidAt && { refund: 'due' }) } : {};
   }
-  const needsReview = order.needsReview && !reviewed;
-  if (status !== 'shipped') return { status, needsReview };
-  if (needsReview) {
-    throw new Refusal(
-      'review_needed',
-      'The bank did not confirm full 3D Secure. Check the payment with the bank first.',
-    );
+  const review = reviewed && { needsReview: false, needsPriceReview: false };
+  if (status !== 'shipped') return { status, ...review };
+  if (!reviewed && (order.needsReview || order.needsPriceReview)) {
+    const reason = order.needsReview
+      ? 'The bank did not confirm full 3D Secure.'
+      : 'The charge came late, when the same lines may have cost more.';
+    throw new Refusal('review_needed', `${reason} Review the order first.`);
   }
-  return { status, needsReview, carrier, trackingNo };
+  return { status, ...review, carrier, trackingNo };
+}
+
+/** A return ends the order as cancelled, so its refund takes a cancellation's path. A repeat changes nothing. */
+export function returnChange(order: OrderRow, restocked: boolean): OrderChange {
+  if (order.endReason === 'returned') return {};
+  if (!isReturnable(order)) {
+    throw new Refusal('step_not_allowed', 'Only a shipped or delivered order can be returned.');
+  }
+  return { status: 'cancelled', endReason: 'returned', refund: 'due', restocked };
 }

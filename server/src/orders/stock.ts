@@ -4,6 +4,7 @@ import type { Queryable } from '../db/database';
 import { prepared } from '../db/prepared';
 import { products, productSizes } from '../db/schema/catalogue';
 import type { Transaction } from '../runtime/changes';
+import type { OrderRow } from './records';
 import type { Wanted } from './stockCheck';
 
 const FREE = { held: 0, sold: 0 };
@@ -31,9 +32,13 @@ export function stockUpdates(db: Queryable): WithSubquery[] {
   const change = (
     table: typeof products | typeof productSizes,
     isItsLine: SQL,
-  ): Record<'held' | 'stock', SQL> => {
+  ): Record<'held' | 'stock' | 'sold', SQL> => {
     const qty = sql`(select coalesce(sum(qty), 0) from ${lines} where ${isItsLine})`;
-    return { held: sql`${table.held} + ${held} * ${qty}`, stock: sql`${table.stock} - ${sold} * ${qty}` };
+    return {
+      held: sql`${table.held} + ${held} * ${qty}`,
+      stock: sql`${table.stock} - ${sold} * ${qty}`,
+      sold: sql`${table.sold} + ${sold} * ${qty}`,
+    };
   };
   const locked = db.$with('locked').as(
     db
@@ -80,12 +85,18 @@ const updateStock = prepared('update stock', (db) =>
     .from(sql`locked`),
 );
 
+type StockUser = Pick<OrderRow, 'status' | 'restocked'>;
+
+const stockUsedBy = ({ status, restocked }: StockUser): typeof FREE =>
+  restocked === false ? SOLD : STOCK_USE[status];
+
 export async function moveStock(
   tx: Transaction,
   lines: readonly Wanted[],
-  from: OrderStatus,
-  to: OrderStatus,
+  before: StockUser,
+  after: StockUser,
 ): Promise<void> {
-  const [held, sold] = [STOCK_USE[to].held - STOCK_USE[from].held, STOCK_USE[to].sold - STOCK_USE[from].sold];
+  const [from, to] = [stockUsedBy(before), stockUsedBy(after)];
+  const [held, sold] = [to.held - from.held, to.sold - from.sold];
   if (held !== 0 || sold !== 0) await updateStock(tx).execute(stockChange(tx, lines, { held, sold }));
 }

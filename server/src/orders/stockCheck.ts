@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@gold-shop/core/api/errors';
 import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { piecesLike } from '@gold-shop/core/orders/cartRules';
+import { sql } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { prepared } from '../db/prepared';
 import { products, productSizes } from '../db/schema/catalogue';
@@ -15,34 +16,35 @@ export interface Wanted {
 type ProductRow = typeof products.$inferSelect;
 type SizeRow = typeof productSizes.$inferSelect;
 
-/** The visible products among those wanted, and the sizes asked for. */
+/** The products and sizes asked for, hidden ones too. */
 interface StockLevels {
   products: ProductRow[];
   sizes: SizeRow[];
 }
 
-const isWanted = and(sql`${products.id} = any(${sql.placeholder('productIds')})`, eq(products.visible, true));
-const selectProducts = prepared('stock', (db) => db.select().from(products).where(isWanted));
+export const isWantedProduct = sql`${products.id} = any(${sql.placeholder('productIds')})`;
+export const isWantedSize = sql`${productSizes.id} = any(${sql.placeholder('sizeIds')})`;
+
+/** The parameters of `isWantedProduct` and `isWantedSize`. */
+export const idsOf = (lines: readonly Wanted[]): Record<'productIds' | 'sizeIds', string[]> => ({
+  productIds: lines.map((line) => line.productId),
+  sizeIds: lines.flatMap((line) => line.sizeId ?? []),
+});
+
+const selectProducts = prepared('stock', (db) => db.select().from(products).where(isWantedProduct));
 const selectProductsLocked = prepared('stock locked', (db) =>
-  db.select().from(products).where(isWanted).orderBy(products.id).for('no key update'),
+  db.select().from(products).where(isWantedProduct).orderBy(products.id).for('no key update'),
 );
+
+const selectSizes = prepared('stock sizes', (db) => db.select().from(productSizes).where(isWantedSize));
 
 /** With `lock`, the products stay as read until the transaction ends, and their sizes with them. */
 export async function readStock(db: Queryable, lines: readonly Wanted[], lock = false): Promise<StockLevels> {
-  const productIds = lines.map((line) => line.productId);
-  const sizeIds = lines.flatMap((line) => line.sizeId ?? []);
+  const { productIds, sizeIds } = idsOf(lines);
   return {
     products: await (lock ? selectProductsLocked : selectProducts)(db).execute({ productIds }),
-    sizes:
-      sizeIds.length > 0 ? await db.select().from(productSizes).where(inArray(productSizes.id, sizeIds)) : [],
+    sizes: sizeIds.length > 0 ? await selectSizes(db).execute({ sizeIds }) : [],
   };
-}
-
-/** The quantity of one product and size across all lines. */
-function quantityOf({ productId, sizeId }: Wanted, lines: readonly Wanted[]): number {
-  return lines
-    .filter((line) => line.productId === productId && line.sizeId === sizeId)
-    .reduce((pieces, line) => pieces + line.qty, 0);
 }
 
 export function refuseLine(
@@ -67,7 +69,7 @@ export function pickFromStock(
 ): { product: ProductRow; size?: SizeRow; qty: number }[] {
   return lines.map((line, index) => {
     const product = levels.products.find(({ id }) => id === line.productId);
-    if (!product) {
+    if (!product?.visible) {
       // A hidden product's name may be a draft, so only the name that the customer was quoted is given.
       const name = 'name' in line ? String(line.name) : undefined;
       throw refuseLine('product_unavailable', 'is no longer on sale', index, name);
@@ -80,8 +82,8 @@ export function pickFromStock(
       throw refuseLine('size_unavailable', 'is not offered in this size', index, product.name);
     }
     const { stock, held } = size ?? product;
-    const available = stock - held + quantityOf(line, ownHold);
-    if (quantityOf(line, lines) > available) {
+    const available = stock - held + piecesLike(line, ownHold);
+    if (piecesLike(line, lines) > available) {
       const problem = available > 0 ? `has only ${available} left` : 'is sold out';
       throw refuseLine('out_of_stock', problem, index, product.name, available);
     }

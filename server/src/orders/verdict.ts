@@ -1,3 +1,4 @@
+import { isToPack } from '@gold-shop/core/orders/orderStatus';
 import type { Security } from '@gold-shop/core/orders/payment';
 import type { EndReason } from '@gold-shop/core/orders/schemas';
 import type { BankRecord, Charge, PostedResult } from '../gateway/gateway';
@@ -6,19 +7,28 @@ import type { OrderRow } from './records';
 export type OrderChange = Partial<
   Pick<
     OrderRow,
-    | 'status'
-    | 'endReason'
-    | 'refund'
-    | 'paymentRef'
-    | 'needsReview'
-    | 'postedSecurity'
-    | 'postedFailure'
+    | Exclude<keyof Judged, 'total'>
+    | 'needsPriceReview'
+    | 'totalWhenPaid'
+    | 'unknownBankState'
+    | 'bankSilentSince'
+    | 'restocked'
     | 'carrier'
     | 'trackingNo'
   >
 >;
 
-type Judged = Required<Omit<OrderChange, 'carrier' | 'trackingNo'>> & Pick<OrderRow, 'total'>;
+type Judged = Pick<
+  OrderRow,
+  | 'total'
+  | 'status'
+  | 'endReason'
+  | 'refund'
+  | 'paymentRef'
+  | 'needsReview'
+  | 'postedSecurity'
+  | 'postedFailure'
+>;
 
 export const isCharge = (record: BankRecord): record is Charge => 'reference' in record;
 
@@ -39,6 +49,9 @@ function noteOf(order: Judged, posted: PostedResult): OrderChange {
 const failed = (endReason: EndReason): OrderChange => ({ status: 'payment_failed', endReason });
 const owed = (charge: Charge): OrderChange => ({ refund: 'due', paymentRef: charge.reference });
 
+const isWhollyReversed = (order: Judged, record: BankRecord): boolean =>
+  record.state === 'reversed' && (record.refunded ?? order.total) >= order.total;
+
 function judgePending(order: Judged, record: BankRecord, endAs?: EndReason): OrderChange {
   if (record.state === 'charged') {
     const security = record.security ?? order.postedSecurity;
@@ -48,6 +61,7 @@ function judgePending(order: Judged, record: BankRecord, endAs?: EndReason): Ord
   }
   if (record.state === 'declined') return failed(order.postedFailure ?? record.reason);
   if (record.state === 'reversed') return failed('bank_error');
+  if (record.state === 'interrupted') return { ...failed('bank_error'), ...owed(record) };
 
   const unblock = isCharge(record) ? owed(record) : {};
   if (order.postedFailure) return { ...failed(order.postedFailure), ...unblock };
@@ -58,7 +72,7 @@ function judgeEnded(order: Judged, record: BankRecord): OrderChange {
   if (order.refund === 'by_hand') return {};
   if (record.state === 'reversed') {
     // A part refunded in the bank's own panel leaves the rest owed.
-    const isWhole = (record.refunded ?? order.total) >= order.total || order.endReason === 'wrong_amount';
+    const isWhole = isWhollyReversed(order, record) || order.endReason === 'wrong_amount';
     return order.refund === 'due' && isWhole ? { refund: 'done' } : {};
   }
   if (!isCharge(record)) return {};
@@ -67,15 +81,18 @@ function judgeEnded(order: Judged, record: BankRecord): OrderChange {
   return alreadyReturned ? {} : owed(record);
 }
 
-/** The first signed result after a payment settles its review, either way. A contradicting one only raises one. */
 function judgePaid(order: Judged, record: BankRecord, postedSecurity: Security | null): OrderChange {
+  if (isToPack(order) && isWhollyReversed(order, record)) {
+    return { status: 'cancelled', endReason: 'reversed_at_bank', refund: 'done' };
+  }
   if (record.state !== 'charged') return {};
+  // The first signed result after a payment settles its review, either way. A contradicting one only raises one.
   const security = record.security ?? postedSecurity;
   if (security === null) return {};
   if (security === 'full') return { needsReview: false };
   const undecided = order.needsReview && order.postedSecurity === null;
   if (!undecided) return { needsReview: true };
-  return { status: 'cancelled', endReason: 'not_fully_secure', needsReview: false, ...owed(record) };
+  return { status: 'cancelled', endReason: 'not_fully_secure', ...owed(record) };
 }
 
 export interface Prompt {

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
 import { orders } from '../db/schema/orders';
 import type { Services } from '../services';
-import { lockOrder, type OrderRow } from './records';
+import { AT_BANK, lockOrder, type OrderAtBank } from './records';
 import { nextCheck, paymentDeadline } from './schedule';
 import type { Settlement } from './settlement';
 import type { OrderUpdates } from './updates';
@@ -11,15 +11,13 @@ const BATCH = 8;
 // Longer than a query, a void and a refund can take together. A killed server's orders are free after it.
 const LEASE_MS = 60_000;
 
-type Claimed = Pick<OrderRow, 'id' | 'gateway' | 'createdAt'>;
-
 /** The timer: finds lost payments, cancels at 30 minutes, catches late charges and retries refunds. */
 export function watchOrders(
   { db, transact, now, jobs, log }: Services,
   updates: OrderUpdates,
   settlement: Settlement,
 ): void {
-  const claim = (): Promise<Claimed[]> => {
+  const claim = (): Promise<OrderAtBank[]> => {
     const at = now();
     const due = db
       .select({ id: orders.id })
@@ -32,10 +30,10 @@ export function watchOrders(
       .update(orders)
       .set({ leasedUntil: new Date(at.getTime() + LEASE_MS) })
       .where(inArray(orders.id, due))
-      .returning({ id: orders.id, gateway: orders.gateway, createdAt: orders.createdAt });
+      .returning(AT_BANK);
   };
 
-  const check = async (claimed: Claimed): Promise<void> => {
+  const check = async (claimed: OrderAtBank): Promise<void> => {
     const askedAt = now();
     const overdue = askedAt.getTime() >= paymentDeadline(claimed);
     const settled = await settlement.settle(claimed, { endAs: overdue ? 'timed_out' : undefined });

@@ -1,9 +1,9 @@
 import { displayPhone } from '@gold-shop/core/common/phone';
 import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
+import { postalLines } from '@gold-shop/core/orders/lineText';
 import type { ReactElement } from 'react';
 import { Column } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
-import { postalLines } from './orderText';
 
 export function AddressText({ address }: { address: AddressFields }): ReactElement {
   return (

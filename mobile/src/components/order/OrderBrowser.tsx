@@ -26,6 +26,8 @@ interface OrderBrowserProps {
   title: string;
   eyebrow: string;
   query: OrderPages;
+  band?: ReactNode;
+  actions?: ReactNode;
   filters?: ReactNode;
   empty: ReactNode;
   withRecipient?: boolean;
@@ -74,6 +76,8 @@ export function OrderBrowser({ query, ...props }: OrderBrowserProps): ReactEleme
     <ListScreen
       title={props.title}
       eyebrow={props.eyebrow}
+      band={props.band}
+      actions={props.actions}
       items={orders}
       keyOf={(order) => order.id}
       renderItem={renderOrder}

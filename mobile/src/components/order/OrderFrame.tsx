@@ -11,6 +11,7 @@ import { totalLabel } from './orderText';
 interface OrderFrameProps {
   query: { currentData?: Order; error?: unknown; isFetching: boolean; refetch(): Promise<unknown> };
   pane?: boolean;
+  actions?: ReactNode;
   footer?: ReactNode;
 }
 

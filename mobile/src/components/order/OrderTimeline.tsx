@@ -1,4 +1,4 @@
-import type { OrderEvent } from '@gold-shop/core/orders/schemas';
+import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWords, type Words } from '../../i18n/useWords';
@@ -10,15 +10,17 @@ import { Section } from '../ui/Section';
 import { Column, Row } from '../ui/Stack';
 import { Txt } from '../ui/Txt';
 import { EVENT_MARKS } from './eventMarks';
+import { shownStatus } from './orderText';
 
-function eventName({ t }: Words, { status }: OrderEvent): string {
+function eventName({ t }: Words, status: keyof typeof EVENT_MARKS): string {
   if (status === 'pending_payment') return t('orders.placed');
   if (status === 'refund_due') return t('orders.refundStarted');
   return status === 'refunded' ? t('orders.refunds.done') : t(`orders.statuses.${status}`);
 }
 
 /** An order's stored events on a thin spine, oldest first, the latest in colour. */
-export function OrderTimeline({ events }: { events: OrderEvent[] }): ReactElement {
+export function OrderTimeline({ order }: { order: Order }): ReactElement {
+  const { events } = order;
   const words = useWords();
   const palette = usePalette();
   return (
@@ -26,7 +28,8 @@ export function OrderTimeline({ events }: { events: OrderEvent[] }): ReactElemen
       <Panel role="list" style={styles.panel}>
         {events.map((event, index) => {
           const latest = index === events.length - 1;
-          const { mood, icon } = EVENT_MARKS[event.status];
+          const status = shownStatus(event.status, order);
+          const { mood, icon } = EVENT_MARKS[status];
           const ring = latest
             ? { backgroundColor: palette[`${mood}Wash`], borderColor: palette[mood] }
             : { borderColor: palette.outline };
@@ -39,7 +42,7 @@ export function OrderTimeline({ events }: { events: OrderEvent[] }): ReactElemen
                 {!latest && <View style={[styles.thread, { backgroundColor: palette.outline }]} />}
               </Column>
               <Column grow style={!latest && styles.spaced}>
-                <Txt variant={latest ? 'strong' : 'value'}>{eventName(words, event)}</Txt>
+                <Txt variant={latest ? 'strong' : 'value'}>{eventName(words, status)}</Txt>
                 <Txt variant="note" tone="secondary">
                   {words.format.dateTime(event.at)}
                 </Txt>

@@ -1,17 +1,31 @@
 import type { Order } from '@gold-shop/core/orders/schemas';
-import type { ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ordersApi } from '../../api/orders';
 import { useWords } from '../../i18n/useWords';
-import { Loaded } from '../Loaded';
 import { LegalLinks } from '../shop/LegalLinks';
+import { LinkRow } from '../ui/LedgerRows';
+import { Ledger } from '../ui/Panel';
+import { SaleCopySheet } from './SaleCopySheet';
 
-/** Links to the texts that an order was sold under. */
-export function SoldTerms({ order }: { order: Order }): ReactNode {
+/** Links to the texts that an order was sold under, and to the customer's copy. */
+export function SoldTerms({ order }: { order: Order }): ReactElement {
   const { t } = useWords();
-  const terms = ordersApi.useOrderTermsQuery(order.id, { skip: !order.hasTerms });
+  const [reading, setReading] = useState(false);
+  const terms = ordersApi.useOrderTermsQuery(order.id, { skip: !order.hasTerms && !reading });
   return (
-    <Loaded query={terms} skeleton={null}>
-      {(texts) => <LegalLinks heading={t('orders.terms.title')} texts={texts} orderId={order.id} />}
-    </Loaded>
+    <>
+      {terms.currentData && (
+        <LegalLinks heading={t('orders.terms.title')} texts={terms.currentData} orderId={order.id} />
+      )}
+      <Ledger>
+        <LinkRow
+          icon="receipt-outline"
+          label={t('orders.terms.copy')}
+          note={t('orders.terms.copyNote')}
+          onPress={() => setReading(true)}
+        />
+      </Ledger>
+      {reading && <SaleCopySheet sale={order} terms={terms} onClose={() => setReading(false)} />}
+    </>
   );
 }

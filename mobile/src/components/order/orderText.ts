@@ -1,4 +1,5 @@
 import { caratOf } from '@gold-shop/core/catalogue/productPrice';
+import { standsPaid } from '@gold-shop/core/orders/payment';
 import type { Order, SoldLine } from '@gold-shop/core/orders/schemas';
 import type { Words } from '../../i18n/useWords';
 
@@ -7,12 +8,17 @@ export function weightAndCarat({ t, format }: Words, piece: Pick<SoldLine, 'gram
   return `${weight} · ${t('common.carat', { carat: caratOf(piece.purityMilli) })}`;
 }
 
-export function totalLabel({ t }: Words, { events }: Order): string {
-  return t(events.some(({ status }) => status === 'paid') ? 'orders.paidTotal' : 'common.total');
+export function totalLabel({ t }: Words, order: Order): string {
+  if (standsPaid(order)) return t('orders.paidTotal');
+  // What goes back after a wrong charge is that charge, not the total.
+  if (order.refund === 'none' || order.endReason === 'wrong_amount') return t('common.total');
+  return t(`orders.refundTotals.${order.refund}`);
 }
 
-/** As it goes on a parcel. */
-export function postalLines(address: NonNullable<Order['addressSnapshot']>): string {
-  const place = `${address.postcode} ${address.district} / ${address.city}`.trim();
-  return `${address.line}\n${place}`;
+/** A returned order is stored as cancelled, but nobody would call it that. */
+export function shownStatus<Status extends string>(
+  status: Status,
+  { endReason }: Pick<Order, 'endReason'>,
+): Status | 'returned' {
+  return status === 'cancelled' && endReason === 'returned' ? 'returned' : status;
 }

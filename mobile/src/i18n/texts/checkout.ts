@@ -19,6 +19,11 @@ export const checkout = {
   obliges: ['Bu sipariş ödeme yükümlülüğü doğurur.', 'Placing this order obliges you to pay.'],
   acceptsTerms: ['Satış koşullarını kabul etmiş olursunuz.', 'You accept the sale terms.'],
   addressNeeded: ['Ödemek için bir teslimat adresi ekleyin.', 'Add a delivery address to pay.'],
+  goodsChanged: [
+    'Ödemeden önce üründeki değişikliği onaylayın.',
+    'Accept the change to your items before you pay.',
+  ],
+  stopped: ['Şu an sipariş verilemiyor; nedeni yukarıda.', 'You cannot order just now; the reason is above.'],
   addressGone: [
     'Seçtiğiniz adres silinmiş. Teslimat adresini kontrol edip tekrar deneyin.',
     'The address you chose has been deleted. Check the delivery address and try again.',
@@ -39,7 +44,7 @@ export const checkout = {
     ],
     seconds: ['{{seconds}} sn', '{{seconds}} s'],
     fixedTotal: ['Sabit tutar', 'Fixed total'],
-    lastTotal: ['Son tutar', 'Last total'],
+    lastTotal: ['Önceki tutar', 'Previous total'],
   },
   renewal: {
     title: ['Yeni tutarı onaylayın', 'Confirm the new total'],
@@ -53,7 +58,18 @@ export const checkout = {
     same: ['Değişmedi', 'No change'],
     confirm: ['Onayla ve öde', 'Confirm and pay'],
   },
+  termsChange: {
+    title: ['Koşullar değişti', 'The terms have changed'],
+    body: [
+      'Siz siparişinizi hazırlarken mağaza koşullarını güncelledi. Kartınızdan para çekilmedi.',
+      'The shop changed its terms while you were ordering. Nothing has been charged.',
+    ],
+    added: ['Yeni metin', 'Now reads'],
+    removed: ['Kaldırılan metin', 'No longer applies'],
+    accept: ['Yeni koşulları kabul ediyorum', 'Accept the new terms'],
+  },
   address: {
+    list: ['Adreslerim', 'My addresses'],
     add: ['Adres ekle', 'Add address'],
     addTitle: ['Yeni adres', 'New address'],
     editTitle: ['Adresi düzenle', 'Edit address'],
@@ -75,6 +91,7 @@ export const checkout = {
   },
   legal: {
     heading: ['Ödemeden önce okuyun', 'Read before you pay'],
+    readCopy: ['Satış bilgilerini ve koşulları oku', 'Read the sale details and terms'],
     none: ['Mağaza bu metni girmemiş.', 'The shop has not entered this text.'],
   },
   bank: {
@@ -95,6 +112,7 @@ export const checkout = {
     missing: ['Sipariş bulunamadı', 'Order not found'],
     titles: {
       checking: ['Ödemeniz kontrol ediliyor', 'Checking your payment'],
+      awaitingBank: ['Bankanın yanıtı bekleniyor', 'Waiting for the bank'],
       unopened: ['Siparişiniz ödeme bekliyor', 'Your order awaits payment'],
       paid: ['Ödemeniz alındı', 'Payment received'],
       failed: ['Ödeme başarısız', 'Payment failed'],
@@ -112,6 +130,15 @@ export const checkout = {
       'Banka sayfası açılmadığı için kartınızdan para çekilmedi.',
       "The bank's page never opened, so nothing was charged.",
     ],
+    awaitingBank: [
+      'Bankaya ulaşılamadığı için ödemenin gerçekleşip gerçekleşmediğini henüz bilmiyoruz. Yeniden ödemeyin.',
+      'The bank cannot be reached, so we do not know yet whether you were charged. Do not pay again.',
+    ],
+    heldForBank: [
+      'Ürünleriniz, banka yanıt verene kadar size ayrıldı. Ödeme alındıysa siparişiniz geçerli olur; alınmadıysa iptal edilir. Beklemek istemezseniz mağaza siparişi iptal edebilir.',
+      'Your pieces are held until the bank answers. If you were charged, the order stands; if not, it is cancelled. The shop can cancel it sooner if you ask.',
+    ],
+    payAgain: ['Ödemedim, yeniden dene', 'I did not pay, try again'],
     heldUntil: [
       'Ürünleriniz size ayrıldı. Ödeme gelmezse siparişin iptal saati: {{time}}',
       'Your pieces are held. Without a payment, the order is cancelled at {{time}}.',

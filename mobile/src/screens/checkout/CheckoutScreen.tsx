@@ -1,15 +1,16 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { addressesApi } from '../../api/addresses';
 import { useServerClock } from '../../api/serverClock';
 import { shopInfoApi } from '../../api/shopInfo';
 import { failureText } from '../../components/failureText';
-import { Loaded } from '../../components/Loaded';
+import { FailureBanner, Loaded } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
-import { useCheckoutBlock } from '../../components/notice/useCheckoutBlock';
+import { SaleCopySheet } from '../../components/order/SaleCopySheet';
 import { SoldLines } from '../../components/order/SoldLines';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
 import { Screen } from '../../components/Screen';
 import { LegalLinks } from '../../components/shop/LegalLinks';
+import { SalesStopBanner } from '../../components/shop/SalesStopBanner';
 import { Button } from '../../components/ui/Button';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
@@ -18,24 +19,25 @@ import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import type { CartLine } from '../../store/cart';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useUser } from '../../store/hooks';
 import { AddressChoice } from './AddressChoice';
 import { useCheckoutRestored } from './attempts';
 import { Countdown, hasExpired } from './Countdown';
 import { RefusalBanner } from './RefusalBanner';
 import { RenewalSheet } from './RenewalSheet';
+import { TermsChangeSheet } from './TermsChangeSheet';
 import { UnfinishedPayment } from './UnfinishedPayment';
 import { useOrdering } from './useOrdering';
+import { useTerms } from './useTerms';
 
 function Review({ lines }: { lines: CartLine[] }): ReactElement {
   const words = useWords();
   const { t, format } = words;
-  const block = useCheckoutBlock();
   const wanted = lines.map(({ productId, sizeId, qty }) => ({ productId, sizeId, qty }));
-  const { quote, oldTotal, failure, busy, lock, pay, closeRenewal } = useOrdering(
-    wanted,
-    block !== undefined,
-  );
+  const { quote, oldTotal, termsChanged, stop, failure, busy, lock, pay, closeRenewal } = useOrdering(wanted);
+  const terms = useTerms(quote?.termsId);
+  const [reading, setReading] = useState(false);
+  const customerEmail = useUser()?.email ?? null;
   const expired = useServerClock((now) => quote !== undefined && hasExpired(quote, now));
   const shopInfo = shopInfoApi.useShopInfoQuery();
   const addresses = addressesApi.useAddressesQuery();
@@ -43,25 +45,25 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
   const address = addresses.currentData?.find(({ id }) => id === chosenId) ?? addresses.currentData?.[0];
 
   // A list that is being read again may not hold the address that was just saved.
-  const upToDate = !addresses.isFetching && !addresses.error && shopInfo.currentData !== undefined;
+  const upToDate = !addresses.isFetching && !addresses.error && terms.currentData !== undefined;
   const payButton = {
     busy,
-    disabled: !quote || !address || !upToDate || block !== undefined,
+    disabled: !quote || !address || !upToDate || stop !== undefined,
     onPress: () => address && pay(address),
   };
-  const unread = addresses.error ?? (shopInfo.currentData ? undefined : shopInfo.error);
+  const unread = addresses.error ?? (terms.currentData ? undefined : terms.error);
   const noAddress = addresses.currentData && !address ? t('checkout.addressNeeded') : undefined;
-  const whyOff = block ?? (unread ? failureText(words, unread) : noAddress);
-  const terms = shopInfo.currentData?.saleTerms ? ` ${t('checkout.acceptsTerms')}` : '';
+  const whyOff = stop ? t('checkout.stopped') : unread ? failureText(words, unread) : noAddress;
+  const accepts = terms.currentData?.saleTerms ? ` ${t('checkout.acceptsTerms')}` : '';
   const note = (
     <Txt variant="note" tone={whyOff ? 'caution' : 'secondary'}>
-      {whyOff ?? t('checkout.obliges') + terms}
+      {whyOff ?? t('checkout.obliges') + accepts}
     </Txt>
   );
   const refusal = failure && (
     <RefusalBanner failure={failure} lines={lines} onRetry={quote ? undefined : lock} />
   );
-  const isLocking = !quote && !failure && !block;
+  const isLocking = !quote && !failure && !stop;
 
   return (
     <Screen
@@ -86,6 +88,14 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
             <>
               {quote && refusal}
               {note}
+              {quote && (
+                <Button
+                  kind="link"
+                  icon="document-text-outline"
+                  label={t('checkout.legal.readCopy')}
+                  onPress={() => setReading(true)}
+                />
+              )}
             </>
           }
         >
@@ -94,8 +104,9 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
       }
     >
       <FreshnessBanner />
+      <SalesStopBanner stop={stop} />
       <UnfinishedPayment />
-      {!quote && !block && refusal}
+      {!quote && refusal}
       <Section eyebrow={t('checkout.delivery')}>
         <Loaded query={addresses} skeleton={<LedgerBones rows={1} />}>
           {(all) => <AddressChoice addresses={all} chosen={address} locked={busy} />}
@@ -112,7 +123,18 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
       <Loaded query={shopInfo} skeleton={null}>
         {(texts) => <LegalLinks heading={t('checkout.legal.heading')} texts={texts} />}
       </Loaded>
-      {quote && oldTotal !== undefined && (
+      {!stop && <FailureBanner error={terms.error} onRetry={terms.refetch} />}
+      {quote && reading && (
+        <SaleCopySheet
+          sale={{ ...quote, addressSnapshot: address ?? null, customerEmail }}
+          terms={terms}
+          onClose={() => setReading(false)}
+        />
+      )}
+      {quote && oldTotal !== undefined && termsChanged && (
+        <TermsChangeSheet termsId={quote.termsId} onClose={closeRenewal} />
+      )}
+      {quote && oldTotal !== undefined && !termsChanged && (
         <RenewalSheet quote={quote} oldTotal={oldTotal} onClose={closeRenewal}>
           {note}
           <Button kind="foil" icon="lock-closed" label={t('checkout.renewal.confirm')} {...payButton} />

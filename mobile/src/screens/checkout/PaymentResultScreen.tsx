@@ -35,6 +35,7 @@ export function PaymentResultScreen({ route, navigation }: RouteProps<'PaymentRe
   const restored = useCheckoutRestored();
   const attempt = useAppSelector((state) => selectAttemptFor(state, orderId));
   const [asking, setAsking] = useState(false);
+  const [retrying, setRetrying] = useState(false);
   const { checkedOrder } = checkoutApi.endpoints;
   const { currentData: order, error } = checkedOrder.useQueryState(orderId);
   const isMissing = toFailure(error).code === 'not_found';
@@ -60,6 +61,15 @@ export function PaymentResultScreen({ route, navigation }: RouteProps<'PaymentRe
     );
   }
 
+  // The order keeps its pieces until a new one replaces it, and the server asks the bank once more then.
+  const tryAgain = async (): Promise<void> => {
+    setRetrying(true);
+    const { data, isError } = await refetch();
+    setRetrying(false);
+    if (!isError && data?.status === 'pending_payment' && !data.awaitingBank) navigation.popTo('Checkout');
+  };
+
+  const canOpenBank = outcome === 'unopened' && order.paymentUrl !== null;
   const isPending = order.status === 'pending_payment';
   return (
     <Screen
@@ -68,14 +78,23 @@ export function PaymentResultScreen({ route, navigation }: RouteProps<'PaymentRe
       band={outcome === 'paid' && <Txt variant="figure">{format.lira(order.total)}</Txt>}
       footer={
         <PinnedBar>
-          {outcome === 'unopened' && order.paymentUrl !== null && (
+          {canOpenBank && (
             <Button
               kind="foil"
               label={t('checkout.result.toBank')}
               onPress={() => navigation.replace('Payment', { orderId })}
             />
           )}
-          {isPending && (
+          {isPending && !canOpenBank && !order.awaitingBank && (
+            <Button label={t('checkout.result.payAgain')} busy={retrying} onPress={() => void tryAgain()} />
+          )}
+          {order.awaitingBank && (
+            <Button
+              label={t('checkout.toShop')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Store' })}
+            />
+          )}
+          {isPending && !order.awaitingBank && (
             <Button kind="outline" label={t('checkout.cancel.open')} onPress={() => setAsking(true)} />
           )}
           {outcome === 'paid' && (

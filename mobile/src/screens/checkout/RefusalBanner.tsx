@@ -2,10 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Failure } from '../../api/failure';
 import { failureText } from '../../components/failureText';
+import { ContactButtons } from '../../components/shop/ContactButtons';
 import { Button, type Action } from '../../components/ui/Button';
 import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { useWords } from '../../i18n/useWords';
 import type { CartLine } from '../../store/cart';
+
+const SHOP_CAN_HELP: readonly Failure['code'][] = [
+  'unpaid_order_limit',
+  'under_buy_back',
+  'prices_delayed',
+  'bank_unavailable',
+];
 
 interface RefusalBannerProps {
   failure: Failure;
@@ -28,7 +36,7 @@ export function RefusalBanner({ failure, lines, onRetry }: RefusalBannerProps): 
         onPress: () => navigation.navigate('Cart', undefined, { pop: true }),
       };
     }
-    if (failure.code === 'unpaid_order_limit' || failure.code === 'payments_off') {
+    if (failure.code === 'unpaid_order_limit') {
       const onPress = (): void => navigation.navigate('Tabs', { screen: 'Store' }, { pop: true });
       return { label: t('checkout.toShop'), onPress };
     }
@@ -43,6 +51,7 @@ export function RefusalBanner({ failure, lines, onRetry }: RefusalBannerProps): 
   return (
     <SpokenBanner mood="down" title={line && line.name + size} message={message}>
       {action && <Button kind="link" {...action} />}
+      {SHOP_CAN_HELP.includes(failure.code) && <ContactButtons asLinks />}
     </SpokenBanner>
   );
 }

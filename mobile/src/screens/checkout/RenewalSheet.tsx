@@ -16,7 +16,16 @@ export function RenewalSheet({ quote, oldTotal, onClose, children }: RenewalShee
   const { t, format } = useWords();
   const change = difference(quote.total, oldTotal);
   return (
-    <Sheet title={t('checkout.renewal.title')} onClose={onClose}>
+    <Sheet
+      title={t('checkout.renewal.title')}
+      onClose={onClose}
+      actions={
+        <>
+          {children}
+          <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
       <Txt tone="secondary">{t('checkout.renewal.body')}</Txt>
       <Ledger>
         <ValueRow label={t('checkout.renewal.before')} value={format.lira(oldTotal)} />
@@ -29,9 +38,6 @@ export function RenewalSheet({ quote, oldTotal, onClose, children }: RenewalShee
         <ValueRow total label={t('checkout.renewal.after')} value={format.lira(quote.total)} />
       </Ledger>
       <Countdown quote={quote} />
-      {children}
-      {/* Last, where Pay was: the second half of a double tap must not confirm. */}
-      <Button kind="outline" label={t('common.cancel')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import { PENDING_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
 import type { Order } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useServerClock } from '../../api/serverClock';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import type { Mood } from '../../components/ui/Marks';
 import { Panel } from '../../components/ui/Panel';
@@ -14,21 +15,30 @@ import type { PaymentOutcome } from './paymentOutcome';
 
 const MARKS: Record<PaymentOutcome, { mood: Mood; icon?: IconName }> = {
   checking: { mood: 'link' },
+  awaitingBank: { mood: 'caution', icon: 'hourglass-outline' },
   unopened: { mood: 'caution', icon: 'card-outline' },
   paid: { mood: 'up', icon: 'checkmark' },
   failed: { mood: 'down', icon: 'close' },
   cancelled: { mood: 'caution', icon: 'close' },
 };
 
+const deadlineOf = (order: Order): number => Date.parse(order.createdAt) + PENDING_LIFETIME_MS;
+
 function explain(
   { t, format }: Words,
   order: Order,
   outcome: PaymentOutcome,
+  isOverdue: boolean,
 ): [what: string, detail: string] {
   if (outcome === 'paid') return [t('checkout.result.paid'), t('checkout.result.next')];
+  if (outcome === 'awaitingBank')
+    return [t('checkout.result.awaitingBank'), t('checkout.result.heldForBank')];
   if (outcome === 'checking' || outcome === 'unopened') {
-    const time = format.time(Date.parse(order.createdAt) + PENDING_LIFETIME_MS).slice(0, 5);
-    return [t(`checkout.result.${outcome}`), t('checkout.result.heldUntil', { time })];
+    const time = format.time(deadlineOf(order)).slice(0, 5);
+    return [
+      t(`checkout.result.${outcome}`),
+      t(isOverdue ? 'checkout.result.heldForBank' : 'checkout.result.heldUntil', { time }),
+    ];
   }
   const reason = order.endReason
     ? t(`orders.endReasons.${order.endReason}`)
@@ -45,7 +55,8 @@ export function Verdict({ order, outcome }: { order: Order; outcome: PaymentOutc
   const palette = usePalette();
   const hasCart = useAppSelector((state) => state.cart.lines.length > 0);
   const { mood, icon } = MARKS[outcome];
-  const [what, detail] = explain(words, order, outcome);
+  const isOverdue = useServerClock((now) => now >= deadlineOf(order));
+  const [what, detail] = explain(words, order, outcome, isOverdue);
   return (
     <Panel accessible style={styles.panel}>
       <View style={[styles.mark, { backgroundColor: palette[`${mood}Wash`] }]}>

@@ -133,7 +133,9 @@ test("the bank's page outlasts its link, hands other apps their links, and canno
   expect(page.onShouldStartLoadWithRequest({ url: 'bankapp://approve' })).toBe(false);
   for (const targetUrl of ['https://bank.example/help', 'file:///help', 'about:blank'])
     page.onOpenWindow({ nativeEvent: { targetUrl } });
-  expect(openURL.mock.calls).toEqual([['bankapp://approve'], ['https://bank.example/help']]);
+  await waitFor(() =>
+    expect(openURL.mock.calls).toEqual([['bankapp://approve'], ['https://bank.example/help']]),
+  );
   expect((await bankPage()).source.uri).toBe(order.paymentUrl);
 
   act(() => page.onNavigationStateChange({ url: `${shop.url}/pay/result?order=${order.id}` }));
@@ -145,7 +147,7 @@ test.each(['onRenderProcessGone', 'onContentProcessDidTerminate', 'onError'])(
   'after %s the order is read, and the page is not loaded again',
   async (event) => {
     const { shop, order, page, line } = await atBank();
-    act(() => page[event]());
+    act(() => page[event]({ nativeEvent: { url: order.paymentUrl } }));
     await screen.findByText(NOT_REPORTED);
     expect(webViews()).toHaveLength(0);
     await shop.pay(order, 'decline');
@@ -226,4 +228,100 @@ test('an order shows the terms it was sold under', async () => {
   await shop.staff.patch('/staff/store', { saleTerms: 'Second wording' });
   await launchApp({ at: `legal/saleTerms?orderId=${order.id}`, user });
   expect(await screen.findByText(/wording/)).toHaveTextContent('First wording');
+});
+
+test('the copy is read beside Pay, and terms that change afterwards are shown before anything is ordered', async () => {
+  const { shop, user, orders } = await readyToBuy();
+  await shop.staff.patch('/staff/store', {
+    tradeName: 'Örnek Ltd.',
+    saleTerms: 'Sold as weighed.\nReturns within 14 days',
+  });
+  await launchApp({ at: 'checkout', user });
+  await press('Read the sale details and terms');
+  for (const part of [
+    /Trade name: Örnek Ltd./,
+    /^Ev.*customer@example.test/,
+    /Total: ₺55,898/,
+    /Returns within 14 days/,
+  ]) {
+    await screen.findByText(part);
+  }
+  await press('Close');
+
+  await shop.staff.patch('/staff/store', { saleTerms: 'Sold as weighed.\nNo returns' });
+  await press('Pay');
+  await screen.findByText('No returns');
+  screen.getByText('Returns within 14 days');
+  await press('Cancel');
+  await press('Pay');
+  await screen.findByText('No returns');
+  expect(await orders()).toEqual([]);
+
+  await press('Accept the new terms');
+  await press('Confirm and pay');
+  await bankPage();
+  expect((await user.get(`/orders/${(await orders())[0].id}/terms`)).saleTerms).toContain('No returns');
+});
+
+test('a pause after the quote stops Pay with its reason and the phone, until sales resume', async () => {
+  const { shop, orders } = await atCheckout();
+  await shop.staff.patch('/staff/store', { salesPaused: true, phones: ['0212 000 00 00'] });
+  await press('Pay');
+  await screen.findByText(/You cannot order just now/);
+  screen.getByText(/paused/);
+  await leaveAndReturn();
+  await screen.findByRole('button', { name: 'Call' });
+  expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
+  expect(await orders()).toEqual([]);
+
+  await shop.staff.patch('/staff/store', { salesPaused: false });
+  await leaveAndReturn();
+  await screen.findByRole('button', { name: 'Pay', disabled: false });
+  expect(screen.queryByText(/paused/)).toBeNull();
+});
+
+test('a total over the daily limit is explained before Pay, and is locked once the shop raises the limit', async () => {
+  const { shop, user } = await readyToBuy();
+  await shop.staff.patch('/staff/store', { dailyLimitTry: 50_000 });
+  await launchApp({ at: 'checkout', user });
+  await screen.findByText(/₺50,000/);
+  expect(screen.getByRole('button', { name: 'Pay' })).toBeDisabled();
+  await shop.staff.patch('/staff/store', { dailyLimitTry: 100_000 });
+  await leaveAndReturn();
+  await screen.findByRole('button', { name: 'Pay', disabled: false });
+});
+
+describe('back from the bank without a result, trying again', () => {
+  let scene;
+  beforeEach(async () => {
+    scene = await atBank();
+    act(() => scene.page.onNavigationStateChange({ url: `${scene.shop.url}/pay/result` }));
+    await screen.findByText(NOT_REPORTED);
+  });
+
+  test('reaches the bank in two taps', async () => {
+    await press('I did not pay, try again');
+    await press('Pay');
+    await bankPage();
+    expect(await scene.orders()).toMatchObject([{ status: 'pending_payment' }, { endReason: 'replaced' }]);
+  });
+
+  test('finds a payment that went through after all', async () => {
+    await setAppState('background');
+    await scene.shop.pay(scene.order, 'approve');
+    await press('I did not pay, try again');
+    await screen.findByText('Payment received');
+    expect(await scene.orders()).toHaveLength(1);
+  });
+});
+
+test('two hours into a bank outage, the result says what is awaited and promises no time', async () => {
+  const { shop, user, address, line } = await readyToBuy({ bankQuirks: { down: true } });
+  const quote = await user.post('/quotes', { lines: [line] });
+  const order = await user.post('/orders', { quoteId: quote.id, addressId: address.id });
+  await shop.pass(2 * 3_600_000);
+  await launchApp({ at: `orders/${order.id}/result`, user });
+  await screen.findByText('Waiting for the bank');
+  screen.getByText(/held until the bank answers/);
+  expect(screen.queryByText(/cancelled at|try again/)).toBeNull();
 });

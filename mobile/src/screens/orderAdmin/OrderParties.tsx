@@ -1,9 +1,9 @@
 import { displayPhone } from '@gold-shop/core/common/phone';
+import { postalLines } from '@gold-shop/core/orders/lineText';
 import type { StaffOrder } from '@gold-shop/core/orders/schemas';
 import { dialUrl } from '@gold-shop/core/shop/links';
 import type { ReactElement } from 'react';
 import { CopyRow } from '../../components/order/CopyRow';
-import { postalLines } from '../../components/order/orderText';
 import { LinkRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
@@ -30,6 +30,11 @@ export function Recipient({ order }: { order: StaffOrder }): ReactElement {
         </Ledger>
       ) : (
         <Txt tone="secondary">{t('orders.admin.anonymised')}</Txt>
+      )}
+      {address && order.userId === null && (
+        <Txt variant="note" tone="secondary">
+          {t('orders.admin.accountDeleted')}
+        </Txt>
       )}
     </Section>
   );

@@ -1,3 +1,5 @@
+import { countPieces } from '@gold-shop/core/orders/cartRules';
+import { isToPack } from '@gold-shop/core/orders/orderStatus';
 import type { Order, SoldLine } from '@gold-shop/core/orders/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -23,6 +25,7 @@ function PackingLine({ line }: { line: SoldLine }): ReactElement {
         <Column grow>
           <Txt variant="lead">{line.name}</Txt>
           <Txt variant="note" tone="secondary">
+            {line.code ? `${line.code} · ` : ''}
             {weightAndCarat(words, line)} ·{' '}
             {t('orders.admin.unitPrice', { price: format.lira(line.unitPrice) })}
           </Txt>
@@ -45,10 +48,10 @@ function PackingLine({ line }: { line: SoldLine }): ReactElement {
 /** What goes in the parcel, with quantity and size large enough to read from across the counter. */
 export function PackingList({ order: { lines, status } }: { order: Order }): ReactElement {
   const { t, format } = useWords();
-  const pieces = format.number(lines.reduce((total, line) => total + line.qty, 0));
+  const pieces = format.number(countPieces(lines));
   return (
     <Section
-      eyebrow={t(status === 'paid' || status === 'preparing' ? 'orders.admin.packing' : 'orders.lines')}
+      eyebrow={t(isToPack({ status }) ? 'orders.admin.packing' : 'orders.lines')}
       aside={
         <Txt variant="label" tone="secondary">
           {t('orders.admin.pieces', { pieces })}

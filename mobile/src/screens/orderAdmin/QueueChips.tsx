@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { OrderFilter } from '../../api/staffOrders';
+import { FOLLOW_STAFF_ORDERS, staffOrdersApi, type OrderFilter } from '../../api/staffOrders';
 import { ChipRail } from '../../components/ui/ChipRail';
 import { Chips } from '../../components/ui/Choices';
 import { useWords } from '../../i18n/useWords';
@@ -9,8 +9,9 @@ const QUEUES = [
   'all',
   'paid',
   'preparing',
-  'shipped',
+  'review',
   'refund_due',
+  'shipped',
   'pending_payment',
   'delivered',
   'cancelled',
@@ -18,8 +19,11 @@ const QUEUES = [
 ] as const;
 export type Queue = (typeof QUEUES)[number];
 
+export const queueNamed = (name?: string): Queue => QUEUES.find((queue) => queue === name) ?? 'all';
+
 export function filterOf(queue: Queue): OrderFilter {
   if (queue === 'all') return {};
+  if (queue === 'review') return { review: 'needed' };
   return queue === 'refund_due' ? { refund: 'due' } : { status: queue };
 }
 
@@ -31,12 +35,18 @@ interface QueueChipsProps {
 }
 
 export function QueueChips({ wrap, ...choice }: QueueChipsProps): ReactElement {
-  const { t } = useWords();
+  const { t, format } = useWords();
+  const { currentData } = staffOrdersApi.useOrderCountsQuery(undefined, FOLLOW_STAFF_ORDERS);
+  const counts: Partial<Record<Queue, number>> = { ...currentData, refund_due: currentData?.refundDue };
   const nameOf = (queue: Queue): string => {
     if (queue === 'all') return t('orders.admin.all');
+    if (queue === 'review') return t('orders.admin.review.flag');
     return queue === 'refund_due' ? t('orders.refunds.due') : t(`orders.statuses.${queue}`);
   };
-  const options = QUEUES.map((value) => ({ value, label: nameOf(value) }));
+  const options = QUEUES.map((value) => ({
+    value,
+    label: counts[value] ? `${nameOf(value)} (${format.number(counts[value])})` : nameOf(value),
+  }));
   const Choice = wrap ? Chips : ChipRail;
   return <Choice label={t('orders.admin.filter')} options={options} {...choice} />;
 }

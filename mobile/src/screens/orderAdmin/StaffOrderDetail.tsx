@@ -1,11 +1,9 @@
-import { STAFF_STEPS } from '@gold-shop/core/orders/orderStatus';
+import { isReturnable, STAFF_STEPS } from '@gold-shop/core/orders/orderStatus';
 import { orderStepSchema, type OrderStep, type StaffOrder } from '@gold-shop/core/orders/schemas';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { toFailure } from '../../api/failure';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FOLLOW_STAFF_ORDERS, staffOrdersApi } from '../../api/staffOrders';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
-import { FailureBanner } from '../../components/Loaded';
 import { OrderFrame } from '../../components/order/OrderFrame';
 import { OrderNews } from '../../components/order/OrderNews';
 import { OrderTimeline } from '../../components/order/OrderTimeline';
@@ -15,10 +13,15 @@ import { Button } from '../../components/ui/Button';
 import { Banner } from '../../components/ui/Marks';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { useWords } from '../../i18n/useWords';
+import { BlockedCustomer } from './BlockedCustomer';
 import { BankReferences, Recipient } from './OrderParties';
 import { PackingList } from './PackingList';
+import { PrintSlipButton } from './PrintSlipButton';
 import { RefundByHand } from './RefundByHand';
+import { ReturnOrder } from './ReturnOrder';
+import { ReviewBanner } from './ReviewBanner';
 import { ShipmentFields } from './ShipmentFields';
+import { StepRefusal } from './StepRefusal';
 import { useOrderSteps } from './useOrderSteps';
 
 const FORWARD_STEPS = ['preparing', 'shipped', 'delivered'] as const;
@@ -27,14 +30,6 @@ const shipmentOf = (order?: StaffOrder): { carrier: string; trackingNo: string }
   carrier: order?.carrier ?? '',
   trackingNo: order?.trackingNo ?? '',
 });
-
-function StepRefusal({ error }: { error: unknown }): ReactNode {
-  const { t } = useWords();
-  const current = toFailure(error).current as StaffOrder | undefined;
-  if (!current) return <FailureBanner error={error} />;
-  const status = t(`orders.statuses.${current.status}`);
-  return <Banner mood="caution" message={t('orders.admin.changed', { status })} />;
-}
 
 interface StaffOrderDetailProps {
   orderId: string;
@@ -49,37 +44,41 @@ export function StaffOrderDetail({ orderId, pane, onUnsaved }: StaffOrderDetailP
   const query = staffOrdersApi.useStaffOrderQuery(orderId, FOLLOW_STAFF_ORDERS);
   const { take, underWay, error } = useOrderSteps();
   const form = useSchemaForm(orderStepSchema, shipmentOf(), (typed) => ({ ...typed, status: 'shipped' }));
-  const [wantsCorrection, setWantsCorrection] = useState(false);
+  // The order as it stood when a correction began, so that a colleague's is not overwritten.
+  const [corrected, setCorrected] = useState<StaffOrder>();
 
   const order = query.currentData;
   const allowed = order ? STAFF_STEPS[order.status] : [];
-  const correcting = wantsCorrection && order?.status === 'shipped';
+  const correcting = corrected !== undefined && order?.status === 'shipped';
   const next = correcting ? 'shipped' : FORWARD_STEPS.find((status) => allowed.includes(status));
-  const unsaved = form.formState.isDirty && next === 'shipped';
+  const { isDirty, isSubmitting } = form.formState;
+  const unsaved = isDirty && next === 'shipped';
   useLeaveGuard(unsaved);
   useEffect(() => onUnsaved?.(unsaved), [onUnsaved, unsaved]);
   if (!order) return <OrderFrame query={query} pane={pane} />;
 
   const setCorrecting = (wanted: boolean): void => {
     form.reset(shipmentOf(order));
-    setWantsCorrection(wanted);
+    setCorrected(wanted ? order : undefined);
   };
   const ship = form.handleSubmit(async (step) => {
-    if (await take(order, step)) setCorrecting(false);
+    if (await take(corrected ?? order, step)) setCorrecting(false);
   });
   const endReview: OrderStep = { ...shipmentOf(order), status: order.status, reviewed: true };
 
-  const footer = (next || Boolean(error)) && (
-    <PinnedBar
-      note={
-        error ? <StepRefusal error={error} /> : order.status === 'preparing' && t('orders.admin.shipNote')
-      }
-    >
+  const movedOn = isDirty && !isSubmitting && next !== 'shipped' ? order : undefined;
+  const refusal = Boolean(error ?? movedOn) && <StepRefusal error={error} movedOn={movedOn} />;
+  const advance = async (status: 'preparing' | 'delivered'): Promise<void> => {
+    if (await take(order, { status })) form.reset();
+  };
+
+  const footer = (next || refusal) && (
+    <PinnedBar note={refusal || (order.status === 'preparing' && t('orders.admin.shipNote'))}>
       {next && (
         <Button
           label={correcting ? t('common.save') : t(`orders.admin.steps.${next}`)}
           busy={underWay?.status === next}
-          onPress={() => void (next === 'shipped' ? ship() : take(order, { status: next }))}
+          onPress={() => void (next === 'shipped' ? ship() : advance(next))}
         />
       )}
     </PinnedBar>
@@ -94,18 +93,23 @@ export function StaffOrderDetail({ orderId, pane, onUnsaved }: StaffOrderDetailP
   );
 
   return (
-    <OrderFrame query={query} pane={pane} footer={footer}>
+    <OrderFrame query={query} pane={pane} actions={<PrintSlipButton order={order} />} footer={footer}>
       {order.needsReview && (
-        <Banner mood="caution" title={t('orders.admin.review.flag')} message={t('orders.admin.review.note')}>
-          <Button
-            kind="link"
-            label={t('orders.admin.review.action')}
-            busy={underWay?.reviewed}
-            onPress={() => void take(order, endReview)}
-          />
-        </Banner>
+        <ReviewBanner
+          order={order}
+          busy={underWay?.reviewed}
+          onReviewed={() => void take(order, endReview)}
+        />
       )}
-      <OrderNews order={order} forStaff />
+      {order.unknownBankState !== null && (
+        <Banner
+          mood="caution"
+          title={t('orders.admin.unknownState.flag')}
+          message={t('orders.admin.unknownState.note', { state: order.unknownBankState })}
+        />
+      )}
+      {order.customerBlocked && <BlockedCustomer orderId={orderId} />}
+      <OrderNews order={order} />
       {order.refund === 'due' && <RefundByHand order={order} />}
       <PackingList order={order} />
       <Recipient order={order} />
@@ -114,7 +118,7 @@ export function StaffOrderDetail({ orderId, pane, onUnsaved }: StaffOrderDetailP
       ) : (
         <Shipment order={order} aside={correction} />
       )}
-      <OrderTimeline events={order.events} />
+      <OrderTimeline order={order} />
       <BankReferences order={order} />
       <SoldTerms order={order} />
       {allowed.includes('cancelled') && (
@@ -125,6 +129,7 @@ export function StaffOrderDetail({ orderId, pane, onUnsaved }: StaffOrderDetailP
           onPress={() => void take(order, { status: 'cancelled' })}
         />
       )}
+      {isReturnable(order) && <ReturnOrder order={order} />}
     </OrderFrame>
   );
 }

@@ -2,23 +2,35 @@ import { useState, type ReactElement } from 'react';
 import { FOLLOW_STAFF_ORDERS, staffOrdersApi } from '../../api/staffOrders';
 import { useLeaveQuestion } from '../../components/form/useLeaveGuard';
 import { OrderBrowser } from '../../components/order/OrderBrowser';
+import { SearchBox } from '../../components/product/SearchBox';
 import { Empty } from '../../components/ui/Empty';
+import { useSettled } from '../../components/useSettled';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../routes';
 import { useLayout } from '../../theme/layout';
-import { filterOf, QueueChips, type Queue } from './QueueChips';
+import { filterOf, QueueChips, queueNamed, type Queue } from './QueueChips';
 import { StaffOrderDetail } from './StaffOrderDetail';
 
-export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): ReactElement {
+const TYPING_PAUSE_MS = 250;
+
+export function StaffOrdersScreen({ navigation, route }: RouteProps<'StaffOrders'>): ReactElement {
   const { t } = useWords();
   const { wide } = useLayout();
   const askToLeave = useLeaveQuestion();
-  const [queue, setQueue] = useState<Queue>('all');
+  const queue = queueNamed(route.params?.queue);
+  const setQueue = (chosen: Queue): void => navigation.setParams({ queue: chosen });
+  const [typed, setTyped] = useState('');
+  const q = useSettled(typed.trim(), TYPING_PAUSE_MS) || undefined;
   const [paneUnsaved, setPaneUnsaved] = useState(false);
-  const query = staffOrdersApi.useStaffOrdersInfiniteQuery(filterOf(queue), FOLLOW_STAFF_ORDERS);
+  const query = staffOrdersApi.useStaffOrdersInfiniteQuery({ ...filterOf(queue), q }, FOLLOW_STAFF_ORDERS);
+  const search = (text: string): void => {
+    // A caller's order may be in any queue.
+    if (typed === '' && queue !== 'all') setQueue('all');
+    setTyped(text);
+  };
   const empty =
     queue === 'all'
-      ? { message: t('orders.admin.empty') }
+      ? { message: t(q ? 'orders.admin.noMatch' : 'orders.admin.empty') }
       : {
           message: t('orders.admin.emptyFilter'),
           action: { label: t('orders.admin.showAll'), onPress: () => setQueue('all') },
@@ -29,8 +41,9 @@ export function StaffOrdersScreen({ navigation }: RouteProps<'StaffOrders'>): Re
       eyebrow={t('common.staff')}
       query={query}
       withRecipient
+      band={<SearchBox text={typed} onChange={search} />}
       filters={<QueueChips wrap={wide} value={queue} onChange={setQueue} />}
-      empty={<Empty icon="file-tray-outline" {...empty} />}
+      empty={<Empty icon={q ? 'search-outline' : 'file-tray-outline'} {...empty} />}
       onOpen={(orderId) => navigation.navigate('StaffOrder', { orderId })}
       renderPane={(orderId) => (
         <StaffOrderDetail key={orderId} orderId={orderId} pane onUnsaved={setPaneUnsaved} />

@@ -1,4 +1,5 @@
 import type { OrderStep, StaffOrder } from '@gold-shop/core/orders/schemas';
+import { toFailure } from '../../api/failure';
 import { staffOrdersApi } from '../../api/staffOrders';
 import { usePrompts } from '../../components/Prompts';
 import { useWords } from '../../i18n/useWords';
@@ -16,7 +17,10 @@ export function useOrderSteps(): OrderSteps {
   const { confirm, toast } = usePrompts();
   const [stepOrder, { error, isLoading, originalArgs }] = staffOrdersApi.useStepOrderMutation();
 
-  const agreed = async ({ number, status, total }: StaffOrder, step: OrderStep): Promise<boolean> => {
+  const agreed = async (
+    { number, status, total, reviewReasons }: StaffOrder,
+    step: OrderStep,
+  ): Promise<boolean> => {
     if (step.status === 'cancelled') {
       return confirm({
         title: t('orders.admin.cancel.title', { number }),
@@ -30,11 +34,26 @@ export function useOrderSteps(): OrderSteps {
     }
     if (!step.reviewed && step.status !== 'delivered') return true;
     const texts = step.reviewed ? 'orders.admin.review' : 'orders.admin.deliver';
+    const risks = reviewReasons.map((reason) => t(`orders.admin.review.risks.${reason}`));
     return confirm({
       title: t(`${texts}.title`),
-      body: t(`${texts}.body`),
+      body: step.reviewed ? risks.join('\n\n') : t('orders.admin.deliver.body'),
       confirmLabel: t(`${texts}.confirm`),
     });
+  };
+
+  /** Where the bank did not confirm the whole charge, asks whether to ship all the same. */
+  const send = async (order: StaffOrder, step: OrderStep): Promise<StaffOrder | undefined> => {
+    const reply = await stepOrder({ order, step });
+    const { code } = toFailure(reply.error);
+    if (code !== 'payment_unconfirmed' && code !== 'charge_part_refunded') return reply.data;
+    const overruled = await confirm({
+      title: t('orders.admin.shipAnyway.title'),
+      body: `${t(`errors.${code}`)} ${t('orders.admin.shipAnyway.body')}`,
+      confirmLabel: t('orders.admin.shipAnyway.confirm'),
+      destructive: true,
+    });
+    return overruled ? (await stepOrder({ order, step: { ...step, confirm: true } })).data : undefined;
   };
 
   return {
@@ -42,7 +61,7 @@ export function useOrderSteps(): OrderSteps {
     error,
     async take(order, step) {
       if (isLoading || !(await agreed(order, step))) return false;
-      const { data } = await stepOrder({ order, step });
+      const data = await send(order, step);
       if (data) toast(data.status === order.status ? t('common.saved') : t(`orders.statuses.${data.status}`));
       return data !== undefined;
     },

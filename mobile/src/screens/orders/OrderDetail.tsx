@@ -26,7 +26,7 @@ function Particulars({ order }: { order: Order }): ReactElement {
       <Section eyebrow={words.t('orders.lines')}>
         <SoldLines lines={order.lines} total={order.total} totalLabel={totalLabel(words, order)} />
       </Section>
-      <OrderTimeline events={order.events} />
+      <OrderTimeline order={order} />
       {address && (
         <Section eyebrow={words.t('orders.address')}>
           <Panel accessible>

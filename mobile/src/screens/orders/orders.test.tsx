@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { launchApp, press, type } from '../../../test/app';
-import { resizeWindow } from '../../../test/phone';
+import { leaveAndReturn, resizeWindow } from '../../../test/phone';
 import { goOffline, openShop } from '../../../test/shop';
 
 async function shopWithBuyer() {
@@ -115,4 +115,82 @@ test('a pending order leads to its payment', async () => {
   await launchApp({ at: `orders/${(await place()).id}`, user: buyer });
   await press('See the payment');
   expect(await screen.findByText(/Without a payment, the order is cancelled/)).toBeOnTheScreen();
+});
+
+/** Staff have a paid order open, after these steps. */
+async function atOrderDesk(...steps) {
+  const scene = await shopWithBuyer();
+  const { shop, buyer } = scene;
+  const order = await scene.place();
+  await shop.pay(order);
+  const step = (status, trackingNo = 'FIRST') =>
+    shop.staff.patch(`/staff/orders/${order.id}`, { status, carrier: 'UPS', trackingNo });
+  for (const status of steps) await step(status);
+  await launchApp({ at: `staff/orders/${order.id}`, user: shop.staff });
+  return { ...scene, order, step, read: () => buyer.get(`/orders/${order.id}`) };
+}
+
+test("the second of two staff who ship one order sees the first's details", async () => {
+  const { step, read } = await atOrderDesk('preparing');
+  await type('Tracking number', 'SECOND');
+  await step('shipped');
+  await leaveAndReturn();
+  await screen.findByText(/A colleague has just shipped this order: UPS, FIRST/);
+
+  await press('Edit the shipment');
+  await type('Tracking number', 'SECOND');
+  await step('shipped', 'CORRECTED');
+  await leaveAndReturn();
+  await press('Save');
+  await screen.findByText(/UPS, CORRECTED. Your change was not saved/);
+  expect((await read()).trackingNo).toBe('CORRECTED');
+});
+
+test("an order refunded in the bank's panel does not ship, and is no longer headed as paid", async () => {
+  const { shop, order, read } = await atOrderDesk('preparing');
+  await shop.refundInPanel(order, order.total * 100);
+  await press('UPS', 'radio');
+  await type('Tracking number', '1');
+  await press('Mark as shipped');
+  await screen.findByText('Refunded total');
+  expect(screen.queryByText('Paid total')).toBeNull();
+  expect(await read()).toMatchObject({ status: 'cancelled', refund: 'done' });
+});
+
+test('an order that the bank does not wholly confirm ships after a question', async () => {
+  const { shop, order, read } = await atOrderDesk('preparing');
+  await shop.refundInPanel(order, 10_000);
+  await press('UPS', 'radio');
+  await type('Tracking number', '1');
+  await press('Mark as shipped');
+  await screen.findByText('Ship it all the same?');
+  expect((await read()).status).toBe('preparing');
+  await press('I checked, ship it');
+  await screen.findByText('Mark as delivered');
+});
+
+test('staff take a return after choosing about stock, and the customer sees it in the timeline', async () => {
+  const { shop, buyer, order } = await atOrderDesk('preparing', 'shipped', 'delivered');
+  await press('Take a return');
+  expect(await screen.findByRole('button', { name: /^Refund ₺/ })).toBeDisabled();
+  await press('No, leave the stock as it is', 'radio');
+  await press(/^Refund ₺/);
+  await screen.findByText(/Its pieces were not put back in stock/);
+  screen.unmount();
+
+  await shop.runJobs();
+  await launchApp({ at: `orders/${order.id}`, user: buyer });
+  await screen.findByRole('listitem', { name: 'Returned' });
+  expect(screen.queryByText(/Cancelled|Paid total/)).toBeNull();
+});
+
+test('a search finds an order in any queue, and says how to search when it finds none', async () => {
+  const { shop, place } = await shopWithBuyer();
+  const order = await place();
+  await launchApp({ at: 'staff/orders?queue=review', user: shop.staff });
+  await screen.findByText('No orders have this status.');
+  await type('Order no., name, phone…', 'nobody');
+  await screen.findByText(/^No order found/);
+  await type('Order no., name, phone…', '0 (532) 000');
+  expect(await screen.findByText(`Order #${order.number}`)).toBeOnTheScreen();
 });

@@ -2,8 +2,7 @@ import type { Language } from '@gold-shop/core/common/language';
 import type { AddressFields } from '@gold-shop/core/orders/addressSchemas';
 import type { OrderStatus } from '@gold-shop/core/orders/orderStatus';
 import type { Security } from '@gold-shop/core/orders/payment';
-import type { EndReason, Order, OrderEvent, SoldLine } from '@gold-shop/core/orders/schemas';
-import type { Seller } from '@gold-shop/core/shop/seller';
+import type { EndReason, Order, OrderEvent, SoldBy, SoldLine } from '@gold-shop/core/orders/schemas';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -19,6 +18,7 @@ import {
 import { decimal, instant } from '../columns';
 import { users } from './accounts';
 import { products, productSizes } from './catalogue';
+import { searchWords } from './ordersSearch';
 
 /** A quote is deleted when it is ordered. */
 export const quotes = pgTable(
@@ -45,7 +45,7 @@ export const orderTerms = pgTable('order_terms', {
   saleTerms: text().notNull(),
   privacyNotice: text().notNull(),
   /** Null for terms stored before the seller's details were. */
-  seller: jsonb().$type<Seller>(),
+  seller: jsonb().$type<SoldBy>(),
 });
 
 /** The id is also the order number at the bank. */
@@ -125,6 +125,7 @@ export const orders = pgTable(
     index('orders_bank_silent')
       .on(table.bankSilentSince)
       .where(sql`${table.bankSilentSince} is not null`),
+    index('orders_search').using('gin', searchWords(table)).with({ gin_pending_list_limit: 64 }),
     index('orders_watched')
       .on(table.nextCheckAt)
       .where(sql`${table.nextCheckAt} is not null`),

@@ -87,6 +87,15 @@ test.for([
   [{ TRANS_STAT: 'PN' }, { state: 'none' }],
   [{ TRANS_STAT: 'D', PROC_RET_CD: '51' }, { state: 'declined' }],
   [{ TRANS_STAT: 'V' }, { state: 'reversed' }],
+  [{ TRANS_STAT: 'CNCL' }, { state: 'reversed' }],
+  [{ TRANS_STAT: 'ERR' }, { state: 'declined', reason: 'bank_error' }],
+  [{ TRANS_STAT: 'R' }, { state: 'interrupted', reference: 't1' }],
+  [{ TRANS_STAT: 'X' }, { state: 'unknown', code: 'TRANS_STAT=X CHARGE_TYPE_CD=S PROC_RET_CD=00' }],
+  [{ PROC_RET_CD: '05' }, { state: 'unknown' }],
+  [
+    { CHARGE_TYPE_CD: 'C', TRANS_STAT: 'ERR' },
+    { state: 'charged', settled: true },
+  ],
   [{ CHARGE_TYPE_CD: 'C' }, { state: 'reversed' }],
   [
     { CHARGE_TYPE_CD: 'C', TRANS_STAT: 'D' },
@@ -96,12 +105,9 @@ test.for([
   expect(statusOf(extra)).toMatchObject(record);
 });
 
-test.for([
-  { ORD_ID: 'o2' },
-  { PROC_RET_CD: '05' },
-  { TRANS_STAT: '' },
-  { TRANS_STAT: 'X' },
-  { CAPTURE_AMT: '1234.50' },
-])('a status of %o is neither paid nor unpaid', (extra) => {
-  expect(() => statusOf(extra)).toThrow(BankError);
-});
+test.for([{ ORD_ID: 'o2' }, { TRANS_STAT: '' }, { CAPTURE_AMT: '1234.50' }])(
+  'a status of %o is neither paid nor unpaid',
+  (extra) => {
+    expect(() => statusOf(extra)).toThrow(BankError);
+  },
+);

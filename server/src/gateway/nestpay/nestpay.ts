@@ -47,8 +47,13 @@ export function createNestPay(settings: GatewaySettings): Gateway {
       return toBankRecord(orderId, await callBank(settings, orderId, { Extra: { ORDERSTATUS: 'QUERY' } }));
     },
 
-    async reverse(orderId, { amount, settled }) {
-      if (!settled && isApproved(await callBank(settings, orderId, { Type: 'Void' }))) return;
+    async reverse(orderId, { state, amount, settled }) {
+      if (!settled) {
+        const voided = await callBank(settings, orderId, { Type: 'Void' });
+        if (isApproved(voided)) return;
+        // A refund could pay out money that was never taken.
+        if (state !== 'charged') throw refusedBy(voided);
+      }
       const reply = await callBank(settings, orderId, {
         Type: 'Credit',
         Total: inLira(amount),

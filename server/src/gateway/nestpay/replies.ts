@@ -47,7 +47,9 @@ function toCharge(state: Charge['state'], extra: ApiReply['Extra']): Charge {
   };
 }
 
-/** A reply that fits no known shape is an error, so that it never reads as "no charge". */
+const FAILED_REFUND_STATES = ['D', 'V', 'ERR', 'CNCL'];
+
+/** A reply that fits no known shape is an error or `unknown`, so that it never reads as "no charge". */
 export function toBankRecord(orderId: string, reply: ApiReply): BankRecord {
   const { Response, ProcReturnCode, Extra: extra } = reply;
   const { CHARGE_TYPE_CD: type, TRANS_STAT: state } = extra;
@@ -58,16 +60,19 @@ export function toBankRecord(orderId: string, reply: ApiReply): BankRecord {
   const completed = (state === 'C' || state === 'S') && extra.PROC_RET_CD === '00';
   if (type === 'C') {
     if (completed) return { state: 'reversed', refunded: amountOf(extra) };
-    // The refund was declined or voided, so the card is still charged.
-    if (state === 'D' || state === 'V') return { ...toCharge('charged', extra), settled: true };
+    // The refund did not go through, so the card is still charged.
+    if (FAILED_REFUND_STATES.includes(state)) return { ...toCharge('charged', extra), settled: true };
   } else {
     if (completed && type === 'S') return toCharge('charged', extra);
     if (state === 'A') return toCharge('authorised', extra);
-    if (state === 'V') return { state: 'reversed' };
+    if (state === 'R') return toCharge('interrupted', extra);
+    if (state === 'V' || state === 'CNCL') return { state: 'reversed' };
+    if (state === 'ERR') return { state: 'declined', reason: 'bank_error' };
     if (state === 'PN') return { state: 'none' };
     if (state === 'D') {
       return { state: 'declined', reason: extra.MDSTATUS === '0' ? 'authentication_failed' : 'declined' };
     }
   }
-  throw new BankError('unknown state');
+  const code = `TRANS_STAT=${state} CHARGE_TYPE_CD=${type} PROC_RET_CD=${extra.PROC_RET_CD}`;
+  return { state: 'unknown', code: code.slice(0, 100) };
 }
