@@ -5,6 +5,7 @@ import { registerHistory } from './history/routes';
 import type { Api } from './http/api';
 import { registerManifest } from './http/manifest';
 import { registerLive } from './live/routes';
+import { registerMonitoring } from './monitoring/routes';
 import { registerOrders } from './orders/routes';
 import { registerPrices } from './prices/routes';
 import type { Services } from './services';
@@ -22,4 +23,5 @@ export const FEATURES: readonly Feature[] = [
   registerOrders,
   registerLive,
   registerManifest,
+  registerMonitoring,
 ];

@@ -1,5 +1,5 @@
 import { idField } from '@gold-shop/core/common/fields';
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { images, products } from '../db/schema/catalogue';
 import { found, invalidInput } from '../http/refusal';
