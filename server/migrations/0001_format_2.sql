@@ -53,6 +53,9 @@ CREATE TABLE "price_steps" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD COLUMN "last_used_at" timestamp with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "sessions" ADD COLUMN "for_review" boolean DEFAULT false NOT NULL;--> statement-breakpoint
+ALTER TABLE "sign_in_codes" ADD COLUMN "challenge" uuid;--> statement-breakpoint
+ALTER TABLE "alarms" ADD COLUMN "fired" text;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD COLUMN "sold" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "product_sizes" ADD COLUMN "removed" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "products" ADD COLUMN "code" text;--> statement-breakpoint

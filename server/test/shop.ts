@@ -42,6 +42,8 @@ export async function startShop(
       publishKey: PUBLISH_KEY,
       maxMovePct: 5,
       trustedProxies: [],
+      // So that no test depends on how fast a changed board loads.
+      boardPatienceMs: 2000,
       logLevel: process.env.TEST_LOG_LEVEL ?? 'silent',
       ...settings,
     },

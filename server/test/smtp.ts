@@ -3,8 +3,15 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
+/** A promise for `answer` to wait on, until the test opens it. */
+export function gate() {
+  let open;
+  const opened = new Promise((resolve) => (open = () => resolve()));
+  return { open, opened };
+}
+
 /** An SMTP listener whose `answer(address)` may wait, or return a reply such as `550 No such user`. */
-export async function startScriptedSmtp(answer) {
+export async function startScriptedSmtp(answer, options) {
   const tried = [];
   const messages = [];
   const server = new SMTPServer({
@@ -22,6 +29,7 @@ export async function startScriptedSmtp(answer) {
         messages.push(message);
         done();
       }, done),
+    ...options,
   });
   server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');

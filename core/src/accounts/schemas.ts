@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { idField } from '../common/fields';
+import { idField, pastedField } from '../common/fields';
 import { LANGUAGES } from '../common/language';
 import { failsAs } from '../common/problems';
 
-export const emailField = z
-  .string()
-  .trim()
+export const CODE_LIFE_MINUTES = 10;
+
+export const emailField = pastedField
   .max(254)
   // A Turkish keyboard capitalises i as İ, which plain lower-casing turns into two characters.
   .overwrite((email) => email.replace(/İ/g, 'i').toLowerCase())
@@ -17,21 +17,23 @@ export type Role = z.infer<typeof role>;
 export const codeRequestSchema = z.object({
   email: emailField,
   language: z.enum(LANGUAGES).optional(),
-  challenge: idField.optional().describe('On a resend: the earlier reply, whose code is then voided'),
+  challenge: idField
+    .optional()
+    .describe(
+      'A random id for this sign-in, made by the server if absent. A resend under it voids the earlier code',
+    ),
 });
 export type CodeRequest = z.input<typeof codeRequestSchema>;
 
 export const codeReplySchema = z.object({
   challenge: idField.describe('Send it with the code, so that signing in survives a change of network'),
+  delayed: z.boolean().optional().describe('The mail server is slow, and the code is still on its way'),
 });
 export type CodeReply = z.infer<typeof codeReplySchema>;
 
 export const verifyRequestSchema = z.object({
   email: emailField,
-  code: z
-    .string()
-    .overwrite((code) => code.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, failsAs('sign_in_code')),
+  code: pastedField.overwrite((code) => code.replace(/[\s-]/g, '')).regex(/^\d{6}$/, failsAs('sign_in_code')),
   challenge: idField.optional(),
 });
 export type VerifyRequest = z.input<typeof verifyRequestSchema>;

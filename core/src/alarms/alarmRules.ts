@@ -1,6 +1,6 @@
 import { difference, percentChange, raisedByPercent, roundTo } from '../common/decimal';
 import { pricePlaces, type ItemId } from '../prices/items';
-import type { Direction } from './schemas';
+import type { AlarmCondition, Direction } from './schemas';
 
 interface Threshold {
   direction: Direction;
@@ -14,6 +14,14 @@ interface Distance {
 }
 
 export const TARGET_SHORTCUT_PERCENTS = [-5, -1, 1, 5] as const;
+
+export function conditionOf({ itemId, side, direction, currency, target }: AlarmCondition): AlarmCondition {
+  return { itemId, side, direction, currency, target };
+}
+
+export function isSameCondition(a: AlarmCondition, b: AlarmCondition): boolean {
+  return JSON.stringify(conditionOf(a)) === JSON.stringify(conditionOf(b));
+}
 
 /** Such an alarm waits until the price has come back and crosses again. A price on the target is not past it. */
 export function isPastTarget({ direction, target }: Threshold, price: number): boolean {
@@ -35,4 +43,9 @@ export function shortcutTarget(itemId: ItemId, price: number, percent: number): 
     direction: percent > 0 ? 'above' : 'below',
     target: roundTo(raisedByPercent(price, percent), pricePlaces(itemId)),
   };
+}
+
+/** Where a fired alarm is set again: 1% from the current price, in the same direction. */
+export function nextTarget({ itemId, direction }: AlarmCondition, price: number): number {
+  return shortcutTarget(itemId, price, direction === 'above' ? 1 : -1).target;
 }

@@ -32,13 +32,22 @@ export const alarmInputSchema = condition
   });
 export type AlarmInput = z.input<typeof alarmInputSchema>;
 
-export const alarmChangeSchema = condition.extend({ active: z.boolean() }).partial();
+export const alarmChangeSchema = condition
+  .extend({
+    active: z.boolean(),
+    from: condition.describe('The alarm as you last saw it; refused if it was edited since'),
+  })
+  .partial();
 export type AlarmChange = z.infer<typeof alarmChangeSchema>;
 
 export const alarmSchema = condition.extend({
   id: idField,
   userId: idField,
   active: z.boolean(),
+  fired: z
+    .enum(['unseen', 'seen'])
+    .nullable()
+    .describe('Set by a firing, until the alarm is edited or turned on'),
   lastFiredAt: instantField.nullable(),
   lastFiredPrice: z.number().nullable(),
   createdAt: instantField,

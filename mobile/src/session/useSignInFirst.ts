@@ -10,13 +10,18 @@ export function takeWaitingAction(): (() => void) | undefined {
   return action;
 }
 
+/** Runs once the sign-in that is opening succeeds, and is dropped if the user turns back. */
+export function runAfterSignIn(action: () => void): void {
+  afterSignIn = action;
+}
+
 /** Runs an action now for a signed-in user; a visitor signs in first, and it then runs by itself. */
 export function useSignInFirst(): (action: () => void) => void {
   const navigation = useNavigation();
   const user = useUser();
   return (action) => {
     if (user) return action();
-    afterSignIn = action;
+    runAfterSignIn(action);
     navigation.navigate('SignIn');
   };
 }

@@ -1,6 +1,6 @@
+import { CODE_LIFE_MINUTES } from '@gold-shop/core/accounts/schemas';
 import type { Language } from '@gold-shop/core/common/language';
 import type { Email } from '../mail/mailer';
-import { CODE_LIFE_MINUTES } from './codes';
 
 const WORDING = {
   tr: {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { takeFiringTurn } from '../alarms/fire';
+import { takeFiringLock } from '../alarms/fire';
 import { users } from '../db/schema/accounts';
 import { outbox } from '../db/schema/mail';
 import type { Caller } from '../http/access';
@@ -10,7 +10,7 @@ import { forgetCodes } from './codes';
 /** Sessions, devices, alarms, favourites, addresses, quotes and the user's queued mail go with the row. */
 export async function eraseAccount(tx: Transaction, { id, email }: Caller, now: Date): Promise<void> {
   await forgetCodes(tx, email);
-  await takeFiringTurn(tx);
+  await takeFiringLock(tx);
   await detachOrders(tx, id, now);
   await tx.delete(outbox).where(eq(outbox.address, email));
   await tx.delete(users).where(eq(users.id, id));

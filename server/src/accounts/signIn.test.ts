@@ -1,10 +1,10 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { expect, vi } from 'vitest';
 import { clientFor, freePort, ok } from '../../test/client';
 import { test } from '../../test/fixtures';
 import { STAFF_EMAIL } from '../../test/shop';
 import { signInByMail } from '../../test/signIn';
-import { startScriptedSmtp } from '../../test/smtp';
+import { gate, startScriptedSmtp } from '../../test/smtp';
 import { sessions, signInCodes, users } from '../db/schema/accounts';
 
 vi.mock('node:crypto', async (original) => {
@@ -144,4 +144,40 @@ test('text that is not one address sends nothing', async ({ shop }) => {
     expect((await ask(shop, { email: typed })).body.code).toBe('invalid_input');
   }
   expect(shop.mailbox.messages).toEqual([]);
+});
+
+test('a resend whose reply is lost leaves a new code that works under the first challenge', async ({
+  shop,
+}) => {
+  const first = await ok(ask(shop));
+  await ask(shop, first);
+  await ok(verify(shop, shop.mailbox.codeFor(email), first));
+});
+
+test('a caller that names the challenge needs no reply at all', async ({ shop }) => {
+  const challenge = randomUUID();
+  await ask(shop, { challenge });
+  expect(await verify(shop, shop.mailbox.codeFor(email), { challenge: randomUUID() })).toMatchObject(INVALID);
+  await ok(verify(shop, shop.mailbox.codeFor(email), { challenge }));
+});
+
+test('with a slow mail server the reply does not wait, and the code works when it comes', async ({
+  openShop,
+}) => {
+  const { open, opened } = gate();
+  const smtp = await startScriptedSmtp(() => opened);
+  const shop = await openShop({ settings: { smtpUrl: smtp.url } });
+  const { challenge, delayed } = await ok(ask(shop));
+  expect(delayed).toBe(true);
+  open();
+  await expect.poll(() => smtp.messages, { timeout: 20_000 }).toHaveLength(1);
+  await ok(verify(shop, smtp.messages[0].subject.slice(0, 6), { challenge }));
+});
+
+test('each wrong code says how many tries are left', async ({ shop }) => {
+  nextCodes(111_111);
+  await ok(ask(shop));
+  const left = [];
+  for (let n = 0; n < 6; n++) left.push((await verify(shop, '222222')).body.triesLeft);
+  expect(left).toEqual([4, 3, 2, 1, 0, 0]);
 });

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { CodeReply, CodeRequest, SignIn, VerifyRequest } from '@gold-shop/core/accounts/schemas';
 import { sessions, users } from '../db/schema/accounts';
 import { roleOf } from '../http/access';
@@ -5,21 +6,30 @@ import { found, invalidInput, Refusal } from '../http/refusal';
 import { mailFailureOf } from '../mail/failures';
 import { hashSecret, randomToken } from '../runtime/secrets';
 import type { Services } from '../services';
+import type { Settings } from '../settings';
 import { codeEmail } from './codeEmail';
-import { issueCode, redeemCode, voidCode, voidEarlierCodes, withdrawCode } from './codes';
+import { issueCode, redeemCode, voidCode, voidEarlierCodes, withdrawCode, type IssuedCode } from './codes';
 import { unlockUrl } from './unlockPage';
 
-/** Never looks at accounts, so neither the reply nor its timing tells whether one exists. */
-export async function mailCode(
-  { db, transact, now, mailer, shopInfo, settings, log }: Services,
-  request: CodeRequest & { requester: string },
-): Promise<CodeReply> {
+type Requested<Body> = Body & { requester: string };
+
+// The app gives up on a request after 10 seconds.
+const SLOW_MAIL_MS = 6000;
+
+/** The phone stores' reviewers cannot read the shop's mail, so their account's code is a setting. */
+const reviewCodeOf = (email: string, { reviewAccount }: Settings): string | undefined =>
+  email === reviewAccount?.email ? reviewAccount.code : undefined;
+
+async function sendCode(
+  { db, transact, outbox, shopInfo, settings, log }: Services,
+  request: Requested<CodeRequest>,
+  issued: IssuedCode,
+): Promise<void> {
   const { email, language = 'tr' } = request;
-  const shopName = (await shopInfo.get()).name;
-  const issued = await transact((tx) => issueCode(tx, request, now()));
   const link = issued.unlockKey && unlockUrl(settings.publicUrl, issued.unlockKey, language);
   try {
-    await mailer.sendNow(email, codeEmail({ code: issued.code, language, shopName, unlockUrl: link }));
+    const shopName = (await shopInfo.get()).name;
+    await outbox.sendNow(email, codeEmail({ code: issued.code, language, shopName, unlockUrl: link }));
   } catch (err) {
     if (mailFailureOf(err) === 'address') {
       await voidCode(db, issued);
@@ -31,13 +41,25 @@ export async function mailCode(
   }
   // Only now, so that a resend that fails leaves the earlier code working.
   await transact((tx) => voidEarlierCodes(tx, request, issued));
-  return { challenge: issued.challenge };
+}
+
+/** Never looks at accounts, so neither the reply nor its timing tells whether one exists. */
+export async function mailCode(services: Services, request: Requested<CodeRequest>): Promise<CodeReply> {
+  const { transact, now, settings } = services;
+  const reviewCode = reviewCodeOf(request.email, settings);
+  const issued = await transact((tx) => issueCode(tx, request, now(), reviewCode));
+  if (reviewCode) return { challenge: issued.challenge };
+  const delayed = await Promise.race([
+    sendCode(services, request, issued),
+    sleep(SLOW_MAIL_MS, true, { ref: false }),
+  ]);
+  return { challenge: issued.challenge, ...(delayed === true && { delayed }) };
 }
 
 /** The first sign-in creates the account. */
 export async function exchangeCode(
   { transact, now, settings }: Services,
-  request: VerifyRequest & { requester: string },
+  request: Requested<VerifyRequest>,
 ): Promise<SignIn> {
   const { email } = request;
   const outcome = await transact(async (tx) => {
@@ -53,9 +75,13 @@ export async function exchangeCode(
       .returning({ id: users.id });
     const userId = found(user, 'account').id;
     const token = randomToken();
-    await tx
-      .insert(sessions)
-      .values({ tokenHash: hashSecret(token), userId, createdAt, lastUsedAt: createdAt });
+    await tx.insert(sessions).values({
+      tokenHash: hashSecret(token),
+      userId,
+      createdAt,
+      lastUsedAt: createdAt,
+      forReview: reviewCodeOf(email, settings) !== undefined,
+    });
     return { token, role: roleOf(email, settings), userId, email };
   });
   if (outcome instanceof Refusal) throw outcome;

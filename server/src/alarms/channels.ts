@@ -27,9 +27,10 @@ const email: PushChannel = {
   name: 'email',
   send: (messages, at) => sql`
     insert into outbox (kind, payload, user_id, queued_at, due_at)
-    select ${ALARM_MAIL}, fired.message, fired.user_id, ${at}, ${at}
+    select ${ALARM_MAIL}, jsonb_agg(fired.message), fired.user_id, ${at}, ${at}
     from ${messages} fired
-    where (select alarm_emails from users where id = fired.user_id)`,
+    group by fired.user_id
+    having (select alarm_emails from users where id = fired.user_id)`,
 };
 
 export const PUSH_CHANNELS: readonly PushChannel[] = [deviceInbox, email];

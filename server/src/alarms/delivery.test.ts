@@ -137,3 +137,52 @@ test('turning alarm e-mails off withdraws those still waiting, and no other mail
     { kind: 'alarm', userId: other.userId },
   ]);
 });
+
+test("one user's alarms from one publish make one e-mail", async ({ shop, user }) => {
+  const other = await shop.signedIn('other@example.test');
+  await ok(other.post('/alarms', ABOVE_3000));
+  await ok(user.post('/alarms', { ...ABOVE_3000, itemId: 'usd', target: 35.1 }));
+  await ok(user.post('/alarms', { ...ABOVE_3000, itemId: 'usd', side: 'buy', target: 35.2 }));
+  await shop.publish({ references: { ...REFERENCES, usdTry: 35.5 } });
+  await shop.runJobs();
+
+  expect(alarmMailsTo(shop, user.email)).toMatchObject([
+    { subject: expect.stringMatching(/ ve 2 alarm daha$/) },
+  ]);
+  for (const target of ['₺3.000,00', '₺35,1000', '₺35,2000']) {
+    expect(alarmMailsTo(shop, user.email)[0].text).toContain(`${target} üzerine çıktı`);
+  }
+  expect(alarmMailsTo(shop, other.email)).toMatchObject([{ text: expect.not.stringContaining('Dolar') }]);
+});
+
+test('an e-mail that goes out late says so, with the time at which the alarm fired', async ({
+  shop,
+  user,
+}) => {
+  shop.mailbox.refusing = true;
+  shop.clock.set('2099-03-02T11:05:00Z');
+  await publishGramSell(shop, 3010);
+  await shop.runJobs();
+  shop.clock.advance(25 * 60_000);
+  shop.mailbox.refusing = false;
+  await expect
+    .poll(() => shop.runJobs().then(() => alarmMailsTo(shop, user.email)), { timeout: 20_000 })
+    .toMatchObject([
+      {
+        subject: 'Fiyat alarmı: Gram altın ₺3.000,00 üzerine çıktı (2 Mar 2099 14:05)',
+        text: expect.stringContaining('gecikmeli'),
+      },
+    ]);
+});
+
+test('an e-mail that version 1.0 queued for one alarm is still sent', async ({ shop, user }) => {
+  const at = shop.clock.now();
+  const payload = { ...ABOVE_3000, currency: 'TRY', price: 3010, firedAt: at.toISOString() };
+  await shop.db
+    .insert(outbox)
+    .values({ kind: 'alarm', payload, userId: user.userId, queuedAt: at, dueAt: at });
+  await shop.runJobs();
+  expect(shop.mailbox.messages).toMatchObject([
+    { subject: 'Fiyat alarmı: Gram altın ₺3.000,00 üzerine çıktı' },
+  ]);
+});

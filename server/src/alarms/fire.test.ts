@@ -129,7 +129,7 @@ test('the database fires exactly the alarms that the shared rule says', async ({
       const move = moves.find((candidate) => keyOf(candidate) === keyOf(alarm));
       const fires = alarm.active && move && crosses(alarm, move.previous, move.current);
       return fires
-        ? { ...alarm, active: false, lastFiredAt: createdAt, lastFiredPrice: move.current }
+        ? { ...alarm, active: false, fired: 'unseen', lastFiredAt: createdAt, lastFiredPrice: move.current }
         : alarm;
     });
     const byId = (list) => Object.fromEntries(list.map((alarm) => [alarm.id, alarm]));

@@ -6,7 +6,7 @@ import type { Transaction } from '../runtime/changes';
 import { PUSH_CHANNELS } from './channels';
 
 /** Firing locks many alarms in no set order, so whoever else changes several at once waits here first. */
-export function takeFiringTurn(tx: Queryable): Promise<void> {
+export function takeFiringLock(tx: Queryable): Promise<void> {
   return takeLock(tx, 'alarm firing');
 }
 
@@ -35,7 +35,7 @@ export function firingStatement(moves: readonly PriceMove[], at: Date): SQL {
         for no key update
       ) waiting
     ), deactivated as (
-      update alarms set active = false, last_fired_at = ${firedAt}, last_fired_price = (
+      update alarms set active = false, fired = 'unseen', last_fired_at = ${firedAt}, last_fired_price = (
         select price from moves where (item_id, currency, side) = (alarms.item_id, alarms.currency, alarms.side)
       )
       where id = any (array(select id from crossed))
@@ -54,8 +54,11 @@ export function firingStatement(moves: readonly PriceMove[], at: Date): SQL {
 export async function fireAlarms(tx: Transaction, moves: readonly PriceMove[], at: Date): Promise<number> {
   const changed = moves.filter(({ previous, current }) => previous !== current);
   if (changed.length === 0) return 0;
-  await takeFiringTurn(tx);
+  await takeFiringLock(tx);
   const [{ fired } = { fired: 0 }] = await selectRows<{ fired: number }>(tx, firingStatement(changed, at));
-  if (fired > 0) tx.announce('outbox');
+  if (fired > 0) {
+    tx.announce('outbox');
+    tx.announce('inbox');
+  }
   return fired;
 }

@@ -114,3 +114,29 @@ test("another customer's alarm is a 404, and no twin of one's own", async ({ sho
   await ok(other.post('/alarms', ABOVE_3000));
   expect(await listOf(user)).toEqual([alarm]);
 });
+
+test('an edit made on an old copy is refused with the current alarm', async ({ user }) => {
+  const seen = await ok(user.post('/alarms', ABOVE_3000));
+  const edit = (target) => user.patch(`/alarms/${seen.id}`, { target, from: seen });
+  const current = await ok(edit(3200));
+  expect(await edit(3000)).toMatchObject({ status: 409, body: { code: 'record_changed', current } });
+  expect(await ok(edit(3200))).toEqual(current);
+});
+
+test('a firing stays unseen until its owner marks it, and ends when the alarm is set again', async ({
+  shop,
+  user,
+}) => {
+  const { id } = await ok(user.post('/alarms', ABOVE_3000));
+  const firedAfter = async (call) => {
+    await ok(call);
+    return (await listOf(user))[0].fired;
+  };
+  expect(await firedAfter(user.post('/alarms/seen', { ids: [id] }))).toBeNull();
+  await publishGramSell(shop, 2990);
+  await publishGramSell(shop, 3010);
+  expect(await firedAfter(shop.staff.post('/alarms/seen', { ids: [id] }))).toBe('unseen');
+  expect(await firedAfter(user.post('/alarms/seen', { ids: [id] }))).toBe('seen');
+  expect(await firedAfter(user.patch(`/alarms/${id}`, { active: true }))).toBeNull();
+  expect(await firedAfter(user.patch(`/alarms/${id}`, { active: false }))).toBeNull();
+});

@@ -1,3 +1,4 @@
+import { isSameCondition } from '@gold-shop/core/alarms/alarmRules';
 import {
   alarmInputSchema,
   MAX_ACTIVE_ALARMS,
@@ -6,7 +7,7 @@ import {
   type AlarmCondition,
 } from '@gold-shop/core/alarms/schemas';
 import { currenciesOf } from '@gold-shop/core/prices/items';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { alarms } from '../db/schema/alarms';
 import { boardRows } from '../db/schema/prices';
@@ -48,6 +49,7 @@ async function checkAlarm(tx: Queryable, others: readonly Alarm[], wanted: Alarm
   if (twin) {
     throw new Refusal('alarm_twin', 'You already have an alarm for this item, side and direction.', {
       existingId: twin.id,
+      current: twin,
     });
   }
   if (wanted.active && others.filter(({ active }) => active).length >= MAX_ACTIVE_ALARMS) {
@@ -87,20 +89,38 @@ export async function changeAlarm(
   tx: Queryable,
   userId: string,
   id: string,
-  change: AlarmChange,
+  { from, ...change }: AlarmChange,
 ): Promise<Alarm> {
   await lockOwner(tx, userId);
   // Locked, so that an edit cannot re-enable an alarm that a publish is firing at this moment.
   const [locked] = await tx.select().from(alarms).where(owned(userId, id)).for('update');
   const current = found(locked, 'alarm');
   const next = withChange(current, change);
+  const isEdit = !isSameCondition(next, current);
+  if (from && isEdit && !isSameCondition(from, current)) {
+    throw new Refusal('record_changed', 'The alarm was edited in the meantime.', {
+      current: toAlarm(current),
+    });
+  }
   const others = (await listAlarms(tx, userId)).filter((alarm) => alarm.id !== current.id);
   await checkAlarm(tx, others, next);
 
   const samePrice = (['itemId', 'side', 'currency'] as const).every((key) => next[key] === current[key]);
-  const update = { ...next, ...(!samePrice && { lastFiredAt: null, lastFiredPrice: null }) };
+  const update = {
+    ...next,
+    ...((isEdit || next.active) && { fired: null }),
+    ...(!samePrice && { lastFiredAt: null, lastFiredPrice: null }),
+  };
   await tx.update(alarms).set(update).where(eq(alarms.id, id));
   return toAlarm({ ...current, ...update });
+}
+
+export async function markSeen(tx: Queryable, userId: string, ids: string[]): Promise<void> {
+  await lockOwner(tx, userId);
+  await tx
+    .update(alarms)
+    .set({ fired: 'seen' })
+    .where(and(eq(alarms.userId, userId), inArray(alarms.id, ids), eq(alarms.fired, 'unseen')));
 }
 
 export async function removeAlarm(tx: Queryable, userId: string, id: string): Promise<void> {

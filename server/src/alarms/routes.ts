@@ -1,4 +1,5 @@
 import {
+  acknowledgementSchema,
   alarmChangeSchema,
   alarmInputSchema,
   alarmSchema,
@@ -12,13 +13,16 @@ import type { Services } from '../services';
 import { registerDevices } from './deviceRoutes';
 import { alarmEmail } from './email';
 import { toMessage } from './message';
-import { addAlarm, changeAlarm, listAlarms, removeAlarm } from './queries';
+import { addAlarm, changeAlarm, listAlarms, markSeen, removeAlarm } from './queries';
 
 export function registerAlarms(app: Api, services: Services): void {
   const { db, transact, now, outbox, shopInfo, board } = services;
-  outbox.define<FiredAlarm>(ALARM_MAIL, async (fired, language) =>
-    alarmEmail(toMessage(fired, await board.get()), language, await shopInfo.get(), now()),
-  );
+  // Version 1.0 queued one alarm in each e-mail, and such rows may still be waiting.
+  outbox.define<FiredAlarm[] | FiredAlarm>(ALARM_MAIL, async (payload, language) => {
+    const current = await board.get();
+    const messages = [payload].flat().map((fired) => toMessage(fired, current));
+    return alarmEmail(messages, language, await shopInfo.get(), now());
+  });
   registerDevices(app, services);
 
   app.get(
@@ -37,6 +41,22 @@ export function registerAlarms(app: Api, services: Services): void {
       schema: { summary: 'Set an alarm', body: alarmInputSchema, response: { 200: alarmSchema } },
     },
     (request) => transact((tx) => addAlarm(tx, callerOf(request).id, request.body, now())),
+  );
+
+  app.post(
+    '/alarms/seen',
+    {
+      config: { access: 'user' },
+      schema: {
+        summary: 'Mark fired alarms as seen',
+        body: acknowledgementSchema,
+        response: { 204: emptyReply },
+      },
+    },
+    async (request, reply) => {
+      await transact((tx) => markSeen(tx, callerOf(request).id, request.body.ids));
+      return reply.code(204).send();
+    },
   );
 
   app.patch(

@@ -59,11 +59,11 @@ export async function findCaller({ db, settings, now }: Context, token: string):
   const sessionHash = hashSecret(token);
   const isThisSession = eq(sessions.tokenHash, sessionHash);
   const [row] = await db
-    .select({ user: users, lastUsedAt: sessions.lastUsedAt })
+    .select({ user: users, lastUsedAt: sessions.lastUsedAt, forReview: sessions.forReview })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(isThisSession);
-  if (!row) return undefined;
+  if (!row || (row.forReview && row.user.email !== settings.reviewAccount?.email)) return undefined;
   const role = roleOf(row.user.email, settings);
   if (row.lastUsedAt <= idleCutoff(role, now())) return undefined;
   if (now().getTime() - row.lastUsedAt.getTime() >= LAST_USE_STEP_MS) {

@@ -9,15 +9,16 @@ export interface Email {
 
 export interface Mailer {
   /** On a connection of its own, so a backlog of alarms never holds up a sign-in code. */
-  sendNow(to: string, letter: Email): Promise<void>;
-  /** On the outbox's pooled connections. Mail programs show letters with the same `id` only once. */
-  sendPooled(to: string, letter: Email, id: string): Promise<void>;
+  sendNow(to: string, email: Email): Promise<void>;
+  /** On the outbox's pooled connections. Mail programs show e-mails with the same `id` only once. */
+  sendPooled(to: string, email: Email, id: string): Promise<void>;
   close(): void;
 }
 
-export const POOLED_CONNECTIONS = 4;
+export const pooledConnections = ({ smtpConnections = 20 }: Settings): number => smtpConnections;
 
-export function createMailer({ smtpUrl, mailFrom, publicUrl }: Settings): Mailer {
+export function createMailer(settings: Settings): Mailer {
+  const { smtpUrl, mailFrom, publicUrl } = settings;
   const url = new URL(smtpUrl);
   const connection = {
     host: url.hostname.replace(/^\[|\]$/g, ''),
@@ -31,21 +32,21 @@ export function createMailer({ smtpUrl, mailFrom, publicUrl }: Settings): Mailer
     connectionTimeout: 4000,
     greetingTimeout: 4000,
     dnsTimeout: 4000,
+    socketTimeout: 30_000,
   };
   const defaults = { from: mailFrom, headers: { 'Auto-Submitted': 'auto-generated' } };
-  // The app gives up on a request after 10 seconds, and should hear why before then.
-  const direct = createTransport({ ...connection, socketTimeout: 8000 }, defaults);
+  const direct = createTransport(connection, defaults);
   // The outbox does the retrying; the pool's own would go on without a pause or an end.
   const pooled = createTransport(
-    { ...connection, socketTimeout: 20_000, pool: true, maxConnections: POOLED_CONNECTIONS, maxRequeues: 0 },
+    { ...connection, pool: true, maxConnections: pooledConnections(settings), maxRequeues: 0 },
     defaults,
   );
   const { hostname } = new URL(publicUrl);
 
   return {
-    sendNow: async (to, letter) => void (await direct.sendMail({ to, ...letter })),
-    sendPooled: async (to, letter, id) =>
-      void (await pooled.sendMail({ to, ...letter, messageId: `<${id}@${hostname}>` })),
+    sendNow: async (to, email) => void (await direct.sendMail({ to, ...email })),
+    sendPooled: async (to, email, id) =>
+      void (await pooled.sendMail({ to, ...email, messageId: `<${id}@${hostname}>` })),
     close: () => pooled.close(),
   };
 }

@@ -23,6 +23,8 @@ export const sessions = pgTable(
     createdAt: instant().notNull(),
     /** Accurate to an hour. The default gives sessions older than this column their full idle time. */
     lastUsedAt: instant().notNull().defaultNow(),
+    /** Opened with REVIEW_CODE. It ends with that setting, so it can never become a staff session. */
+    forReview: boolean().notNull().default(false),
   },
   (table) => [index().on(table.userId)],
 );
@@ -30,8 +32,9 @@ export const sessions = pgTable(
 export const signInCodes = pgTable(
   'sign_in_codes',
   {
-    /** The challenge, which only the requester is told. */
     id: uuid().primaryKey(),
+    /** Known only to the requester, and the same for each resend. Null where the id serves as the challenge. */
+    challenge: uuid(),
     /** Orders codes without comparing the clocks of different servers. */
     serial: bigserial({ mode: 'number' }),
     email: text().notNull(),

@@ -1,4 +1,4 @@
-import type { DeviceTokenInput, Direction, FiredAlarm } from '@gold-shop/core/alarms/schemas';
+import type { Alarm, DeviceTokenInput, Direction, FiredAlarm } from '@gold-shop/core/alarms/schemas';
 import type { Currency, Side } from '@gold-shop/core/prices/items';
 import { sql } from 'drizzle-orm';
 import { boolean, index, jsonb, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -18,6 +18,7 @@ export const alarms = pgTable(
     currency: text().$type<Currency>().notNull(),
     target: decimal().notNull(),
     active: boolean().notNull(),
+    fired: text().$type<Alarm['fired']>(),
     lastFiredAt: instant(),
     lastFiredPrice: decimal(),
     createdAt: instant().notNull(),
