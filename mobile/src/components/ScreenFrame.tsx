@@ -93,7 +93,7 @@ export function ScreenFrame({
   const goBack = useGoBack();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { gutter } = useLayout(measure);
+  const { gutter, short } = useLayout(measure);
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const paneWidth = useContext(PaneWidth);
   const [titleGone, setTitleGone] = useState(false);
@@ -123,7 +123,9 @@ export function ScreenFrame({
           gap="md"
           style={{
             paddingHorizontal: gutter,
-            paddingBottom: straddle ? 0 : RADIUS.page + (titleInBar && !band ? SPACE.sm : SPACE.gutter),
+            paddingBottom: straddle
+              ? 0
+              : RADIUS.page + (short || (titleInBar && !band) ? SPACE.sm : SPACE.gutter),
           }}
         >
           {!titleInBar && <Titles {...frame} />}

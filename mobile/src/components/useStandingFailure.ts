@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
 import { isUnanswered, toFailure } from '../api/failure';
 import { selectHasUnansweredQuery, selectIsOffline } from '../store/connection';
 import type { RootState } from '../store/createAppStore';
@@ -12,6 +13,23 @@ function commonCauseHolds(state: RootState, error: unknown): boolean {
   return code === 'forbidden' && user?.role !== 'staff';
 }
 
+const seenWithCause = new WeakSet<object>();
+
+/** Notes each failed write while its cause holds, for a banner that is not on screen at that time. */
+export function FailureWatcher(): null {
+  const store = useStore<RootState>();
+  useEffect(
+    () =>
+      store.subscribe(() => {
+        const state = store.getState();
+        for (const write of Object.values(state.api.mutations))
+          if (write?.error && commonCauseHolds(state, write.error)) seenWithCause.add(write.error);
+      }),
+    [store],
+  );
+  return null;
+}
+
 /**
  * A request's error, until its cause has been seen to end. It knows the causes that any request can have: no
  * connection, no session and no right. `causeHolds` adds the caller's own, such as a limit that is still reached.
@@ -21,6 +39,7 @@ export function useStandingFailure<Failed>(error: Failed, causeHolds = false): F
   const [caused, setCaused] = useState<Failed>();
   const [ended, setEnded] = useState<Failed>();
   if (holds && caused !== error) setCaused(error);
-  if (!holds && caused === error && ended !== error) setEnded(error);
+  const hadCause = caused === error || seenWithCause.has(toFailure(error));
+  if (!holds && hadCause && ended !== error) setEnded(error);
   return ended === error ? undefined : error;
 }

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PromptsProvider } from '../components/Prompts';
+import { FailureWatcher } from '../components/useStandingFailure';
 import { KeyboardRoot } from '../platform/keyboard';
 import type { AppStore } from '../store/createAppStore';
 import { CrashBoundary } from './CrashBoundary';
@@ -16,6 +17,7 @@ export function AppProviders({ store, children }: PropsWithChildren<{ store: App
     <Provider store={store}>
       <LivePrices />
       <QueryRetrier />
+      <FailureWatcher />
       <ShopInfoKeeper />
       <SafeAreaProvider>
         <KeyboardRoot>

@@ -6,6 +6,8 @@ export const TOUCH_TARGET = 44;
 
 /** From this width a window holds a list and its detail side by side. */
 export const SPLIT_WIDTH = 760;
+/** Up to this height a window's band gives way to the page. */
+export const SHORT_HEIGHT = 640;
 export const CONTENT_WIDTH = { narrow: 640, wide: 1120 } as const;
 
 export const FONT = {

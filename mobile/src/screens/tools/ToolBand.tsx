@@ -27,9 +27,9 @@ export function ToolBand({
 }: PropsWithChildren<ToolBandProps>): ReactElement {
   const { t } = useWords();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Tools'>>();
-  const { contentWidth } = useLayout();
+  const { contentWidth, short } = useLayout();
   return (
-    <Column gap="lg">
+    <Column gap={short ? 'sm' : 'lg'}>
       <Segments
         label={t('common.tabs.Tools')}
         options={TOOLS.map((value) => ({ value, label: t(`tools.names.${value}`) }))}

@@ -96,6 +96,65 @@ test('calculator rows persist, and a row without a price is named, not counted a
   await see('Add the items you want a total for.');
 });
 
+test('the converter shows no error on the way to 1.250.000, and groups the sum it works out', async () => {
+  await shopWithRoundPrices();
+  await launchApp({ at: 'tools', language: 'tr' });
+  await type('Miktar', '1243,997');
+  await waitFor(() => expect(screen.getByLabelText('Tutar')).toHaveDisplayValue('3.731.991,00'));
+
+  fireEvent(screen.getByLabelText('Tutar'), 'focus');
+  for (const text of ['1.', '1.2', '1.25', '1.250', '1.250.', '1.250.0', '1.250.00']) {
+    await type('Tutar', text);
+    expect([text, screen.queryAllByRole('alert').length]).toEqual([text, 0]);
+  }
+  fireEvent(screen.getByLabelText('Tutar'), 'blur');
+  await see('Bir sayı yazın');
+  await type('Tutar', '1.250.000');
+  await see('416,666 gr');
+});
+
+test('in Turkish, a cost of 32,125 is refused and 36,500 is asked about', async () => {
+  await shopWithRoundPrices();
+  await launchApp({ at: 'tools/holding', language: 'tr' });
+  await type('Miktar', '10');
+  await type('Gram başına maliyet', '32,125');
+  await press('Kaydet');
+  await see('En çok 2 ondalık basamak');
+  await type('Gram başına maliyet', '36,500');
+  await press('Kaydet');
+  await see('Hangisini kastettiniz?');
+  await press('36,5');
+  await press('Kaydet');
+  await see('Maliyet ₺36,50 / gr');
+});
+
+test('the open tool and an unanswered 1.500 outlast another tool, another tab and a restart', async () => {
+  await shopWithRoundPrices();
+  await launchApp({ at: 'tools', language: 'tr' });
+  const stillAsks = async (label) => {
+    expect(await screen.findByLabelText(label)).toHaveDisplayValue('1.500');
+    await see('Hangisini kastettiniz?');
+  };
+  await type('Miktar', '1.500');
+  await press('Hesaplama', 'radio');
+  await type('Miktar, satır 1', '1.500');
+  await press('Çevirici', 'radio');
+  await stillAsks('Miktar');
+  await press('Hesaplama', 'radio');
+  await press('Mağaza', 'tab');
+  await press('Araçlar', 'tab');
+  await stillAsks('Miktar, satır 1');
+
+  await stored('calculator', '1.500');
+  await stored('preferences', 'calculator');
+  screen.unmount();
+  await launchApp({ at: 'tools', language: 'tr' });
+  await stillAsks('Miktar, satır 1');
+  await see('1 satır toplama dahil değil');
+  await press('1,5');
+  await see('₺4.500,00');
+});
+
 test('a holding is added once, edited and removed', async () => {
   await shopWithRoundPrices();
   await launchApp({ at: 'tools?tool=portfolio' });
