@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { Button } from './Button';
 import { Input } from './Input';
@@ -86,7 +86,7 @@ test('a field selects its text when it gains the focus, and not again while it h
 
 test('on iOS, a sheet that follows another waits until that one has closed', async () => {
   jest.useFakeTimers({ now: 0 });
-  const sheet = (title) => <Sheet key={title} title={title} onClose={() => {}} />;
+  const sheet = (title) => <View><Sheet key={title} title={title} onClose={() => {}} /></View>;
   render(sheet('First'));
   expect(screen.getByText('First')).toBeVisible();
   screen.rerender(sheet('Second'));
