@@ -46,6 +46,20 @@ test('Space works tabs, choices and switches', async ({ shop, open }) => {
   await see(page, 'Add your gold to see its value.');
 });
 
+test('a key typed as a field gains the focus replaces its text, and is not replaced by the next', async ({
+  open,
+}) => {
+  const page = await open({ at: 'tools' });
+  const field = control(page, 'Quantity', 'textbox');
+  await field.evaluate((input) => {
+    input.focus();
+    input.ownerDocument.execCommand('insertText', false, '2');
+    return new Promise((timersRun) => setTimeout(timersRun));
+  });
+  await page.keyboard.type('5');
+  expect(await field.inputValue()).toBe('25');
+});
+
 test('a reload asks before a staff form is lost, and a save then leads to the staff home', async ({
   shop,
   open,

@@ -19,8 +19,12 @@ test('acceptance check 10: a holding is valued at the buy price and is in no req
   const page = await open({ at: 'tools?tool=portfolio', user: await shop.signedIn('customer@example.test') });
   const requests = [];
   page.context().on('request', (request) => requests.push(request));
-  const sockets = [];
-  page.on('websocket', (socket) => sockets.push(socket.url()));
+  const [sockets, frames] = [new Set(), []];
+  page.on('websocket', (socket) => {
+    sockets.add(socket.url().replace('ws', 'http'));
+    socket.on('framesent', ({ payload }) => frames.push(String(payload)));
+  });
+  await Promise.all([page.waitForEvent('websocket'), page.reload()]);
 
   await press(page, 'Add holding');
   await press(page, 'Item: Gram gold');
@@ -42,8 +46,8 @@ test('acceptance check 10: a holding is valued at the buy price and is in no req
     JSON.stringify([request.url(), request.headers(), request.postData()]),
   );
   expect(sent.length).toBeGreaterThan(3);
-  expect(sent.filter((text) => holdingData.test(text))).toEqual([]);
-  expect(sockets).toEqual([]);
+  expect([...sent, ...frames].filter((text) => holdingData.test(text))).toEqual([]);
+  expect([...sockets]).toEqual([`${shop.url}/prices/live`]);
   expect(await page.context().cookies()).toEqual([]);
 });
 

@@ -1,6 +1,8 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useWaitingOrders } from '../components/order/useWaitingOrders';
+import { Badge } from '../components/ui/Badge';
 import { BandGradient } from '../components/ui/BandGradient';
 import { Icon } from '../components/ui/Icon';
 import { Touch } from '../components/ui/Touch';
@@ -18,22 +20,25 @@ const ICONS = {
   Store: 'storefront',
 } as const;
 
-function Tab({
-  name,
-  selected,
-  onPress,
-}: {
+interface TabProps {
   name: keyof TabRoutes;
   selected: boolean;
+  /** Orders that wait for staff behind this tab. */
+  waiting: number;
   onPress(): void;
-}): ReactElement {
-  const label = useWords().t(`common.tabs.${name}`);
+}
+
+function Tab({ name, selected, waiting, onPress }: TabProps): ReactElement {
+  const { t } = useWords();
+  const label = t(`common.tabs.${name}`);
+  const spoken = waiting > 0 ? `${label}, ${t('orders.admin.waiting', { waiting })}` : label;
   const { rule } = usePalette();
   const tone = selected ? 'text' : 'secondary';
   return (
-    <Touch role="tab" aria-selected={selected} aria-label={label} onPress={onPress} style={styles.tab}>
+    <Touch role="tab" aria-selected={selected} aria-label={spoken} onPress={onPress} style={styles.tab}>
       <View style={[styles.pill, selected && { backgroundColor: rule }]}>
         <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
+        <Badge corner count={waiting} />
       </View>
       <Txt variant={selected ? 'label' : 'note'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}
@@ -45,6 +50,7 @@ function Tab({
 /** Floats over the page, and reports its height so that screens keep clear of it. */
 export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { rule } = bandPalette(usePalette());
+  const waiting = useWaitingOrders();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
     <View
@@ -57,6 +63,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
             key={route.key}
             name={route.name as keyof TabRoutes}
             selected={index === state.index}
+            waiting={route.name === 'Store' ? waiting : 0}
             onPress={() => navigation.navigate(route.name, route.params)}
           />
         ))}

@@ -1,6 +1,7 @@
 import { visibleText } from '@gold-shop/core/common/visibleText';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useSelectOnFocus } from '../../platform/selectOnFocus';
 
 /** The base of everything that takes text. It drops the invisible characters that come with a paste. */
 export function Input({
@@ -10,18 +11,18 @@ export function Input({
   onBlur,
   ...rest
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
-  // Android would select again at the focused field's next layout, which the first key can cause.
-  const [focused, setFocused] = useState(false);
+  const selectOnFocus = useSelectOnFocus();
+  const selecting = selectTextOnFocus ? selectOnFocus : {};
   return (
     <TextInput
-      selectTextOnFocus={selectTextOnFocus && !focused}
+      selectTextOnFocus={selecting.selectTextOnFocus}
       onChangeText={(text) => onChangeText?.(visibleText(text))}
       onFocus={(event) => {
-        setFocused(true);
+        selecting.onFocus?.(event);
         onFocus?.(event);
       }}
       onBlur={(event) => {
-        setFocused(false);
+        selecting.onBlur?.(event);
         onBlur?.(event);
       }}
       {...rest}

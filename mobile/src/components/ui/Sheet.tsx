@@ -53,7 +53,7 @@ function Paper({ title, actions, onClose, children }: SheetProps): ReactElement 
       <Pressable aria-hidden tabIndex={-1} onPress={closeFromOutside} style={StyleSheet.absoluteFill} />
       <View
         onAccessibilityEscape={onClose}
-        style={[styles.paper, floating && styles.floating, { backgroundColor: page }]}
+        style={[styles.paper, floating && styles.floating, { backgroundColor: page, borderColor: rule }]}
       >
         <Row style={styles.heading}>
           <Txt variant="heading" role="heading" style={styles.title}>
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.page,
     borderTopRightRadius: RADIUS.page,
   },
-  floating: { maxWidth: MAX_WIDTH, marginBottom: SPACE.section, borderRadius: RADIUS.page },
+  floating: { maxWidth: MAX_WIDTH, marginBottom: SPACE.section, borderWidth: 1, borderRadius: RADIUS.page },
   heading: { padding: SPACE.gutter, paddingBottom: SPACE.md },
   title: { flex: 1 },
   content: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg, gap: SPACE.md },

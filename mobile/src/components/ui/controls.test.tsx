@@ -86,7 +86,11 @@ test('a field selects its text when it gains the focus, and not again while it h
 
 test('on iOS, a sheet that follows another waits until that one has closed', async () => {
   jest.useFakeTimers({ now: 0 });
-  const sheet = (title) => <View><Sheet key={title} title={title} onClose={() => {}} /></View>;
+  const sheet = (title) => (
+    <View>
+      <Sheet key={title} title={title} onClose={() => {}} />
+    </View>
+  );
   render(sheet('First'));
   expect(screen.getByText('First')).toBeVisible();
   screen.rerender(sheet('Second'));
