@@ -13,7 +13,7 @@ function worded(field: z.ZodString, leastLength: number): z.ZodString {
 }
 
 export const addressInputSchema = z.object({
-  fullName: worded(lineField(100), 3),
+  fullName: worded(lineField(100), 2),
   phone: phoneField.min(1),
   city: lineField(40)
     .min(1)
