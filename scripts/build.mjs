@@ -23,6 +23,7 @@ const SOURCES = [
   'mobile/index.ts',
   'mobile/app.json',
   'mobile/metro.config.js',
+  'mobile/public',
   'mobile/src',
 ];
 
@@ -51,6 +52,7 @@ async function buildCommand() {
     target: 'node20.19',
     external: Object.keys(dependencies),
   });
+  cpSync(join(ROOT, 'server/src/spreadsheet/xlsxToCsv.mjs'), join(DIST, 'xlsxToCsv.mjs'));
   for (const folder of ['migrations', 'demo-pictures']) {
     cpSync(join(ROOT, 'server', folder), join(DIST, folder), { recursive: true });
   }

@@ -1,15 +1,16 @@
 import { addDays } from '@gold-shop/core/common/istanbul';
-import { FILE_MAX_BYTES } from '@gold-shop/core/files/limits';
+import { FILE_MAX_BYTES } from '@gold-shop/core/files/uploads';
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
 import { test } from '../../test/fixtures';
+import { REFERENCES } from '../../test/shop';
+import { upload as send } from '../../test/spreadsheets';
 
 const TODAY = '2026-05-15';
 const noonOn = (day) => `${day}T12:00:00+03:00`;
 const chart = async (shop, id, query = '') =>
   (await ok(shop.visitor.get(`/prices/${id}/history?${query}`))).items;
-const upload = (client, series, text, type = 'text/csv') =>
-  client.post(`/staff/history?series=${series}`, Buffer.from(text), { 'content-type': type });
+const upload = (client, series, text, type) => send(client, `/staff/history?series=${series}`, text, type);
 
 const GOLD_FILE = 'Tarih;Şimdi\n12.05.2026;2.590,00\n13.05.2026;2.600,00\n';
 const DOLLAR_FILE = 'Tarih,Dolar\n13-05-2026,35\n14-05-2026,36\n';
@@ -22,6 +23,8 @@ test('past days are derived from the series they need, in whichever order those 
   });
   expect(await ok(upload(shop.staff, 'xauUsd', GOLD_FILE))).toEqual({
     imported: 2,
+    unchanged: 0,
+    published: 0,
     skipped: 0,
     column: 'Şimdi',
     first: { date: '2026-05-12', value: 2590 },
@@ -67,11 +70,77 @@ test('an import repeats harmlessly, corrects an earlier one, and never touches w
   const sells = async () => (await chart(shop, 'usd')).map(({ sell }) => sell);
 
   const report = await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE));
-  expect(await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE))).toEqual(report);
+  expect(report).toMatchObject({ imported: 1, unchanged: 0, published: 1 });
+  expect(await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE))).toEqual({
+    ...report,
+    imported: 0,
+    unchanged: 1,
+  });
   expect(await sells()).toEqual([35.0875, 35.0875]);
-  await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE.replace(',35', ',40')));
+  expect((await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE.replace(',35', ',40')))).imported).toBe(1);
   expect(await sells()).toEqual([40.1, 35.0875]);
   expect(await ok(shop.visitor.get('/prices'))).toEqual(board);
+});
+
+test('a file that does not suit its series is refused until it is confirmed', async ({ shop }) => {
+  shop.clock.set(noonOn(TODAY));
+  const misfitOf = async (series, text) => {
+    const { status, body } = await upload(shop.staff, series, `Tarih;Kapanış\n${text}`);
+    expect([status, body.code]).toEqual([409, 'confirmation_needed']);
+    return body.misfit;
+  };
+  expect(await misfitOf('usdTry', '13.05.2026;2590')).toEqual({ reason: 'level', line: 2, value: 2590 });
+  expect(await misfitOf('usdTry', '13.05.2026;1,17')).toMatchObject({ reason: 'level' });
+
+  await shop.publish({ references: { ...REFERENCES, eurTry: 39 } });
+  expect(await misfitOf('eurTry', '13.05.2026;35,1')).toEqual({
+    reason: 'level',
+    line: 2,
+    value: 35.1,
+    expected: 39,
+  });
+  expect(await misfitOf('xauUsd', '13.05.2026;3300')).toMatchObject({ expected: 2600 });
+  const twoScales = [350, 351, 352, 353, 35.4, 35.3, 35.2, 35.1].map(
+    (value, day) => `${day + 1}.05.2026;${value}`,
+  );
+  expect(await misfitOf('usdTry', twoScales.join('\n'))).toEqual({
+    reason: 'jump',
+    line: 6,
+    value: 35.4,
+    expected: 353,
+  });
+  expect((await ok(upload(shop.staff, 'usdTry&dryRun=true', GOLD_FILE))).misfit.value).toBe(2600);
+  expect((await ok(shop.staff.get('/staff/history'))).items).toEqual([]);
+
+  expect((await ok(upload(shop.staff, 'usdTry&confirm=true', GOLD_FILE))).imported).toBe(2);
+  expect((await ok(upload(shop.staff, 'eurTry', 'Tarih;Kur\n13.05.2024;24'))).imported).toBe(1);
+});
+
+test('an undo takes out what was made from one series, and nothing published', async ({ shop }) => {
+  shop.clock.set(noonOn('2026-05-14'));
+  await shop.publish();
+  shop.clock.set(noonOn(TODAY));
+  const days = async (id, query) => (await chart(shop, id, query)).map(({ date }) => Number(date.slice(8)));
+  await ok(upload(shop.staff, 'xauUsd', GOLD_FILE));
+  await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE));
+  expect(await days('gram')).toEqual([13, 14]);
+
+  expect(await ok(shop.staff.delete('/staff/history?series=usdTry'))).toEqual({ removed: 2 });
+  expect([await days('usd'), await days('gram'), await days('ons')]).toEqual([[14], [14], [14]]);
+  expect(await days('ons', 'currency=USD')).toEqual([12, 13, 14]);
+  expect((await ok(shop.staff.get('/staff/history'))).items).toEqual([
+    { series: 'xauUsd', days: 2, first: '2026-05-12', last: '2026-05-13' },
+  ]);
+  expect(await ok(shop.staff.delete('/staff/history?series=usdTry'))).toEqual({ removed: 0 });
+
+  await ok(upload(shop.staff, 'usdTry', DOLLAR_FILE));
+  expect(await days('gram')).toEqual([13, 14]);
+  await ok(shop.staff.delete('/staff/history?series=xauUsd'));
+  expect([await days('usd'), await days('gram'), await days('ons', 'currency=USD')]).toEqual([
+    [13, 14],
+    [14],
+    [14],
+  ]);
 });
 
 test('bad requests are refused and write nothing', async ({ shop }) => {

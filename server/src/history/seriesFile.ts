@@ -1,164 +1,143 @@
-import { setImmediate as breathe } from 'node:timers/promises';
-import type {
-  HistoryImportQuery,
-  HistoryImportReply,
-  SeriesPoint,
-} from '@gold-shop/core/files/historyImport';
-import { referenceField } from '@gold-shop/core/prices/publishSchemas';
+import type { DecimalMark, HistoryImportQuery, SkippedLine } from '@gold-shop/core/files/historyImport';
 import { Refusal } from '../http/refusal';
-import { readRows, type Row } from './csvRows';
+import { inBatches } from '../spreadsheet/batches';
+import { readWrittenDate } from '../spreadsheet/dates';
+import { readWrittenNumber } from '../spreadsheet/numbers';
 import {
-  calendarDay,
-  orderOf,
-  readsBothWays,
-  readWrittenDate,
-  type DateOrder,
-  type WrittenDate,
-} from './dates';
+  cellAt,
+  excerptOf,
+  hasBrokenLetters,
+  notUtf8,
+  openSpreadsheet,
+  type Row,
+} from '../spreadsheet/reader';
+import { dayReaderFor, type DatedRow } from './dateOrder';
 import { layoutOf, type Layout } from './layout';
-import { decimalMarkOf, isBlank, readWrittenNumber, type DecimalMark, type WrittenNumber } from './numbers';
+import { isOutlier, type FilePoint } from './plausibility';
+import { readSeriesRow, type Reading } from './seriesRow';
 
-type SkipReason = HistoryImportReply['skippedLines'][number]['reason'];
-
-interface Entry {
-  row: Row;
-  date?: WrittenDate;
-  number?: WrittenNumber;
+interface Skips {
+  skipped: number;
+  skippedLines: SkippedLine[];
 }
-type Reading = SeriesPoint & { seconds: number };
 
-const ROWS_PER_TURN = 2000;
+/** Each day's latest reading. It is `disputed` if another of the same moment disagrees. */
+type Closes = Map<string, Reading & { disputed?: boolean }>;
+
+// A central bank's table may begin with decades of days that have no value.
+const LAYOUT_ROWS = 30_000;
+const ROWS_PER_BATCH = 1000;
 const MAX_SKIPS_LISTED = 10_000;
-const MAX_QUOTED_LENGTH = 120;
+const MAX_OUTLIERS_LISTED = 1000;
 
-async function mapInTurns<From, To>(items: readonly From[], convert: (item: From) => To): Promise<To[]> {
-  const converted: To[] = [];
-  for (const item of items) if (converted.push(convert(item)) % ROWS_PER_TURN === 0) await breathe();
-  return converted;
+function skip(skips: Skips, { line, cells }: Row, reason: SkippedLine['reason']): void {
+  skips.skipped++;
+  const room = MAX_SKIPS_LISTED + (reason === 'outlier' ? MAX_OUTLIERS_LISTED : 0);
+  if (skips.skippedLines.length >= room) return;
+  skips.skippedLines.push({ line, reason, text: excerptOf(cells.filter(Boolean).join(' | ')) });
 }
 
-const cellOf = ({ cells }: Row, { index }: { index: number }): string => cells[index] ?? '';
-
-const lacksCell = ({ cells }: Row, { leastCells }: Layout): boolean => cells.length < leastCells;
-
-/** Some files give the time of day a column of its own, next to the date. */
-function momentOf(row: Row, { dateColumn }: Layout): string {
-  const next = cellOf(row, { index: dateColumn.index + 1 });
-  return cellOf(row, dateColumn) + (/^\d\d?(?::\d\d){1,2}(?: ?[ap]m)?$/i.test(next) ? ` ${next}` : '');
+/** Skipping such a row would lose every day of the months whose names have Turkish letters. */
+function refuseBrokenFigures({ line, cells }: Row): void {
+  if (!cells.some((cell) => hasBrokenLetters(cell) && /\d/.test(cell))) return;
+  if (cells.some((cell) => readWrittenNumber(cell) ?? readWrittenDate(cell))) throw notUtf8(line);
 }
 
-/** Unquoted in a comma-separated file, "50,18" becomes two cells and pushes the row past its headings. */
-function hasSplitNumber({ cells }: Row, { headings, valueColumn }: Layout): boolean {
-  const namedWidth = headings.map(Boolean).lastIndexOf(true) + 1;
-  const overflows = cells.length > headings.length || cells.slice(namedWidth).some(Boolean);
-  const joinsNext = (cell: string, index: number): unknown =>
-    cell && cells[index + 1] && readWrittenNumber(`${cell},${cells[index + 1]}`);
-  return namedWidth > 0 && overflows && cells.slice(0, valueColumn.index + 1).some(joinsNext);
-}
-
-/** A footnote or a total, as opposed to a day whose date is damaged or missing. */
-function isNote(dateCell: string, number: WrittenNumber | undefined): boolean {
-  return number ? /^\D+$/.test(dateCell) : !/^\d/.test(dateCell);
-}
-
-/** Decided per separator: a spreadsheet rewrites only the dates it understands, in its own form. */
-function dateOrders(
-  entries: readonly Entry[],
-  { dateColumn }: Layout,
-  chosen?: DateOrder,
-): Map<string | undefined, DateOrder> {
-  const dates = entries.map(({ date }) => date).filter((date) => date !== undefined);
-  const orders = new Map<string | undefined, DateOrder>();
-  for (const separator of ['.', '-', '/']) {
-    const alike = dates.filter((date) => date.separator === separator);
-    const order = chosen ?? orderOf(alike, dateColumn.words.includes('tarih'));
-    if (order) {
-      orders.set(separator, order);
-      continue;
-    }
-    const example = entries.find(({ date }) => date?.separator === separator && readsBothWays(date))?.row;
-    const [fileLine, value] = [example?.line, example && cellOf(example, dateColumn)];
-    const message = `Line ${fileLine}: in "${value}" the order of day and month is unclear. Set dateOrder to dmy or mdy.`;
-    throw new Refusal('dates_unclear', message, { fileLine, value });
+async function firstRowsOf(rows: AsyncIterator<Row>): Promise<Row[]> {
+  const first: Row[] = [];
+  while (first.length < LAYOUT_ROWS) {
+    const next = await rows.next();
+    if (next.done) break;
+    refuseBrokenFigures(next.value);
+    first.push(next.value);
   }
-  return orders;
+  return first;
 }
 
-function decimalMarkFor(entries: readonly Entry[], layout: Layout): DecimalMark {
-  const dated = entries.filter(({ date, row }) => date && !lacksCell(row, layout));
-  const numbers = dated.map(({ number }) => number);
-  const mark = numbers.some((number) => number?.proves) ? decimalMarkOf(numbers) : layout.decimalMark;
-  const doubtful = dated.find(({ number }) => number?.comma !== number?.point)?.row;
-  if (mark ?? !doubtful) return mark ?? 'point';
-  const [fileLine, value] = [doubtful?.line, doubtful && cellOf(doubtful, layout.valueColumn)];
+function keepLatest(closes: Closes, day: string, reading: Reading, skips: Skips): void {
+  const held = closes.get(day);
+  const isLater = !held || reading.date.seconds > held.date.seconds;
+  if (isLater) closes.set(day, reading);
+  if (!held) return;
+  skip(skips, (isLater ? held : reading).row, 'repeated_day');
+  const agree = reading.number.point === held.number.point || reading.number.comma === held.number.comma;
+  if (reading.date.seconds === held.date.seconds && (!agree || 'disputed' in reading)) held.disputed = true;
+}
+
+function decimalMarkFor(readings: readonly Reading[], proven: Set<DecimalMark>, layout: Layout): DecimalMark {
+  const mark = proven.size > 1 ? undefined : ([...proven][0] ?? layout.decimalMark);
+  const doubtful = readings.find(({ number }) => number.comma !== number.point)?.row;
+  if (mark || !doubtful) return mark ?? 'point';
+  const [fileLine, value] = [doubtful.line, cellAt(doubtful, layout.valueColumn.index)];
   const message = `Line ${fileLine}: the mark in "${value}" may be a decimal or a thousands mark. Set decimalMark to comma or point.`;
   throw new Refusal('numbers_unclear', message, { fileLine, value });
 }
 
-/** A day's close is its latest reading. Where readings of the same moment disagree, none is believed. */
-function closesOf(readings: readonly (Reading | SkipReason)[]): Set<Reading> {
-  const latest = new Map<string, Reading>();
-  const disputed = new Set<Reading>();
-  for (const reading of readings) {
-    if (typeof reading === 'string') continue;
-    const held = latest.get(reading.date);
-    if (!held || reading.seconds > held.seconds) latest.set(reading.date, reading);
-    else if (reading.seconds === held.seconds && reading.value !== held.value) disputed.add(held);
-  }
-  return new Set([...latest.values()].filter((reading) => !disputed.has(reading)));
+interface Scan {
+  layout: Layout;
+  /** The first row with each written date, and the latest reading of it. */
+  dates: DatedRow[];
+  readings: Reading[];
+  provenMarks: Set<DecimalMark>;
 }
 
-/** Reads one series' daily closes from a CSV file, and refuses the file where that would take a guess. */
+/** Goes through the file once and keeps one row for each written date, so memory grows with days and not rows. */
+async function scan(file: Buffer, query: HistoryImportQuery, skips: Skips): Promise<Scan> {
+  const { rows, delimiter } = await openSpreadsheet(file, query.sheet, readWrittenDate);
+  const firstRows = await firstRowsOf(rows);
+  const layout = layoutOf(firstRows, query);
+  const dates = new Map<string, DatedRow>();
+  const closes: Closes = new Map();
+  const provenMarks = new Set<DecimalMark>();
+
+  const take = (row: Row): void => {
+    if (row.line <= layout.headingLine) return;
+    refuseBrokenFigures(row);
+    const reading = readSeriesRow(row, layout, delimiter);
+    const { date } = reading;
+    const written = `${date?.day}${date?.separator}${date?.month} ${date?.year}`;
+    if (date && !dates.has(written)) dates.set(written, { row, date });
+    if ('reason' in reading) return skip(skips, row, reading.reason);
+    if (reading.number.proves) provenMarks.add(reading.number.proves);
+    keepLatest(closes, written, reading, skips);
+  };
+  await inBatches(firstRows.splice(0), ROWS_PER_BATCH, (batch) => batch.forEach(take));
+  for await (const row of rows) take(row);
+  return { layout, dates: [...dates.values()], readings: [...closes.values()], provenMarks };
+}
+
+/** Reads one series' daily closes, oldest first, and refuses the file where that would take a guess. */
 export async function readSeriesFile(
   file: Buffer,
   query: HistoryImportQuery,
   today: string,
-): Promise<{ points: SeriesPoint[]; report: HistoryImportReply }> {
-  const { rows, delimiter } = await readRows(file);
-  const layout = layoutOf(rows, query);
-  const { body, dateColumn, valueColumn } = layout;
-  const entries = await mapInTurns(body, (row): Entry => ({
-    row,
-    date: readWrittenDate(momentOf(row, layout)) ?? readWrittenDate(cellOf(row, dateColumn)),
-    number: readWrittenNumber(cellOf(row, valueColumn)),
-  }));
-  const orders = dateOrders(entries, layout, query.dateOrder);
-  const mark = query.decimalMark ?? decimalMarkFor(entries, layout);
+): Promise<{ points: FilePoint[]; report: Skips & { column: string } }> {
+  const skips: Skips = { skipped: 0, skippedLines: [] };
+  const { layout, dates, readings, provenMarks } = await scan(file, query, skips);
+  const dayOf = dayReaderFor(dates, layout.dateColumn, query.dateOrder);
+  const mark = query.decimalMark ?? decimalMarkFor(readings, provenMarks, layout);
 
-  const readings = await mapInTurns(entries, ({ row, date, number }): Reading | SkipReason => {
-    if (!date) return isNote(cellOf(row, dateColumn), number) ? 'not_data' : 'bad_date';
-    const day = calendarDay(date, orders.get(date.separator) ?? 'dmy');
-    if (!day) return 'bad_date';
-    if (isBlank(cellOf(row, valueColumn))) return 'no_value';
-    if (lacksCell(row, layout)) return 'missing_cell';
-    if (delimiter === ',' && hasSplitNumber(row, layout)) return 'bad_number';
-    if (!number || !referenceField.safeParse(number[mark]).success) return 'bad_number';
-    return day < today ? { date: day, value: number[mark], seconds: date.seconds } : 'not_past';
+  const closes: Closes = new Map();
+  await inBatches(readings, ROWS_PER_BATCH, (batch) => {
+    for (const reading of batch) {
+      const day = dayOf(reading.date)?.toISOString().slice(0, 10);
+      if (day && day < today) keepLatest(closes, day, reading, skips);
+      else skip(skips, reading.row, day ? 'not_past' : 'bad_date');
+    }
   });
 
-  const closes = closesOf(readings);
-  const skippedLines: HistoryImportReply['skippedLines'] = [];
-  for (const [index, { line, cells }] of body.entries()) {
-    const reading = readings[index];
-    if (!reading || (typeof reading !== 'string' && closes.has(reading))) continue;
-    const reason = typeof reading === 'string' ? reading : 'repeated_day';
-    const text = cells.filter(Boolean).join(' | ').slice(0, MAX_QUOTED_LENGTH);
-    if (skippedLines.push({ line, reason, text }) === MAX_SKIPS_LISTED) break;
-  }
-  const points = [...closes].map(({ date, value }) => ({ date, value }));
-  points.sort((one, other) => (one.date < other.date ? -1 : 1));
-  const values = Float64Array.from(points, ({ value }) => value).sort();
+  const days: (FilePoint & { row: Row })[] = [];
+  await inBatches([...closes], ROWS_PER_BATCH, (batch) => {
+    for (const [date, { row, number, disputed }] of batch) {
+      if (disputed) skip(skips, row, 'repeated_day');
+      else days.push({ date, time: Date.parse(date), value: number[mark], line: row.line, row });
+    }
+  });
+  const outliers = new Set(days.sort((one, other) => one.time - other.time).filter(isOutlier));
+  for (const { row } of outliers) skip(skips, row, 'outlier');
+  skips.skippedLines.sort((one, other) => one.line - other.line);
   return {
-    points,
-    report: {
-      imported: closes.size,
-      skipped: body.length - closes.size,
-      column: valueColumn.name,
-      first: points[0],
-      last: points.at(-1),
-      low: values[0],
-      high: values.at(-1),
-      skippedLines,
-    },
+    points: days.filter((day) => !outliers.has(day)),
+    report: { ...skips, column: layout.valueColumn.name },
   };
 }

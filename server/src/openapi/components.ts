@@ -1,6 +1,7 @@
 import { alarmSchema } from '@gold-shop/core/alarms/schemas';
 import { ERROR_STATUS, type ErrorReply } from '@gold-shop/core/api/errors';
 import { productSchema, staffProductSchema } from '@gold-shop/core/catalogue/schemas';
+import { fileRefusalSchema } from '@gold-shop/core/files/refusals';
 import { addressSchema } from '@gold-shop/core/orders/addressSchemas';
 import { orderSchema, quoteSchema, staffOrderSchema } from '@gold-shop/core/orders/schemas';
 import { publishReplySchema } from '@gold-shop/core/prices/publishSchemas';
@@ -26,9 +27,7 @@ export const errorSchema = z.object({
   name: detail(z.string(), "A refused line's product"),
   available: detail(z.int(), "How many of a refused line's pieces can be had"),
   orderNumbers: detail(z.array(z.int()), '`stock_held`: the orders that hold the pieces'),
-  columns: detail(z.array(z.string()), '`column_unclear`: the columns to choose from'),
-  fileLine: detail(z.int(), 'Where a history file was refused'),
-  value: detail(z.string(), 'What stands on that line'),
+  ...fileRefusalSchema.shape,
   limitTry: detail(z.number(), '`daily_limit`: the limit'),
   orderedTry: detail(z.number(), '`daily_limit`: what was ordered in the last 24 hours'),
   triesLeft: detail(z.int(), '`code_invalid`: how many more tries the code allows'),

@@ -10,6 +10,8 @@ export const replyOf = (description: string, type: string, schema: z.ZodType = z
 const page = { response: { 200: replyOf('A page', 'text/html') } };
 const image = { response: { 200: replyOf('The image', IMAGE_TYPE, z.file()) } };
 const redirect = { response: { 303: z.undefined() } };
+const spreadsheetIn = { consumes: ['text/csv'], body: z.string() };
+const spreadsheetOut = { response: { 200: replyOf('A spreadsheet', 'text/csv') } };
 const bankForm = { consumes: ['application/x-www-form-urlencoded'], body: z.record(z.string(), z.string()) };
 
 /** The routes whose bodies no schema describes. */
@@ -19,7 +21,10 @@ export const NOT_JSON: Record<string, FastifySchema> = {
   'GET /images/:id': image,
   'GET /images/:id/thumb': image,
   'POST /staff/images': { consumes: ['application/octet-stream'], body: z.file() },
-  'POST /staff/history': { consumes: ['text/csv'], body: z.string() },
+  'POST /staff/history': spreadsheetIn,
+  'GET /staff/products.csv': spreadsheetOut,
+  'POST /staff/products.csv': spreadsheetIn,
+  'GET /staff/orders.csv': spreadsheetOut,
   'GET /pay/start/:id': page,
   'GET /pay/start/:id/web': page,
   'GET /pay/result': page,

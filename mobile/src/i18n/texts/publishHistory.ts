@@ -1,17 +1,12 @@
 import type { Texts } from '../pairs';
 
 export const history = {
-  inBrowser: [
-    'Geçmiş fiyatlar tarayıcıdan yüklenir. Dosyanın bulunduğu cihazda bu adresi açıp personel hesabınızla giriş yapın.',
-    'History is imported in a browser. Open this address on the device that has the file, and sign in as staff.',
-  ],
-  copyAddress: ['Adresi kopyala', 'Copy the address'],
-  openBrowser: ['Tarayıcıda aç', 'Open in the browser'],
-  series: ['Dosyadaki seri', 'Series in the file'],
+  title: ['Geçmiş fiyatlar', 'Import history'],
+  series: ['Dosyadaki fiyat', 'Series in the file'],
   fills: {
     none: ['Dosyanın hangi fiyatı içerdiğini seçin.', 'Choose which price the file holds.'],
     xauUsd: [
-      'Onsun dolar grafiğini doldurur. Gram ve sikke grafikleri için aynı günlerin dolar kurunu da yükleyin.',
+      'Onsun dolar grafiğini doldurur. Gram ve sarrafiye grafikleri için aynı günlerin dolar kurunu da yükleyin.',
       "Fills the ounce's dollar chart. For gram gold and coins, also import the dollar for the same days.",
     ],
     xagUsd: [
@@ -25,19 +20,21 @@ export const history = {
     eurTry: ['Euro grafiğini doldurur.', "Fills the euro's chart."],
   },
   file: ['Dosya', 'File'],
-  chooseFile: ['Dosya seçin', 'Choose a file'],
-  chooseAnother: ['Başka bir dosya seçin', 'Choose another file'],
   fileHelp: [
-    'Her satırında tarih ve kapanış fiyatı olan, en çok 5 MB bir CSV dosyası',
-    'CSV up to 5 MB, with a date and a closing price in each row',
+    'Her satırında tarih ve kapanış fiyatı olan, en çok 5 MB’lık Excel (.xlsx) ya da CSV dosyası',
+    'Excel (.xlsx) or CSV up to 5 MB, with a date and a closing price in each row',
   ],
   tooLarge: [
     'Dosya çok büyük: en çok 5 MB ve 500.000 satır. Grafikler için son bir yıl yeterlidir.',
     'The file is too large: at most 5 MB and 500,000 lines. Charts need only the last year.',
   ],
-  brokenAt: [
-    'Dosya {{line}}. satırdan itibaren okunamıyor. Tırnak işaretlerini kontrol edin ya da CSV UTF-8 olarak kaydedin.',
-    'The file cannot be read from line {{line}} on. Check its quotes, or save it as CSV UTF-8.',
+  noTable: [
+    'Dosyada tarih ve fiyat satırları bulunamadı. CSV UTF-8 ya da .xlsx olarak kaydedin.',
+    'No rows of dates and prices were found. Save the file as CSV UTF-8 or .xlsx.',
+  ],
+  notADate: [
+    '{{line}}. satırdaki “{{value}}” tarih olarak okunamıyor. Tarihleri 30.12.2026 gibi yazın.',
+    '“{{value}}” on line {{line}} is not a date. Write the dates like 30.12.2026.',
   ],
   ask: {
     column: ['Hangi sütun okunsun?', 'Which column should be read?'],
@@ -59,22 +56,37 @@ export const history = {
   answerAgain: ['Yanıtlarımı değiştir', 'Change my answers'],
   read: ['Dosyadan okunan', 'Read from the file'],
   column: ['Kullanılan sütun', 'Column used'],
-  days: ['Gün sayısı', 'Days'],
+  days: {
+    imported: ['Yeni ya da değişen gün', 'New or changed days'],
+    unchanged: ['Daha önce aktarılmış gün', 'Days imported before'],
+    published: ['Kendi fiyatınızın kalacağı gün', 'Days that keep your own price'],
+  },
   first: ['İlk gün, {{date}}', 'First, {{date}}'],
   last: ['Son gün, {{date}}', 'Last, {{date}}'],
   range: ['En düşük – en yüksek', 'Low – high'],
   nothingRead: ['Dosyada aktarılabilecek gün yok.', 'The file has no day that can be imported.'],
-  suspect: {
-    title: ['Doğru seriyi mi seçtiniz?', 'Is this the right series?'],
-    body: [
-      'Dosyadaki son değer {{last}}; {{name}} ise şu an {{current}}.',
-      'The file ends at {{last}}, but {{name}} now stands at {{current}}.',
+  nothingNew: ['Dosyadaki bütün günler zaten kayıtlı.', 'Every day in this file is stored already.'],
+  faults: [
+    'Hatalı olduğu için atlanan satır: {{lines}}. İlki {{line}}. satır; hepsi aşağıda.',
+    'Lines left out for a mistake: {{lines}}. The first is line {{line}}; all are listed below.',
+  ],
+  misfit: {
+    levelTitle: ['Doğru fiyatı mı seçtiniz?', 'Is this the right series?'],
+    level: [
+      'Dosyadaki son değer {{value}}; {{name}} ise şu an {{expected}}.',
+      'The file ends at {{value}}, but {{name}} now stands at {{expected}}.',
+    ],
+    unusual: [
+      'Dosyadaki son değer {{value}}; {{name}} için olağan değil.',
+      'The file ends at {{value}}, which is unusual for {{name}}.',
+    ],
+    jumpTitle: ['Dosyada iki ayrı fiyat mı var?', 'Does the file mix two series?'],
+    jump: [
+      '{{line}}. satırda değer {{expected}} iken bir anda {{value}} oluyor.',
+      'On line {{line}} the value jumps from {{expected}} to {{value}}.',
     ],
   },
   skipped: ['Atlanan satırlar', 'Skipped lines'],
-  earlierLines: ['Önceki satırlar', 'Earlier lines'],
-  laterLines: ['Sonraki satırlar', 'Later lines'],
-  line: ['{{line}}. satır: {{reason}}', 'Line {{line}}: {{reason}}'],
   reasons: {
     no_value: ['o günün fiyatı yok', 'no price for that day'],
     not_data: ['veri satırı değil', 'not a row of data'],
@@ -82,13 +94,26 @@ export const history = {
     bad_date: ['tarih okunamadı', 'the date cannot be read'],
     bad_number: ['fiyat geçerli değil', 'the price is not valid'],
     not_past: ['geçmiş bir gün değil', 'not a past day'],
+    outlier: ['fiyat, komşu günlerden çok farklı', 'the price is far from the days around it'],
     repeated_day: ['aynı gün başka satırda da var', 'another line has the same day'],
   },
   promise: [
     'Bugünkü marjlar uygulanır. Yayımladığınız günler değişmez.',
     "Today's margins apply. Days you published stay as they are.",
   ],
-  save: ['İçe aktar', 'Import'],
   saved: ['{{days}} gün aktarıldı', 'Days imported: {{days}}'],
-  next: ['Devam etmek için başka bir seri seçin.', 'Choose another series to go on.'],
+  next: ['Devam etmek için başka bir fiyat seçin.', 'Choose another series to go on.'],
+  undo: {
+    title: ['Aktarılmış geçmiş', 'Imported so far'],
+    span: ['{{first}} – {{last}} · {{days}} gün', '{{first}} – {{last}} · days: {{days}}'],
+    remove: ['Kaldır', 'Remove'],
+    removeNamed: ['Kaldır: {{name}}', 'Remove {{name}}'],
+    question: ['Aktarılan günler kaldırılsın mı?', 'Remove the imported days?'],
+    body: [
+      '{{name}} için dosyadan aktarılan {{days}} günün tamamı ve bunlardan hesaplanan grafik noktaları silinir. Yayımladığınız günler kalır.',
+      'Every imported day of {{name}} ({{days}}) goes, with the chart points made from them. Days you published stay.',
+    ],
+    confirm: ['Günleri kaldır', 'Remove the days'],
+    done: ['{{days}} gün kaldırıldı', 'Days removed: {{days}}'],
+  },
 } satisfies Texts;

@@ -1,29 +1,46 @@
-import { HISTORY_SERIES } from '@gold-shop/core/files/historyImport';
+import {
+  HISTORY_SERIES,
+  type HistoryImportQuery,
+  type HistoryImportReply,
+} from '@gold-shop/core/files/historyImport';
 import type { ReactElement } from 'react';
+import { filesApi } from '../../api/files';
+import { FileChoice } from '../../components/files/FileChoice';
+import { useFileImport, type FileImport } from '../../components/files/useFileImport';
 import { FailureBanner } from '../../components/Loaded';
+import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import type { FrameProps } from '../../components/ScreenFrame';
 import { Button } from '../../components/ui/Button';
 import { Chips } from '../../components/ui/Choices';
-import { LinkRow } from '../../components/ui/LedgerRows';
-import { Banner } from '../../components/ui/Marks';
-import { Ledger } from '../../components/ui/Panel';
 import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
 import { LedgerBones } from '../../components/ui/Skeleton';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import type { PickFile } from '../../platform/filePicker';
+import { ImportedSeriesList } from './ImportedSeriesList';
 import { ImportRefusal } from './ImportRefusal';
-import { ImportReport } from './ImportReport';
-import { useHistoryImport, type HistoryImport } from './useHistoryImport';
+import { ImportReport, misfitTexts } from './ImportReport';
 
-function ImportBar({ report, saved, saving, saveError, save }: HistoryImport): ReactElement {
-  const { t, format } = useWords();
+type Query = Partial<HistoryImportQuery>;
+
+function ImportBar({
+  query: { series },
+  report,
+  saved,
+  busy,
+  saveError,
+  save,
+}: FileImport<Query, HistoryImportReply>): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
+  const { confirm } = usePrompts();
   if (saved && report) {
     return (
       <PinnedBar>
-        <Banner
+        <SpokenBanner
           mood="up"
           title={t('publish.history.saved', { days: format.number(report.imported) })}
           message={t('publish.history.next')}
@@ -31,9 +48,21 @@ function ImportBar({ report, saved, saving, saveError, save }: HistoryImport): R
       </PinnedBar>
     );
   }
+
+  const askThenSave = async (): Promise<void> => {
+    if (!report?.misfit || !series) return save();
+    const { title, message } = misfitTexts(words, series, report.misfit);
+    if (await confirm({ title, body: message, confirmLabel: t('files.importAnyway') }))
+      save({ confirm: true });
+  };
   return (
     <PinnedBar note={saveError ? <FailureBanner error={saveError} /> : t('publish.history.promise')}>
-      <Button label={t('publish.history.save')} disabled={!report?.imported} busy={saving} onPress={save} />
+      <Button
+        label={t('files.import')}
+        disabled={!report?.imported}
+        busy={busy === 'saving'}
+        onPress={() => void askThenSave()}
+      />
     </PinnedBar>
   );
 }
@@ -41,8 +70,14 @@ function ImportBar({ report, saved, saving, saveError, save }: HistoryImport): R
 /** The file is read and shown first, so a wrong series or column is seen before it reaches a chart. */
 export function ImportForm({ frame, pickFile }: { frame: FrameProps; pickFile: PickFile }): ReactElement {
   const { t } = useWords();
-  const job = useHistoryImport(pickFile);
-  const { series, file, answers, report, failure } = job;
+  const [importHistory] = filesApi.useImportHistoryMutation();
+  const job = useFileImport<Query, HistoryImportReply>(
+    pickFile,
+    {},
+    ({ series, ...request }) => series && importHistory({ series, ...request }),
+  );
+  const { file, query, report, failure, busy } = job;
+  const { series, ...answers } = query;
 
   return (
     <Screen {...frame} footer={<ImportBar {...job} />}>
@@ -51,38 +86,33 @@ export function ImportForm({ frame, pickFile }: { frame: FrameProps; pickFile: P
           label={t('publish.history.series')}
           options={HISTORY_SERIES.map((value) => ({ value, label: t(`publish.series.${value}`) }))}
           value={series}
-          onChange={job.chooseSeries}
+          onChange={(chosen) => job.reread({ series: chosen })}
         />
         <Txt variant="note" tone={file && !series ? 'caution' : 'secondary'}>
           {t(`publish.history.fills.${series ?? 'none'}`)}
         </Txt>
       </Section>
       <Section eyebrow={t('publish.history.file')}>
-        <Ledger>
-          <LinkRow
-            icon={file ? 'document-text-outline' : 'cloud-upload-outline'}
-            label={file?.name ?? t('publish.history.chooseFile')}
-            note={t(file ? 'publish.history.chooseAnother' : 'publish.history.fileHelp')}
-            onPress={job.chooseFile}
-          />
-        </Ledger>
-      </Section>
-      {job.reading && <LedgerBones rows={3} />}
-      {failure && (
-        <ImportRefusal
-          failure={failure}
-          onAnswer={(more) => job.answer(more ? { ...answers, ...more } : answers)}
+        <FileChoice
+          name={file?.name}
+          help={t('publish.history.fileHelp')}
+          onPress={() => job.chooseFile({ series })}
         />
+      </Section>
+      {busy === 'reading' && <LedgerBones rows={3} />}
+      {failure && (
+        <ImportRefusal failure={failure} onAnswer={(answer) => job.reread({ ...query, ...answer })} />
       )}
       {series && report && <ImportReport series={series} report={report} />}
-      {answers && !job.reading && (
+      {Object.keys(answers).length > 0 && !busy && !job.saved && (
         <Button
           kind="link"
           icon="arrow-undo-outline"
           label={t('publish.history.answerAgain')}
-          onPress={() => job.answer(undefined)}
+          onPress={() => job.reread({ series })}
         />
       )}
+      <ImportedSeriesList onRemoved={(removed) => removed === series && job.reread(query)} />
     </Screen>
   );
 }

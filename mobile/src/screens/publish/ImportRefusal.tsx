@@ -1,84 +1,65 @@
+import { DATE_ORDERS, DECIMAL_MARKS, type HistoryImportQuery } from '@gold-shop/core/files/historyImport';
 import type { ReactElement } from 'react';
 import type { Failure } from '../../api/failure';
-import { FailureBanner } from '../../components/Loaded';
-import { LinkRow } from '../../components/ui/LedgerRows';
-import { Banner } from '../../components/ui/Marks';
-import { Ledger } from '../../components/ui/Panel';
-import { Column } from '../../components/ui/Stack';
-import { useWords, type Words } from '../../i18n/useWords';
-import type { Answers } from './useHistoryImport';
+import { FileQuestion, FileRefusal } from '../../components/files/FileRefusal';
+import type { Action } from '../../components/ui/Button';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
+import { useWords } from '../../i18n/useWords';
 
-interface Question {
-  title: string;
-  choices: { label: string; answer: Answers }[];
-}
-
-function questionFor({ t }: Words, { code, columns = [] }: Failure): Question | undefined {
-  switch (code) {
-    case 'column_unclear':
-      return {
-        title: t('publish.history.ask.column'),
-        choices: columns.map((column) => ({ label: column, answer: { column } })),
-      };
-    case 'dates_unclear':
-      return {
-        title: t('publish.history.ask.dateOrder'),
-        choices: (['dmy', 'mdy'] as const).map((dateOrder) => ({
-          label: t(`publish.history.ask.${dateOrder}`),
-          answer: { dateOrder },
-        })),
-      };
-    case 'numbers_unclear':
-      return {
-        title: t('publish.history.ask.decimalMark'),
-        choices: (['comma', 'point'] as const).map((decimalMark) => ({
-          label: t(`publish.history.ask.${decimalMark}`),
-          answer: { decimalMark },
-        })),
-      };
-    default:
-      return undefined;
-  }
-}
+type Answer = Partial<HistoryImportQuery>;
 
 interface ImportRefusalProps {
   failure: Failure;
-  /** Without an answer, the file is only sent again. */
-  onAnswer(answer?: Answers): void;
+  onAnswer(answer: Answer): void;
 }
 
-/** Why a file was not read: a question where an answer can settle it, otherwise the cause. */
+/** Why a history file was not read: a question where an answer can settle it, otherwise the cause. */
 export function ImportRefusal({ failure, onAnswer }: ImportRefusalProps): ReactElement {
-  const words = useWords();
-  const { t } = words;
-  const { code, fileLine: line, value } = failure;
-  if (code === 'too_large') return <Banner mood="down" message={t('publish.history.tooLarge')} />;
-  if (code === 'file_unreadable') {
-    return (
-      <Banner
-        mood="down"
-        message={t(line ? 'publish.history.brokenAt' : 'errors.file_unreadable', { line })}
-      />
-    );
-  }
+  const { t } = useWords();
+  const { code, fileLine: line, value, columns = [] } = failure;
+  const example = t('publish.history.ask.example', { line, value });
+  const choice = (label: string, answer: Answer): Action => ({ label, onPress: () => onAnswer(answer) });
 
-  const question = questionFor(words, failure);
-  if (!question) return <FailureBanner error={failure} onRetry={() => onAnswer()} />;
-  return (
-    <Column gap="sm">
-      <Banner
-        mood="caution"
-        icon="help-circle-outline"
-        title={question.title}
-        message={
-          value ? t('publish.history.ask.example', { line, value }) : t('publish.history.ask.columnHelp')
-        }
-      />
-      <Ledger>
-        {question.choices.map(({ label, answer }) => (
-          <LinkRow key={label} label={label} onPress={() => onAnswer(answer)} />
-        ))}
-      </Ledger>
-    </Column>
-  );
+  if (code === 'file_unreadable' && value) {
+    return <SpokenBanner mood="down" message={t('publish.history.notADate', { line, value })} />;
+  }
+  switch (code) {
+    case 'column_unclear':
+      return (
+        <FileQuestion
+          title={t('publish.history.ask.column')}
+          message={t('publish.history.ask.columnHelp')}
+          answers={columns.map((column) => choice(column, { column }))}
+        />
+      );
+    case 'dates_unclear':
+      return (
+        <FileQuestion
+          title={t('publish.history.ask.dateOrder')}
+          message={example}
+          answers={DATE_ORDERS.map((dateOrder) =>
+            choice(t(`publish.history.ask.${dateOrder}`), { dateOrder }),
+          )}
+        />
+      );
+    case 'numbers_unclear':
+      return (
+        <FileQuestion
+          title={t('publish.history.ask.decimalMark')}
+          message={example}
+          answers={DECIMAL_MARKS.map((decimalMark) =>
+            choice(t(`publish.history.ask.${decimalMark}`), { decimalMark }),
+          )}
+        />
+      );
+    default:
+      return (
+        <FileRefusal
+          failure={failure}
+          tooLarge={t('publish.history.tooLarge')}
+          noTable={t('publish.history.noTable')}
+          onAnswer={onAnswer}
+        />
+      );
+  }
 }

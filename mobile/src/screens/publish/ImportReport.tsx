@@ -1,94 +1,79 @@
-import { movedMoreThan } from '@gold-shop/core/common/decimal';
-import type { Series } from '@gold-shop/core/prices/pricing';
-import type { HistoryImportReply } from '@gold-shop/core/files/historyImport';
-import { useState, type ReactElement } from 'react';
-import { pricingApi } from '../../api/pricing';
-import { IconButton } from '../../components/ui/IconButton';
+import type {
+  HistoryImportReply,
+  HistorySeries,
+  Misfit,
+  SkippedLine,
+} from '@gold-shop/core/files/historyImport';
+import type { ReactElement } from 'react';
+import { LineList } from '../../components/files/LineList';
 import { ValueRow } from '../../components/ui/LedgerRows';
-import { Banner } from '../../components/ui/Marks';
 import { Ledger } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
-import { Column, Row } from '../../components/ui/Stack';
-import { Txt } from '../../components/ui/Txt';
-import { useWords } from '../../i18n/useWords';
-import { SPACE } from '../../theme/metrics';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
+import { useWords, type Words } from '../../i18n/useWords';
 
-const LINES_PER_PAGE = 20;
-// Further than this from today's reference, a file more likely holds another series.
-const SUSPECT_GAP_PCT = 15;
+/** A day that is lost by mistake, as opposed to a weekend or a footnote. */
+const isFault = ({ reason }: SkippedLine): boolean =>
+  ['outlier', 'bad_date', 'bad_number', 'missing_cell'].includes(reason);
 
-function SkippedLines({ skipped, skippedLines }: HistoryImportReply): ReactElement {
-  const { t, format } = useWords();
-  const [start, setStart] = useState(0);
-  const end = Math.min(start + LINES_PER_PAGE, skippedLines.length);
-  const [from, to, total] = [start + 1, end, skipped].map((figure) => format.number(figure));
-  return (
-    <Section eyebrow={t('publish.history.skipped')}>
-      <Ledger>
-        {skippedLines.length > LINES_PER_PAGE && (
-          <Row justify="space-between" style={{ padding: SPACE.xs }}>
-            <IconButton
-              bare
-              icon="chevron-back"
-              label={t('publish.history.earlierLines')}
-              disabled={start === 0}
-              onPress={() => setStart(start - LINES_PER_PAGE)}
-            />
-            <Txt tone="secondary">{`${from}–${to} / ${total}`}</Txt>
-            <IconButton
-              bare
-              icon="chevron-forward"
-              label={t('publish.history.laterLines')}
-              disabled={end === skippedLines.length}
-              onPress={() => setStart(end)}
-            />
-          </Row>
-        )}
-        {skippedLines.slice(start, end).map(({ line, reason, text }) => (
-          <Column key={line} accessible style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md }}>
-            <Txt variant="value" tone={reason === 'bad_date' || reason === 'bad_number' ? 'down' : 'text'}>
-              {t('publish.history.line', { line, reason: t(`publish.history.reasons.${reason}`) })}
-            </Txt>
-            <Txt variant="note" tone="secondary">
-              {text}
-            </Txt>
-          </Column>
-        ))}
-      </Ledger>
-    </Section>
-  );
+export function misfitTexts(
+  { t, format }: Words,
+  series: HistorySeries,
+  misfit: Misfit,
+): { title: string; message: string } {
+  const { reason, line, value, expected } = misfit;
+  const figures = {
+    line,
+    name: t(`publish.series.${series}`),
+    value: format.number(value),
+    expected: format.number(expected ?? 0),
+  };
+  return {
+    title: t(`publish.history.misfit.${reason}Title`),
+    message: t(`publish.history.misfit.${expected === undefined ? 'unusual' : reason}`, figures),
+  };
 }
 
-/** What was read from a file, and each line that was not. */
+/** What was read from a file, and each line that was not, mistakes first. */
 export function ImportReport({
   series,
   report,
 }: {
-  series: Series;
+  series: HistorySeries;
   report: HistoryImportReply;
 }): ReactElement {
-  const { t, format } = useWords();
-  const current = pricingApi.usePricingInputsQuery().data?.references[series]?.value;
-  const { column, imported, skipped, last, low, high } = report;
+  const words = useWords();
+  const { t, format } = words;
+  const { column, imported, skipped, skippedLines, last, low, high, misfit } = report;
+  const faults = skippedLines.filter(isFault);
 
   return (
     <>
-      {!last && <Banner mood="caution" message={t('publish.history.nothingRead')} />}
-      {last && current !== undefined && movedMoreThan(last.value, current, SUSPECT_GAP_PCT) && (
-        <Banner
+      {imported === 0 && (
+        <SpokenBanner
           mood="caution"
-          title={t('publish.history.suspect.title')}
-          message={t('publish.history.suspect.body', {
-            last: format.number(last.value),
-            name: t(`publish.series.${series}`),
-            current: format.number(current),
-          })}
+          message={t(last ? 'publish.history.nothingNew' : 'publish.history.nothingRead')}
+        />
+      )}
+      {misfit && <SpokenBanner mood="caution" {...misfitTexts(words, series, misfit)} />}
+      {faults[0] && (
+        <SpokenBanner
+          mood="caution"
+          message={t('publish.history.faults', { lines: format.number(faults.length), line: faults[0].line })}
         />
       )}
       <Section eyebrow={t('publish.history.read')}>
         <Ledger>
           <ValueRow label={t('publish.history.column')} value={column} />
-          <ValueRow label={t('publish.history.days')} value={format.number(imported)} />
+          {(['imported', 'unchanged', 'published'] as const)
+            .filter((count) => count === 'imported' || report[count] > 0)
+            .map((count) => (
+              <ValueRow
+                key={count}
+                label={t(`publish.history.days.${count}`)}
+                value={format.number(report[count])}
+              />
+            ))}
           {(['first', 'last'] as const).map((end) => {
             const point = report[end];
             return (
@@ -110,7 +95,22 @@ export function ImportReport({
           <ValueRow label={t('publish.history.skipped')} value={format.number(skipped)} />
         </Ledger>
       </Section>
-      {skipped > 0 && <SkippedLines {...report} />}
+      {skipped > 0 && (
+        <Section eyebrow={t('publish.history.skipped')}>
+          <LineList
+            items={[...faults, ...skippedLines.filter((entry) => !isFault(entry))]}
+            total={skipped}
+            describe={(entry) => ({
+              title: t('files.line', {
+                line: entry.line,
+                text: t(`publish.history.reasons.${entry.reason}`),
+              }),
+              notes: [entry.text],
+              isFault: isFault(entry),
+            })}
+          />
+        </Section>
+      )}
     </>
   );
 }

@@ -1,8 +1,6 @@
 import { roundTo } from '@gold-shop/core/common/decimal';
 import { readTypedNumber } from '@gold-shop/core/common/typedNumber';
-import type { HistoryImportQuery } from '@gold-shop/core/files/historyImport';
-
-export type DecimalMark = NonNullable<HistoryImportQuery['decimalMark']>;
+import type { DecimalMark } from '@gold-shop/core/files/historyImport';
 
 /** What a cell is worth under each decimal mark. The two differ only for a form such as `4.512`. */
 export type WrittenNumber = Record<DecimalMark, number> & {
@@ -18,6 +16,18 @@ const BLANK = /^(?:|[-–—.]+|nd|n\/?a|#n\/a|#yok|null|nan|none)$/i;
 
 export const isBlank = (cell: string): boolean => BLANK.test(cell);
 
+/** Programs export figures such as 22.249999999999996 for 22.25. */
+export function withoutBinaryNoise(cell: string): string {
+  return cell.replace(
+    /(?<!\d)(\d{1,7})([.,])(\d{9,})/,
+    (_noisy, whole: string, mark: string, fraction: string) => {
+      const rounded = Number(`${whole}.${fraction}`).toFixed(READ_PLACES).replace('.', mark);
+      // `whole` may be a last group such as the 050 of 4,050.25.
+      return rounded.padStart(whole.length + 1 + READ_PLACES, '0');
+    },
+  );
+}
+
 function markProvedBy(text: string): DecimalMark | undefined {
   const marks = text.match(/[.,]/g) ?? [];
   const last = marks.at(-1);
@@ -31,8 +41,7 @@ export function readWrittenNumber(cell: string): WrittenNumber | undefined {
     const value = roundTo(Number(cell.replace(',', '.')), KEPT_PLACES);
     return { comma: value, point: value };
   }
-  // Spreadsheets export binary noise, such as 50.119998931884766.
-  const text = cell.replace(/([.,]\d{8})\d+/, '$1');
+  const text = withoutBinaryNoise(cell);
   // Read in the language that would take this cell's mark for grouping, so that any doubt shows.
   const hasComma = text.includes(',');
   const reading = readTypedNumber(text, READ_PLACES, hasComma ? 'en' : 'tr');

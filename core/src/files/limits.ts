@@ -1,1 +1,0 @@
-export const FILE_MAX_BYTES = 5 * 1024 * 1024;
