@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import type { BackupFlags } from './commands/backup';
 import type { DemoFlags } from './commands/demo';
+import type { FeedFlags } from './commands/feed';
 import { StartupError } from './startupError';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
@@ -25,8 +26,13 @@ program
 
 program
   .command('feed')
-  .description('publish each JSON line of references read from standard input')
-  .action(async () => (await import('./commands/feed')).feed());
+  .description('publish references from a JSON address, or from JSON lines on standard input')
+  .option('--url <address>', 'read this JSON address instead of standard input')
+  .option('--every <seconds>', 'how often to read it (default: 10)')
+  .option('--field <name=path...>', 'where a reference or asOf stands in it, such as xauUsd=data.ONS.satis')
+  .option('--decimal-mark <comma|point>', 'how to read a number such as "6.624"')
+  .option('--dry-run', 'print one reading and publish nothing')
+  .action(async (flags: FeedFlags) => (await import('./commands/feed')).feed(flags));
 
 program
   .command('backup <file>')

@@ -3,10 +3,10 @@ import { SERVER_TIME_HEADER } from '@gold-shop/core/api/headers';
 import { describeConcern } from '@gold-shop/core/prices/publishConcerns';
 import type { PublishReply } from '@gold-shop/core/prices/publishSchemas';
 import { StartupError } from '../startupError';
+import { causeOf } from './problem';
 
-/** One line of input. The server alone judges its figures, so that staff see why it refused them. */
+/** One reading. The server alone judges its figures, so that staff see why it refused them. */
 export interface Tick {
-  line: number;
   readAt: number;
   references: Record<string, unknown>;
 }
@@ -17,11 +17,6 @@ export type Delivery =
 export type Publisher = (tick: Tick) => Promise<Delivery>;
 
 const TIMEOUT_MS = 10_000;
-
-function reasonOf(error: unknown): string {
-  const cause = error instanceof Error && error.cause instanceof Error ? error.cause : error;
-  return (cause as NodeJS.ErrnoException).message || String((cause as NodeJS.ErrnoException).code);
-}
 
 export function createPublisher(publicUrl: string, publishKey: string): Publisher {
   let serverAheadMs: number | undefined;
@@ -41,7 +36,7 @@ export function createPublisher(publicUrl: string, publishKey: string): Publishe
     return response;
   };
 
-  /** When the line was read, by the server's clock: however late it arrives, it keeps its true age. */
+  /** When the tick was read, by the server's clock: however late it arrives, it keeps its true age. */
   const stampOf = async ({ readAt }: Tick): Promise<string> => {
     if (serverAheadMs === undefined) await (await call('/health')).arrayBuffer();
     lastStamp = Math.max(lastStamp, readAt + (serverAheadMs ?? 0));
@@ -74,11 +69,11 @@ export function createPublisher(publicUrl: string, publishKey: string): Publishe
 
   return async (tick) => {
     try {
-      if (!('asOf' in tick.references)) tick.references.asOf = await stampOf(tick);
+      if (!('asOf' in tick.references)) tick.references.readAt ??= await stampOf(tick);
       return await post(tick.references);
     } catch (error) {
       if (error instanceof StartupError) throw error;
-      return { outcome: 'unreachable', reason: reasonOf(error) };
+      return { outcome: 'unreachable', reason: causeOf(error) };
     }
   };
 }

@@ -2,12 +2,10 @@ import { createInterface } from 'node:readline';
 import type { Readable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DELAYED_AFTER_MS } from '@gold-shop/core/prices/freshness';
+import type { FeedLog } from './problem';
 import type { Publisher, Tick } from './publisher';
 
-interface FeedLog {
-  info(message: string): void;
-  warn(message: string): void;
-}
+type NumberedTick = Tick & { line: number };
 
 interface Tally {
   lines: number;
@@ -30,7 +28,7 @@ function referencesIn(text: string): Tick['references'] | undefined {
 /** Publishes each line in order until the input ends. While the server is away only the newest line waits. */
 export async function relayTicks(input: Readable, publish: Publisher, log: FeedLog): Promise<Tally> {
   const tally = { lines: 0, published: 0 };
-  const waiting: Tick[] = [];
+  const waiting: NumberedTick[] = [];
   let line = 0;
   let ended = false;
   let wake: (() => void) | undefined;
@@ -58,7 +56,7 @@ export async function relayTicks(input: Readable, publish: Publisher, log: FeedL
     wake?.();
   });
 
-  const deliver = async (tick: Tick): Promise<void> => {
+  const deliver = async (tick: NumberedTick): Promise<void> => {
     const warn = (message: string): void => log.warn(`line ${tick.line}: ${message}`);
     let delivery = await publish(tick);
     if (delivery.outcome === 'unreachable') warn(`the server is not answering (${delivery.reason})`);
