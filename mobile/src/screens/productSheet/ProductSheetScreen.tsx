@@ -1,8 +1,17 @@
 import type { ReactElement } from 'react';
+import { InBrowser } from '../../components/files/InBrowser';
 import { Screen } from '../../components/Screen';
 import { useWords } from '../../i18n/useWords';
+import { pickFile } from '../../platform/filePicker';
+import { SheetForm } from './SheetForm';
 
 export function ProductSheetScreen(): ReactElement {
   const { t } = useWords();
-  return <Screen title={t('common.staff')}>{null}</Screen>;
+  const frame = { eyebrow: t('common.staff'), title: t('files.products.title') };
+  if (pickFile) return <SheetForm frame={frame} pickFile={pickFile} />;
+  return (
+    <Screen {...frame}>
+      <InBrowser path="staff/products/spreadsheet" />
+    </Screen>
+  );
 }
