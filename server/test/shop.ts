@@ -41,6 +41,8 @@ export async function startShop(
       mailFrom: 'shop@example.test',
       publishKey: PUBLISH_KEY,
       maxMovePct: 5,
+      // So that no test depends on how fast a changed board loads.
+      boardPatienceMs: 2000,
       trustedProxies: [],
       // So that no test depends on how fast a changed board loads.
       boardPatienceMs: 2000,
