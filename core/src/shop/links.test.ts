@@ -3,6 +3,7 @@ import { dialUrl, mapSearchUrl, whatsappChatUrl } from './links';
 
 test('dial and chat links carry only the number', () => {
   expect(dialUrl('+90 212 555 00 00')).toBe('tel:+902125550000');
+  expect(dialUrl('+904441234')).toBe('tel:4441234');
   expect(whatsappChatUrl('+905320000000')).toBe('https://wa.me/905320000000');
 });
 

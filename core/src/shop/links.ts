@@ -5,7 +5,8 @@ export function whatsappChatUrl(phone: string, message?: string): string {
 }
 
 export function dialUrl(phone: string): string {
-  return `tel:${phone.replace(/[^+\d]/g, '')}`;
+  // A nationwide 444 number is dialled without any prefix.
+  return `tel:${phone.replace(/[^+\d]/g, '').replace(/^\+90(?=444\d{4}$)/, '')}`;
 }
 
 const MAP_SEARCH: Record<string, string> = { ios: 'https://maps.apple.com/?q=', android: 'geo:0,0?q=' };

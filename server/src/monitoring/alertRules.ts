@@ -12,16 +12,17 @@ interface Step<Alert> {
 
 const HOUR_MS = 3_600_000;
 const PROMPT_MAILS = 3;
-const STEADY_MS = { first: HOUR_MS / 2, longest: 4 * HOUR_MS };
-const QUIET_MS = 6 * HOUR_MS;
+const FIRST_WAIT_MS = HOUR_MS / 2;
+const SETTLED_MS = 6 * HOUR_MS;
 
 /** Absolute, so that a clock that was put back does not hold up alerts. */
 const elapsed = (from: Date | null, now: Date): number =>
   from ? Math.abs(now.getTime() - from.getTime()) : Infinity;
 
 /**
- * The first few changes are mailed at once. After those a state must last, longer with each e-mail,
- * until some hours pass without one. Undefined when there is nothing to store.
+ * The first few changes are mailed at once, and so is any fault while staff believe that all is well.
+ * Other states must last first, twice as long with each e-mail, until one has lasted some hours.
+ * Undefined when there is nothing to store.
  */
 export function nextServiceAlert(
   stored: ServiceAlert | undefined,
@@ -38,11 +39,12 @@ export function nextServiceAlert(
   };
   const changed = fault !== last.fault;
   const isNews = fault !== null || last.toldFault !== null;
-  const alert = changed ? { ...last, fault, since: now, pending: isNews } : last;
+  const recentMails = elapsed(last.since, now) < SETTLED_MS ? last.recentMails : 0;
+  const alert = changed ? { ...last, fault, since: now, pending: isNews, recentMails } : last;
 
-  const recentMails = elapsed(alert.mailedAt, now) < QUIET_MS ? alert.recentMails : 0;
-  const steadyMs = Math.min(STEADY_MS.first * 2 ** (recentMails - PROMPT_MAILS), STEADY_MS.longest);
-  if (alert.pending && (recentMails < PROMPT_MAILS || elapsed(alert.since, now) >= steadyMs)) {
+  const isUrgent = recentMails < PROMPT_MAILS || alert.toldFault === null;
+  const steadyMs = FIRST_WAIT_MS * 2 ** (recentMails - PROMPT_MAILS);
+  if (alert.pending && (isUrgent || elapsed(alert.since, now) >= steadyMs)) {
     const told = { pending: false, toldFault: fault, mailedAt: now, recentMails: recentMails + 1 };
     return { alert: { ...alert, ...told }, mail: true };
   }

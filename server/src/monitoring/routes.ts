@@ -2,7 +2,7 @@ import { SALES_FAULTS, salesFaults } from '@gold-shop/core/orders/sellability';
 import { overviewSchema } from '@gold-shop/core/shop/overview';
 import { z } from 'zod';
 import type { Api } from '../http/api';
-import { readOrderAttention } from '../orders/attention';
+import { isBankDown } from '../orders/attention';
 import type { Services } from '../services';
 import { alertStaff } from './alerts';
 import { readOverview } from './overview';
@@ -12,7 +12,7 @@ const salesHealth = z.object({ reasons: z.array(z.enum([...SALES_FAULTS, 'bank_d
 async function readSalesHealth(services: Services): Promise<z.infer<typeof salesHealth>> {
   try {
     const faults = salesFaults(await services.board.get(), services.now().getTime());
-    return { reasons: (await readOrderAttention(services)).bankDown ? [...faults, 'bank_down'] : faults };
+    return { reasons: (await isBankDown(services)) ? [...faults, 'bank_down'] : faults };
   } catch (err) {
     services.log.error({ err }, 'sales health not read');
     return { reasons: ['database_down'] };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useWaitingOrders } from '../../components/order/useWaitingOrders';
 import { LinkRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
 import { useWords } from '../../i18n/useWords';
@@ -10,6 +11,7 @@ export function Shortcuts(): ReactNode {
   const { t } = useWords();
   const navigation = useNavigation();
   const user = useUser();
+  const waiting = useWaitingOrders();
   if (!user) return null;
   return (
     <Ledger>
@@ -17,6 +19,7 @@ export function Shortcuts(): ReactNode {
         <LinkRow
           icon="key-outline"
           label={t('shop.account.staff')}
+          badge={waiting}
           onPress={() => navigation.navigate('Staff')}
         />
       )}

@@ -4,7 +4,9 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { Appearance, Platform } from 'react-native';
 import { gone, launchApp, press, signInOnScreen, type } from '../../../test/app';
-import { phone } from '../../../test/phone';
+import { intercept } from '../../../test/alarms';
+import { onDevice } from '../../../test/checkout';
+import { leaveAndReturn, phone } from '../../../test/phone';
 import { goOffline, openShop } from '../../../test/shop';
 import { DARK } from '../../theme/palettes';
 
@@ -89,6 +91,41 @@ describe('the Store tab', () => {
     await screen.findByText("IBAN'ı kopyala");
   });
 
+  test('shows the details offline without ever having been opened, and newer ones when the network returns', async () => {
+    const shop = await shopWithDetails();
+    await launchApp();
+    await waitFor(async () => expect(await onDevice('shopInfo', 'info')).toMatchObject(DETAILS));
+    screen.unmount();
+
+    const reconnect = goOffline();
+    await launchApp({ at: 'store' });
+    await screen.findByText(/^These are the details as last received/);
+    for (const text of ['Call', 'Han 3\nFatih', '10:00 – 14:00'])
+      expect(screen.getByText(text)).toBeVisible();
+
+    await shop.staff.patch('/staff/store', { phones: ['444 1 234'] });
+    reconnect();
+    await leaveAndReturn();
+    await screen.findByText('444 1 234');
+    await gone(/^These are the details as last received/);
+  });
+
+  test('shows closed days, the account holder and the seller', async () => {
+    const shop = await shopWithDetails();
+    await shop.setTime('2026-03-02T12:00:00+03:00');
+    const closedDays = ['2026-03-01', '2026-03-02', '2026-03-07', '2026-03-08', '2026-03-09', '2026-10-29'];
+    await shop.staff.patch('/staff/store', { closedDays, ibanHolder: 'Örnek Ltd.', taxOffice: 'Beyazıt' });
+    await launchApp({ at: 'store' });
+    await screen.findByText('Closed now');
+    expect(screen.getByText('Opens on 14 Mar at 10:00')).toBeVisible();
+    expect(screen.getAllByText(/2026/).map(({ children }) => children[0])).toEqual([
+      '2 Mar 2026, Monday',
+      '7 Mar – 9 Mar 2026',
+    ]);
+    expect(screen.getByText(/Account holder: Örnek Ltd\./)).toBeVisible();
+    expect(screen.getByText('Beyazıt')).toBeVisible();
+  });
+
   test('capitals are Turkish when the app is, on a phone in English', async () => {
     const shop = await shopWithDetails();
     await shop.publish();
@@ -125,11 +162,11 @@ describe('Store Info Edit', () => {
     await type('Phone 2', '0212 000 00 01');
     await press('Add phone');
     await press(/^Monday/, 'switch');
-    await type('Closes: Monday', '8');
+    await type('Closes: Monday', '9');
     await press('Save');
     await screen.findByText('This IBAN is wrong; check its digits');
     expect(screen.getByText(/^Enter a Turkish number/)).toBeVisible();
-    expect(screen.getByText('Must be after opening')).toBeVisible();
+    expect(screen.getByText('Must differ from the opening time')).toBeVisible();
 
     await type('IBAN', 'tr40 9999 9000 0000 0000 0000 42');
     await press('Remove: Phone 1');
@@ -150,6 +187,77 @@ describe('Store Info Edit', () => {
       phones: ['+902120000001'],
       hours: { mon: day, tue: day, wed: null },
       saleTerms: 'Madde 1\nMadde 2',
+    });
+  });
+
+  test('saves late hours, closed days, the sales settings and the seller, and leaves a pause made meanwhile', async () => {
+    const shop = await shopWithDetails();
+    await shop.setTime('2026-03-02T12:00:00+03:00');
+    await shop.staff.patch('/staff/store', { closedDays: ['2026-01-01', '2026-05-19'] });
+    await launchApp({ at: 'staff/store', user: shop.staff });
+    await type('Closes: Saturday', '1');
+    await screen.findByText('The next day');
+    await press('Remove: 19 May 2026, Tuesday');
+    await press('Choose days');
+    expect(await screen.findByRole('checkbox', { name: '1 March 2026, Sunday' })).toBeDisabled();
+    await press('31 March 2026, Tuesday', 'checkbox');
+    await press('Next month');
+    await press('1 April 2026, Wednesday', 'checkbox');
+    await press('Done');
+    await screen.findByText('31 Mar – 1 Apr 2026');
+    await press(/^Take orders only while open/, 'switch');
+    await type('Daily limit per customer (₺)', '250,000');
+    await type('Account holder', 'Örnek Ltd.');
+    await type('Tax number', '123 456 789');
+    await shop.staff.patch('/staff/store', { salesPaused: true });
+    await press('Save');
+    await screen.findByText('Must be 10 digits, or 11 for a sole trader');
+    await type('Tax number', '123 456 7890');
+    await press('Save');
+    await saved();
+
+    expect(await shop.visitor.get('/store')).toMatchObject({
+      hours: { sat: { open: '10:00', close: '01:00' } },
+      closedDays: ['2026-03-31', '2026-04-01'],
+      sellOnlyWhenOpen: true,
+      dailyLimitTry: 250_000,
+      ibanHolder: 'Örnek Ltd.',
+      taxNumber: '1234567890',
+      salesPaused: true,
+    });
+  });
+
+  describe('after a save whose reply was lost', () => {
+    async function saveUnanswered() {
+      const shop = await shopWithDetails();
+      await launchApp({ at: 'staff/store', user: shop.staff });
+      await type('Shop name', 'Mine ');
+      await type('Phone 1', '02120000009');
+      const stopLosing = intercept('/staff/store', (send, fail) => send().then(fail));
+      await press('Save');
+      await screen.findByText('Could not reach the shop. Check your connection.');
+      stopLosing();
+      await type('Shop name', DETAILS.name);
+      return shop;
+    }
+
+    test('the next save goes through, even one that takes the edit back', async () => {
+      const shop = await saveUnanswered();
+      await press('Save');
+      await saved();
+      expect(await shop.visitor.get('/store')).toMatchObject({
+        name: DETAILS.name,
+        phones: ['+902120000009', '+902120000001'],
+      });
+    });
+
+    test("only a colleague's edit is listed as one", async () => {
+      const shop = await saveUnanswered();
+      await shop.staff.patch('/staff/store', { dailyLimitTry: 90_000 });
+      await press('Save');
+      await screen.findByText('₺90,000');
+      expect(screen.queryAllByText(/^Mine$|000 00 09/)).toEqual([]);
+      expect(screen.getByLabelText('Shop name')).toHaveDisplayValue(DETAILS.name);
     });
   });
 
