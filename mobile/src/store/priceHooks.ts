@@ -1,7 +1,8 @@
 import { freshnessOf, type Freshness } from '@gold-shop/core/prices/freshness';
 import { rowName, rowOf, type BoardRow, type ItemId } from '@gold-shop/core/prices/items';
 import type { PriceBoard, PriceItem } from '@gold-shop/core/prices/schemas';
-import { useServerClock } from '../api/serverClock';
+import { useStore } from 'react-redux';
+import { serverNow, useServerClock } from '../api/serverClock';
 import { useWords } from '../i18n/useWords';
 import type { RootState } from './createAppStore';
 import { useAppSelector } from './hooks';
@@ -53,8 +54,12 @@ export function useShopFacts(): PriceBoard['shop'] | undefined {
   return useAppSelector((state) => state.prices.board?.shop);
 }
 
+/** A tick that leaves the state as it is renders nothing again. */
 export function useFreshness(): Freshness {
-  const updatedAt = useAppSelector((state) => selectPrice(state, 'gram')?.updatedAt);
-  const reachable = useAppSelector((state) => state.prices.connection !== 'down');
-  return useServerClock((now) => freshnessOf(updatedAt, now, reachable));
+  const store = useStore<RootState>();
+  const freshnessAt = (state: RootState, nowMs: number): Freshness =>
+    freshnessOf(selectPrice(state, 'gram')?.updatedAt, nowMs, state.prices.connection !== 'down');
+  // Time and the board can each change it.
+  useServerClock((now) => freshnessAt(store.getState(), now));
+  return useAppSelector((state) => freshnessAt(state, serverNow()));
 }

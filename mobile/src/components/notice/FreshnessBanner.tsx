@@ -13,7 +13,7 @@ import { Txt } from '../ui/Txt';
 import { useAge } from './useAge';
 import { useLastUpdate } from './useLastUpdate';
 
-const ICONS = {
+export const STALE_ICONS = {
   delayed: 'time-outline',
   offline: 'cloud-offline-outline',
   unpublished: 'hourglass-outline',
@@ -36,19 +36,24 @@ function RetryButton(): ReactElement {
   return <Button kind="link" icon="refresh" label={t('common.retry')} busy={busy} onPress={retry} />;
 }
 
-function StaleBanner({ freshness }: { freshness: keyof typeof ICONS }): ReactElement {
+export function useStaleTitle(freshness: keyof typeof STALE_ICONS): string {
+  const { t } = useWords();
+  const { late } = useAge(usePrice('gram')?.updatedAt);
+  return t(`notice.${freshness === 'offline' && late ? 'offlineAndDelayed' : freshness}`);
+}
+
+function StaleBanner({ freshness }: { freshness: keyof typeof STALE_ICONS }): ReactElement {
   const { t } = useWords();
   const lastUpdate = useLastUpdate();
   const isFocused = useIsFocused();
-  const { late } = useAge(usePrice('gram')?.updatedAt);
-  const title = t(`notice.${freshness === 'offline' && late ? 'offlineAndDelayed' : freshness}`);
+  const title = useStaleTitle(freshness);
   useEffect(() => {
     if (isFocused) announce(title);
   }, [isFocused, title]);
 
   const withoutPrices = t(freshness === 'offline' ? 'errors.offline' : 'notice.comingSoon');
   return (
-    <Banner mood="caution" icon={ICONS[freshness]} title={title} message={lastUpdate ?? withoutPrices}>
+    <Banner mood="caution" icon={STALE_ICONS[freshness]} title={title} message={lastUpdate ?? withoutPrices}>
       {freshness === 'delayed' && <NextOpening />}
       {freshness === 'offline' && <RetryButton />}
     </Banner>

@@ -51,6 +51,7 @@ export const notice = {
     'They appear here as soon as the shop publishes them.',
   ],
   lastUpdate: ['Son güncelleme: {{moment}}', 'Last updated {{moment}}'],
+  istanbulTime: ['{{time}} (İstanbul saati)', '{{time}} (Istanbul time)'],
   shopClosed: ['Mağaza şu an kapalı. {{next}}.', 'The shop is closed now. {{next}}.'],
   checkoutOff: {
     delayed: [

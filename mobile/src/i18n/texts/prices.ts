@@ -11,8 +11,14 @@ export const prices = {
   alarms: ['Alarmlar', 'Alarms'],
   setAlarm: ['Alarm kur', 'Set alarm'],
   notPublished: ['Henüz yayımlanmadı', 'Not published yet'],
+  pinned: ['Sabitlenenler', 'Pinned'],
+  pin: {
+    action: ['Üste sabitle', 'Pin to the top'],
+    done: ['Fiyat listesinin üstüne sabitlendi', 'Pinned to the top of Prices'],
+  },
+  unpin: { action: ['Sabitlemeyi kaldır', 'Unpin'], done: ['Sabitleme kaldırıldı', 'Unpinned'] },
   perGram: ['{{name}} (gr)', '{{name}} (g)'],
-  quotedIn: { TRY: ['TL karşılığı', 'In lira'], USD: ['Dolar karşılığı', 'In dollars'] },
+  quotedIn: { TRY: ['TL karşılığı', 'In lira'], USD: ['Dolar karşılığı', 'In dollars'], EUR: ['Euro karşılığı', 'In euros'] },
   spokenFigures: [
     'alış {{buy}}, satış {{sell}}, değişim {{change}}',
     'buy {{buy}}, sell {{sell}}, change {{change}}',
@@ -22,7 +28,7 @@ export const prices = {
   currency: ['Para birimi', 'Currency'],
   sellAt: ['Satış fiyatı · {{moment}}', 'Sell price · {{moment}}'],
   late: ['Bu fiyat gecikmeli', 'This price is delayed'],
-  spread: ['Alış–satış farkı', 'Spread'],
+  spread: ['Alış–satış farkı (makas)', 'Spread'],
   prevClose: ['Önceki kapanış', 'Previous close'],
   dayChange: ['Günlük değişim', 'Day’s change'],
   dayLow: ['Gün içi en düşük', 'Day’s low'],
@@ -31,20 +37,21 @@ export const prices = {
 
   related: {
     title: ['Karşılıklar', 'Equivalents'],
-    perKilo: ['Kilosu', 'Per kilo'],
-    perOunce: ['Onsu', 'Per ounce'],
-    ratio: ['Altın/gümüş rasyosu', 'Gold/silver ratio'],
+    perKilo: ['Kilo fiyatı', 'Per kilo'],
+    perOunce: ['Ons fiyatı', 'Per ounce'],
+    ratio: ['Altın/gümüş oranı', 'Gold/silver ratio'],
     ratioMeaning: ['Has altın ÷ gümüş', 'Pure gold ÷ silver'],
     parity: ['EUR/USD paritesi', 'EUR/USD parity'],
     gramIn: {
-      USD: ['Dolarla gram altın', 'Gram gold in dollars'],
-      EUR: ['Euroyla gram altın', 'Gram gold in euros'],
+      USD: ['Gram altının dolar karşılığı', 'Gram gold in dollars'],
+      EUR: ['Gram altının euro karşılığı', 'Gram gold in euros'],
     },
     basis: ['Satış fiyatlarıyla', 'At sell prices'],
   },
 
   range: ['Grafik dönemi', 'Chart range'],
   ranges: {
+    '1D': { short: ['1G', '1D'], long: ['1 gün', '1 day'] },
     '1W': { short: ['1H', '1W'], long: ['1 hafta', '1 week'] },
     '1M': { short: ['1A', '1M'], long: ['1 ay', '1 month'] },
     '3M': { short: ['3A', '3M'], long: ['3 ay', '3 months'] },
@@ -55,8 +62,9 @@ export const prices = {
   chart: {
     sellOn: ['{{day}} · satış', '{{day}} · sell'],
     change: ['Dönem değişimi', 'Range change'],
-    low: ['En düşük kapanış', 'Lowest close'],
-    high: ['En yüksek kapanış', 'Highest close'],
+    closes: { low: ['En düşük kapanış', 'Lowest close'], high: ['En yüksek kapanış', 'Highest close'] },
+    steps: { low: ['Grafikte en düşük', 'Chart low'], high: ['Grafikte en yüksek', 'Chart high'] },
+    gap: ['Fiyat yok', 'No prices'],
     alarm: {
       buy: ['Alış alarmı {{target}}', 'Buy alarm {{target}}'],
       sell: ['Satış alarmı {{target}}', 'Sell alarm {{target}}'],
@@ -64,6 +72,10 @@ export const prices = {
     summary: [
       '{{name}} satış grafiği, {{range}}. {{firstDay}}: {{first}}. {{lastDay}}: {{last}}. Değişim {{change}}. En düşük {{low}}, en yüksek {{high}}',
       '{{name}} sell price chart, {{range}}. From {{first}} on {{firstDay}} to {{last}} on {{lastDay}}, a change of {{change}}. Low {{low}}, high {{high}}',
+    ],
+    daySummary: [
+      '{{name}} satış grafiği, {{range}}. {{firstDay}}: {{first}}. {{lastDay}}: {{last}}. En düşük {{low}}, en yüksek {{high}}',
+      '{{name}} sell price chart, {{range}}. From {{first}} on {{firstDay}} to {{last}} on {{lastDay}}. Low {{low}}, high {{high}}',
     ],
     empty: ['Bu dönemde yayımlanmış fiyat yok.', 'No price was published in this range.'],
     notLoaded: ['Grafik yüklenemedi.', 'The chart did not load.'],

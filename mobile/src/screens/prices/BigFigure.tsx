@@ -1,29 +1,15 @@
-import type { BuySell } from '@gold-shop/core/prices/pricing';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FittedFigure } from '../../components/ui/FittedFigure';
-import { RADIUS, SPACE } from '../../theme/metrics';
-import { Flash } from './Flash';
+import { SPACE } from '../../theme/metrics';
+import { Flash } from './flash/Flash';
 
 /** A screen's one big price, which flashes when it moves. */
-export function BigFigure({
-  text,
-  quote,
-  room,
-}: {
-  text: string;
-  quote: BuySell;
-  room: number;
-}): ReactElement {
+export function BigFigure({ text, price, room }: { text: string; price: number; room: number }): ReactElement {
   return (
-    <View style={styles.frame}>
-      <Flash buy={quote.buy} sell={quote.sell} style={styles.flash} />
+    <View style={{ alignSelf: 'flex-start' }}>
+      <Flash price={price} reach={SPACE.sm} />
       <FittedFigure text={text} room={room} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { alignSelf: 'flex-start' },
-  flash: { left: -SPACE.sm, right: -SPACE.sm, borderRadius: RADIUS.control },
-});

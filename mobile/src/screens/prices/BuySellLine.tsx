@@ -1,12 +1,14 @@
 import { SIDES, type Side } from '@gold-shop/core/prices/items';
+import type { BuySell } from '@gold-shop/core/prices/pricing';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Change } from '../../components/ui/Marks';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { useLayout } from '../../theme/layout';
 import { SPACE } from '../../theme/metrics';
+import { Flash } from './flash/Flash';
 
 const THREE_COLUMNS_FROM = 290;
 const ROOMY_FROM = 340;
@@ -29,7 +31,7 @@ export function useColumns(): Columns {
   };
 }
 
-/** The heading of a ledger of QuoteLines. */
+/** The heading of a ledger of BuySellLines. */
 export function BuySellHeading({ title }: { title: string }): ReactElement {
   const { t } = useWords();
   const { stacked, inset, figure } = useColumns();
@@ -52,23 +54,26 @@ interface BuySellLineProps extends Record<Side, string> {
   title: ReactNode;
   note?: ReactNode;
   changePct?: number;
-  /** A second quote of the item above. */
+  /** The prices behind the figures, where they are live: each figure flashes when its own moves. */
+  live?: BuySell;
+  /** The item above, in its second currency. */
   beneath?: boolean;
 }
 
 /** Buy, sell and change in right-aligned columns. */
-export function BuySellLine({ changePct, beneath, title, note, ...figures }: BuySellLineProps): ReactElement {
+export function BuySellLine({ changePct, live, beneath, title, note, ...figures }: BuySellLineProps): ReactElement {
   const { t } = useWords();
   const { stacked, inset, figure } = useColumns();
   const frame = [inset, styles.line, beneath && styles.beneath];
   const change = changePct !== undefined && <Change percent={changePct} />;
   const price = (side: Side): ReactElement => (
+<View>{live && <Flash price={live[side]} />}
     <Txt
       variant={beneath ? 'note' : side === 'sell' ? 'strong' : 'value'}
       tone={beneath ? 'secondary' : 'text'}
     >
       {figures[side]}
-    </Txt>
+    </Txt></View>
   );
 
   if (stacked) {

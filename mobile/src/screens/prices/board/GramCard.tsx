@@ -32,8 +32,8 @@ export function GramCard({ onPress }: { onPress(): void }): ReactElement {
   const inEuros = useAppSelector((state) => state.prices.board?.gramEur);
   const cells = [
     { label: t('common.sides.buy'), value: gram?.buy, currency: 'TRY' },
-    { label: nameOf('usd'), value: inDollars, currency: 'USD' },
-    { label: nameOf('eur'), value: inEuros, currency: 'EUR' },
+    { label: t('prices.quotedIn.USD'), value: inDollars, currency: 'USD' },
+    { label: t('prices.quotedIn.EUR'), value: inEuros, currency: 'EUR' },
   ] as const;
 
   return (
@@ -49,7 +49,7 @@ export function GramCard({ onPress }: { onPress(): void }): ReactElement {
             {gram && <Change pill percent={gram.changePct} />}
           </Row>
           {gram && (
-            <BigFigure text={format.money(gram.sell)} quote={gram} room={contentWidth - 2 * SPACE.gutter} />
+            <BigFigure text={format.money(gram.sell)} price={gram.sell} room={contentWidth - 2 * SPACE.gutter} />
           )}
           {!gram &&
             (awaited ? (
@@ -63,7 +63,7 @@ export function GramCard({ onPress }: { onPress(): void }): ReactElement {
           {cells.map(({ label, value, currency }, index) => (
             <Fragment key={currency}>
               {index > 0 && !stacked && <Rule upright />}
-              <View style={stacked ? styles.line : styles.cell}>
+              <View style={stacked ? styles.line : [styles.cell, index > 0 && styles.equivalent]}>
                 <Txt variant="note" tone="secondary">
                   {label}
                 </Txt>
@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   },
   top: { minHeight: SPACE.xl },
   cells: { flexDirection: 'row', gap: SPACE.sm },
-  cell: { flexGrow: 1, minWidth: '25%' },
+  cell: { flexGrow: 1 },
+  equivalent: { flexShrink: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,8 +1,6 @@
-import { pricePlaces, type Currency, type ItemId } from '@gold-shop/core/prices/items';
-import type { PriceFigures } from '@gold-shop/core/prices/schemas';
+import type { ItemId } from '@gold-shop/core/prices/items';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useAge } from '../../../components/notice/useAge';
+import { useAge, useLateAlone } from '../../../components/notice/useAge';
 import { Icon } from '../../../components/ui/Icon';
 import { Tag } from '../../../components/ui/Marks';
 import { Row } from '../../../components/ui/Stack';
@@ -10,16 +8,17 @@ import { Touch } from '../../../components/ui/Touch';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { spokenAs } from '../../../platform/spokenAs';
-import { useFreshness, usePrice, useRowNames } from '../../../store/priceHooks';
+import { usePrice, useRowNames } from '../../../store/priceHooks';
 import { SPACE } from '../../../theme/metrics';
-import { usePalette } from '../../../theme/PaletteContext';
+import { columnPrice, figuresByCurrency } from '../boardFigures';
 import { BuySellLine, useColumns } from '../BuySellLine';
-import { Flash } from '../Flash';
+import { usePin } from '../usePin';
+import { useRowTitle } from '../useRowTitle';
+import { ChosenMark } from './ChosenMark';
 
-function Stamp({ moment, late }: ReturnType<typeof useAge>): ReactElement {
+function Stamp({ moment, late, updatedAt }: ReturnType<typeof useAge> & { updatedAt?: string }): ReactElement {
   const { t } = useWords();
-  // When the whole board is late, the banner has said so.
-  const lateAlone = useFreshness() === 'live' && late;
+  const lateAlone = useLateAlone(updatedAt);
   return (
     <Row wrap gap="xs">
       {late && <Icon name="time-outline" size={13} tone="caution" />}
@@ -41,21 +40,17 @@ interface PriceRowProps {
 export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowProps): ReactElement {
   const { t, format } = useWords();
   const nameOf = useRowNames();
-  const { link, linkWash } = usePalette();
+  const pin = usePin(id);
   const { inset } = useColumns();
   const item = usePrice(id);
   const { moment, late } = useAge(item?.updatedAt);
 
   const name = nameOf(id);
-  const title = <Txt variant="strong">{id === 'gumus' ? t('prices.perGram', { name }) : name}</Txt>;
-  const quotes: [Currency, PriceFigures][] = item ? [['TRY', item]] : [];
-  if (item?.usd) quotes.unshift(['USD', item.usd]);
-  // Lira goes without saying, except beside dollars.
-  const written = (price: number, currency: Currency): string =>
-    id === 'ons' ? format.price(price, id, currency) : format.number(price, pricePlaces(id));
+  const title = <Txt variant="strong">{useRowTitle(id)}</Txt>;
+  const lines = item ? figuresByCurrency(item) : [];
   const spoken = [
     name,
-    ...quotes.map(([currency, { buy, sell, changePct }]) =>
+    ...lines.map(([currency, { buy, sell, changePct }]) =>
       t('prices.spokenFigures', {
         buy: format.price(buy, id, currency),
         sell: format.price(sell, id, currency),
@@ -71,16 +66,18 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
       {...spokenAs(spoken.filter(Boolean).join(', '))}
       aria-expanded={chosen}
       onPress={() => onOpen(id)}
-      style={chosen && { backgroundColor: linkWash }}
+      onLongPress={pin.toggle}
+      accessibilityActions={[{ name: 'pin', label: pin.label }]}
+      onAccessibilityAction={pin.toggle}
     >
-      {chosen && <View style={[styles.spine, { backgroundColor: link }]} />}
-      {quotes.map(([currency, { buy, sell, changePct }], index) => (
-        <View key={currency}>
-          <Flash buy={buy} sell={sell} />
+      {chosen && <ChosenMark />}
+      {lines.map(([currency, figures], index) => (
           <BuySellLine
-            buy={written(buy, currency)}
-            sell={written(sell, currency)}
-            changePct={changePct}
+            key={currency}
+            buy={columnPrice(format, figures.buy, { itemId: id, currency })}
+            sell={columnPrice(format, figures.sell, { itemId: id, currency })}
+            live={figures}
+            changePct={figures.changePct}
             beneath={index > 0}
             title={
               index === 0 ? (
@@ -91,12 +88,11 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
                 </Txt>
               )
             }
-            note={index === 0 && <Stamp moment={moment} late={late} />}
+            note={index === 0 && <Stamp moment={moment} late={late} updatedAt={item?.updatedAt} />}
           />
-        </View>
       ))}
       {!item && (
-        <Row wrap justify="space-between" style={[inset, styles.missing]}>
+        <Row wrap justify="space-between" style={[inset, { paddingVertical: SPACE.lg }]}>
           {title}
           <Txt variant="note" tone="secondary">
             {t('prices.notPublished')}
@@ -105,9 +101,4 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
       )}
     </Touch>
   );
-});
-
-const styles = StyleSheet.create({
-  spine: { position: 'absolute', top: 0, bottom: 0, left: 0, width: SPACE.xs },
-  missing: { paddingVertical: SPACE.lg },
 });

@@ -1,41 +1,45 @@
-import type { DailyClose } from '@gold-shop/core/prices/schemas';
+import { intradayStepOf, type ChartRange } from '@gold-shop/core/prices/historyRanges';
+import type { ChartPoint } from '@gold-shop/core/prices/schemas';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Svg } from 'react-native-svg';
+import { useServerClock } from '../../../api/serverClock';
 import { Column } from '../../../components/ui/Stack';
 import { useWords } from '../../../i18n/useWords';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 import { chartScale, sideBeyond } from './chartScale';
-import { nearestPoint, PLOT_HEIGHT, plotPoints, yOf } from './geometry';
-import { AlarmLabels, DateAxis, LABEL_CHARACTER_WIDTH, LABEL_HEIGHT, PlotText } from './PlotLabels';
+import { lastDayUpTo } from './dayAxis';
+import { Gaps } from './Gaps';
+import { nearestPoint, PLOT_HEIGHT, plotPoints, spanOf, yOf } from './geometry';
+import { AlarmLabels, DateAxis, HourAxis, LABEL_CHARACTER_WIDTH, LABEL_HEIGHT, PlotText } from './PlotLabels';
 import { PriceLine } from './PriceLine';
 import { Scrubber } from './Scrubber';
 import type { AlarmLine } from './useAlarmLines';
 
 interface PlotProps {
   /** At least one, oldest first. */
-  closes: readonly DailyClose[];
+  prices: readonly ChartPoint[];
   alarms: readonly AlarmLine[];
   places: number;
   color: string;
   width: number;
-  withYear: boolean;
+  range: ChartRange;
   summary: string;
-  markedDay: string;
-  onMark(day: string): void;
+  markedDate: string;
+  onMark(date: string): void;
 }
 
 /** The drawing: sell prices over their axes, the alarms, and a marker that follows a finger. */
 export function Plot({
-  closes,
+  prices,
   alarms,
   places,
   color,
   width: fullWidth,
-  withYear,
+  range,
   summary,
-  markedDay,
+  markedDate,
   onMark,
 }: PlotProps): ReactElement {
   const { format } = useWords();
@@ -43,11 +47,11 @@ export function Plot({
   const scale = useMemo(
     () =>
       chartScale(
-        closes.map(({ sell }) => sell),
+        prices.map(({ sell }) => sell),
         alarms.map(({ target }) => target),
         places,
       ),
-    [closes, alarms, places],
+    [prices, alarms, places],
   );
   // Exchange rates keep their four decimals; round lira prices need none.
   const tickPlaces = places === 2 && scale.ticks.every(Number.isInteger) ? 0 : places;
@@ -57,8 +61,10 @@ export function Plot({
   }));
   const width =
     fullWidth - SPACE.sm - LABEL_CHARACTER_WIDTH * Math.max(...ticks.map(({ label }) => label.length));
-  const points = useMemo(() => plotPoints(closes, scale, width), [closes, scale, width]);
-  const marked = points.find(({ date }) => date === markedDay);
+  const presentStep = useServerClock((now) => (range === '1D' ? intradayStepOf(now) : null));
+  const span = useMemo(() => (presentStep ? lastDayUpTo(presentStep) : spanOf(prices)), [presentStep, prices]);
+  const points = useMemo(() => plotPoints(prices, scale, span, width), [prices, scale, span, width]);
+  const marked = points.find(({ date }) => date === markedDate);
   const across = (y: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => {
     const inside = Math.min(Math.floor(y), PLOT_HEIGHT - 1) + 0.5;
     return { x1: 0, x2: width, y1: inside, y2: inside };
@@ -72,6 +78,12 @@ export function Plot({
             {ticks.map(({ y, label }) => (
               <Line key={label} {...across(y)} stroke={palette.rule} />
             ))}
+          </Svg>
+          <View style={[StyleSheet.absoluteFill, styles.clipped]}>
+            <PriceLine points={points} width={width} color={color} />
+          </View>
+          {range === '1D' && <Gaps points={points} span={span} width={width} color={color} />}
+          <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
             {alarms
               .filter(({ target }) => !sideBeyond(scale, target))
               .map(({ id, target }) => (
@@ -81,9 +93,6 @@ export function Plot({
               <Line x1={marked.x} x2={marked.x} y1={marked.y} y2={PLOT_HEIGHT} stroke={palette.outline} />
             )}
           </Svg>
-          <View style={[StyleSheet.absoluteFill, styles.clipped]}>
-            <PriceLine points={points} width={width} color={color} />
-          </View>
           <AlarmLabels alarms={alarms} scale={scale} points={points} width={width} />
           {marked && (
             <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
@@ -104,7 +113,7 @@ export function Plot({
           </PlotText>
         ))}
       </View>
-      <DateAxis points={points} width={width} withYear={withYear} />
+      {range === '1D' ? <HourAxis span={span} width={width} /> : <DateAxis span={span} width={width} withYear={range === '1Y'} />}
       <Scrubber onPoint={(x) => onMark(nearestPoint(points, x).date)} />
     </Column>
   );

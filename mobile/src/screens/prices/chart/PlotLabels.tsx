@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
 import { Txt } from '../../../components/ui/Txt';
@@ -7,12 +7,14 @@ import { useWords } from '../../../i18n/useWords';
 import { RADIUS, SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
 import { sideBeyond, type ChartScale } from './chartScale';
-import { labelTops, nearestPoint, yOf, type PlotPoint } from './geometry';
+import { hourMarks } from './dayAxis';
+import { labelTops, nearestPoint, xOf, yOf, type PlotPoint, type TimeSpan } from './geometry';
 import type { AlarmLine } from './useAlarmLines';
 
 export const LABEL_HEIGHT = 20;
 export const LABEL_CHARACTER_WIDTH = 7;
 const THREE_DATES_FROM = 230;
+const HOUR_LABEL_WIDTH = 48;
 
 /** Part of a drawing, so it keeps its size. The read-out and the ledger give the figures in the user's. */
 export function PlotText({ style, ...rest }: ComponentProps<typeof Txt>): ReactElement {
@@ -26,12 +28,31 @@ interface OnPlot {
   width: number;
 }
 
-export function DateAxis({ points, width, withYear }: OnPlot & { withYear: boolean }): ReactElement {
+interface Axis {
+  span: TimeSpan;
+  width: number;
+}
+
+/** Midnight is labelled with the day that it begins. */
+export function HourAxis({ span, width }: Axis): ReactElement {
   const { format } = useWords();
-  const [start, end] = [
-    Date.parse(nearestPoint(points, 0).date),
-    Date.parse(nearestPoint(points, width).date),
-  ];
+  return (
+    <View style={{ width, height: LABEL_HEIGHT }}>
+      {hourMarks(span).map((time) => {
+        const hour = format.time(time).slice(0, 5);
+        const left = Math.max(-SPACE.sm, xOf(span, time, width) - HOUR_LABEL_WIDTH / 2);
+        return (
+          <PlotText key={time} variant={hour === '00:00' ? 'label' : 'note'} align="center" style={[styles.hour, { left }]}>
+            {hour === '00:00' ? format.date(time, 'short') : hour}
+          </PlotText>
+        );
+      })}
+    </View>
+  );
+}
+
+export function DateAxis({ span: { from: start, to: end }, width, withYear }: Axis & { withYear: boolean }): ReactElement {
+  const { format } = useWords();
   const instants = withYear && width < THREE_DATES_FROM ? [start, end] : [start, (start + end) / 2, end];
   const dates = [...new Set(instants.map((instant) => format.date(instant, withYear ? 'medium' : 'short')))];
   return (
@@ -74,5 +95,6 @@ export function AlarmLabels({
 
 const styles = StyleSheet.create({
   text: { fontSize: 11, lineHeight: LABEL_HEIGHT, userSelect: 'none' },
+  hour: { position: 'absolute', width: HOUR_LABEL_WIDTH },
   alarm: { position: 'absolute', paddingHorizontal: SPACE.sm, borderRadius: RADIUS.pill },
 });

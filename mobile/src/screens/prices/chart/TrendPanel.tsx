@@ -1,6 +1,8 @@
-import type { HistoryRange } from '@gold-shop/core/prices/historyRanges';
-import { pricePlaces, type ItemId } from '@gold-shop/core/prices/items';
-import type { DailyClose } from '@gold-shop/core/prices/schemas';
+import { difference } from '@gold-shop/core/common/decimal';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import type { ChartRange } from '@gold-shop/core/prices/historyRanges';
+import { pricePlaces } from '@gold-shop/core/prices/items';
+import type { ChartPoint, PriceFigures } from '@gold-shop/core/prices/schemas';
 import { Suspense, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Empty } from '../../../components/ui/Empty';
@@ -15,6 +17,7 @@ import { useRowNames } from '../../../store/priceHooks';
 import { useLayout } from '../../../theme/layout';
 import { SPACE } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/PaletteContext';
+import { colourOf } from '../itemColour';
 import { Move } from '../Move';
 import type { PriceKey } from '../priceKey';
 import { trendOf, type Trend } from '../priceTrend';
@@ -23,40 +26,44 @@ import { PLOT_HEIGHT } from './geometry';
 import { Plot } from './lazyPlot';
 import { useAlarmLines } from './useAlarmLines';
 
-const LINE_COLOURS: Partial<Record<ItemId, 'silver' | 'link'>> = {
-  gumus: 'silver',
-  usd: 'link',
-  eur: 'link',
-};
 const PANEL_INSET = SPACE.lg + 1;
 const PLOT_BONE = <Bone height={PLOT_HEIGHT + 36} />;
 
 interface TrendPanelProps extends PriceKey {
-  range: HistoryRange;
-  closes: readonly DailyClose[];
+  range: ChartRange;
+  points: readonly ChartPoint[];
+  live?: PriceFigures;
 }
 
-function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { trend: Trend }): ReactElement {
+function TrendChart({ range, points, live, trend, ...priceKey }: TrendPanelProps & { trend: Trend }): ReactElement {
   const { itemId, currency } = priceKey;
   const { t, format } = useWords();
   const nameOf = useRowNames();
-  const color = usePalette()[LINE_COLOURS[itemId] ?? 'gold'];
+  const color = usePalette()[colourOf(itemId)];
   const { contentWidth } = useLayout();
   const alarms = useAlarmLines(priceKey);
-  const [touchedDay, setTouchedDay] = useState<string>();
-  const marked = closes.find(({ date }) => date === touchedDay) ?? trend.last;
-  const markedName = useDayName(marked.date);
+  const [touchedDate, setTouchedDate] = useState<string>();
+  const marked = points.find(({ date }) => date === touchedDate) ?? trend.last;
+  const intraday = range === '1D';
+  const markedDay = useDayName(istanbulDay(marked.date));
+  const markedName = intraday ? `${markedDay} ${format.time(marked.date).slice(0, 5)}` : markedDay;
+  // A change over 24 hours would stand beside the headline's change of the day, and differ from it.
+  const move = intraday
+    ? live && { change: difference(live.sell, live.prevClose), changePct: live.changePct }
+    : points.length > 1 && trend;
 
-  const sellOf = ({ sell }: DailyClose): string => format.price(sell, itemId, currency);
-  const mark = (day: string): void => {
-    if (day !== marked.date) tick();
-    setTouchedDay(day);
+  const sellOf = ({ sell }: ChartPoint): string => format.price(sell, itemId, currency);
+  const dateOf = ({ date }: ChartPoint): string => (intraday ? format.dateTime(date) : format.date(date, 'long'));
+  const mark = (date: string): void => {
+    if (date !== marked.date) tick();
+    // A marker left on the newest point moves on with the line.
+    setTouchedDate(date === trend.last.date ? undefined : date);
   };
-  const summary = t('prices.chart.summary', {
+  const summary = t(intraday ? 'prices.chart.daySummary' : 'prices.chart.summary', {
     name: nameOf(itemId),
     range: t(`prices.ranges.${range}.long`),
-    firstDay: format.date(trend.first.date, 'long'),
-    lastDay: format.date(trend.last.date, 'long'),
+    firstDay: dateOf(trend.first),
+    lastDay: dateOf(trend.last),
     first: sellOf(trend.first),
     last: sellOf(trend.last),
     low: sellOf(trend.low),
@@ -76,18 +83,18 @@ function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { t
           </Row>
           <Txt variant="heading">{sellOf(marked)}</Txt>
         </Column>
-        {closes.length > 1 && (
+        {move && (
           <Column align="flex-end" style={styles.share}>
             <Txt variant="note" tone="secondary">
-              {t('prices.chart.change')}
+              {t(intraday ? 'prices.dayChange' : 'prices.chart.change')}
             </Txt>
-            <Move {...priceKey} change={trend.change} changePct={trend.changePct} />
+            <Move {...priceKey} change={move.change} changePct={move.changePct} />
           </Column>
         )}
       </Row>
       <Suspense fallback={PLOT_BONE}>
         <Plot
-          closes={closes}
+          prices={points}
           alarms={alarms}
           places={pricePlaces(itemId)}
           color={color}
@@ -103,7 +110,7 @@ function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { t
         {(['low', 'high'] as const).map((end) => (
           <Column key={end} accessible align={end === 'low' ? 'flex-start' : 'flex-end'} style={styles.share}>
             <Txt variant="note" tone="secondary">
-              {t(`prices.chart.${end}`)}
+              {t(`prices.chart.${intraday ? 'steps' : 'closes'}.${end}`)}
             </Txt>
             <Txt variant="value">{sellOf(trend[end])}</Txt>
           </Column>
@@ -116,7 +123,7 @@ function TrendChart({ range, closes, trend, ...priceKey }: TrendPanelProps & { t
 /** A range's chart, with the read-out above it and its low and high beneath. */
 export function TrendPanel(props: TrendPanelProps): ReactElement {
   const { t } = useWords();
-  const trend = trendOf(props.closes);
+  const trend = trendOf(props.points);
   return (
     <Panel>
       {trend ? (

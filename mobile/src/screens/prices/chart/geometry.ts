@@ -1,4 +1,4 @@
-import type { DailyClose } from '@gold-shop/core/prices/schemas';
+import type { ChartPoint } from '@gold-shop/core/prices/schemas';
 import { heightOn, type ChartScale } from './chartScale';
 
 export const PLOT_HEIGHT = 180;
@@ -12,20 +12,28 @@ export interface PlotPoint {
   y: number;
 }
 
+/** In milliseconds. */
+export interface TimeSpan {
+  from: number;
+  to: number;
+}
+
 export function yOf(scale: ChartScale, price: number): number {
   return PLOT_HEIGHT * (1 - heightOn(scale, price));
 }
 
-/** Places closes by their dates, so that days without a price take their room and have no point. */
-export function plotPoints(closes: readonly DailyClose[], scale: ChartScale, width: number): PlotPoint[] {
-  const times = closes.map(({ date }) => Date.parse(date));
-  const start = Math.min(...times);
-  const span = Math.max(...times) - start;
-  return closes.map(({ date, sell }) => ({
-    date,
-    x: EDGE + (width - 2 * EDGE) * (span === 0 ? 0.5 : (Date.parse(date) - start) / span),
-    y: yOf(scale, sell),
-  }));
+export function spanOf(prices: readonly ChartPoint[]): TimeSpan {
+  const times = prices.map(({ date }) => Date.parse(date));
+  return { from: Math.min(...times), to: Math.max(...times) };
+}
+
+export function xOf({ from, to }: TimeSpan, timeMs: number, width: number): number {
+  return EDGE + (width - 2 * EDGE) * (from === to ? 0.5 : (timeMs - from) / (to - from));
+}
+
+/** Places prices by their dates, so that a time without one takes its room and has no point. */
+export function plotPoints(prices: readonly ChartPoint[], scale: ChartScale, span: TimeSpan, width: number): PlotPoint[] {
+  return prices.map(({ date, sell }) => ({ date, x: xOf(span, Date.parse(date), width), y: yOf(scale, sell) }));
 }
 
 export function nearestPoint(points: readonly PlotPoint[], x: number): PlotPoint {

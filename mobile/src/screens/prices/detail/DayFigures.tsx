@@ -8,7 +8,7 @@ import { useWords } from '../../../i18n/useWords';
 import { Move } from '../Move';
 import type { PriceKey } from '../priceKey';
 
-export function DayFigures({ quote, ...priceKey }: PriceKey & { quote: PriceFigures }): ReactElement {
+export function DayFigures({ figures, ...priceKey }: PriceKey & { figures: PriceFigures }): ReactElement {
   const { t, format } = useWords();
   const price = (value: number | null): string =>
     value === null ? t('prices.noneToday') : format.price(value, priceKey.itemId, priceKey.currency);
@@ -20,19 +20,19 @@ export function DayFigures({ quote, ...priceKey }: PriceKey & { quote: PriceFigu
           key={side}
           label={t(`common.sides.${side}`)}
           note={t(`common.sideMeanings.${side}`)}
-          value={price(quote[side])}
+          value={price(figures[side])}
         />
       ))}
-      <ValueRow label={t('prices.spread')} value={price(difference(quote.sell, quote.buy))} />
-      <ValueRow label={t('prices.prevClose')} value={price(quote.prevClose)} />
+      <ValueRow label={t('prices.spread')} value={price(difference(figures.sell, figures.buy))} />
+      <ValueRow label={t('prices.prevClose')} value={price(figures.prevClose)} />
       <ValueRow
         label={t('prices.dayChange')}
         value={
-          <Move {...priceKey} change={difference(quote.sell, quote.prevClose)} changePct={quote.changePct} />
+          <Move {...priceKey} change={difference(figures.sell, figures.prevClose)} changePct={figures.changePct} />
         }
       />
-      <ValueRow label={t('prices.dayLow')} value={price(quote.dayLow)} />
-      <ValueRow label={t('prices.dayHigh')} value={price(quote.dayHigh)} />
+      <ValueRow label={t('prices.dayLow')} value={price(figures.dayLow)} />
+      <ValueRow label={t('prices.dayHigh')} value={price(figures.dayHigh)} />
     </Ledger>
   );
 }

@@ -41,12 +41,12 @@ function equivalentsOf(
       ];
     case 'ons': {
       const other = currency === 'USD' ? 'TRY' : 'USD';
-      const quote = figuresIn<PriceFigures>(ons, other);
+      const figures = figuresIn<PriceFigures>(ons, other);
       return [
-        quote && {
+        figures && {
           label: t(`prices.quotedIn.${other}`),
           value: (
-            <FigureWithChange figure={format.price(quote.sell, itemId, other)} changePct={quote.changePct} />
+            <FigureWithChange figure={format.price(figures.sell, itemId, other)} changePct={figures.changePct} />
           ),
         },
       ];

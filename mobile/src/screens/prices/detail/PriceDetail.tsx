@@ -1,4 +1,5 @@
-import { HISTORY_RANGES, type HistoryRange } from '@gold-shop/core/prices/historyRanges';
+import { istanbulDay } from '@gold-shop/core/common/istanbul';
+import { CHART_RANGES, type ChartRange } from '@gold-shop/core/prices/historyRanges';
 import {
   currenciesOf,
   rowName,
@@ -8,6 +9,7 @@ import {
 } from '@gold-shop/core/prices/items';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
+import { useServerClock } from '../../../api/serverClock';
 import { ListScreen } from '../../../components/ListScreen';
 import { Loaded } from '../../../components/Loaded';
 import { FreshnessBanner } from '../../../components/notice/FreshnessBanner';
@@ -27,7 +29,8 @@ import { CloseRow } from './CloseRow';
 import { DayFigures } from './DayFigures';
 import { Equivalents } from './Equivalents';
 import { Headline, LateBanner } from './Headline';
-import { useCloses } from './useCloses';
+import { PinButton } from './PinButton';
+import { useChartPoints } from './useChartPoints';
 import { useLiveFigures } from './useLiveFigures';
 
 function describeUnit({ t, format }: Words, { id, unitGrams, purityMilli }: BoardRow): string {
@@ -50,15 +53,20 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
   const row = useRow(itemId);
   const item = usePrice(itemId);
   const [wanted, setWanted] = useState(firstCurrency);
-  const [range, setRange] = useState<HistoryRange>('1M');
+  const [range, setRange] = useState<ChartRange>('1D');
 
   // An ounce priced by hand before there is a dollar rate has a lira price only.
   const currencies: ReturnType<typeof currenciesOf> = item && !item.usd ? ['TRY'] : currenciesOf(itemId);
   const currency = wanted && currencies.includes(wanted) ? wanted : currencies[0];
   const priceKey = { itemId, currency };
-  const quote = useLiveFigures(priceKey);
-  const closes = useCloses(priceKey, range, quote);
-  const days = useMemo(() => changesNewestFirst(closes.currentData ?? []), [closes.currentData]);
+  const figures = useLiveFigures(priceKey);
+  const points = useChartPoints(priceKey, range, figures);
+  const today = useServerClock(istanbulDay);
+  const todayPct = figures?.changePct;
+  const days = useMemo(
+    () => (range === '1D' ? [] : changesNewestFirst(points.currentData ?? [], { date: today, changePct: todayPct })),
+    [range, points.currentData, today, todayPct],
+  );
   const setAlarm = (
     <Button
       small={pane}
@@ -75,10 +83,10 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
       title={rowName(row, language)}
       eyebrow={describeUnit(words, row)}
       // The tabs float over a pane's foot, so its action is pinned at the top.
-      actions={pane ? setAlarm : <AlarmsButton />}
+      actions={<>{row.visible && <PinButton itemId={itemId} />}{pane ? setAlarm : <AlarmsButton />}</>}
       band={
         <>
-          <Headline key={currency} {...priceKey} quote={quote} />
+          <Headline key={currency} {...priceKey} figures={figures} />
           {currencies.length > 1 && (
             <Segments
               label={t('prices.currency')}
@@ -92,10 +100,10 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
       before={
         <>
           <FreshnessBanner />
-          {quote && <LateBanner updatedAt={quote.updatedAt} />}
+          {figures && <LateBanner updatedAt={figures.updatedAt} />}
           <Segments
             label={t('prices.range')}
-            options={HISTORY_RANGES.map((value) => ({
+            options={CHART_RANGES.map((value) => ({
               value,
               label: t(`prices.ranges.${value}.short`),
               spokenLabel: t(`prices.ranges.${value}.long`),
@@ -103,10 +111,10 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
             value={range}
             onChange={setRange}
           />
-          <Loaded query={closes} skeleton={<TrendBones />}>
-            {(data) => <TrendPanel key={range} {...priceKey} range={range} closes={data} />}
+          <Loaded query={points} skeleton={<TrendBones />}>
+            {(data) => <TrendPanel key={range} {...priceKey} range={range} points={data} live={figures} />}
           </Loaded>
-          {quote && <DayFigures {...priceKey} quote={quote} />}
+          {figures && <DayFigures {...priceKey} figures={figures} />}
           <Equivalents {...priceKey} />
           <PriceNotice />
         </>
@@ -117,7 +125,7 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
       renderItem={(day, index) => (
         <CloseRow {...priceKey} {...day} first={index === 0} last={index === days.length - 1} />
       )}
-      onRefresh={() => Promise.all([dispatch(refreshPrices()), closes.refetch()])}
+      onRefresh={() => Promise.all([dispatch(refreshPrices()), points.refetch()])}
       footer={!pane && <PinnedBar>{setAlarm}</PinnedBar>}
     />
   );

@@ -1,0 +1,89 @@
+import { SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAge, useLateAlone } from '../../../components/notice/useAge';
+import { Icon } from '../../../components/ui/Icon';
+import { Column, Row } from '../../../components/ui/Stack';
+import { useWords } from '../../../i18n/useWords';
+import { usePrice } from '../../../store/priceHooks';
+import { usePalette } from '../../../theme/PaletteContext';
+import { columnPrice, figuresByCurrency } from '../boardFigures';
+import { Flash } from '../flash/Flash';
+import { useRowTitle } from '../useRowTitle';
+import { EMS } from './windowLayout';
+import { SMALLEST_TEXT, WindowText } from './WindowText';
+
+function DayChange({ percent, size }: { percent: number; size: number }): ReactElement {
+  const { format } = useWords();
+  const way = percent > 0 ? 'up' : 'down';
+  return (
+    <Row gap="xs">
+      {percent !== 0 && <Icon name={`caret-${way}`} size={size} tone={way} />}
+      <WindowText variant="value" size={size} tone={percent === 0 ? 'secondary' : way}>
+        {format.percent(percent)}
+      </WindowText>
+    </Row>
+  );
+}
+
+interface WindowRowProps {
+  id: ItemId;
+  fontSize: number;
+  figureWidth: number;
+}
+
+export const WindowRow = memo(function WindowRow({ id, fontSize, figureWidth }: WindowRowProps): ReactElement {
+  const { t, format } = useWords();
+  const { rule, cautionWash } = usePalette();
+  const item = usePrice(id);
+  const { late } = useAge(item?.updatedAt);
+  const lateAlone = useLateAlone(item?.updatedAt);
+  const [currency, figures] = item ? figuresByCurrency(item)[0] : [];
+  const noteSize = fontSize * EMS.note;
+  const hasSecondLine = fontSize * EMS.row >= 2.6 * SMALLEST_TEXT;
+
+  return (
+    <Row
+      accessible
+      testID="window-row"
+      style={[
+        { flex: 1, gap: 0, paddingHorizontal: fontSize * EMS.padding, borderTopWidth: 1, borderColor: rule },
+        late && { backgroundColor: cautionWash },
+      ]}
+    >
+      <Column grow>
+        <WindowText variant="strong" size={fontSize * EMS.name} numberOfLines={1}>
+          {useRowTitle(id)}
+        </WindowText>
+        {hasSecondLine && lateAlone && (
+          <WindowText variant="strong" size={noteSize} tone="caution">
+            {t('prices.states.delayed')}
+          </WindowText>
+        )}
+        {hasSecondLine && !lateAlone && figures && <DayChange percent={figures.changePct} size={noteSize} />}
+      </Column>
+      {lateAlone && <Icon name="time-outline" size={fontSize * EMS.name} tone="caution" />}
+      {currency && figures ? (
+        SIDES.map((side) => (
+          <Column key={side} align="flex-end" style={{ minWidth: figureWidth }}>
+            <View>
+              <Flash price={figures[side]} reach={fontSize / 6} />
+              <WindowText
+                variant={side === 'sell' ? 'heading' : 'value'}
+                size={fontSize}
+                tone={late ? 'caution' : side === 'sell' ? 'text' : 'secondary'}
+                style={{ letterSpacing: -fontSize / 40 }}
+              >
+                {columnPrice(format, figures[side], { itemId: id, currency })}
+              </WindowText>
+            </View>
+          </Column>
+        ))
+      ) : (
+        <WindowText size={noteSize} tone="secondary">
+          {t('prices.notPublished')}
+        </WindowText>
+      )}
+    </Row>
+  );
+});
