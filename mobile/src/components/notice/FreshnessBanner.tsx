@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { shopInfoApi } from '../../api/shopInfo';
 import { useWords } from '../../i18n/useWords';
 import { announce } from '../../platform/feedback';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -21,7 +20,7 @@ export const STALE_ICONS = {
 
 function NextOpening(): ReactNode {
   const { t } = useWords();
-  const opening = useOpeningText(shopInfoApi.useShopInfoQuery().data?.hours);
+  const opening = useOpeningText();
   return opening && !opening.open && <Txt>{t('notice.shopClosed', { next: opening.next })}</Txt>;
 }
 

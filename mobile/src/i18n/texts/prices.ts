@@ -18,7 +18,11 @@ export const prices = {
   },
   unpin: { action: ['Sabitlemeyi kaldır', 'Unpin'], done: ['Sabitleme kaldırıldı', 'Unpinned'] },
   perGram: ['{{name}} (gr)', '{{name}} (g)'],
-  quotedIn: { TRY: ['TL karşılığı', 'In lira'], USD: ['Dolar karşılığı', 'In dollars'], EUR: ['Euro karşılığı', 'In euros'] },
+  quotedIn: {
+    TRY: ['TL karşılığı', 'In lira'],
+    USD: ['Dolar karşılığı', 'In dollars'],
+    EUR: ['Euro karşılığı', 'In euros'],
+  },
   spokenFigures: [
     'alış {{buy}}, satış {{sell}}, değişim {{change}}',
     'buy {{buy}}, sell {{sell}}, change {{change}}',

@@ -5,7 +5,15 @@ import { SPACE } from '../../theme/metrics';
 import { Flash } from './flash/Flash';
 
 /** A screen's one big price, which flashes when it moves. */
-export function BigFigure({ text, price, room }: { text: string; price: number; room: number }): ReactElement {
+export function BigFigure({
+  text,
+  price,
+  room,
+}: {
+  text: string;
+  price: number;
+  room: number;
+}): ReactElement {
   return (
     <View style={{ alignSelf: 'flex-start' }}>
       <Flash price={price} reach={SPACE.sm} />

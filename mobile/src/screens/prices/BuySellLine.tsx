@@ -61,19 +61,28 @@ interface BuySellLineProps extends Record<Side, string> {
 }
 
 /** Buy, sell and change in right-aligned columns. */
-export function BuySellLine({ changePct, live, beneath, title, note, ...figures }: BuySellLineProps): ReactElement {
+export function BuySellLine({
+  changePct,
+  live,
+  beneath,
+  title,
+  note,
+  ...figures
+}: BuySellLineProps): ReactElement {
   const { t } = useWords();
   const { stacked, inset, figure } = useColumns();
   const frame = [inset, styles.line, beneath && styles.beneath];
   const change = changePct !== undefined && <Change percent={changePct} />;
   const price = (side: Side): ReactElement => (
-<View>{live && <Flash price={live[side]} />}
-    <Txt
-      variant={beneath ? 'note' : side === 'sell' ? 'strong' : 'value'}
-      tone={beneath ? 'secondary' : 'text'}
-    >
-      {figures[side]}
-    </Txt></View>
+    <View>
+      {live && <Flash price={live[side]} />}
+      <Txt
+        variant={beneath ? 'note' : side === 'sell' ? 'strong' : 'value'}
+        tone={beneath ? 'secondary' : 'text'}
+      >
+        {figures[side]}
+      </Txt>
+    </View>
   );
 
   if (stacked) {

@@ -60,7 +60,10 @@ export function trendOf(closes: readonly ChartPoint[]): Trend | undefined {
 }
 
 /** Today keeps the board's change, which on an item's first day starts from its first price and no imported close. */
-export function changesNewestFirst(closes: readonly ChartPoint[], today?: Pick<DailyChange, 'date' | 'changePct'>): DailyChange[] {
+export function changesNewestFirst(
+  closes: readonly ChartPoint[],
+  today?: Pick<DailyChange, 'date' | 'changePct'>,
+): DailyChange[] {
   return closes
     .map((close, index) => {
       if (close.date === today?.date) return { ...close, ...today };

@@ -45,7 +45,9 @@ export function Board(opening: Opening): ReactElement {
   const dispatch = useAppDispatch();
   const board = useBoardState();
   const rows = useRows().filter((row) => row.visible);
-  const pinned = useAppSelector((state) => state.pinnedRows.ids).filter((id) => rows.some((row) => row.id === id));
+  const pinned = useAppSelector((state) => state.pinnedRows.ids).filter((id) =>
+    rows.some((row) => row.id === id),
+  );
 
   return (
     <Screen
@@ -68,7 +70,9 @@ export function Board(opening: Opening): ReactElement {
           <RowGroup
             key={group}
             title={t(`common.groups.${group}`)}
-            ids={board === 'known' ? rows.filter((row) => row.group === group).map(({ id }) => id) : undefined}
+            ids={
+              board === 'known' ? rows.filter((row) => row.group === group).map(({ id }) => id) : undefined
+            }
             {...opening}
           />
         ))}

@@ -15,7 +15,10 @@ export function ChosenMark(): ReactElement {
   const { link, linkWash } = usePalette();
   return (
     <View
-      style={[StyleSheet.absoluteFill, { backgroundColor: linkWash, borderColor: link, borderLeftWidth: SPACE.xs }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: linkWash, borderColor: link, borderLeftWidth: SPACE.xs },
+      ]}
     />
   );
 }

@@ -49,7 +49,11 @@ export function GramCard({ onPress }: { onPress(): void }): ReactElement {
             {gram && <Change pill percent={gram.changePct} />}
           </Row>
           {gram && (
-            <BigFigure text={format.money(gram.sell)} price={gram.sell} room={contentWidth - 2 * SPACE.gutter} />
+            <BigFigure
+              text={format.money(gram.sell)}
+              price={gram.sell}
+              room={contentWidth - 2 * SPACE.gutter}
+            />
           )}
           {!gram &&
             (awaited ? (

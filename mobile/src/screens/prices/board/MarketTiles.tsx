@@ -27,7 +27,10 @@ const WASH_ALPHA = '24';
 function Hallmark({ id }: { id: MarketId }): ReactElement {
   const colour = usePalette()[colourOf(id)];
   return (
-    <View aria-hidden style={[styles.hallmark, { borderColor: colour, backgroundColor: colour + WASH_ALPHA }]}>
+    <View
+      aria-hidden
+      style={[styles.hallmark, { borderColor: colour, backgroundColor: colour + WASH_ALPHA }]}
+    >
       <Txt variant="label" allowFontScaling={false}>
         {SYMBOLS[id]}
       </Txt>

@@ -16,7 +16,11 @@ import { usePin } from '../usePin';
 import { useRowTitle } from '../useRowTitle';
 import { ChosenMark } from './ChosenMark';
 
-function Stamp({ moment, late, updatedAt }: ReturnType<typeof useAge> & { updatedAt?: string }): ReactElement {
+function Stamp({
+  moment,
+  late,
+  updatedAt,
+}: ReturnType<typeof useAge> & { updatedAt?: string }): ReactElement {
   const { t } = useWords();
   const lateAlone = useLateAlone(updatedAt);
   return (
@@ -72,24 +76,24 @@ export const PriceRow = memo(function PriceRow({ id, chosen, onOpen }: PriceRowP
     >
       {chosen && <ChosenMark />}
       {lines.map(([currency, figures], index) => (
-          <BuySellLine
-            key={currency}
-            buy={columnPrice(format, figures.buy, { itemId: id, currency })}
-            sell={columnPrice(format, figures.sell, { itemId: id, currency })}
-            live={figures}
-            changePct={figures.changePct}
-            beneath={index > 0}
-            title={
-              index === 0 ? (
-                title
-              ) : (
-                <Txt variant="note" tone="secondary">
-                  {t(`prices.quotedIn.${currency}`)}
-                </Txt>
-              )
-            }
-            note={index === 0 && <Stamp moment={moment} late={late} updatedAt={item?.updatedAt} />}
-          />
+        <BuySellLine
+          key={currency}
+          buy={columnPrice(format, figures.buy, { itemId: id, currency })}
+          sell={columnPrice(format, figures.sell, { itemId: id, currency })}
+          live={figures}
+          changePct={figures.changePct}
+          beneath={index > 0}
+          title={
+            index === 0 ? (
+              title
+            ) : (
+              <Txt variant="note" tone="secondary">
+                {t(`prices.quotedIn.${currency}`)}
+              </Txt>
+            )
+          }
+          note={index === 0 && <Stamp moment={moment} late={late} updatedAt={item?.updatedAt} />}
+        />
       ))}
       {!item && (
         <Row wrap justify="space-between" style={[inset, { paddingVertical: SPACE.lg }]}>

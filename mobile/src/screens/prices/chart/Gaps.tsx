@@ -27,7 +27,11 @@ export function Gaps({ points, span, width, color }: GapsProps): ReactElement {
       {gaps.map(({ from, to }) => {
         const [left, right] = [xOf(span, from, width), xOf(span, to, width)];
         return (
-          <View key={to} testID="chart-gap" style={[styles.gap, { left, width: right - left, backgroundColor: page }]}>
+          <View
+            key={to}
+            testID="chart-gap"
+            style={[styles.gap, { left, width: right - left, backgroundColor: page }]}
+          >
             {right - left >= LABELLED_FROM && <PlotText>{t('prices.chart.gap')}</PlotText>}
           </View>
         );
@@ -35,7 +39,10 @@ export function Gaps({ points, span, width, color }: GapsProps): ReactElement {
       {points
         .filter(({ date }) => edges.has(Date.parse(date)))
         .map(({ date, x, y }) => (
-          <View key={date} style={[styles.dot, { left: x - DOT / 2, top: y - DOT / 2, backgroundColor: color }]} />
+          <View
+            key={date}
+            style={[styles.dot, { left: x - DOT / 2, top: y - DOT / 2, backgroundColor: color }]}
+          />
         ))}
     </>
   );

@@ -62,7 +62,10 @@ export function Plot({
   const width =
     fullWidth - SPACE.sm - LABEL_CHARACTER_WIDTH * Math.max(...ticks.map(({ label }) => label.length));
   const presentStep = useServerClock((now) => (range === '1D' ? intradayStepOf(now) : null));
-  const span = useMemo(() => (presentStep ? lastDayUpTo(presentStep) : spanOf(prices)), [presentStep, prices]);
+  const span = useMemo(
+    () => (presentStep ? lastDayUpTo(presentStep) : spanOf(prices)),
+    [presentStep, prices],
+  );
   const points = useMemo(() => plotPoints(prices, scale, span, width), [prices, scale, span, width]);
   const marked = points.find(({ date }) => date === markedDate);
   const across = (y: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> => {
@@ -113,7 +116,11 @@ export function Plot({
           </PlotText>
         ))}
       </View>
-      {range === '1D' ? <HourAxis span={span} width={width} /> : <DateAxis span={span} width={width} withYear={range === '1Y'} />}
+      {range === '1D' ? (
+        <HourAxis span={span} width={width} />
+      ) : (
+        <DateAxis span={span} width={width} withYear={range === '1Y'} />
+      )}
       <Scrubber onPoint={(x) => onMark(nearestPoint(points, x).date)} />
     </Column>
   );

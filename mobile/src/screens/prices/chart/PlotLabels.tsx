@@ -42,7 +42,12 @@ export function HourAxis({ span, width }: Axis): ReactElement {
         const hour = format.time(time).slice(0, 5);
         const left = Math.max(-SPACE.sm, xOf(span, time, width) - HOUR_LABEL_WIDTH / 2);
         return (
-          <PlotText key={time} variant={hour === '00:00' ? 'label' : 'note'} align="center" style={[styles.hour, { left }]}>
+          <PlotText
+            key={time}
+            variant={hour === '00:00' ? 'label' : 'note'}
+            align="center"
+            style={[styles.hour, { left }]}
+          >
             {hour === '00:00' ? format.date(time, 'short') : hour}
           </PlotText>
         );
@@ -51,7 +56,11 @@ export function HourAxis({ span, width }: Axis): ReactElement {
   );
 }
 
-export function DateAxis({ span: { from: start, to: end }, width, withYear }: Axis & { withYear: boolean }): ReactElement {
+export function DateAxis({
+  span: { from: start, to: end },
+  width,
+  withYear,
+}: Axis & { withYear: boolean }): ReactElement {
   const { format } = useWords();
   const instants = withYear && width < THREE_DATES_FROM ? [start, end] : [start, (start + end) / 2, end];
   const dates = [...new Set(instants.map((instant) => format.date(instant, withYear ? 'medium' : 'short')))];

@@ -35,7 +35,13 @@ interface TrendPanelProps extends PriceKey {
   live?: PriceFigures;
 }
 
-function TrendChart({ range, points, live, trend, ...priceKey }: TrendPanelProps & { trend: Trend }): ReactElement {
+function TrendChart({
+  range,
+  points,
+  live,
+  trend,
+  ...priceKey
+}: TrendPanelProps & { trend: Trend }): ReactElement {
   const { itemId, currency } = priceKey;
   const { t, format } = useWords();
   const nameOf = useRowNames();
@@ -53,7 +59,8 @@ function TrendChart({ range, points, live, trend, ...priceKey }: TrendPanelProps
     : points.length > 1 && trend;
 
   const sellOf = ({ sell }: ChartPoint): string => format.price(sell, itemId, currency);
-  const dateOf = ({ date }: ChartPoint): string => (intraday ? format.dateTime(date) : format.date(date, 'long'));
+  const dateOf = ({ date }: ChartPoint): string =>
+    intraday ? format.dateTime(date) : format.date(date, 'long');
   const mark = (date: string): void => {
     if (date !== marked.date) tick();
     // A marker left on the newest point moves on with the line.
@@ -99,9 +106,9 @@ function TrendChart({ range, points, live, trend, ...priceKey }: TrendPanelProps
           places={pricePlaces(itemId)}
           color={color}
           width={contentWidth - 2 * PANEL_INSET}
-          withYear={range === '1Y'}
+          range={range}
           summary={[summary, ...alarms.map(({ label }) => label)].join('. ')}
-          markedDay={marked.date}
+          markedDate={marked.date}
           onMark={mark}
         />
       </Suspense>

@@ -32,8 +32,17 @@ export function xOf({ from, to }: TimeSpan, timeMs: number, width: number): numb
 }
 
 /** Places prices by their dates, so that a time without one takes its room and has no point. */
-export function plotPoints(prices: readonly ChartPoint[], scale: ChartScale, span: TimeSpan, width: number): PlotPoint[] {
-  return prices.map(({ date, sell }) => ({ date, x: xOf(span, Date.parse(date), width), y: yOf(scale, sell) }));
+export function plotPoints(
+  prices: readonly ChartPoint[],
+  scale: ChartScale,
+  span: TimeSpan,
+  width: number,
+): PlotPoint[] {
+  return prices.map(({ date, sell }) => ({
+    date,
+    x: xOf(span, Date.parse(date), width),
+    y: yOf(scale, sell),
+  }));
 }
 
 export function nearestPoint(points: readonly PlotPoint[], x: number): PlotPoint {

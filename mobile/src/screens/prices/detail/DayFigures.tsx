@@ -28,7 +28,11 @@ export function DayFigures({ figures, ...priceKey }: PriceKey & { figures: Price
       <ValueRow
         label={t('prices.dayChange')}
         value={
-          <Move {...priceKey} change={difference(figures.sell, figures.prevClose)} changePct={figures.changePct} />
+          <Move
+            {...priceKey}
+            change={difference(figures.sell, figures.prevClose)}
+            changePct={figures.changePct}
+          />
         }
       />
       <ValueRow label={t('prices.dayLow')} value={price(figures.dayLow)} />

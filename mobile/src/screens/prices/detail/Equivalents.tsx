@@ -46,7 +46,10 @@ function equivalentsOf(
         figures && {
           label: t(`prices.quotedIn.${other}`),
           value: (
-            <FigureWithChange figure={format.price(figures.sell, itemId, other)} changePct={figures.changePct} />
+            <FigureWithChange
+              figure={format.price(figures.sell, itemId, other)}
+              changePct={figures.changePct}
+            />
           ),
         },
       ];

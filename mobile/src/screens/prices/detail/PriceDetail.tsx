@@ -64,7 +64,10 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
   const today = useServerClock(istanbulDay);
   const todayPct = figures?.changePct;
   const days = useMemo(
-    () => (range === '1D' ? [] : changesNewestFirst(points.currentData ?? [], { date: today, changePct: todayPct })),
+    () =>
+      range === '1D'
+        ? []
+        : changesNewestFirst(points.currentData ?? [], { date: today, changePct: todayPct }),
     [range, points.currentData, today, todayPct],
   );
   const setAlarm = (
@@ -83,7 +86,12 @@ export function PriceDetail({ itemId, firstCurrency, pane }: PriceDetailProps): 
       title={rowName(row, language)}
       eyebrow={describeUnit(words, row)}
       // The tabs float over a pane's foot, so its action is pinned at the top.
-      actions={<>{row.visible && <PinButton itemId={itemId} />}{pane ? setAlarm : <AlarmsButton />}</>}
+      actions={
+        <>
+          {row.visible && <PinButton itemId={itemId} />}
+          {pane ? setAlarm : <AlarmsButton />}
+        </>
+      }
       band={
         <>
           <Headline key={currency} {...priceKey} figures={figures} />

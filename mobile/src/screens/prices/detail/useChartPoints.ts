@@ -15,7 +15,11 @@ interface ChartPoints {
 }
 
 /** A range's points, oldest first, ending in the live price. */
-export function useChartPoints(priceKey: PriceKey, range: ChartRange, live: LiveFigures | undefined): ChartPoints {
+export function useChartPoints(
+  priceKey: PriceKey,
+  range: ChartRange,
+  live: LiveFigures | undefined,
+): ChartPoints {
   const intraday = range === '1D';
   const present = useServerClock(intraday ? intradayStepOf : istanbulDay);
   const {

@@ -22,7 +22,10 @@ export function Flash({ price, reach = SPACE.xs }: { price: number; reach?: numb
       key={price}
       testID="price-flash"
       durationMs={FADE_MS}
-      style={[StyleSheet.absoluteFill, { left: -reach, right: -reach, borderRadius: 1.5 * reach, backgroundColor }]}
+      style={[
+        StyleSheet.absoluteFill,
+        { left: -reach, right: -reach, borderRadius: 1.5 * reach, backgroundColor },
+      ]}
     />
   );
 }

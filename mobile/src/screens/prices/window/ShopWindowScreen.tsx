@@ -33,7 +33,10 @@ export function ShopWindowScreen(): ReactElement {
   const stale = freshness !== 'live' && board !== 'awaited';
 
   return (
-    <SafeAreaView testID="shop-window" style={[styles.fill, { backgroundColor: stale ? LIGHT.down : LIGHT.band[1] }]}>
+    <SafeAreaView
+      testID="shop-window"
+      style={[styles.fill, { backgroundColor: stale ? LIGHT.down : LIGHT.band[1] }]}
+    >
       {!stale && <BandGradient style={StyleSheet.absoluteFill} />}
       <StatusBar hidden style="light" />
       {/* A browser drops the lock when the page is hidden, so it is taken again on each return. */}

@@ -39,7 +39,9 @@ export function WindowHeader({ unit }: Sized): ReactElement {
   const { shopName, live, status } = useBoardStatus();
   return (
     <Row align="flex-start" style={{ gap: unit }}>
-      {fromStaffHome && <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />}
+      {fromStaffHome && (
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
       <Column grow>
         <WindowText variant="title" role="heading" size={2.4 * unit} numberOfLines={2}>
           {shopName}
@@ -56,7 +58,10 @@ export function WindowHeader({ unit }: Sized): ReactElement {
   );
 }
 
-export function WindowWarning({ unit, freshness }: Sized & { freshness: Exclude<Freshness, 'live'> }): ReactElement {
+export function WindowWarning({
+  unit,
+  freshness,
+}: Sized & { freshness: Exclude<Freshness, 'live'> }): ReactElement {
   const lastUpdate = useLastUpdate();
   return (
     <Row role="alert" justify="center" style={{ gap: unit }}>

@@ -32,7 +32,11 @@ interface WindowRowProps {
   figureWidth: number;
 }
 
-export const WindowRow = memo(function WindowRow({ id, fontSize, figureWidth }: WindowRowProps): ReactElement {
+export const WindowRow = memo(function WindowRow({
+  id,
+  fontSize,
+  figureWidth,
+}: WindowRowProps): ReactElement {
   const { t, format } = useWords();
   const { rule, cautionWash } = usePalette();
   const item = usePrice(id);

@@ -19,7 +19,9 @@ function useLongestPrice(): number {
   return useAppSelector(({ prices }) =>
     (prices.board?.items ?? []).reduce((longest, item) => {
       const [[currency, { sell }]] = figuresByCurrency(item);
-      return item.visible ? Math.max(longest, columnPrice(format, sell, { itemId: item.id, currency }).length) : longest;
+      return item.visible
+        ? Math.max(longest, columnPrice(format, sell, { itemId: item.id, currency }).length)
+        : longest;
     }, SHORTEST_PRICE),
   );
 }
@@ -71,7 +73,13 @@ function Columns(room: Parameters<typeof windowLayout>[0]): ReactElement[] {
 export function WindowTable({ gap }: { gap: number }): ReactElement {
   const [room, setRoom] = useState<{ width: number; height: number }>();
   return (
-    <Row grow testID="window-table" align="stretch" style={{ gap }} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <Row
+      grow
+      testID="window-table"
+      align="stretch"
+      style={{ gap }}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
       {room && <Columns width={room.width} height={room.height} gap={gap} />}
     </Row>
   );

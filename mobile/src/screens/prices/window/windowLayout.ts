@@ -26,7 +26,9 @@ export function windowLayout(
   return Array.from({ length: MOST_COLUMNS }, (_, index) => {
     const rowsPerColumn = Math.ceil(Math.max(rows, 1) / (index + 1));
     const columnWidth = (width - index * gap) / (index + 1);
-    const fontSize = Math.floor(Math.min(columnWidth / lineEms, height / (rowsPerColumn * EMS.row + EMS.heading)));
+    const fontSize = Math.floor(
+      Math.min(columnWidth / lineEms, height / (rowsPerColumn * EMS.row + EMS.heading)),
+    );
     return { rowsPerColumn, fontSize, figureWidth: fontSize * figureEms };
   }).reduce((best, layout) => (layout.fontSize > best.fontSize ? layout : best));
 }
