@@ -49,6 +49,7 @@ export async function openApp(
     viewport: SIZES[size] ?? size,
     deviceScaleFactor: scale,
     locale: language === 'tr' ? 'tr-TR' : 'en-GB',
+    timezoneId: 'Europe/Istanbul',
     colorScheme: theme,
     reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin: url, localStorage }] },

@@ -43,6 +43,9 @@ const [wallClock, monotonicClock] = [Date.now, process.hrtime.bigint];
 Date.now = () => wallClock() + mockPhone.elapsedMs + mockPhone.clockSkewMs;
 performance.now = () => Number(monotonicClock() / 1000n) / 1000 + mockPhone.elapsedMs;
 
+// The phone is in Istanbul, wherever the tests run.
+Object.assign(Date.prototype, { getTimezoneOffset: () => -180 });
+
 // The preset's own asks Jest for the time, which fails for a frame that comes after the last test.
 globalThis.requestAnimationFrame = (draw) => setTimeout(() => draw(performance.now()), 0);
 

@@ -29,13 +29,15 @@ export const followPrices = (): AppThunk<() => void> => (dispatch) => {
     void dispatch(refreshPrices());
   }
 
+  function refreshInstead(): void {
+    refresh();
+    raiseSignal('inbox');
+    raiseSignal('products');
+  }
+
   function postponeFallback(): void {
     clearInterval(fallback);
-    fallback = setInterval(() => {
-      refresh();
-      raiseSignal('inbox');
-      raiseSignal('products');
-    }, REFRESH_MS);
+    fallback = setInterval(refreshInstead, REFRESH_MS);
   }
 
   function onBoard(board: PriceBoard, serverMs?: number): void {

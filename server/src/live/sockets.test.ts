@@ -85,7 +85,9 @@ describe('the board', () => {
     expect([client.board.items.length, client.board.notice.tr]).toEqual([13, 'Bilgi içindir.']);
   });
 
-  test('ticks at most once a second, and whoever joins between ticks ends on the same board', async ({ shop }) => {
+  test('ticks at most once a second, and whoever joins between ticks ends on the same board', async ({
+    shop,
+  }) => {
     await shop.publish();
     const clients = [await watch(shop)];
     const started = performance.now();
@@ -125,7 +127,9 @@ async function userWithAlarm(shop, email, target = 3000) {
 }
 
 describe('the inbox signal', () => {
-  test('reaches each socket of the device whose alarm fired, one that comes later, and no other', async ({ shop }) => {
+  test('reaches each socket of the device whose alarm fired, one that comes later, and no other', async ({
+    shop,
+  }) => {
     await shop.publish();
     const device = await userWithAlarm(shop, 'one@example.test');
     const tabs = [await watch(shop, device), await watch(shop, device)];
@@ -156,7 +160,9 @@ describe('the inbox signal', () => {
 });
 
 describe('limits', () => {
-  test('past the cap a socket is refused, prices are still served, and a freed place is taken', async ({ shop }) => {
+  test('past the cap a socket is refused, prices are still served, and a freed place is taken', async ({
+    shop,
+  }) => {
     withLimits({ clients: 2 });
     const [first] = [await watch(shop), await watch(shop)];
     await expect(watch(shop)).rejects.toThrow('503');

@@ -143,21 +143,24 @@ test('an edited notice arrives with the next refresh as plain text, and a blank 
   }
 });
 
-test('the sheet explains the figures and leads to the Store tab', async () => {
-  await shopWithCart();
-  await launchApp({ at: 'cart' });
-  await press(/information only/);
-  for (const text of [
-    /^Buy is what the shop pays/,
-    /^Last updated/,
-    'Not investment advice',
-    'Only the locked total binds',
-  ]) {
-    await screen.findByText(text);
-  }
-  await press('Contact the shop');
-  expect(await screen.findByRole('tab', { name: 'Store' })).toBeSelected();
-});
+test.each([/^Prices are for information only/, /^For information only/])(
+  '%s opens the sheet, which explains the figures and leads to the Store tab',
+  async (notice) => {
+    await shopWithCart();
+    await launchApp({ at: 'cart' });
+    await press(notice);
+    for (const text of [
+      /^Buy is what the shop pays/,
+      /^Last updated/,
+      'Not investment advice',
+      'Only the locked total binds',
+    ]) {
+      await screen.findByText(text);
+    }
+    await press('Contact the shop');
+    expect(await screen.findByRole('tab', { name: 'Store' })).toBeSelected();
+  },
+);
 
 test('outside opening hours the banner says when the shop opens', async () => {
   const shop = await openShop();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { changesNewestFirst, trendOf, withLivePrice } from './priceTrend';
+import { changesNewestFirst, trendOf, withLivePrice, withLiveStep } from './priceTrend';
 
 const close = (day, sell) => ({ date: `2026-09-0${day}`, buy: sell - 50, sell });
 const [THURSDAY, FRIDAY, MONDAY] = [close(3, 3000), close(4, 2990.1), close(7, 3010.3)];
@@ -37,4 +37,17 @@ test('each close is compared with the one before it, however long ago', () => {
     { ...FRIDAY, changePct: -0.33 },
     THURSDAY,
   ]);
+});
+
+test('the last 24 hours end in the live price, and an old price starts no new step', () => {
+  const step = (time, sell) => ({ date: `2026-09-0${time}:00.000Z`, buy: sell - 50, sell });
+  const saved = [step('6T09:05', 2900), step('6T09:10', 2950), step('7T09:00', 3000)];
+  const present = '2026-09-07T09:05:00.000Z';
+  expect(withLiveStep(saved, live('2026-09-07T09:06:10Z'), present)).toEqual([
+    ...saved.slice(1),
+    step('7T09:05', 3010.3),
+  ]);
+  for (const old of ['2026-09-07T09:04:59Z', '2026-09-07T08:00:00Z'])
+    expect(withLiveStep(saved, live(old), present)).toEqual([saved[1], step('7T09:00', 3010.3)]);
+  expect(withLiveStep([], live('2026-09-04T15:00:00Z'), present)).toEqual([]);
 });
