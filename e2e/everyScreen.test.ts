@@ -65,7 +65,7 @@ test.for(LOOKS)(
     const page = await open(look);
     await see(page, /Prices delayed|Fiyatlar gecikmeli/);
     await inspect(page, ', delayed');
-    await press(page, /^(About these prices|Fiyatlar hakkında)$/);
+    await press(page, /\. (About these prices|Fiyatlar hakkında)$/);
     await inspect(page, ', with the notice open');
     expect(problems).toEqual([]);
   },

@@ -26,19 +26,23 @@ const openSocket = () =>
     return [...sockets][0];
   });
 
-/** Notes the timers set from now on. `runLast` runs the newest that calls a given function, ahead of its time. */
-function noteTimers(kind) {
-  const { mock } = jest.spyOn(globalThis, kind);
-  return {
-    runLast: (name) => {
-      const index = mock.calls.findLastIndex(([run]) => run.name === name);
-      clearTimeout(mock.results[index].value);
-      return act(async () => mock.calls[index][0]());
-    },
+// Not Jest's spies, which the testing library would take for fake timers.
+const newestTimers = new Map();
+for (const kind of ['setTimeout', 'setInterval']) {
+  const start = globalThis[kind];
+  globalThis[kind] = (run, ...rest) => {
+    const timer = start(run, ...rest);
+    newestTimers.set(run.name, { run, timer });
+    return timer;
   };
 }
 
-afterEach(() => [setTimeout, setInterval].forEach((spied) => spied.mockRestore?.()));
+/** Fires the newest timer of the named function ahead of its time. */
+function fireTimer(name) {
+  const { run, timer } = newestTimers.get(name);
+  clearTimeout(timer);
+  return act(async () => run());
+}
 
 test.each([
   ['', '₺3,000.00', '₺3,010.00'],
@@ -102,18 +106,17 @@ test('ticks are saved to the device only now and then', async () => {
 
 test('a silent socket gives way to the refresh, and is replaced', async () => {
   const shop = await liveShop();
-  const [timeouts, intervals] = [noteTimers('setTimeout'), noteTimers('setInterval')];
   await launchApp();
   const silent = await openSocket();
   await screen.findByText('₺3,000.00');
   silent.pause();
 
   await shop.publish(gramAt(3010));
-  await intervals.runLast('refreshInstead');
+  await fireTimer('refreshInstead');
   await screen.findByText('₺3,010.00');
 
-  await timeouts.runLast('lose');
-  await timeouts.runLast('connect');
+  await fireTimer('lose');
+  await fireTimer('connect');
   httpClient.defaults.adapter = () => new Promise(() => {});
   await shop.publish(gramAt(3020));
   expect(await screen.findByText('₺3,020.00')).toBeVisible();
@@ -140,7 +143,6 @@ test('the 1D chart grows with each tick, and shows where the feed was silent', a
 
 test("the shop's window stays awake, offers no way out, warns of an outage and recovers alone", async () => {
   const shop = await liveShop();
-  const intervals = noteTimers('setInterval');
   await launchApp({ at: 'board' });
   fireEvent(await screen.findByTestId('window-table'), 'layout', {
     nativeEvent: { layout: { width: 1200, height: 600 } },
@@ -151,7 +153,7 @@ test("the shop's window stays awake, offers no way out, warns of an outage and r
   expect(useKeepAwake).toHaveBeenCalled();
 
   const reconnect = goOffline();
-  await intervals.runLast('refreshInstead');
+  await fireTimer('refreshInstead');
   await screen.findByText('Offline');
   await shop.publish(gramAt(3010));
   reconnect();

@@ -1,1 +1,0 @@
-export { LivePrices as PricePoller } from './LivePrices';
