@@ -2,7 +2,7 @@ import { derivePrice, SERIES } from '@gold-shop/core/prices/pricing';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DEFAULT_MARGINS, ROW, ROWS } from '../../../core/test/rows';
-import { ALARM_LINE, dailyCloses, nextTick, OPENING } from './market';
+import { ALARM_LINE, nextTick, OPENING, simulatedPrices } from './market';
 
 const pricing = { rows: ROWS, margins: DEFAULT_MARGINS };
 const gramSell = (market) => derivePrice(ROW.gram, market, DEFAULT_MARGINS.gram).sell;
@@ -30,7 +30,7 @@ test('whatever the dice and however close the line, ticks stay near their centre
 });
 
 test('simulated closes rise and fall, and end on the given price', () => {
-  const closes = dailyCloses('xauUsd', 2000, 2600, 366);
+  const closes = simulatedPrices('xauUsd', 2000, 2600, 366);
   const falls = closes.filter((close, day) => close < closes[day - 1]).length;
   expect([closes.length, closes.at(-1)]).toEqual([366, 2600]);
   expect(falls).toBeGreaterThan(100);
