@@ -11,16 +11,23 @@ export const emptyReply = z.undefined().describe('Done');
 // PostgreSQL refuses NUL and half a surrogate pair, and no field has a use for the other control characters.
 const UNSTORABLE = /[\u0000-\u0008\u000e-\u001f\u007f\ud800-\udfff]/u;
 
-/** The start of every field that people type or paste into. */
-export const pastedField = z.string().overwrite(visibleText).trim();
+const pasted = (gap: ' ' | '\n'): z.ZodString =>
+  z
+    .string()
+    .overwrite((text) => visibleText(text, gap))
+    .trim();
+const isStorable = (text: string): boolean => !UNSTORABLE.test(text);
+
+/** The start of any other one-line field that people type or paste into. */
+export const pastedField = pasted(' ');
 
 /** Plain text that may span lines. */
 export function textField(max: number): z.ZodString {
-  return pastedField.max(max).refine((text) => !UNSTORABLE.test(text), failsAs('invalid'));
+  return pasted('\n').max(max).refine(isStorable, failsAs('invalid'));
 }
 
 export function lineField(max: number): z.ZodString {
-  return textField(max).refine((text) => !/[\r\n]/.test(text), failsAs('invalid'));
+  return pastedField.max(max).refine((text) => isStorable(text) && !/[\r\n]/.test(text), failsAs('invalid'));
 }
 
 /** Rounds, because a script's arithmetic gives figures such as 300.29999999999995. */

@@ -5,7 +5,7 @@ const JOINER = /([\u2600-\u27bf\udc00-\udfff\ufe0f]\u200d)|\u200d/g;
 // Word processors and PDFs break lines and pages with these.
 const BREAKS = /[\v\f\u0085\u2028\u2029]/g;
 
-/** Pasted text as it looked: without invisible marks, and with plain line breaks. */
-export function visibleText(text: string): string {
-  return text.replace(MARKS, '').replace(JOINER, '$1').replace(BREAKS, '\n');
+/** Pasted text as it looked: without invisible marks, and with `gap` for a form feed or the like. */
+export function visibleText(text: string, gap: ' ' | '\n' = ' '): string {
+  return text.replace(MARKS, '').replace(JOINER, '$1').replace(BREAKS, gap);
 }

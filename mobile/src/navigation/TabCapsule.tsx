@@ -10,7 +10,7 @@ import { Txt } from '../components/ui/Txt';
 import { useWords } from '../i18n/useWords';
 import type { TabRoutes } from '../routes';
 import { RADIUS, SPACE } from '../theme/metrics';
-import { usePalette } from '../theme/PaletteContext';
+import { OnBand, usePalette } from '../theme/PaletteContext';
 import { bandPalette } from '../theme/palettes';
 
 const ICONS = {
@@ -38,7 +38,9 @@ function Tab({ name, selected, waiting, onPress }: TabProps): ReactElement {
     <Touch role="tab" aria-selected={selected} aria-label={spoken} onPress={onPress} style={styles.tab}>
       <View style={[styles.pill, selected && { backgroundColor: rule }]}>
         <Icon name={selected ? ICONS[name] : `${ICONS[name]}-outline`} tone={tone} />
-        <Badge corner count={waiting} />
+        <OnBand>
+          <Badge corner count={waiting} />
+        </OnBand>
       </View>
       <Txt variant={selected ? 'label' : 'note'} tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {label}

@@ -16,7 +16,7 @@ export function Input({
   return (
     <TextInput
       selectTextOnFocus={selecting.selectTextOnFocus}
-      onChangeText={(text) => onChangeText?.(visibleText(text))}
+      onChangeText={(text) => onChangeText?.(visibleText(text, rest.multiline ? '\n' : ' '))}
       onFocus={(event) => {
         selecting.onFocus?.(event);
         onFocus?.(event);

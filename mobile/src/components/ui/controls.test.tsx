@@ -84,6 +84,16 @@ test('a field selects its text when it gains the focus, and not again while it h
   expect(selects()).toBe(true);
 });
 
+test.each([
+  [false, 'TR33 0006'],
+  [true, 'TR33\n0006'],
+])('a paste loses its invisible marks and form feeds (multiline: %s)', (multiline, text) => {
+  const onChangeText = jest.fn();
+  render(<Input aria-label="Text" multiline={multiline} onChangeText={onChangeText} />);
+  fireEvent.changeText(screen.getByLabelText('Text'), '\u202aTR\u200b33\f0006\u202c');
+  expect(onChangeText.mock.calls).toEqual([[text]]);
+});
+
 test('on iOS, a sheet that follows another waits until that one has closed', async () => {
   jest.useFakeTimers({ now: 0 });
   const sheet = (title) => (
