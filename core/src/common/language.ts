@@ -3,8 +3,8 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const DECIMAL_MARK: Record<Language, string> = { tr: ',', en: '.' };
 
-// A Turkish letter, or a word of the trade that has none.
-const TURKISH_NAME = /[çğıİöşü]|kuyum|sarraf|bilezik|kolye|zincir|ziynet|cumhuriyet/i;
+const TURKISH_LETTER = /[çğıöşüÇĞİÖŞÜ]/;
+const TRADE_WORD = /kuyum|sarraf|bilezik|kolye|zincir|ziynet|cumhuriyet/i;
 
 /**
  * Capitals by the app's language; the engine's own casing follows the phone's instead.
@@ -12,7 +12,7 @@ const TURKISH_NAME = /[çğıİöşü]|kuyum|sarraf|bilezik|kolye|zincir|ziynet|
  */
 export function toCapitals(text: string, language: Language): string {
   const dotted = (part: string): string =>
-    language === 'tr' || TURKISH_NAME.test(part) ? part.replace(/i/g, 'İ') : part;
+    language === 'tr' || TURKISH_LETTER.test(part) || TRADE_WORD.test(part) ? part.replace(/i/g, 'İ') : part;
   return text.replace(/[^·]+/g, dotted).toUpperCase();
 }
 

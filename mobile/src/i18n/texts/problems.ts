@@ -2,7 +2,7 @@ import type { Problem } from '@gold-shop/core/common/problems';
 import type { Texts } from '../pairs';
 
 export const problems = {
-  required: ['Bu alan gerekli', 'This is required'],
+  required: ['Bu alan zorunlu', 'This is required'],
   invalid: ['Geçerli değil', 'This is not valid'],
   unknown: ['Listeden seçin', 'Choose one from the list'],
   not_a_number: ['Bir sayı yazın', 'Enter a number'],
@@ -13,7 +13,7 @@ export const problems = {
   too_big: ['En çok {{limit}} olabilir', 'Must be at most {{limit}}'],
   too_short: ['En az {{limit}} karakter', 'At least {{limit}} characters'],
   too_long: ['En çok {{limit}} karakter', 'At most {{limit}} characters'],
-  too_many: ['En çok {{limit}} tane', 'At most {{limit}}'],
+  too_many: ['En çok {{limit}} adet', 'At most {{limit}}'],
   email: ['Geçerli bir e-posta adresi yazın', 'Enter a valid e-mail address'],
   sign_in_code: ['Kod 6 rakamdan oluşur', 'The code has 6 digits'],
   phone: ['Türkiye numarası yazın: 05xx xxx xx xx', 'Enter a Turkish number: 05xx xxx xx xx'],
@@ -28,8 +28,8 @@ export const problems = {
   day: ['31.12.2026 gibi yazın', 'Enter it as 31.12.2026'],
   ends_before_start: ['İlk günden önce olamaz', 'Cannot be before the first day'],
   buy_above_sell: ['Alış, satışı geçemez', 'Buy cannot exceed sell'],
-  price_rounds_to_zero: ['Bir fiyatı sıfır yapar', 'This would make a price zero'],
-  time_ahead: ['Zaman ileri bir tarihte', 'This time is in the future'],
+  price_rounds_to_zero: ['Bu değerle bir fiyat sıfır olur', 'This would make a price zero'],
+  time_ahead: ['İleri bir saat olamaz', 'This time is in the future'],
   time_out_of_order: ['Daha yeni bir yayın var', 'A newer publish exists'],
   currency_not_quoted: ['Dolar yalnızca ons için', 'Only the ounce is quoted in dollars'],
   duplicate_size: ['Bu ölçü zaten var', 'This size is already listed'],
