@@ -30,6 +30,7 @@ export async function furnish(staff, buyer, bracelet) {
     '',
     'prices/gram',
     'prices/ons',
+    'board',
     'alarms',
     `alarms/edit?alarmId=${alarm.id}`,
     'catalogue',

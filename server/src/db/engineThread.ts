@@ -13,7 +13,11 @@ interface EngineThread {
 
 /** Opens a database folder in a thread of its own, so that no query holds up a reply that does not need it. */
 export async function startEngine(folder: string): Promise<EngineThread> {
-  const worker = new Worker(ENGINE_WORKER, { workerData: folder });
+  const worker = new Worker(ENGINE_WORKER, {
+    workerData: folder,
+    // Its data is in WebAssembly memory, so it needs little heap.
+    resourceLimits: { maxYoungGenerationSizeMb: 3, maxOldGenerationSizeMb: 256 },
+  });
   const waiting: { resolve(reply: Uint8Array): void; reject(error: Error): void }[] = [];
   let reason = '';
   let stopped: StartupError | undefined;

@@ -18,6 +18,10 @@ const bankForm = { consumes: ['application/x-www-form-urlencoded'], body: z.reco
 export const NOT_JSON: Record<string, FastifySchema> = {
   'GET /auth/unlock': page,
   'POST /auth/unlock': page,
+  'GET /privacy': page,
+  'GET /delete-account': page,
+  'GET /staff/orders/:id/slip': page,
+  'GET /prices/live': { response: { 101: z.undefined().describe('A WebSocket') } },
   'GET /images/:id': image,
   'GET /images/:id/thumb': image,
   'POST /staff/images': { consumes: ['application/octet-stream'], body: z.file() },

@@ -22,7 +22,7 @@ export const errors = {
     'Çok fazla deneme yapıldı. Birkaç dakika sonra tekrar deneyin.',
     'Too many attempts. Try again in a few minutes.',
   ],
-  internal: ['Mağazada bir sorun oluştu. Tekrar deneyin.', 'The shop ran into a problem. Try again.'],
+  internal: ['Bir sorun oluştu. Tekrar deneyin.', 'The shop ran into a problem. Try again.'],
   unavailable: [
     'Mağaza şu an yanıt veremiyor. Birazdan tekrar deneyin.',
     'The shop is unavailable for a moment. Try again shortly.',
@@ -46,10 +46,10 @@ export const errors = {
   ],
   column_unclear: ['Hangi sütunun okunacağı belli değil.', 'It is unclear which column to read.'],
   dates_unclear: ['Tarihlerde gün ile ayın sırası belli değil.', 'The order of day and month is unclear.'],
-  numbers_unclear: ['Sayılarda ondalık işareti belli değil.', 'The decimal mark of the numbers is unclear.'],
+  numbers_unclear: ['Sayılarda ondalık ayırıcı belli değil.', 'The decimal mark of the numbers is unclear.'],
 
   alarm_limit: [
-    'En çok 10 etkin alarmınız olabilir. Önce birini kapatın.',
+    'En çok 10 aktif alarmınız olabilir. Önce birini kapatın.',
     'You can have at most 10 active alarms. Turn one off first.',
   ],
   alarm_twin: [
@@ -62,7 +62,7 @@ export const errors = {
     'The image could not be read. Choose a JPEG, PNG or WebP.',
   ],
   stock_held: [
-    'Bu parçalar ödeme bekleyen siparişe ayrıldı: {{orders}}',
+    'Bu ürünler ödeme bekleyen siparişe ayrıldı: {{orders}}',
     'These pieces are held for a pending order: {{orders}}',
   ],
 
@@ -79,7 +79,7 @@ export const errors = {
   size_required: ['{{name}} için bir ölçü seçin.', 'Choose a size for {{name}}.'],
   size_unavailable: ['{{name}} artık bu ölçüde satılmıyor.', '{{name}} is no longer sold in this size.'],
   out_of_stock: [
-    '{{name}} için stok yetmiyor. Kalan: {{available}}',
+    '{{name}} için yeterli stok yok. Kalan: {{available}}',
     'Not enough of {{name}} in stock. Left: {{available}}',
   ],
   quote_expired: ['Sabitlenen fiyatın süresi doldu.', 'The locked price has expired.'],
@@ -103,7 +103,7 @@ export const errors = {
   ],
   review_needed: ['Bu sipariş, incelenmeden kargoya verilemez.', 'Review this order before you ship it.'],
   daily_limit: [
-    'Bu sipariş günlük çevrim içi alışveriş sınırını aşıyor. Mağazaya ulaşın.',
+    'Bu sipariş günlük çevrim içi alışveriş limitini aşıyor. Mağazaya ulaşın.',
     'This order is over the daily limit for online orders. Contact the shop.',
   ],
   price_moved: [
@@ -152,7 +152,7 @@ export const errors = {
     'The bank did not confirm that the payment still stands.',
   ],
   sheet_unclear: ['Dosyada birden çok sayfa var.', 'The file has several sheets.'],
-  row_limit: ['Fiyat tablosunda en fazla 60 satır olabilir.', 'The board holds at most 60 rows.'],
+  row_limit: ['Fiyat listesinde en çok 60 satır olabilir.', 'The board holds at most 60 rows.'],
   row_fixed: ['Gram altın satırı değiştirilemez.', 'The gram gold row cannot be changed.'],
   edit_in_force: [
     'Bu değer hâlâ yayında. Önce doğrusunu yayımlayın.',
