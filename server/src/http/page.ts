@@ -37,9 +37,9 @@ h2{margin:24px 0 0;font-size:.875rem;color:var(--soft)}
 main{max-width:480px;margin:auto;padding:4px 20px 32px}
 main p,dt{color:var(--soft)}
 dl{margin:16px 0;padding:4px 16px;background:var(--card);border:1px solid var(--rule);border-radius:16px}
-dl div{display:flex;justify-content:space-between;gap:16px;padding:10px 0}
+dl div{display:flex;flex-wrap:wrap;gap:0 16px;padding:10px 0}
 dl div+div{border-top:1px solid var(--rule)}
-dd{margin:0;font-weight:600;text-align:right}
+dd{margin:0 0 0 auto;font-weight:600;text-align:right}
 button,a{display:block;width:100%;min-height:48px;margin-top:10px;padding:11px 16px;text-align:center;text-decoration:none;border:1px solid var(--rule);border-radius:14px;background:var(--card);color:inherit;font:inherit;font-weight:600;cursor:pointer}
 .text{white-space:pre-wrap}
 .main{border-color:var(--fill);background:var(--fill);color:#fff}
