@@ -38,6 +38,9 @@ export type StackRoutes = {
 
   Staff: undefined;
   PricePublish: undefined;
+  PriceEdits: undefined;
+  BoardRows: undefined;
+  BoardRowEdit: { itemId?: ItemId } | undefined;
   HistoryImport: undefined;
   StaffProducts: { only?: 'sold_out' | 'hidden' | 'unorderable' } | undefined;
   ProductEdit: { productId?: string; copyOf?: string } | undefined;

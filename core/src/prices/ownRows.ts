@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decimalField, lineField } from '../common/fields';
 import { foldForSearch } from '../common/language';
 import { failsAs } from '../common/problems';
-import type { BoardRow, ItemId } from './items';
+import { rowOf, type BoardRow, type ItemId } from './items';
 import { canBuyUnderSell, marginSchema } from './publishSchemas';
 import { boardRowSchema, priceBoardSchema } from './schemas';
 
@@ -49,7 +49,7 @@ export const savedRowSchema = priceBoardSchema.shape.items.element
 
 export type RowPreset = Pick<NewRow, 'name' | 'group' | 'unitGrams' | 'purityMilli'> & {
   nameEn: string;
-  /** The row whose percentages it starts with. */
+  /** The row whose margin it starts with. */
   marginsOf: ItemId;
 };
 
@@ -77,6 +77,11 @@ export function withRowAt(rows: readonly BoardRow[], row: BoardRow, position: nu
   const others = rows.filter(({ id }) => id !== row.id);
   others.splice(position, 0, row);
   return others.map((other, index) => ({ ...other, position: index }));
+}
+
+export function withRowChanged(rows: readonly BoardRow[], id: ItemId, change: RowChange): BoardRow[] {
+  const row = { ...rowOf(rows, id), ...change };
+  return withRowAt(rows, row, row.position);
 }
 
 /** The row that staff's entry makes, last in its group. */

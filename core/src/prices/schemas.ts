@@ -63,5 +63,3 @@ export const chartPointSchema = z.object({
   sell: z.number(),
 });
 export type ChartPoint = z.infer<typeof chartPointSchema>;
-/** A point whose `date` is a day. */
-export type DailyClose = ChartPoint;

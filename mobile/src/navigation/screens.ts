@@ -3,6 +3,8 @@ import type { PushedRoute, RouteProps } from '../routes';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { AlarmEditScreen } from '../screens/alarms/AlarmEditScreen';
 import { AlarmsScreen } from '../screens/alarms/AlarmsScreen';
+import { BoardRowEditScreen } from '../screens/boardRows/BoardRowEditScreen';
+import { BoardRowsScreen } from '../screens/boardRows/BoardRowsScreen';
 import { CartScreen } from '../screens/cart/CartScreen';
 import { CatalogueScreen } from '../screens/catalogue/CatalogueScreen';
 import { FavouritesScreen } from '../screens/catalogue/FavouritesScreen';
@@ -23,6 +25,7 @@ import { ProductEditScreen } from '../screens/productEdit/ProductEditScreen';
 import { StaffProductsScreen } from '../screens/productEdit/StaffProductsScreen';
 import { ProductSheetScreen } from '../screens/productSheet/ProductSheetScreen';
 import { HistoryImportScreen } from '../screens/publish/HistoryImportScreen';
+import { PriceEditsScreen } from '../screens/publish/PriceEditsScreen';
 import { PricePublishScreen } from '../screens/publish/PricePublishScreen';
 import { ShopScreen } from '../screens/shop/ShopScreen';
 import { ShopEditScreen } from '../screens/shopEdit/ShopEditScreen';
@@ -53,6 +56,9 @@ const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   Order: guarded('customer', OrderScreen),
   Staff: guarded('staff', StaffScreen),
   PricePublish: guarded('staff', PricePublishScreen),
+  PriceEdits: guarded('staff', PriceEditsScreen),
+  BoardRows: guarded('staff', BoardRowsScreen),
+  BoardRowEdit: guarded('staff', BoardRowEditScreen),
   HistoryImport: guarded('staff', HistoryImportScreen),
   StaffProducts: guarded('staff', StaffProductsScreen),
   ProductEdit: guarded('staff', ProductEditScreen),

@@ -1,10 +1,11 @@
 import { istanbulDay } from '@gold-shop/core/common/istanbul';
-import type { BoardRow, ItemId } from '@gold-shop/core/prices/items';
+import { rowOf, type BoardRow, type ItemId } from '@gold-shop/core/prices/items';
 import {
   isFixedRow,
   MAX_BOARD_ROWS,
   rowFor,
   withRowAt,
+  withRowChanged,
   type NewRow,
   type RowChange,
 } from '@gold-shop/core/prices/ownRows';
@@ -60,28 +61,21 @@ export function addRow({ transact, now, settings }: Context, entry: NewRow): Pro
   });
 }
 
-export function changeRow(
-  { transact, settings }: Context,
-  id: ItemId,
-  { position, ...change }: RowChange,
-): Promise<BoardRow> {
+export function changeRow({ transact, settings }: Context, id: ItemId, change: RowChange): Promise<BoardRow> {
   return transact(async (tx) => {
     await takeLock(tx, 'prices');
-    const { rows } = await readPricing(tx, settings);
-    const row = {
-      ...found(
-        rows.find((other) => other.id === id),
-        'price item',
-      ),
-      ...change,
-    };
+    const held = await readPricing(tx, settings);
+    found(
+      held.rows.find((row) => row.id === id),
+      'price item',
+    );
     if (isFixedRow(id)) throw new Refusal('row_fixed', 'Gram gold cannot be renamed, moved or hidden.');
 
-    const { name, nameEn, visible } = row;
-    await tx.update(boardRows).set({ name, nameEn, visible }).where(eq(boardRows.id, id));
-    const ordered = withRowAt(rows, row, position ?? row.position);
-    await savePositions(tx, ordered);
+    const rows = withRowChanged(held.rows, id, change);
+    const row = rowOf(rows, id);
+    await tx.update(boardRows).set(row).where(eq(boardRows.id, id));
+    await savePositions(tx, rows);
     tx.announce('prices');
-    return { ...row, position: ordered.findIndex((other) => other.id === id) };
+    return row;
   });
 }

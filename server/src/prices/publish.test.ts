@@ -47,7 +47,7 @@ test("margins and overrides hold until changed, and the dollar's override reache
   });
 });
 
-test('an override that gold has left behind ages, and the desk says so', async ({ shop }) => {
+test('an override that gold has left behind ages, and staff see that', async ({ shop }) => {
   const set = await shop.publish({ references: REFERENCES, overrides: { gram: { buy: 2900, sell: 2970 } } });
   shop.clock.advance(60_000);
   const board = await ok(tick(shop, { xauUsd: 2652 }));

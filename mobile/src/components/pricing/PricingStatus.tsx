@@ -34,7 +34,8 @@ export function PricingStatus({ pricing, prices, children }: PropsWithChildren<L
   const { t } = useWords();
   const palette = usePalette();
   const updatedAt = prices.find(({ id }) => id === 'gram')?.updatedAt;
-  const seconds = useServerClock((now) => secondsLeft(updatedAt, now));
+  const seconds = useServerClock((now) => (pricing.tickRefused ? 0 : secondsLeft(updatedAt, now)));
+  const stoppedBy = pricing.tickRefused ? 'tickRefused' : updatedAt ? 'delayed' : 'unpublished';
   const hurry = seconds <= HURRY_SECONDS;
 
   return (
@@ -50,7 +51,7 @@ export function PricingStatus({ pricing, prices, children }: PropsWithChildren<L
             </Txt>
           ) : (
             <Txt variant="title" tone="caution" style={styles.stopped}>
-              {t(`publish.status.${updatedAt ? 'delayed' : 'unpublished'}`)}
+              {t(`publish.status.${stoppedBy}`)}
             </Txt>
           )}
         </Column>

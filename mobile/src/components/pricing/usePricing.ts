@@ -8,7 +8,7 @@ import { refreshPrices } from '../../store/prices';
 
 export interface LivePricing {
   pricing: Pricing;
-  /** Worked out from the desk, so the two are always of the same publish. */
+  /** Worked out from `pricing`, so the two are always of the same publish. */
   prices: PlannedPrice[];
 }
 
@@ -21,7 +21,7 @@ interface PricingQuery {
 
 const REFRESH_MS = 5000;
 
-/** The desk, following a feed and other staff for as long as the screen is in front. */
+/** References, margins and overrides, following a feed and other staff for as long as the screen is in front. */
 export function usePricing(): PricingQuery {
   const dispatch = useAppDispatch();
   const board = useAppSelector((state) => state.prices.board?.items);
@@ -29,16 +29,17 @@ export function usePricing(): PricingQuery {
     currentData: pricing,
     error,
     isLoading,
+    fulfilledTimeStamp,
     refetch,
   } = pricingApi.usePricingInputsQuery(undefined, {
     pollingInterval: useIsFocused() ? REFRESH_MS : 0,
     skipPollingIfUnfocused: true,
   });
 
-  const publishedAt = pricing?.lastPublish?.at;
+  // Without the socket, the rest of the app would show a change made here up to 15 s late.
   useEffect(() => {
-    if (publishedAt) void dispatch(refreshPrices());
-  }, [dispatch, publishedAt]);
+    if (fulfilledTimeStamp) void dispatch(refreshPrices());
+  }, [dispatch, fulfilledTimeStamp]);
 
   const currentData = useMemo(
     () => pricing && { pricing, prices: pricesAt(pricing, board ?? []) },

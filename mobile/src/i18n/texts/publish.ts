@@ -1,51 +1,15 @@
 import type { Texts } from '../pairs';
+import { rows } from './boardRows';
+import { edits } from './priceEdits';
 import { history } from './publishHistory';
 
 export const publish = {
-  home: {
-    tasks: ['Yönetim', 'Manage'],
-    PricePublish: {
-      title: ['Fiyat yayını', 'Publish prices'],
-      note: ['Referanslar, marjlar ve manuel fiyatlar', 'References, margins and manual prices'],
-    },
-    StaffOrders: {
-      title: ['Sipariş yönetimi', 'Order admin'],
-      note: ['Hazırlık, kargo ve iptal', 'Prepare, ship and cancel'],
-    },
-    StaffProducts: {
-      title: ['Ürünler', 'Products'],
-      note: ['Görseller, ölçüler ve stok', 'Images, sizes and stock'],
-    },
-    ShopEdit: {
-      title: ['Mağaza bilgileri', 'Store details'],
-      note: ['IBAN, telefonlar, saatler ve bilgi notu', 'IBAN, phones, hours and the notice'],
-    },
-    HistoryImport: {
-      title: ['Geçmiş fiyatlar', 'Import history'],
-      note: ['Grafikleri CSV dosyasından doldurun', 'Fill the charts from a CSV file'],
-    },
-    glance: ['Fiyatların durumu', 'Prices now'],
-    all: ['Tümü', 'All'],
-    none: ['Yok', 'None'],
-    warnings: {
-      ageing: ['Teyit bekleyen', 'To reconfirm'],
-      late: ['Gecikmeli', 'Delayed'],
-      unpublished: ['Yayımlanmayan', 'Not published'],
-      feed: ['Fiyat akışı', 'Feed'],
-    },
-    refused: ['Son verisi reddedildi', 'Last tick refused'],
-    silverRefused: ['Gümüş verisi reddedildi', 'Silver refused'],
-    demo: ['Demo', 'Demo'],
-    pauseFeed: ['Örnek fiyat akışını durdur', 'Pause the simulated feed'],
-    pauseFeedNote: [
-      'İki dakika sonra fiyatlar gecikmeli olur ve sipariş alınmaz.',
-      'Two minutes later prices are delayed and checkout stops.',
-    ],
-  },
+  title: ['Fiyat yayını', 'Publish prices'],
   status: {
-    delayedIn: ['Gecikmeye kalan', 'Delayed in'],
+    delayedIn: ['Fiyatların geçerlilik süresi', 'Delayed in'],
     checkoutOff: ['Sipariş alınmıyor', 'Checkout is off'],
     delayed: ['Gecikmeli', 'Delayed'],
+    tickRefused: ['Onay bekliyor', 'Tick refused'],
     unpublished: ['Henüz fiyat yok', 'No prices yet'],
     gramAgeing: [
       'Sipariş alabilmek için gram altının manuel fiyatını teyit edin ya da kaldırın.',
@@ -81,11 +45,28 @@ export const publish = {
     'Gümüş dışındaki referanslar teyit edildi',
     'References reconfirmed, except silver',
   ],
+  resume: {
+    title: ['Eski fiyatlar hâlâ geçerli mi?', 'Are the old prices still right?'],
+    body: [
+      'Fiyat akışı piyasanın değiştiğini bildiriyor. Teyit ederseniz satış, yayındaki eski fiyatlarla yeniden açılır.',
+      'The feed says that the market has moved. If you reconfirm, sales resume at the old prices.',
+    ],
+    accept: ['Eski fiyatları teyit et', 'Reconfirm the old prices'],
+  },
   references: {
     title: ['Referanslar', 'References'],
     optional: ['İsteğe bağlı', 'Optional'],
     standing: ['Yayında: {{value}}', 'Now {{value}}'],
     late: ['Eski: {{moment}}', 'Late: {{moment}}'],
+    hasTryHelp: [
+      'Toptancınızın has fiyatı. Yazarsanız altın ve sarrafiye buna göre hesaplanır.',
+      "Your wholesaler's price. If given, gold and coins follow it.",
+    ],
+    hasTryUsed: [
+      'Altın ve sarrafiye buna göre hesaplanır. Onsa dönmek için silin.',
+      'Gold and coins follow this. Empty it to follow the ounce again.',
+    ],
+    backToFormula: ['Ons hesabına dönülür', 'Back to the ounce'],
     renewSilver: ['Gümüş de güncel', 'Silver is current too'],
     silverRenewed: ['Diğerleriyle birlikte teyit edilir.', 'It is renewed with the others.'],
     silverLeftOut: ['Teyit edilmez, eski saatiyle kalır.', 'It is left out and keeps its age.'],
@@ -110,8 +91,23 @@ export const publish = {
       faulty: ['Hatalı', 'Invalid'],
     },
   },
+  margin: {
+    buyPct: ['Alış marjı', 'Buy margin'],
+    sellPct: ['Satış marjı', 'Sell margin'],
+    buyTry: ['Alış TL farkı', 'Lira on buy'],
+    sellTry: ['Satış TL farkı', 'Lira on sell'],
+    roundTo: ['Yuvarlama', 'Round to'],
+    roundToHelp: ['Alış aşağı, satış yukarı yuvarlanır. Örnek: 5', 'Buy rounds down and sell up. Example: 5'],
+    wantedHelp: [
+      'Ya da istediğiniz fiyatı yazın: marj buna göre hesaplanır, fiyat piyasayı izlemeyi sürdürür.',
+      'Or type the price you want: the margin is worked out, and the price keeps following the market.',
+    ],
+    unit: ['Marjın türü', 'Work the margin out'],
+    units: { Pct: ['Yüzde olarak', 'In percent'], Try: ['TL olarak', 'In lira'] },
+    wanted: { buy: ['İstenen alış', 'Wanted buy'], sell: ['İstenen satış', 'Wanted sell'] },
+  },
   item: {
-    margin: { buy: ['Alış marjı', 'Buy margin'], sell: ['Satış marjı', 'Sell margin'] },
+    manual: ['Manuel fiyat', 'Manual price'],
     override: { buy: ['Manuel alış', 'Manual buy'], sell: ['Manuel satış', 'Manual sell'] },
     help: [
       'Manuel fiyat, siz kaldırana kadar marjın yerine geçer. Tek tarafı yazarsanız makas korunur.',
@@ -143,6 +139,10 @@ export const publish = {
     unchanged: ['Henüz değişiklik yok', 'Nothing changed yet'],
     incomplete: ['Eksik ya da hatalı bir alan var', 'A field is incomplete or invalid'],
     fix: ['Yayımlanmadı. İşaretli alanları düzeltin.', 'Not published. Fix the marked fields.'],
+    conflict: [
+      'Yayımlanmadı: aynı satırı az önce başka biri değiştirdi. Güncel fiyatları kontrol edin.',
+      'Not published: a colleague has just changed the same row. Check the current prices.',
+    ],
     changes: ['{{changes}} fiyat değişir', 'Price changes: {{changes}}'],
     alsoRenews: ['{{names}} aynen teyit edilir', 'also reconfirms {{names}}'],
     noReferences: ['referanslar yenilenmez', 'references not renewed'],
@@ -203,5 +203,7 @@ export const publish = {
     ],
     takeOver: ['Bu rakamları forma al', 'Use these figures'],
   },
+  rows,
+  edits,
   history,
 } satisfies Texts;

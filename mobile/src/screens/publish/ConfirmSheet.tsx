@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/ui/Button';
-import { Icon } from '../../components/ui/Icon';
 import { Banner, Change } from '../../components/ui/Marks';
 import { Ledger } from '../../components/ui/Panel';
 import { Sheet } from '../../components/ui/Sheet';
@@ -10,6 +9,7 @@ import { useWords } from '../../i18n/useWords';
 import { useRows } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
 import { concernText, isMove, moveParts, type Move } from './concernText';
+import { FromTo } from './FromTo';
 import type { Publisher } from './usePublisher';
 
 function MoveRow({ move }: { move: Move }): ReactElement {
@@ -20,11 +20,7 @@ function MoveRow({ move }: { move: Move }): ReactElement {
         <Txt variant="value">{figure}</Txt>
         <Change percent={move.movePct} />
       </Row>
-      <Row wrap gap="xs">
-        <Txt tone="secondary">{from}</Txt>
-        <Icon name="arrow-forward" size={14} tone="secondary" />
-        <Txt variant="strong">{to}</Txt>
-      </Row>
+      <FromTo from={from} to={to} />
     </Column>
   );
 }
@@ -34,15 +30,25 @@ export function ConfirmSheet({
   concerns,
   askedAgain,
   maxMovePct,
+  busy,
   onConfirm,
   onCancel,
-}: NonNullable<Publisher['question']> & { maxMovePct: number }): ReactElement {
+}: NonNullable<Publisher['question']> & { maxMovePct: number; busy: boolean }): ReactElement {
   const words = useWords();
   const rows = useRows();
   const { t, format } = words;
   const moves = concerns.filter(isMove);
   return (
-    <Sheet title={t('publish.confirm.title')} onClose={onCancel}>
+    <Sheet
+      title={t('publish.confirm.title')}
+      onClose={onCancel}
+      actions={
+        <>
+          <Button label={t('publish.confirm.accept')} busy={busy} onPress={onConfirm} />
+          <Button kind="outline" label={t('publish.confirm.back')} disabled={busy} onPress={onCancel} />
+        </>
+      }
+    >
       {askedAgain && <Banner mood="caution" message={t('publish.confirm.askedAgain')} />}
       {concerns
         .filter((concern) => !isMove(concern))
@@ -62,8 +68,6 @@ export function ConfirmSheet({
       <Txt variant="note" tone="secondary">
         {t('publish.confirm.consequence')}
       </Txt>
-      <Button label={t('publish.confirm.accept')} onPress={onConfirm} />
-      <Button kind="outline" label={t('publish.confirm.back')} onPress={onCancel} />
     </Sheet>
   );
 }

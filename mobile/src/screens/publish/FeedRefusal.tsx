@@ -1,7 +1,7 @@
 import { isProblem } from '@gold-shop/core/common/problems';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
 import type { BoardRow } from '@gold-shop/core/prices/items';
-import { SERIES } from '@gold-shop/core/prices/pricing';
+import { REFERENCES } from '@gold-shop/core/prices/pricing';
 import type { Pricing } from '@gold-shop/core/prices/publishSchemas';
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../api/serverClock';
@@ -25,8 +25,12 @@ function reasonsFor(words: Words, { concerns, fields }: Refusal, rows: BoardRow[
   const fieldReasons = fields.map(({ field, problem, limit }) => {
     const key = field.replace('references.', '');
     if (problem === 'unknown') return t('publish.refusal.unknownField', { key });
-    const series = SERIES.find((name) => name === key);
-    const name = series ? t(`publish.series.${series}`) : key === 'asOf' ? t('publish.refusal.time') : key;
+    const series = REFERENCES.find((name) => name === key);
+    const name = series
+      ? t(`publish.series.${series}`)
+      : key === 'asOf' || key === 'readAt'
+        ? t('publish.refusal.time')
+        : key;
     return `${name}: ${problemText(words, { problem: isProblem(problem) ? problem : 'invalid', limit })}`;
   });
   const reasons = [...fieldReasons, ...concerns.map((concern) => concernText(words, concern, rows))];
@@ -44,10 +48,12 @@ export function FeedRefusal({ refusal, form }: { refusal: Refusal; form: Publish
   const { at, silverOnly, references, concerns } = refusal;
   const moment = useServerClock((now) => format.moment(at, now));
   // Publishing makes figures look new, so an old tick is shown but not offered.
-  const tooOld = useServerClock((now) => [at, references?.asOf ?? at].some((time) => isDelayed(time, now)));
-  const figures = (silverOnly ? (['xagUsd'] as const) : SERIES).flatMap((series) => {
+  const tooOld = useServerClock((now) =>
+    [at, references?.asOf ?? references?.readAt ?? at].some((time) => isDelayed(time, now)),
+  );
+  const figures = (silverOnly ? (['xagUsd'] as const) : REFERENCES).flatMap((series) => {
     const value = references?.[series];
-    return value === undefined ? [] : [[series, value] as const];
+    return value ? [[series, value] as const] : [];
   });
 
   return (

@@ -1,12 +1,14 @@
-import { pricePlaces, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { pricePlaces, rowOf, SIDES, type ItemId } from '@gold-shop/core/prices/items';
+import { referenceValuesOf } from '@gold-shop/core/prices/references';
 import type { ReactElement } from 'react';
+import { FollowingField } from '../../components/pricing/FollowingField';
+import { MarginFields } from '../../components/pricing/MarginFields';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { useRowNames } from '../../store/priceHooks';
 import { usePalette } from '../../theme/PaletteContext';
-import { FollowingField } from './FollowingField';
 import { ROW_PADDING } from './PreviewRow';
 import type { PublishForm } from './usePublishForm';
 
@@ -23,21 +25,23 @@ export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): Rea
 
   return (
     <Column gap="xs" style={{ padding: ROW_PADDING, backgroundColor: usePalette().linkWash }}>
-      <Row gap="lg" align="flex-start">
-        {SIDES.map((side) => (
-          <FollowingField
-            key={side}
-            {...labelled(t(`publish.item.margin.${side}`))}
-            signed
-            places={4}
-            suffix="%"
-            typed={margin?.[side]}
-            follows={form.pricing.margins[id]?.[`${side}Pct`]}
-            onChange={(value) => form.editItem(id, { margin: { ...margin, [side]: value } })}
-            error={form.errorAt(`margins.${id}.${side}Pct`)}
-          />
-        ))}
-      </Row>
+      <MarginFields
+        row={rowOf(form.pricing.rows, id)}
+        spokenName={nameOf(id)}
+        references={referenceValuesOf(form.plan.pricing.references)}
+        held={form.pricing.margins[id]}
+        typed={margin ?? {}}
+        onChange={(field, value) => form.editItem(id, { margin: { ...margin, [field]: value } })}
+        errorAt={(field) => form.errorAt(`margins.${id}.${field}`)}
+      />
+      <Column gap="xs">
+        <Txt variant="eyebrow" tone="secondary">
+          {t('publish.item.manual')}
+        </Txt>
+        <Txt variant="note" tone="secondary">
+          {t('publish.item.help')}
+        </Txt>
+      </Column>
       <Row gap="lg" align="flex-start">
         {SIDES.map((side) => (
           <FollowingField
@@ -52,9 +56,6 @@ export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): Rea
           />
         ))}
       </Row>
-      <Txt variant="note" tone="secondary">
-        {t('publish.item.help')}
-      </Txt>
       {(margin ?? override) && (
         <Button
           kind="link"

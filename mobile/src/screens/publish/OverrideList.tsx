@@ -64,10 +64,11 @@ function OverrideEntry({
     kind: 'outline',
     style: { flexGrow: 1 },
   });
+  const overrides = { [id]: { buy, sell } };
   const reconfirm = (): void =>
     publisher.send({
       source: id,
-      request: { overrides: { [id]: { buy, sell } } },
+      request: { overrides, expected: { overrides } },
       onPublished: () => toast(t('publish.overrides.reconfirmed', { name })),
     });
 

@@ -1,5 +1,5 @@
 import { percentChange } from '@gold-shop/core/common/decimal';
-import { pricePlaces, rowOf, SIDES, type ItemId, type Side } from '@gold-shop/core/prices/items';
+import { pricePlaces, rowOf, SIDES, type ItemId, type Margin, type Side } from '@gold-shop/core/prices/items';
 import type { PlannedPrice } from '@gold-shop/core/prices/publishPlan';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,6 +13,7 @@ import { useWords } from '../../i18n/useWords';
 import { spokenAs } from '../../platform/spokenAs';
 import { useRowNames } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
+import { marginParts } from './marginText';
 import type { PublishForm } from './usePublishForm';
 
 export const FIGURE_WIDTH = 80;
@@ -31,11 +32,12 @@ interface FigureProps {
   side: Side;
   before?: PlannedPrice;
   after: PlannedPrice;
-  marginPct?: number;
+  margin?: Margin;
 }
 
-function Figure({ side, before, after, marginPct }: FigureProps): ReactElement {
-  const { format } = useWords();
+function Figure({ side, before, after, margin }: FigureProps): ReactElement {
+  const words = useWords();
+  const { format } = words;
   const write = (price: PlannedPrice): string => format.number(price[side], pricePlaces(price.id));
   const changed = before?.[side] !== after[side];
   return (
@@ -47,11 +49,12 @@ function Figure({ side, before, after, marginPct }: FigureProps): ReactElement {
       )}
       <Txt variant={changed ? 'strong' : 'value'}>{write(after)}</Txt>
       {changed && before && <Change percent={percentChange(after[side], before[side])} />}
-      {marginPct !== undefined && (
-        <Txt variant="note" tone="secondary">
-          {format.percent(marginPct)}
-        </Txt>
-      )}
+      {margin &&
+        marginParts(words, margin, side).map((part) => (
+          <Txt key={part} variant="note" tone="secondary">
+            {part}
+          </Txt>
+        ))}
       {after.usd && <Txt variant="note">{format.price(after.usd[side], after.id, 'USD')}</Txt>}
     </Column>
   );
@@ -124,7 +127,7 @@ export function PreviewRow({ id, form, open, onPress }: PreviewRowProps): ReactE
                 side={side}
                 before={before}
                 after={after}
-                marginPct={showsMargins ? plan.pricing.margins[id]?.[`${side}Pct`] : undefined}
+                margin={showsMargins ? plan.pricing.margins[id] : undefined}
               />
             ))}
           </Row>

@@ -1,4 +1,5 @@
 import type { ItemId } from '@gold-shop/core/prices/items';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { FailureBanner, Loaded } from '../../components/Loaded';
@@ -10,6 +11,8 @@ import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import type { FrameProps } from '../../components/ScreenFrame';
 import { Button } from '../../components/ui/Button';
+import { LinkRow } from '../../components/ui/LedgerRows';
+import { Ledger } from '../../components/ui/Panel';
 import { TwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -21,6 +24,11 @@ import { ReferenceFields } from './ReferenceFields';
 import { usePublisher } from './usePublisher';
 import { usePublishForm } from './usePublishForm';
 
+const RELATED = [
+  { route: 'BoardRows', texts: 'rows', icon: 'list-outline' },
+  { route: 'PriceEdits', texts: 'edits', icon: 'time-outline' },
+] as const;
+
 interface EditorProps {
   frame: FrameProps;
   live: LivePricing;
@@ -29,7 +37,8 @@ interface EditorProps {
 
 function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
   const { t } = useWords();
-  const { toast } = usePrompts();
+  const { confirm, toast } = usePrompts();
+  const navigation = useNavigation();
   const form = usePublishForm(live);
   const publisher = usePublisher(query.refetch);
   const [openItems, setOpenItems] = useState<readonly ItemId[]>([]);
@@ -43,6 +52,7 @@ function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
     publisher.send({
       source: 'form',
       request: form.request,
+      onConflict: form.markConflictSeen,
       onPublished() {
         form.markPublished();
         setOpenItems([]);
@@ -52,8 +62,15 @@ function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
   };
 
   const { reconfirmation } = form;
-  const reconfirm = (): void => {
+  const reconfirm = async (): Promise<void> => {
     if (!reconfirmation) return;
+    // The feed says that the market has moved, and this would sell at the old prices again.
+    const question = {
+      title: t('publish.resume.title'),
+      body: t('publish.resume.body'),
+      confirmLabel: t('publish.resume.accept'),
+    };
+    if (live.pricing.tickRefused && !(await confirm(question))) return;
     const silverLeftOut = live.pricing.references.xagUsd && !form.renewsSilver;
     publisher.send({
       source: 'references',
@@ -78,7 +95,7 @@ function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
               spokenLabel={t('publish.reconfirmReferences')}
               disabled={!reconfirmation}
               busy={publisher.busyWith === 'references'}
-              onPress={reconfirm}
+              onPress={() => void reconfirm()}
             />
           )}
         </PricingStatus>
@@ -92,12 +109,29 @@ function PricingEditor({ frame, live, query }: EditorProps): ReactElement {
             {live.pricing.feedRefusal && <FeedRefusal refusal={live.pricing.feedRefusal} form={form} />}
             <ReferenceFields form={form} />
             <OverrideList form={form} publisher={publisher} />
+            <Ledger>
+              {RELATED.map(({ route, texts, icon }) => (
+                <LinkRow
+                  key={route}
+                  icon={icon}
+                  label={t(`publish.${texts}.title`)}
+                  note={t(`publish.${texts}.note`)}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+            </Ledger>
           </>
         }
         second={<PreviewLedger form={form} openItems={openItems} onOpen={setOpenItems} />}
       />
       <PriceNotice />
-      {publisher.question && <ConfirmSheet {...publisher.question} maxMovePct={live.pricing.maxMovePct} />}
+      {publisher.question && (
+        <ConfirmSheet
+          {...publisher.question}
+          maxMovePct={live.pricing.maxMovePct}
+          busy={publisher.busyWith !== undefined}
+        />
+      )}
     </Screen>
   );
 }
@@ -107,7 +141,7 @@ export function PricePublishScreen(): ReactElement {
   const query = usePricing();
   const frame: FrameProps = {
     eyebrow: t('common.staff'),
-    title: t('publish.home.PricePublish.title'),
+    title: t('publish.title'),
     measure: 'wide',
     onRefresh: query.refetch,
   };

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { toFailure } from '../../api/failure';
 import { FailureBanner } from '../../components/Loaded';
 import { Button } from '../../components/ui/Button';
 import { FieldMessage } from '../../components/ui/FieldFrame';
 import { PinnedBar } from '../../components/ui/PinnedBar';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { useWords, type Words } from '../../i18n/useWords';
 import type { Publisher } from './usePublisher';
 import type { PublishForm } from './usePublishForm';
@@ -32,6 +34,7 @@ export function PublishBar({ form, publisher, onPublish }: PublishBarProps): Rea
   const words = useWords();
   const { t, format } = words;
   const gram = form.plan.prices.find(({ id }) => id === 'gram');
+  const conflict = publisher.failure && toFailure(publisher.failure).code === 'record_changed';
   const refused = form.attempted && form.problems.length > 0;
   return (
     <PinnedBar
@@ -39,7 +42,11 @@ export function PublishBar({ form, publisher, onPublish }: PublishBarProps): Rea
       figure={gram && format.price(gram.sell, 'gram')}
       note={
         <>
-          <FailureBanner error={publisher.failure} />
+          {conflict ? (
+            <SpokenBanner mood="caution" message={t('publish.bar.conflict')} />
+          ) : (
+            <FailureBanner error={publisher.failure} />
+          )}
           <FieldMessage error={refused ? t('publish.bar.fix') : undefined} hint={summaryOf(words, form)} />
         </>
       }

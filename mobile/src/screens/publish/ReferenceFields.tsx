@@ -1,8 +1,9 @@
 import { isDelayed } from '@gold-shop/core/prices/freshness';
-import type { Series } from '@gold-shop/core/prices/pricing';
+import type { Reference } from '@gold-shop/core/prices/pricing';
 import { timeOfReference } from '@gold-shop/core/prices/references';
 import type { ReactElement } from 'react';
 import { useServerClock } from '../../api/serverClock';
+import { FollowingField } from '../../components/pricing/FollowingField';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { SwitchRow } from '../../components/ui/LedgerRows';
@@ -10,9 +11,9 @@ import { Banner } from '../../components/ui/Marks';
 import { Ledger } from '../../components/ui/Panel';
 import { Section } from '../../components/ui/Section';
 import { Column, Row } from '../../components/ui/Stack';
+import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { SPACE } from '../../theme/metrics';
-import { FollowingField } from './FollowingField';
 import { hasTypedReferences } from './publishDraft';
 import type { PublishForm } from './usePublishForm';
 
@@ -21,7 +22,7 @@ const ROWS = [
   ['xagUsd', 'eurTry'],
 ] as const;
 
-function ReferenceField({ series, form }: { series: Series; form: PublishForm }): ReactElement {
+function ReferenceField({ series, form }: { series: Reference; form: PublishForm }): ReactElement {
   const { t, format } = useWords();
   const { references } = form.draft;
   const [held, typed] = [form.pricing.references[series], references[series]];
@@ -30,7 +31,9 @@ function ReferenceField({ series, form }: { series: Series; form: PublishForm })
   const moment = useServerClock((now) => format.moment(heldAt, now));
 
   const hint = (): string | undefined => {
-    if (!held) return series === 'xagUsd' ? t('publish.references.optional') : undefined;
+    if (!held)
+      return series === 'xagUsd' || series === 'hasTry' ? t('publish.references.optional') : undefined;
+    if (series === 'hasTry' && typed === null) return t('publish.references.backToFormula');
     if (typed !== undefined) return t('publish.references.standing', { value: format.number(held.value) });
     return late ? t('publish.references.late', { moment }) : moment;
   };
@@ -40,7 +43,7 @@ function ReferenceField({ series, form }: { series: Series; form: PublishForm })
     <FollowingField
       label={t(`publish.series.${series}`)}
       // With two places, "2.650" can only mean thousands.
-      places={series === 'xauUsd' ? 2 : 4}
+      places={series === 'xauUsd' || series === 'hasTry' ? 2 : 4}
       typed={typed}
       follows={held?.value}
       onChange={(value) => form.edit({ references: { ...references, [series]: value } })}
@@ -69,6 +72,14 @@ export function ReferenceFields({ form }: { form: PublishForm }): ReactElement {
               ))}
             </Row>
           ))}
+          <Row gap="lg" align="flex-start">
+            <ReferenceField series="hasTry" form={form} />
+            <Column grow>
+              <Txt variant="note" tone="secondary">
+                {t(`publish.references.${form.plan.pricing.references.hasTry ? 'hasTryUsed' : 'hasTryHelp'}`)}
+              </Txt>
+            </Column>
+          </Row>
         </Column>
         {pricing.references.xagUsd && draft.references.xagUsd === undefined && (
           <SwitchRow
@@ -87,7 +98,7 @@ export function ReferenceFields({ form }: { form: PublishForm }): ReactElement {
           />
         )}
       </Ledger>
-      {feedIsRunning && !pricing.feedRefusal && hasTypedReferences(draft) && (
+      {feedIsRunning && !pricing.feedRefusal && hasTypedReferences(pricing, draft) && (
         <Banner message={t('publish.references.feedWillReplace')} />
       )}
     </Section>

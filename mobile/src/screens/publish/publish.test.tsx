@@ -1,12 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { create } from 'axios';
-import { setStringAsync } from 'expo-clipboard';
+import { AxiosError, create } from 'axios';
 import { gone, launchApp, press, type } from '../../../test/app';
 import { leaveAndReturn } from '../../../test/phone';
 import { goOffline, openShop } from '../../../test/shop';
+import { httpClient } from '../../api/httpClient';
 
 const REFERENCES = { xauUsd: 2600, usdTry: 35, eurTry: 36.5, xagUsd: 30 };
 const [GOLD, SILVER, DOLLAR, EURO] = ['Gold ($/oz)', 'Silver ($/oz)', 'Dollar (₺)', 'Euro (₺)'];
+const PURE_GOLD = 'Pure gold (₺/g)';
 
 async function openPricing() {
   const shop = await openShop();
@@ -211,10 +212,123 @@ test('leaving with something typed asks first', async () => {
   await fieldShows(GOLD, '2610');
 });
 
-test('a phone says that history is imported in a browser, and at which address', async () => {
+test('the sheet stays open while a confirmation is under way, and a first typo is questioned', async () => {
   const shop = await openPricing();
-  await shop.launch({ at: 'staff/history' });
-  await screen.findByText(`${shop.url}/app/staff/history`);
-  await press(/^Copy the address/);
-  expect(setStringAsync).toHaveBeenCalledWith(`${shop.url}/app/staff/history`);
+  await shop.launch();
+  for (const [label, text] of [
+    [GOLD, '446955'],
+    [DOLLAR, '48.4412'],
+    [EURO, '56.31'],
+  ])
+    await type(label, text);
+  await press('Publish');
+  const question = await screen.findByText(/^Gold \(\$\/oz\) would be 446,955, outside the usual 500–20,000/);
+
+  const send = httpClient.defaults.adapter;
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  httpClient.defaults.adapter = (config) => answered.then(() => send(config));
+  await press('Confirm and publish');
+  await screen.findByRole('button', { name: 'Confirm and publish', busy: true });
+  expect(question).toBeOnTheScreen();
+  answer();
+  await gone('Are these right?');
+});
+
+test('a lira margin and a step are previewed, and a wanted price works out the margin', async () => {
+  const shop = await openPricing();
+  await shop.publish();
+  await shop.launch();
+  await type(PURE_GOLD, '2900');
+  await press(/^Pure gold,/);
+  await type('Sell margin, Pure gold', '0');
+  await type('Lira on sell, Pure gold', '21');
+  await type('Round to, Pure gold', '5');
+  await screen.findByLabelText(/Buy from ₺2,911.09 to ₺2,885.00, Sell from ₺2,954.97 to ₺2,925.00/);
+
+  await press(/^Quarter,/);
+  await type('Wanted buy, Quarter', '4700');
+  await press('In lira', 'radio');
+  await type('Wanted sell, Quarter', '4,800');
+  await fieldShows('Lira on sell, Quarter', '24.19');
+  await publish();
+  expect(await shop.price('ceyrek')).toMatchObject({ buy: 4700, sell: 4800, source: 'derived' });
+
+  await type(PURE_GOLD, '');
+  await screen.findByText('Back to the ounce');
+  await publish();
+  expect((await shop.price('has')).sell).toBe(2950);
+});
+
+const quarterAt = (sellPct) => ({ margins: { ceyrek: { buyPct: -0.5, sellPct } } });
+
+test("an edit whose reply was lost leaves the form, and does not undo a colleague's margin", async () => {
+  const shop = await openPricing();
+  await shop.publish();
+  await shop.launch();
+  await press(/^Quarter,/);
+  await type('Sell margin, Quarter', '3');
+  const send = httpClient.defaults.adapter;
+  httpClient.defaults.adapter = async (config) => {
+    const reply = await send(config);
+    if (config.method === 'post') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    return reply;
+  };
+  await publish();
+  httpClient.defaults.adapter = send;
+
+  await shop.publish(quarterAt(4));
+  await leaveAndReturn();
+  await fieldShows('Sell margin, Quarter', '4');
+  await type(GOLD, '2610');
+  await publish();
+  expect(await shop.pricing()).toMatchObject(quarterAt(4));
+});
+
+test("a colleague's change is shown before it can be overwritten or reconfirmed away", async () => {
+  const shop = await openPricing();
+  await shop.publish({ references: REFERENCES, overrides: { gram: { buy: 2900, sell: 2970 } } });
+  await shop.launch();
+  await press(/^Quarter,/);
+  await type('Sell margin, Quarter', '3');
+
+  const send = httpClient.defaults.adapter;
+  httpClient.defaults.adapter = async (config) => {
+    if (config.method === 'post') await shop.publish({ overrides: { gram: null }, ...quarterAt(4) });
+    return send(config);
+  };
+  await press('Reconfirm, Gram gold');
+  await screen.findByText(/a colleague has just changed the same row/);
+  httpClient.defaults.adapter = send;
+  expect((await shop.price('gram')).source).toBe('derived');
+
+  await press('Publish');
+  await screen.findByText(/a colleague has just changed the same row/);
+  expect(await shop.pricing()).toMatchObject(quarterAt(4));
+  await publish();
+  expect(await shop.pricing()).toMatchObject(quarterAt(3));
+});
+
+test('reconfirming the old prices against a refused tick asks first', async () => {
+  const shop = await openPricing();
+  await shop.tick();
+  await shop.tick({ usdTry: 40 });
+  await shop.launch();
+  await screen.findByText('Tick refused');
+  await press('Reconfirm the references');
+  await screen.findByText('Are the old prices still right?');
+  expect((await shop.pricing()).tickRefused).toBe(true);
+  await press('Reconfirm the old prices');
+  await screen.findByText('DELAYED IN');
+});
+
+test("staff withdraw a corrected typo from the day's high", async () => {
+  const shop = await openPricing();
+  for (const xauUsd of [2600, 6200, 2600]) await shop.publish({ references: { ...REFERENCES, xauUsd } });
+  await shop.launch();
+  await press(/^Publish log/);
+  await press('Withdraw, Gold ($/oz) 6,200');
+  await press('Withdraw');
+  await screen.findByText('Withdrawn');
+  expect((await shop.price('gram')).dayHigh).toBe(2969.31);
 });

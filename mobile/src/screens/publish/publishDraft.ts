@@ -1,8 +1,15 @@
 import { difference } from '@gold-shop/core/common/decimal';
 import { problemOf, type FieldProblem } from '@gold-shop/core/common/problems';
 import { isDelayed } from '@gold-shop/core/prices/freshness';
-import type { ItemId, Side } from '@gold-shop/core/prices/items';
-import { derivePrice, SERIES, type BuySell, type Series } from '@gold-shop/core/prices/pricing';
+import type { ItemId, Margin, Side } from '@gold-shop/core/prices/items';
+import { isSameMargin, type MarginField } from '@gold-shop/core/prices/margins';
+import {
+  derivePrice,
+  REFERENCES,
+  type BuySell,
+  type Reference,
+  type ReferenceValues,
+} from '@gold-shop/core/prices/pricing';
 import type { PricingInputs } from '@gold-shop/core/prices/publishPlan';
 import {
   marginSchema,
@@ -12,19 +19,19 @@ import {
 } from '@gold-shop/core/prices/publishSchemas';
 import { referenceValuesOf, timeOfReference } from '@gold-shop/core/prices/references';
 import type { z } from 'zod';
-
-/** A figure is absent until its field is touched, null while empty and NaN while unreadable. */
-type Typed<Field extends string> = Partial<Record<Field, number | null>>;
+import { typedMargin, type Typed } from '../../components/pricing/marginDraft';
 
 export interface ItemDraft {
-  margin?: Typed<Side>;
+  margin?: Typed<MarginField>;
   /** Both sides emptied clears the override. */
   override?: Typed<Side>;
+  /** What was in force when the person began typing in this row. */
+  seen?: { margin?: Margin; override: BuySell | null };
 }
 
 /** Only what a person has typed on Price Publish. Everything else follows the live pricing. */
 export interface PublishDraft {
-  references: Typed<Series>;
+  references: Typed<Reference>;
   items: Partial<Record<ItemId, ItemDraft>>;
   /** Their own choice of whether an untouched silver reference is renewed with the others. */
   renewSilver?: boolean;
@@ -39,18 +46,26 @@ interface DraftReading {
 export const EMPTY_DRAFT: PublishDraft = { references: {}, items: {} };
 export const CLEARED_OVERRIDE: ItemDraft['override'] = { buy: null, sell: null };
 
-/** Silver is optional, so emptying its field only leaves it out. */
-export function hasTypedReferences({ references }: PublishDraft): boolean {
-  return SERIES.some(
-    (series) => references[series] !== undefined && !(series === 'xagUsd' && references[series] === null),
-  );
+/** Emptying the silver field only leaves silver out. Emptying `hasTry` returns to the formula, if it is in use. */
+function typedReference(
+  pricing: PricingInputs,
+  draft: PublishDraft,
+  name: Reference,
+): number | null | undefined {
+  const leftOutIfEmpty = name === 'xagUsd' || (name === 'hasTry' && !pricing.references.hasTry);
+  return leftOutIfEmpty ? (draft.references[name] ?? undefined) : draft.references[name];
+}
+
+export function hasTypedReferences(pricing: PricingInputs, draft: PublishDraft): boolean {
+  return REFERENCES.some((name) => typedReference(pricing, draft, name) !== undefined);
 }
 
 /** Unasked, silver is not renewed once it has fallen behind gold, nor when it is late and others are retyped. */
-export function renewsSilver({ references }: PricingInputs, draft: PublishDraft, nowMs: number): boolean {
+export function renewsSilver(pricing: PricingInputs, draft: PublishDraft, nowMs: number): boolean {
+  const { references } = pricing;
   if (!references.xagUsd || draft.references.xagUsd !== undefined) return false;
   const silverAt = timeOfReference(references.xagUsd);
-  const passedOver = hasTypedReferences(draft) && isDelayed(new Date(silverAt), nowMs);
+  const passedOver = hasTypedReferences(pricing, draft) && isDelayed(new Date(silverAt), nowMs);
   return draft.renewSilver ?? (silverAt >= timeOfReference(references.xauUsd) && !passedOver);
 }
 
@@ -78,12 +93,14 @@ function checked<Value>(
 }
 
 function readReferences(pricing: PricingInputs, draft: PublishDraft, nowMs: number): DraftReading {
-  const prefilled = SERIES.filter((series) =>
-    series === 'xagUsd' ? renewsSilver(pricing, draft, nowMs) : draft.references[series] === undefined,
+  const prefilled = REFERENCES.filter((name) =>
+    name === 'xagUsd'
+      ? renewsSilver(pricing, draft, nowMs)
+      : pricing.references[name] && draft.references[name] === undefined,
   );
-  const figures = SERIES.map((series) => [
-    series,
-    prefilled.includes(series) ? pricing.references[series]?.value : (draft.references[series] ?? undefined),
+  const figures = REFERENCES.map((name) => [
+    name,
+    prefilled.includes(name) ? pricing.references[name]?.value : typedReference(pricing, draft, name),
   ]);
   const problems: FieldProblem[] = [];
   const references = checked(referencesSchema, Object.fromEntries(figures), 'references', problems);
@@ -96,29 +113,28 @@ export function reconfirmation(
   draft: PublishDraft,
   nowMs: number,
 ): PublishRequest | undefined {
-  if (hasTypedReferences(draft)) return undefined;
+  if (hasTypedReferences(pricing, draft)) return undefined;
   const { request } = readReferences(pricing, draft, nowMs);
   return request.references && request;
 }
 
 /** The request that a draft stands for. It carries references only if one of them was typed. */
 export function readDraft(pricing: PricingInputs, draft: PublishDraft, nowMs: number): DraftReading {
-  const { request, problems }: DraftReading = hasTypedReferences(draft)
+  const { request, problems }: DraftReading = hasTypedReferences(pricing, draft)
     ? readReferences(pricing, draft, nowMs)
     : { request: {}, problems: [] };
-  const values = referenceValuesOf(pricing.references);
-  for (const series of SERIES) values[series] = request.references?.[series] ?? values[series];
+  const values: ReferenceValues = referenceValuesOf(pricing.references);
+  for (const name of REFERENCES)
+    if (request.references?.[name] !== undefined) values[name] = request.references[name];
 
   for (const row of pricing.rows) {
     const { id } = row;
-    const { margin: typedMargin = {}, override: typed = {} } = draft.items[id] ?? {};
+    const { margin: marginDraft, override: typed = {} } = draft.items[id] ?? {};
     const held = pricing.margins[id];
     if (!held) continue;
-    const { buy: buyPct = held.buyPct, sell: sellPct = held.sellPct } = typedMargin;
-    if (buyPct !== held.buyPct || sellPct !== held.sellPct) {
-      const margin = checked(marginSchema, { buyPct, sellPct }, `margins.${id}`, problems);
-      if (margin) request.margins = { ...request.margins, [id]: margin };
-    }
+    const margin =
+      marginDraft && checked(marginSchema, typedMargin(held, marginDraft), `margins.${id}`, problems);
+    if (margin && !isSameMargin(margin, held)) request.margins = { ...request.margins, [id]: margin };
 
     if (typeof (typed.buy ?? typed.sell) === 'number') {
       const base = derivePrice(row, values, request.margins?.[id] ?? held, pricing.overrides[id]);

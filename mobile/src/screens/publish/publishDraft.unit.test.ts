@@ -1,10 +1,13 @@
 import { difference } from '@gold-shop/core/common/decimal';
 import { SIDES } from '@gold-shop/core/prices/items';
+import { MARGIN_FIELDS } from '@gold-shop/core/prices/margins';
+import { REFERENCES } from '@gold-shop/core/prices/pricing';
 import { planPublish, pricesAt } from '@gold-shop/core/prices/publishPlan';
 import { publishRequestSchema } from '@gold-shop/core/prices/publishSchemas';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_MARGINS, ITEM_IDS, ROWS } from '../../../../core/test/rows';
+import { withoutPublished } from './draftConflicts';
 import { CLEARED_OVERRIDE, EMPTY_DRAFT, readDraft, reconfirmation } from './publishDraft';
 
 const GOLD = { xauUsd: 2600, usdTry: 35, eurTry: 36.5 };
@@ -18,14 +21,17 @@ const read = (draft, pricing = PRICING, nowMs = MINUTE) =>
 
 describe('references', () => {
   test('a margin edit sends that margin and nothing else', () => {
-    const items = { gram: { margin: { sell: 3 } }, tam: { margin: { sell: 2.5 } } };
-    expect(read({ items, references: { xagUsd: null } })).toEqual({
+    const items = {
+      gram: { margin: { sellPct: 3, roundTo: 0 } },
+      tam: { margin: { sellPct: 2.5, buyTry: null } },
+    };
+    expect(read({ items, references: { xagUsd: null, hasTry: null } })).toEqual({
       request: { margins: { gram: { buyPct: -0.5, sellPct: 3 } } },
       problems: [],
     });
   });
 
-  test('untouched ones follow the desk, and are marked as prefilled', () => {
+  test('untouched ones follow the feed, and are marked as prefilled', () => {
     const moved = after(PRICING, { references: { xauUsd: 2605, usdTry: 35.1, eurTry: 36.6, xagUsd: 30.1 } });
     expect(read({ references: { xauUsd: 2610 } }, moved).request).toEqual({
       references: { xauUsd: 2610, usdTry: 35.1, eurTry: 36.6, xagUsd: 30.1 },
@@ -72,12 +78,28 @@ describe('overrides', () => {
   });
 });
 
+test('what was published leaves the draft, and a tick takes nothing from it', () => {
+  const before = after(PRICING, { overrides: { ata: { buy: 19_000, sell: 19_800 } } });
+  const draft = {
+    references: { xauUsd: 2610 },
+    items: {
+      gram: { margin: { sellPct: 3, sellTry: 20 } },
+      tam: { override: { sell: 19_500 } },
+      ata: { override: CLEARED_OVERRIDE },
+    },
+  };
+  const leftAfter = (request) => withoutPublished(draft, before, after(before, request, MINUTE));
+  expect(leftAfter(read(draft, before).request)).toEqual(EMPTY_DRAFT);
+  expect(leftAfter({ references: { ...GOLD, xauUsd: 2601 } })).toEqual(draft);
+});
+
 test.each([
   [{ references: { xauUsd: null } }, 'references.xauUsd', 'required'],
   [{ references: { xagUsd: NaN } }, 'references.xagUsd', 'not_a_number'],
   [{ references: { usdTry: 0 } }, 'references.usdTry', 'not_positive'],
-  [{ items: { tam: { margin: { buy: 3 } } } }, 'margins.tam.buyPct', 'buy_above_sell'],
-  [{ items: { tam: { margin: { sell: null } } } }, 'margins.tam.sellPct', 'required'],
+  [{ items: { tam: { margin: { buyPct: 3 } } } }, 'margins.tam.buyPct', 'buy_above_sell'],
+  [{ items: { tam: { margin: { sellPct: null } } } }, 'margins.tam.sellPct', 'required'],
+  [{ items: { tam: { margin: { sellTry: NaN } } } }, 'margins.tam.sellTry', 'not_a_number'],
   [{ items: { has: { override: { buy: 2, sell: 1 } } } }, 'overrides.has.buy', 'buy_above_sell'],
 ])('%j is refused at %s', (draft, field, problem) => {
   expect(read(draft)).toEqual({ request: {}, problems: [{ field, problem }] });
@@ -91,8 +113,8 @@ test('whatever is typed, what is left can be previewed and would pass the server
   const some = (keys, value) =>
     fc.record(Object.fromEntries(keys.map((key) => [key, value])), { requiredKeys: [] });
   const anyDraft = fc.record({
-    references: some(['xauUsd', 'xagUsd', 'usdTry', 'eurTry'], typed),
-    items: some(ITEM_IDS, some(['margin', 'override'], some(SIDES, typed))),
+    references: some(REFERENCES, typed),
+    items: some(ITEM_IDS, fc.record({ margin: some(MARGIN_FIELDS, typed), override: some(SIDES, typed) })),
   });
   fc.assert(
     fc.property(anyDraft, fc.constantFrom(NEW_SHOP, PRICING), (draft, pricing) => {

@@ -7,6 +7,7 @@ import { useServerClock } from '../../api/serverClock';
 import { problemText } from '../../components/failureText';
 import type { LivePricing } from '../../components/pricing/usePricing';
 import { useWords } from '../../i18n/useWords';
+import { inForce, seenAgain, withExpected, withoutPublished } from './draftConflicts';
 import {
   EMPTY_DRAFT,
   readDraft,
@@ -33,15 +34,25 @@ export interface PublishForm extends LivePricing {
   markAttempted(): void;
   /** Anything typed since this render is kept. */
   markPublished(): void;
+  /** The person has been told of a colleague's change, so the next publish may replace it. */
+  markConflictSeen(): void;
 }
 
 // Rounded up, so a reference counts as late a little early rather than a little after.
 const CLOCK_STEP_MS = 5000;
 
-/** What the person has typed, laid over the live desk, with the plan that publishing it would carry out. */
+/** What the person has typed, laid over the live pricing, with the plan that publishing it would carry out. */
 export function usePublishForm(live: LivePricing): PublishForm {
   const words = useWords();
-  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [{ draft, edits, pricing }, setState] = useState({
+    draft: EMPTY_DRAFT,
+    edits: 0,
+    pricing: live.pricing,
+  });
+  if (pricing !== live.pricing)
+    setState({ draft: withoutPublished(draft, pricing, live.pricing), edits, pricing: live.pricing });
+  const setDraft = (change: (current: PublishDraft, editsSoFar: number) => PublishDraft): void =>
+    setState((state) => ({ ...state, draft: change(state.draft, state.edits), edits: state.edits + 1 }));
   const [attempted, setAttempted] = useState(false);
   const nowMs = useServerClock((now) => Math.ceil(now / CLOCK_STEP_MS) * CLOCK_STEP_MS);
 
@@ -52,7 +63,7 @@ export function usePublishForm(live: LivePricing): PublishForm {
   return {
     ...live,
     draft,
-    request,
+    request: withExpected(request, draft, live.pricing),
     reconfirmation: reconfirmation(live.pricing, draft, nowMs),
     plan,
     problems,
@@ -66,11 +77,18 @@ export function usePublishForm(live: LivePricing): PublishForm {
     },
     edit: (change) => setDraft((current) => ({ ...current, ...change })),
     editItem: (id, change) =>
-      setDraft(({ items, ...rest }) => ({ ...rest, items: { ...items, [id]: { ...items[id], ...change } } })),
+      setDraft(({ items, ...rest }) => ({
+        ...rest,
+        items: {
+          ...items,
+          [id]: { ...items[id], ...change, seen: items[id]?.seen ?? inForce(live.pricing, id) },
+        },
+      })),
     markAttempted: () => setAttempted(true),
     markPublished() {
-      setDraft((current) => (current === draft ? EMPTY_DRAFT : current));
+      setDraft((current, editsSoFar) => (editsSoFar === edits ? EMPTY_DRAFT : seenAgain(current)));
       setAttempted(false);
     },
+    markConflictSeen: () => setDraft(seenAgain),
   };
 }

@@ -9,6 +9,8 @@ interface Attempt {
   source: string;
   request: PublishRequest;
   onPublished(): void;
+  /** A colleague changed the same figure first, and the screen now shows it. */
+  onConflict?(): void;
 }
 
 export interface Publisher {
@@ -27,22 +29,27 @@ export function usePublisher(refetchPricing: () => Promise<unknown>): Publisher 
 
   const run = async (attempt: Attempt, confirmedConcerns?: Concern[]): Promise<void> => {
     Keyboard.dismiss();
-    setState({ busyWith: attempt.source });
+    // The question stays open until the reply, which may ask again: iOS drops a sheet reopened while it closes.
+    setState(({ question }) => ({ busyWith: attempt.source, question }));
     const { error } = await publish({ ...attempt.request, confirmedConcerns });
     if (!error) {
-      // Otherwise the emptied form would show the old desk for a moment.
+      // Otherwise the emptied form would show the old figures for a moment.
       await refetchPricing();
       attempt.onPublished();
       return setState({});
     }
-    const { concerns } = toFailure(error);
+    const { code, concerns } = toFailure(error);
+    if (code === 'record_changed') {
+      await refetchPricing();
+      attempt.onConflict?.();
+    }
     if (!concerns) return setState({ failure: error });
     setState({
       question: {
         concerns,
         askedAgain: confirmedConcerns !== undefined,
         onConfirm: () => void run(attempt, concerns),
-        onCancel: () => setState({}),
+        onCancel: () => setState((current) => (current.busyWith ? current : {})),
       },
     });
   };

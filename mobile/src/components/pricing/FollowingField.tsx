@@ -1,7 +1,7 @@
 import { roundTo } from '@gold-shop/core/common/decimal';
 import { useState, type ReactElement } from 'react';
-import { NumberField, type NumberFieldProps } from '../../components/ui/NumberField';
-import { Column } from '../../components/ui/Stack';
+import { NumberField, type NumberFieldProps } from '../ui/NumberField';
+import { Column } from '../ui/Stack';
 
 interface FollowingFieldProps extends Omit<NumberFieldProps, 'value'> {
   /** Undefined until the person types here. */
@@ -9,7 +9,7 @@ interface FollowingFieldProps extends Omit<NumberFieldProps, 'value'> {
   follows: number | undefined;
 }
 
-/** Half a row that shows the desk's figure until it is typed in. It holds still under the cursor. */
+/** Half a row that shows the live figure until it is typed in. It does not change while it has the focus. */
 export function FollowingField({ typed, follows, ...field }: FollowingFieldProps): ReactElement {
   const [heldStill, setHeldStill] = useState<number | null>();
   const shown = [typed, heldStill, follows].find((candidate) => candidate !== undefined) ?? null;
@@ -20,7 +20,10 @@ export function FollowingField({ typed, follows, ...field }: FollowingFieldProps
         // A feed may send more decimals than a person can type.
         value={shown && roundTo(shown, field.places)}
         onFocus={() => setHeldStill(follows ?? null)}
-        onBlur={() => setHeldStill(undefined)}
+        onBlur={() => {
+          setHeldStill(undefined);
+          field.onBlur?.();
+        }}
         onChange={(next) => {
           setHeldStill(undefined);
           field.onChange(next);
