@@ -1,6 +1,12 @@
 export const CATEGORIES = ['bracelet', 'adornment', 'packaged_gram', 'jewellery'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
+export const SORTS = ['newest', 'price_asc', 'price_desc', 'weight_asc', 'weight_desc'] as const;
+export type Sort = (typeof SORTS)[number];
+
+export const STAFF_FILTERS = ['sold_out', 'hidden', 'unorderable'] as const;
+export type StaffFilter = (typeof STAFF_FILTERS)[number];
+
 /** Whether its products are stocked and ordered by size. */
 export const hasSizes = (category: Category | undefined): boolean => category === 'bracelet';
 

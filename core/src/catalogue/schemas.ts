@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { decimalField, idField, lineField, textField } from '../common/fields';
 import { failsAs } from '../common/problems';
 import { itemIdField } from '../prices/schemas';
-import { CATEGORIES, DIAMETER_MM, hasSizes, MAX_IMAGES, MAX_SIZES } from './catalogue';
+import { CATEGORIES, DIAMETER_MM, hasSizes, MAX_IMAGES, MAX_SIZES, SORTS, STAFF_FILTERS } from './catalogue';
 
 const category = z.enum(CATEGORIES);
 const grams = decimalField(4).positive().max(10_000);
@@ -44,13 +44,19 @@ const blankAsAbsent = (value: unknown): unknown => (value === '' ? undefined : v
 
 export const productQuerySchema = z.object({
   category: z.preprocess(blankAsAbsent, category.optional()),
-  q: lineField(100).optional(),
+  q: lineField(100).optional().describe('Words of the name, code, category, carat or weight'),
   size: z.coerce.number().optional().describe('Only bracelets with this diameter in stock'),
+  fits: z.coerce.number().optional().describe('Only bracelets in stock in this diameter, or under 2 mm more'),
+  sort: z.preprocess(blankAsAbsent, z.enum(SORTS).default('newest')),
   ids: z.string().max(4000).optional().describe('Only these products, comma-separated, all on one page'),
   limit: z.preprocess(blankAsAbsent, z.coerce.number().int().min(1).max(100).default(24)),
   offset: z.coerce.number().int().min(0).default(0),
 });
 export type ProductQuery = z.infer<typeof productQuerySchema>;
+
+export const staffProductQuerySchema = productQuerySchema.extend({
+  only: z.preprocess(blankAsAbsent, z.enum(STAFF_FILTERS).optional()),
+});
 
 const inStockNow = {
   stock: z.int().describe('Pieces on the shelf, held ones included'),
@@ -120,6 +126,9 @@ export const productChangeSchema = productFields
   .partial()
   .extend({ version: z.int().describe('The version the edit started from') });
 export type ProductChange = z.infer<typeof productChangeSchema>;
+
+export const counterSaleSchema = z.object({ sizeId: idField.nullish(), qty: stock.min(1) });
+export type CounterSale = z.infer<typeof counterSaleSchema>;
 
 export const uploadedImageSchema = z.object({ path: z.string() });
 export type UploadedImage = z.infer<typeof uploadedImageSchema>;

@@ -174,3 +174,21 @@ export function ownDiameter(advice: SizeAdvice<OfferedSize>): number | undefined
     ? Math.min(advice.usualMm, advice.size.innerDiameterMm)
     : advice.usualMm;
 }
+
+/** The catalogue's size filter: one diameter, or whatever fits a hand that needs `fits` mm. */
+export interface SizeFilter {
+  size?: number;
+  fits?: number;
+}
+
+/** It goes on, with less than one size step to spare. */
+export const fitsHand = (mm: number, neededMm: number): boolean =>
+  mm >= neededMm && Math.round((mm - neededMm) * 10) < SIZE_STEP_MM * 10;
+
+/** The size in stock that the filter asks for. `sizes` run smallest first, so it is the closest fit. */
+export function wantedSize<Size extends OfferedSize>(
+  sizes: readonly Size[],
+  { size, fits }: SizeFilter,
+): Size | undefined {
+  return sizes.find(({ innerDiameterMm: mm, stock }) => stock > 0 && (fits ? fitsHand(mm, fits) : mm === size));
+}

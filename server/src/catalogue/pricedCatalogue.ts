@@ -3,8 +3,9 @@ import type { Product } from '@gold-shop/core/catalogue/schemas';
 import type { PriceBoard, PriceItem } from '@gold-shop/core/prices/schemas';
 import type { Context } from '../context';
 import { createSnapshot, type Snapshot } from '../runtime/snapshot';
+import { inBatches } from '../spreadsheet/batches';
 import { createProductCache, type ProductCache } from './productCache';
-import { customerView, isOnSale, readProducts, type ProductRecord } from './records';
+import { customerView, isOnSale, readProductIds, readProducts, type ProductRecord } from './records';
 import { findUnderBuyBack } from './underBuyBack';
 
 /** The catalogue at the board's current prices. */
@@ -19,8 +20,8 @@ export interface PricedCatalogue {
 
 export type ReadCatalogue = () => Promise<PricedCatalogue>;
 
-/** Beyond this, reading everything is cheaper than naming each product. */
-const MAX_IDS_PER_REFRESH = 1000;
+/** Small enough that reading one batch does not hold up other requests. */
+const PRODUCTS_PER_READ = 100;
 
 function watchProductCache({ db, onChange }: Context): Snapshot<ProductCache> {
   let changed: Set<string> | 'all' = 'all';
@@ -28,7 +29,7 @@ function watchProductCache({ db, onChange }: Context): Snapshot<ProductCache> {
     const ids = changed === 'all' ? undefined : [...changed];
     changed = new Set();
     try {
-      cache.put(await readProducts(db, ids));
+      await inBatches(ids ?? (await readProductIds(db)), PRODUCTS_PER_READ, async (batch) => cache.put(await readProducts(db, batch)));
     } catch (error) {
       changed = 'all';
       throw error;
@@ -36,7 +37,7 @@ function watchProductCache({ db, onChange }: Context): Snapshot<ProductCache> {
     return cache;
   });
   onChange('products', (ids) => {
-    if (!ids || changed === 'all' || changed.size > MAX_IDS_PER_REFRESH) changed = 'all';
+    if (!ids || changed === 'all') changed = 'all';
     else for (const id of ids) changed.add(id);
     snapshot.invalidate();
   });

@@ -1,14 +1,18 @@
+import { gramsOf, type RowPrice } from '@gold-shop/core/catalogue/productPrice';
 import type { ProductQuery } from '@gold-shop/core/catalogue/schemas';
-import { foldForSearch } from '@gold-shop/core/common/language';
+import { wantedSize } from '@gold-shop/core/catalogue/sizes';
 import { LRUCache } from 'lru-cache';
-import { diametersInStock, type ProductRecord } from './records';
+import { availableSizes, weightsOnSale, type AvailableSize, type ProductRecord } from './records';
+import { searchFor, searchTextOf, type SearchText } from './search';
+import { orderingOf, type Ordering } from './sorting';
 
-export type Audience = 'customer' | 'staff';
+type Audience = 'customer' | 'staff';
 
 interface Entry {
   record: ProductRecord;
-  searchText: string;
-  diameters: number[];
+  text: SearchText;
+  sizesInStock: AvailableSize[];
+  lightest: number;
 }
 
 /** The whole catalogue in memory, newest product first. */
@@ -18,76 +22,66 @@ export interface ProductCache {
   all(): ProductRecord[];
   /** Undefined for a hidden product too. */
   visibleProduct(id: string): ProductRecord | undefined;
-  page(audience: Audience, query: ProductQuery): { records: ProductRecord[]; total: number };
+  /** Every match, in the query's order at these prices. */
+  find(audience: Audience, query: ProductQuery, items: readonly RowPrice[]): readonly { record: ProductRecord }[];
   diametersOnOffer(): number[];
 }
 
-/** Bounds the cached filter results by their total length: about 4 MB. */
-const MAX_CACHED_MATCHES = 500_000;
-
-/** A final k softens before a suffix, so "Nişan Yüzüğü" is also listed under "yüzük". */
-function searchTextOf(name: string): string {
-  return foldForSearch(name).replace(/\b([a-z]*[aeiou])g[iu]\b/g, '$1k $&');
-}
+/** Bounds the cached results by their total length: about 20 MB if all are sorted. */
+const MAX_CACHED_MATCHES = 200_000;
 
 function toEntry(record: ProductRecord): Entry {
-  return { record, searchText: searchTextOf(record.name), diameters: diametersInStock(record) };
+  const sizesInStock = availableSizes(record).filter((size) => size.stock > 0);
+  return { record, text: searchTextOf(record), sizesInStock, lightest: weightsOnSale(record)[0] };
 }
 
-function filtersAlike(a: Entry, b: Entry): boolean {
-  return (
-    a.searchText === b.searchText &&
-    a.record.category === b.record.category &&
-    a.record.visible === b.record.visible &&
-    a.diameters.join() === b.diameters.join()
-  );
+/** Everything that a filter or a sort reads. */
+function listedAs({ record, text, sizesInStock, lightest }: Entry): string {
+  const { visible, grams, laborFeeTry, priceItemId, priceItemQty } = record;
+  const sizes = sizesInStock.map((size) => [size.innerDiameterMm, size.grams]);
+  return JSON.stringify([text, sizes, lightest, visible, grams, laborFeeTry, priceItemId, priceItemQty]);
 }
 
 function newestFirst({ record: a }: Entry, { record: b }: Entry): number {
   return b.createdAt.getTime() - a.createdAt.getTime() || (a.id < b.id ? -1 : 1);
 }
 
-function filterFor(audience: Audience, { category, size, q = '' }: ProductQuery): (entry: Entry) => boolean {
-  const words = [...new Set(foldForSearch(q).split(' '))];
-  return ({ record, searchText, diameters }) =>
-    (record.visible || audience === 'staff') &&
-    (!category || record.category === category) &&
-    (!size || diameters.includes(size)) &&
-    words.every((word) => searchText.includes(word));
+function select(entries: Entry[], audience: Audience, query: ProductQuery): { count: number; inOrder: Ordering<Entry> } {
+  const { category, size, fits, q, sort } = query;
+  const isFound = q ? searchFor(q) : () => true;
+  const matches = entries.filter(
+    ({ record, text, sizesInStock }) =>
+      (record.visible || audience === 'staff') &&
+      (!category || record.category === category) &&
+      (!(size || fits) || wantedSize(sizesInStock, query)) &&
+      isFound(text),
+  );
+  const shownGrams = ({ record, sizesInStock, lightest }: Entry): number => {
+    const wanted = wantedSize(sizesInStock, query);
+    return wanted ? gramsOf(record, wanted) : lightest;
+  };
+  return { count: matches.length, inOrder: orderingOf(matches, sort, shownGrams) };
 }
 
 export function createProductCache(): ProductCache {
   const byId = new Map<string, Entry>();
   const ordered: Entry[] = [];
-  const results = new LRUCache<string, Entry[]>({
+  const results = new LRUCache<string, ReturnType<typeof select>>({
     max: 500,
     maxSize: MAX_CACHED_MATCHES,
-    sizeCalculation: (entries) => entries.length + 1,
+    sizeCalculation: ({ count }) => count + 1,
   });
   let diameters: number[] | undefined;
 
   const entryOf = (id: string): Entry | undefined => byId.get(id.trim().toLowerCase());
 
-  const matching = (audience: Audience, query: ProductQuery): Entry[] => {
-    if (query.ids !== undefined) {
-      const named = new Set(query.ids.split(',').flatMap((id) => entryOf(id) ?? []));
-      return [...named].filter(filterFor(audience, query));
-    }
-    const key = [audience, query.category, query.size, query.q].join('|');
-    const known = results.get(key);
-    if (known) return known;
-    const entries = ordered.filter(filterFor(audience, query));
-    results.set(key, entries);
-    return entries;
-  };
-
   return {
     put(records) {
       const countBefore = ordered.length;
-      let filtersChanged = false;
+      let listsChanged = false;
       for (const entry of records.map(toEntry)) {
         const known = byId.get(entry.record.id);
-        filtersChanged ||= !known || !filtersAlike(known, entry);
+        listsChanged ||= !known || listedAs(known) !== listedAs(entry);
         // Updated in place, so most sales leave the cached results valid.
         if (known) Object.assign(known, entry);
         else {
@@ -96,7 +90,7 @@ export function createProductCache(): ProductCache {
         }
       }
       if (ordered.length > countBefore) ordered.sort(newestFirst);
-      if (!filtersChanged) return;
+      if (!listsChanged) return;
       results.clear();
       diameters = undefined;
     },
@@ -105,16 +99,30 @@ export function createProductCache(): ProductCache {
       const record = entryOf(id)?.record;
       return record?.visible ? record : undefined;
     },
-    page(audience, query) {
-      const entries = matching(audience, query);
-      const shown = query.ids ? entries : entries.slice(query.offset, query.offset + query.limit);
-      return { records: shown.map((entry) => entry.record), total: entries.length };
+    find(audience, query, items) {
+      if (query.ids !== undefined) {
+        const named = new Set(query.ids.split(',').flatMap((id) => entryOf(id) ?? []));
+        return select([...named], audience, query).inOrder(items);
+      }
+      const key = [audience, query.category, query.size, query.fits, query.sort, query.q].join('|');
+      let result = results.get(key);
+      if (!result) results.set(key, (result = select(ordered, audience, query)));
+      return result.inOrder(items);
     },
     diametersOnOffer() {
-      diameters ??= [
-        ...new Set(ordered.flatMap((entry) => (entry.record.visible ? entry.diameters : []))),
-      ].sort((a, b) => a - b);
-      return diameters;
+      const onOffer = ({ record, sizesInStock }: Entry): number[] =>
+        record.visible ? sizesInStock.map((size) => size.innerDiameterMm) : [];
+      return (diameters ??= [...new Set(ordered.flatMap(onOffer))].sort((a, b) => a - b));
     },
   };
+}
+
+/** The page of `matches` that the query asks for. */
+export function pageOf<View>(
+  matches: readonly { record: ProductRecord }[],
+  { ids, offset, limit }: ProductQuery,
+  view: (record: ProductRecord) => View,
+): { items: View[]; total: number } {
+  const shown = ids ? matches : matches.slice(offset, offset + limit);
+  return { items: shown.map(({ record }) => view(record)), total: matches.length };
 }

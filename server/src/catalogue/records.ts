@@ -7,7 +7,7 @@ import {
   type RowPrice,
 } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, StaffProduct } from '@gold-shop/core/catalogue/schemas';
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, desc, eq, inArray, not } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
 
@@ -33,18 +33,23 @@ export async function readProducts(db: Queryable, ids?: readonly string[]): Prom
   return [...records.values()];
 }
 
+export async function readProductIds(db: Queryable): Promise<string[]> {
+  const rows = await db.select({ id: products.id }).from(products).orderBy(desc(products.createdAt));
+  return rows.map(({ id }) => id);
+}
+
 export const offeredSizes = (record: ProductRecord): SizeRow[] =>
   record.sizes.filter((size) => !size.retired);
 
-export function diametersInStock(record: ProductRecord): number[] {
-  return offeredSizes(record)
-    .filter((size) => size.stock > size.held)
-    .map((size) => size.innerDiameterMm);
+export type AvailableSize = Pick<SizeRow, 'innerDiameterMm' | 'grams' | 'stock'>;
+
+/** The sizes on offer, with the stock that pending orders leave free. */
+export function availableSizes(record: ProductRecord): AvailableSize[] {
+  return offeredSizes(record).map(({ innerDiameterMm, grams, stock, held }) => ({ innerDiameterMm, grams, stock: stock - held }));
 }
 
 export function weightsOnSale(record: ProductRecord): [lightest: number, heaviest: number] {
-  const sizes = offeredSizes(record).map(({ grams, stock, held }) => ({ grams, stock: stock - held }));
-  return weightRange({ grams: record.grams, sizes });
+  return weightRange({ grams: record.grams, sizes: availableSizes(record) });
 }
 
 export function piecesOf(record: ProductRecord): Record<'stock' | 'held' | 'sold', number> {

@@ -13,6 +13,7 @@ import type { Services } from '../services';
 import { registerFavourites } from './favouriteRoutes';
 import { registerImages } from './imageRoutes';
 import { watchCatalogue, type ReadCatalogue } from './pricedCatalogue';
+import { pageOf } from './productCache';
 import { registerProductEditing } from './staffRoutes';
 
 const config = { access: 'public' } as const;
@@ -35,16 +36,15 @@ function registerBrowsing(app: Api, readCatalogue: ReadCatalogue): void {
     {
       config,
       schema: {
-        summary: 'Browse or search the catalogue, newest first',
+        summary: 'Browse or search the catalogue',
         querystring: productQuerySchema,
         response: { 200: productPageSchema },
       },
       serializerCompiler: () => pageJson,
     },
     async ({ query }) => {
-      const { cache, priced } = await readCatalogue();
-      const { records, total } = cache.page('customer', query);
-      return { items: records.map(priced), total };
+      const { cache, items, priced } = await readCatalogue();
+      return pageOf(cache.find('customer', query, items), query, priced);
     },
   );
 

@@ -1,17 +1,21 @@
 import {
+  counterSaleSchema,
   newProductSchema,
   productChangeSchema,
-  productQuerySchema,
   staffProductPageSchema,
+  staffProductQuerySchema,
   staffProductSchema,
 } from '@gold-shop/core/catalogue/schemas';
 import { idParams } from '@gold-shop/core/common/fields';
 import type { Api } from '../http/api';
 import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
+import { sellAtCounter } from './counterSales';
 import { changeProduct, createProduct, lockProduct, readProduct } from './editing';
 import type { ReadCatalogue } from './pricedCatalogue';
+import { pageOf } from './productCache';
 import { staffView } from './records';
+import { staffFilter } from './staffFilters';
 
 const config = { access: 'staff' } as const;
 const response = { 200: staffProductSchema };
@@ -27,14 +31,17 @@ export function registerProductEditing(
       config,
       schema: {
         summary: 'Products, hidden ones included',
-        querystring: productQuerySchema,
+        querystring: staffProductQuerySchema,
         response: { 200: staffProductPageSchema },
       },
     },
     async ({ query }) => {
-      const { cache, items } = await readCatalogue();
-      const { records, total } = cache.page('staff', query);
-      return { items: records.map((record) => staffView(record, items)), total };
+      const catalogue = await readCatalogue();
+      const { cache, items } = catalogue;
+      const isKept = query.only && (await staffFilter(query.only, catalogue, now()));
+      const matches = cache.find('staff', query, items);
+      const kept = isKept ? matches.filter(({ record }) => isKept(record)) : matches;
+      return pageOf(kept, query, (record) => staffView(record, items));
     },
   );
 
@@ -76,4 +83,19 @@ export function registerProductEditing(
       });
     },
   );
+
+  for (const [path, summary, sign] of [
+    ['sold', 'Take pieces sold at the counter out of stock', 1],
+    ['sold/undo', 'Undo a sale at the counter', -1],
+  ] as const) {
+    app.post(
+      `/staff/products/:id/${path}`,
+      { config, schema: { summary, params: idParams, body: counterSaleSchema, response } },
+      async ({ params, body }) => {
+        const { items } = await readCatalogue();
+        const sale = { ...body, qty: sign * body.qty };
+        return staffView(await transact((tx) => sellAtCounter(tx, params.id, sale)), items);
+      },
+    );
+  }
 }

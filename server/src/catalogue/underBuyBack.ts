@@ -1,6 +1,6 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { buyBackAbovePrice, buyBackOffers } from '@gold-shop/core/catalogue/buyBack';
 import { goldValue, priceRowOf, type RowPrice } from '@gold-shop/core/catalogue/productPrice';
+import { inBatches } from '../spreadsheet/batches';
 import { weightsOnSale, type ProductRecord } from './records';
 
 /** One weight of a product as multiples of board prices, which stay the same from tick to tick. */
@@ -52,9 +52,6 @@ export async function findUnderBuyBack(
   };
 
   const under: ProductRecord[] = [];
-  for (let start = 0; start < records.length; start += PRODUCTS_PER_TURN) {
-    if (start > 0) await nextTurn();
-    under.push(...records.slice(start, start + PRODUCTS_PER_TURN).filter(isUnder));
-  }
+  await inBatches(records, PRODUCTS_PER_TURN, (batch) => under.push(...batch.filter(isUnder)));
   return under;
 }

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { codeKey, hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import type { ProductInput } from '@gold-shop/core/catalogue/schemas';
 import { eq, inArray, notExists, sql } from 'drizzle-orm';
@@ -6,6 +5,7 @@ import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
 import { orderLines } from '../db/schema/orders';
 import type { Transaction } from '../runtime/changes';
+import { inBatches } from '../spreadsheet/batches';
 import { offeredSizes, type ProductRecord } from './records';
 
 /** A product as it is to be. */
@@ -18,13 +18,6 @@ export interface ProductWrite {
 
 /** Small enough that building and running one statement does not hold up other requests. */
 const ROWS_PER_STATEMENT = 200;
-
-async function inBatches<Row>(rows: Row[], write: (batch: Row[]) => PromiseLike<unknown>): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    if (start > 0) await nextTurn();
-    await write(rows.slice(start, start + ROWS_PER_STATEMENT));
-  }
-}
 
 function rowOf({ id, input, current }: ProductWrite, now: Date): typeof products.$inferInsert {
   const { category, name, grams, purityMilli, laborFeeTry, visible, images = [] } = input;
@@ -75,7 +68,7 @@ function droppedSizeIds({ input, current }: ProductWrite): string[] {
 /** Sizes are matched by diameter and never deleted, so one that comes back has the id that carts know. */
 async function writeSizes(tx: Queryable, writes: ProductWrite[]): Promise<void> {
   const neverOrdered = notExists(tx.select().from(orderLines).where(eq(orderLines.sizeId, productSizes.id)));
-  await inBatches(writes.flatMap(droppedSizeIds), (ids) =>
+  await inBatches(writes.flatMap(droppedSizeIds), ROWS_PER_STATEMENT, (ids) =>
     tx
       .update(productSizes)
       .set({ retired: true, removed: neverOrdered })
@@ -84,7 +77,7 @@ async function writeSizes(tx: Queryable, writes: ProductWrite[]): Promise<void> 
   const offered = writes.flatMap(
     ({ id, input }) => input.sizes?.map((size) => ({ ...size, productId: id })) ?? [],
   );
-  await inBatches(offered, (sizes) =>
+  await inBatches(offered, ROWS_PER_STATEMENT, (sizes) =>
     tx
       .insert(productSizes)
       .values(sizes)
@@ -98,7 +91,7 @@ async function writeSizes(tx: Queryable, writes: ProductWrite[]): Promise<void> 
 /** Stores any number of products with their sizes. The caller has checked them, as `editing.ts` does. */
 export async function writeProducts(tx: Transaction, writes: ProductWrite[], now: Date): Promise<void> {
   if (writes.length === 0) return;
-  await inBatches(writes, (batch) =>
+  await inBatches(writes, ROWS_PER_STATEMENT, (batch) =>
     tx
       .insert(products)
       .values(batch.map((write) => rowOf(write, now)))
