@@ -82,10 +82,10 @@ test('search ignores case and Turkish letters, and % finds nothing', async ({ sh
     ['BİLEZİK', bracelet],
     ['ceyrek altin', coin],
   ]) {
-    await type(page, 'Search by name', search);
+    await type(page, 'Search by name or code', search);
     await expect.poll(found, PATIENT).toEqual([name]);
   }
-  await type(page, 'Search by name', '%');
+  await type(page, 'Search by name or code', '%');
   await see(page, 'No product matches that.');
 });
 

@@ -128,7 +128,7 @@ test('a product is found by search and hidden, and only staff still see it', asy
   await addBracelet(shop.staff);
   const page = await open({ at: 'staff/products', user: shop.staff });
   await see(page, 'Burma Bilezik');
-  await type(page, 'Search by name', 'ceyrek');
+  await type(page, 'Search by name or code', 'ceyrek');
   await gone(page, 'Burma Bilezik');
   await press(page, /^Çeyrek Altın/);
   await press(page, /^Show in the catalogue/, 'switch');

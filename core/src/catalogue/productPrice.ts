@@ -74,6 +74,10 @@ export function weightRange(product: Sized, chosen?: SizeWeight): [lightest: num
   return [Math.min(...weights), Math.max(...weights)];
 }
 
+export function weightsDiffer(product: Sized): boolean {
+  return new Set(product.sizes.map((size) => gramsOf(product, size))).size > 1;
+}
+
 /** The lowest price a customer can order at; `varies` calls for a "from" label. */
 export function listPrice(
   row: RowPrice,

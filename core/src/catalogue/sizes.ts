@@ -190,5 +190,7 @@ export function wantedSize<Size extends OfferedSize>(
   sizes: readonly Size[],
   { size, fits }: SizeFilter,
 ): Size | undefined {
-  return sizes.find(({ innerDiameterMm: mm, stock }) => stock > 0 && (fits ? fitsHand(mm, fits) : mm === size));
+  return sizes.find(
+    ({ innerDiameterMm: mm, stock }) => stock > 0 && (fits ? fitsHand(mm, fits) : mm === size),
+  );
 }

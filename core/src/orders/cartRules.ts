@@ -1,5 +1,9 @@
 import { hasSizes } from '../catalogue/catalogue';
+import { priceRowOf, type Piece, type SizeWeight } from '../catalogue/productPrice';
 import type { Product, ProductSize } from '../catalogue/schemas';
+import { isDelayed } from '../prices/freshness';
+import type { PriceItem } from '../prices/schemas';
+import { priceLine, type LineStop, type SaleLine } from './sellability';
 
 export interface LineKey {
   productId: string;
@@ -51,6 +55,23 @@ export function checkLine({ sizeId, qty }: Pieces, product: Product | null): Lin
   const { stock } = size ?? product;
   if (stock <= 0) return { flag: size ? 'size_sold_out' : 'sold_out', size, stock: 0 };
   return { flag: qty > stock ? 'too_many' : undefined, size, stock };
+}
+
+/** Whether the row that this piece follows is late or unpublished while gram gold is live. */
+export function isOwnRowLate(items: readonly PriceItem[], nowMs: number, piece: Piece): boolean {
+  const isLive = (row?: PriceItem): boolean => row !== undefined && !isDelayed(row.updatedAt, nowMs);
+  return Boolean(piece.priceItemId) && !isLive(priceRowOf(items, piece)) && isLive(priceRowOf(items, {}));
+}
+
+/** What the sellability rule says against this piece's last price, whatever its age. */
+export function priceStop(
+  items: readonly PriceItem[],
+  product: SaleLine['product'],
+  size?: SizeWeight,
+): LineStop | undefined {
+  const row = priceRowOf(items, product);
+  const verdict = row && priceLine(items, Date.parse(row.updatedAt), { product, size, qty: 1 });
+  return typeof verdict === 'string' ? verdict : undefined;
 }
 
 const MAX_ALTERNATIVES = 3;

@@ -1,7 +1,7 @@
 import type { Product, ProductPage, ProductQuery } from '@gold-shop/core/catalogue/schemas';
 import { itemsOf, pagedByOffset, shopApi } from './shopApi';
 
-export type CatalogueFilter = Pick<ProductQuery, 'category' | 'q' | 'size'>;
+export type CatalogueFilter = Pick<ProductQuery, 'category' | 'q' | 'size' | 'fits' | 'sort'>;
 
 /** Null for a product that the shop no longer shows; no entry for one that was not asked about. */
 type ProductsById = Partial<Record<string, Product | null>>;

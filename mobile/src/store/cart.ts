@@ -1,10 +1,10 @@
 import { MAX_CART_LINES } from '@gold-shop/core/catalogue/catalogue';
+import type { KnownGoods } from '@gold-shop/core/catalogue/goods';
 import { isSameLine, type LineKey, type Pieces } from '@gold-shop/core/orders/cartRules';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export interface CartLine extends Pieces {
-  /** As they were when added, so that a withdrawn product or size can still be named. */
-  name: string;
+/** The goods are as the customer last accepted them, so a change shows and a withdrawn product can be named. */
+export interface CartLine extends Pieces, KnownGoods {
   innerDiameterMm: number | null;
 }
 
@@ -45,13 +45,19 @@ export const cartSlice = createSlice({
     },
     sizeChanged(
       state,
-      { payload }: PayloadAction<Cap & { from: LineKey; sizeId: string; innerDiameterMm: number }>,
+      {
+        payload,
+      }: PayloadAction<Cap & { from: LineKey; sizeId: string; innerDiameterMm: number; grams?: number }>,
     ) {
       const { from, stock, ...size } = payload;
       const [line, twin] = [lineIn(state, from), lineIn(state, { ...from, ...size })];
       if (!line || line === twin || stock < 1) return;
       Object.assign(line, size, { qty: Math.min(line.qty + (twin?.qty ?? 0), stock) });
       state.lines = state.lines.filter((other) => other !== twin);
+    },
+    goodsAccepted(state, { payload: { key, goods } }: PayloadAction<{ key: LineKey; goods: KnownGoods }>) {
+      const { name, purityMilli, grams, laborFeeTry } = goods;
+      Object.assign(lineIn(state, key) ?? {}, { name, purityMilli, grams, laborFeeTry });
     },
     removedFromCart(state, { payload }: PayloadAction<LineKey>) {
       state.lines = state.lines.filter((line) => !isSameLine(line, payload));
@@ -72,5 +78,12 @@ export const cartSlice = createSlice({
   },
 });
 
-export const { addedToCart, quantityChanged, sizeChanged, removedFromCart, removalUndone, purchased } =
-  cartSlice.actions;
+export const {
+  addedToCart,
+  quantityChanged,
+  sizeChanged,
+  goodsAccepted,
+  removedFromCart,
+  removalUndone,
+  purchased,
+} = cartSlice.actions;

@@ -17,8 +17,10 @@ export async function sellAtCounter(
   const product = await lockProduct(tx, productId);
   const { id, name } = product;
   const size = offeredSizes(product).find((offered) => offered.id === sizeId?.toLowerCase());
-  if (sizeId && !size) throw new Refusal('size_unavailable', `${name} is not offered in this size.`, { name });
-  if (!size && hasSizes(product.category)) throw new Refusal('size_required', `${name} needs a size.`, { name });
+  if (sizeId && !size)
+    throw new Refusal('size_unavailable', `${name} is not offered in this size.`, { name });
+  if (!size && hasSizes(product.category))
+    throw new Refusal('size_required', `${name} needs a size.`, { name });
 
   const { stock, held, sold } = size ?? product;
   if (qty > stock) {

@@ -29,7 +29,9 @@ function watchProductCache({ db, onChange }: Context): Snapshot<ProductCache> {
     const ids = changed === 'all' ? undefined : [...changed];
     changed = new Set();
     try {
-      await inBatches(ids ?? (await readProductIds(db)), PRODUCTS_PER_READ, async (batch) => cache.put(await readProducts(db, batch)));
+      await inBatches(ids ?? (await readProductIds(db)), PRODUCTS_PER_READ, async (batch) =>
+        cache.put(await readProducts(db, batch)),
+      );
     } catch (error) {
       changed = 'all';
       throw error;

@@ -23,7 +23,11 @@ export interface ProductCache {
   /** Undefined for a hidden product too. */
   visibleProduct(id: string): ProductRecord | undefined;
   /** Every match, in the query's order at these prices. */
-  find(audience: Audience, query: ProductQuery, items: readonly RowPrice[]): readonly { record: ProductRecord }[];
+  find(
+    audience: Audience,
+    query: ProductQuery,
+    items: readonly RowPrice[],
+  ): readonly { record: ProductRecord }[];
   diametersOnOffer(): number[];
 }
 
@@ -46,7 +50,11 @@ function newestFirst({ record: a }: Entry, { record: b }: Entry): number {
   return b.createdAt.getTime() - a.createdAt.getTime() || (a.id < b.id ? -1 : 1);
 }
 
-function select(entries: Entry[], audience: Audience, query: ProductQuery): { count: number; inOrder: Ordering<Entry> } {
+function select(
+  entries: Entry[],
+  audience: Audience,
+  query: ProductQuery,
+): { count: number; inOrder: Ordering<Entry> } {
   const { category, size, fits, q, sort } = query;
   const isFound = q ? searchFor(q) : () => true;
   const matches = entries.filter(

@@ -45,7 +45,11 @@ export type AvailableSize = Pick<SizeRow, 'innerDiameterMm' | 'grams' | 'stock'>
 
 /** The sizes on offer, with the stock that pending orders leave free. */
 export function availableSizes(record: ProductRecord): AvailableSize[] {
-  return offeredSizes(record).map(({ innerDiameterMm, grams, stock, held }) => ({ innerDiameterMm, grams, stock: stock - held }));
+  return offeredSizes(record).map(({ innerDiameterMm, grams, stock, held }) => ({
+    innerDiameterMm,
+    grams,
+    stock: stock - held,
+  }));
 }
 
 export function weightsOnSale(record: ProductRecord): [lightest: number, heaviest: number] {

@@ -34,7 +34,10 @@ function stemsOf(word: string): string[] {
   for (let length = SHORTEST_STEM; length < word.length; length++) {
     if (!ENDING.test(word.slice(length))) continue;
     const stem = word.slice(0, length);
-    stems.push(stem, stem.replace(/[bdg]$/, (soft) => HARD_CONSONANT[soft] ?? soft));
+    stems.push(
+      stem,
+      stem.replace(/[bdg]$/, (soft) => HARD_CONSONANT[soft] ?? soft),
+    );
   }
   return stems;
 }
@@ -77,7 +80,9 @@ export function searchTextOf(record: ProductRecord): SearchText {
 /** Every piece is gold, so "altın bilezik" asks for a bracelet. In "çeyrek altın" it is part of the name. */
 function withoutMaterial(words: string[]): string[] {
   const namesKind = words.some((word) => /^(\d+k$|bilezi|taki)/.test(word));
-  return words.filter((word, index) => !/^(altin|gold)$/.test(word) || (index === words.length - 1 && !namesKind));
+  return words.filter(
+    (word, index) => !/^(altin|gold)$/.test(word) || (index === words.length - 1 && !namesKind),
+  );
 }
 
 /** Matches a product that has every word of the query, in any order, or whose code holds the query. */

@@ -17,7 +17,8 @@ export function orderingOf<Entry extends { record: ProductRecord }>(
     const grams = gramsOf(entry);
     return { entry, index, grams, key: sign * grams, multiple: 0 };
   });
-  const byKey = (): Entry[] => keyed.sort((a, b) => a.key - b.key || a.index - b.index).map(({ entry }) => entry);
+  const byKey = (): Entry[] =>
+    keyed.sort((a, b) => a.key - b.key || a.index - b.index).map(({ entry }) => entry);
 
   let sorted = byKey();
   if (sort.startsWith('weight')) return () => sorted;

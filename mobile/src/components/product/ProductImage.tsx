@@ -1,10 +1,30 @@
 import { thumbnailPath } from '@gold-shop/core/catalogue/catalogue';
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { serverUrl } from '../../api/httpClient';
+import { selectIsOffline } from '../../store/connection';
+import { useAppSelector } from '../../store/hooks';
 import { usePalette } from '../../theme/PaletteContext';
+
+const RETRY_MS = { first: 2000, longest: 60_000 };
+
+/** Whether the image has just failed, and the way to say so. It is tried again after ever longer pauses. */
+function useRetry(uri: string | undefined): [failed: boolean, onError: () => void] {
+  const offline = useAppSelector(selectIsOffline);
+  const [failure, setFailure] = useState({ uri, count: 0, waiting: false });
+  const count = failure.uri === uri ? failure.count : 0;
+
+  useEffect(() => {
+    if (!failure.waiting || offline) return;
+    const pauseMs = Math.min(RETRY_MS.first * 2 ** (failure.count - 1), RETRY_MS.longest);
+    const timer = setTimeout(() => setFailure({ ...failure, waiting: false }), pauseMs);
+    return () => clearTimeout(timer);
+  }, [failure, offline]);
+
+  return [count > 0 && failure.waiting, () => setFailure({ uri, count: count + 1, waiting: true })];
+}
 
 interface ProductImageProps {
   /** As the server lists it. Without one, or when it fails to load, a ring is drawn instead. */
@@ -25,21 +45,21 @@ export function ProductImage({
   style,
 }: ProductImageProps): ReactElement {
   const palette = usePalette();
-  const [failedUri, setFailedUri] = useState<string>();
   const uri = path ? serverUrl(thumbnail ? thumbnailPath(path) : path) : undefined;
+  const [failed, onError] = useRetry(uri);
   const access = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
 
   return (
     <View {...access} style={[styles.frame, { backgroundColor: palette.linkWash }, style]}>
-      {uri && uri !== failedUri ? (
+      {uri && !failed ? (
         <Image
           source={{ uri }}
           recyclingKey={uri}
           accessibilityLabel=""
           contentFit={fit}
-          onError={() => setFailedUri(uri)}
+          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       ) : (

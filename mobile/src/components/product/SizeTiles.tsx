@@ -1,6 +1,6 @@
-import { gramsOf } from '@gold-shop/core/catalogue/productPrice';
+import { gramsOf, piecePrice, weightsDiffer } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
-import { shopSize, stockLevel } from '@gold-shop/core/catalogue/sizes';
+import { fitsHand, shopSize, stockLevel } from '@gold-shop/core/catalogue/sizes';
 import { difference } from '@gold-shop/core/common/decimal';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -11,30 +11,33 @@ import { Tile } from '../ui/Choices';
 import { SpokenBanner } from '../ui/SpokenBanner';
 import { Txt } from '../ui/Txt';
 import { gramsText, mmText, stockText } from './productWords';
-import { useMySize } from './useMySize';
+import { useLeastSize, useMySize } from './useMySize';
+import { usePriceRow } from './usePriceRow';
 
 const STOCK_TONES = { in_stock: 'up', last_few: 'link', sold_out: 'secondary' } as const;
 
 interface SizeTileProps {
   size: ProductSize;
-  /** Given only where the sizes differ in weight. */
+  /** These two are given only where the sizes differ in weight. */
   grams?: number;
+  price?: number;
   isMine: boolean;
   selected: boolean;
   onSelect(): void;
 }
 
-function SizeTile({ size, grams, isMine, ...choice }: SizeTileProps): ReactElement {
+function SizeTile({ size, grams, price, isMine, ...choice }: SizeTileProps): ReactElement {
   const words = useWords();
-  const { t, language } = words;
+  const { t, format, language } = words;
   const { fill } = usePalette();
   const level = stockLevel(size.stock);
   const soldOut = level === 'sold_out';
   const diameter = mmText(words, size.innerDiameterMm);
   const asShopsSay = t('catalogue.sizes.centimetres', { cm: shopSize(size.innerDiameterMm, language) });
   const weight = grams === undefined ? undefined : gramsText(words, grams);
+  const cost = price === undefined ? undefined : format.lira(price);
   const stock = stockText(words, size.stock);
-  const spoken = [diameter, asShopsSay, weight, stock, isMine && t('catalogue.sizes.mine')];
+  const spoken = [diameter, asShopsSay, weight, cost, stock, isMine && t('catalogue.sizes.mine')];
 
   return (
     <>
@@ -55,6 +58,7 @@ function SizeTile({ size, grams, isMine, ...choice }: SizeTileProps): ReactEleme
             {weight}
           </Txt>
         )}
+        {cost !== undefined && <Txt variant="label">{cost}</Txt>}
         <Txt variant={level === 'last_few' ? 'label' : 'note'} tone={STOCK_TONES[level]}>
           {stock}
         </Txt>
@@ -81,8 +85,12 @@ export function SizeTiles({ product, chosen, onChoose }: SizeTilesProps): ReactE
   const words = useWords();
   const mySizeMm = useMySize();
   const columns = useWindowDimensions().fontScale > 1.2 ? 2 : 3;
-  const weightsDiffer = new Set(product.sizes.map((size) => gramsOf(product, size))).size > 1;
-  const shortByMm = chosen && mySizeMm !== null ? difference(mySizeMm, chosen.innerDiameterMm) : 0;
+  const leastMm = useLeastSize();
+  const row = usePriceRow(product);
+  const differ = weightsDiffer(product);
+  const mine = leastMm && product.sizes.find((size) => fitsHand(size.innerDiameterMm, leastMm));
+  const chosenMm = chosen?.innerDiameterMm ?? Infinity;
+  const shortByMm = mySizeMm && leastMm && chosenMm < leastMm ? difference(mySizeMm, chosenMm) : 0;
 
   return (
     <>
@@ -91,8 +99,9 @@ export function SizeTiles({ product, chosen, onChoose }: SizeTilesProps): ReactE
           <View key={size.id} style={[styles.cell, { width: `${Math.floor(10_000 / columns) / 100}%` }]}>
             <SizeTile
               size={size}
-              grams={weightsDiffer ? gramsOf(product, size) : undefined}
-              isMine={size.innerDiameterMm === mySizeMm}
+              grams={differ ? gramsOf(product, size) : undefined}
+              price={differ && row ? piecePrice(row, product, size) : undefined}
+              isMine={size === mine}
               selected={size.id === chosen?.id}
               onSelect={() => onChoose(size)}
             />

@@ -1,26 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { useLiveSignal } from '../../api/liveSignals';
 import { useForeground } from '../../platform/useForeground';
-import { useAppSelector } from '../../store/hooks';
 
-const REFRESH_MS = 60_000;
+interface Refreshable {
+  isUninitialized: boolean;
+  isFetching: boolean;
+  refetch(): unknown;
+}
 
-/** Stock moves unseen: asks again on coming back to the screen or back online, and each minute it is watched. */
-export function useStockRefresh(query: { isUninitialized: boolean; refetch(): unknown }): void {
+/** Asks again when the shop's products change. A screen that is out of sight waits until it is back. */
+export function useStockRefresh(query: Refreshable): void {
   const focused = useIsFocused();
-  const inFront = useForeground();
-  const online = useAppSelector((state) => state.prices.connection !== 'down');
-  const watching = focused && inFront && online;
-  const wasAway = useRef(false);
-  const refresh = useEffectEvent(() => {
-    if (!query.isUninitialized) query.refetch();
-  });
+  // A request under way may have been answered before the change, and cannot be asked again until it ends.
+  const ready = useForeground() && focused && !query.isUninitialized && !query.isFetching;
+  const stale = useRef(false);
 
-  useEffect(() => {
-    if (watching && wasAway.current) refresh();
-    wasAway.current = !watching;
-    if (!watching) return;
-    const timer = setInterval(() => refresh(), REFRESH_MS);
-    return () => clearInterval(timer);
-  }, [watching]);
+  const refreshIfStale = (): void => {
+    if (!ready || !stale.current) return;
+    stale.current = false;
+    query.refetch();
+  };
+  useLiveSignal('products', () => {
+    stale.current = true;
+    refreshIfStale();
+  });
+  const catchUp = useEffectEvent(refreshIfStale);
+  useEffect(() => catchUp(), [ready]);
 }

@@ -5,15 +5,15 @@ const sizes = {
   title: ['Ölçü seçin', 'Choose a size'],
   centimetres: ['{{cm}} cm', '{{cm}} cm'],
   required: ['Sepete eklemek için önce bir ölçü seçin.', 'Choose a size before adding this to your cart.'],
-  find: ['Ölçümü bul', 'Find my size'],
+  find: ['Ölçü rehberi', 'Find my size'],
   mine: ['Ölçünüz', 'My size'],
   mineIs: ['Ölçünüz: {{size}}', 'My size: {{size}}'],
-  saveMine: ['Ölçümü {{size}} olarak kaydet', 'Save {{size}} as my size'],
+  saveMine: ['{{size}} ölçüsünü kaydet', 'Save {{size}} as my size'],
   savedMine: ['Ölçünüz bu cihaza kaydedildi', 'Your size is saved on this device'],
-  clearMine: ['Ölçümü sil', 'Clear my size'],
+  clearMine: ['Kayıtlı ölçüyü sil', 'Clear my size'],
   clearedMine: ['Ölçünüz silindi', 'Your size is cleared'],
   mineSoldOut: ['Bu bilezikte ölçünüz tükendi.', 'This bracelet is sold out in your size.'],
-  mineNotOffered: ['Bu bilezik sizin ölçünüzde sunulmuyor.', 'This bracelet is not offered in your size.'],
+  mineNotOffered: ['Bu bileziğin size uygun ölçüsü yok.', 'This bracelet is not offered in your size.'],
   nextUp: ['Stoktaki bir üst ölçü: {{size}}.', 'The next size up in stock is {{size}}.'],
   smallerThanMine: [
     'Ölçünüzden {{gap}} küçük; elinizden geçmeyebilir.',
@@ -76,7 +76,7 @@ const guide = {
   fits: {
     exact: ['Tam', 'Exact'],
     comfortable: ['Rahat', 'Easy'],
-    roomy: ['Bolca', 'Roomy'],
+    roomy: ['Biraz bol', 'Roomy'],
     loose: ['Bol', 'Loose'],
   },
   fitMeanings: {
@@ -104,14 +104,40 @@ const guide = {
   choose: ['{{size}} ölçüsünü seç', 'Choose {{size}}'],
   enterMeasure: ['Ölçünüzü girin', 'Enter your measure'],
   measureAgain: ['Başka bir ölçü girin', 'Try another measure'],
-  ask: ['WhatsApp’tan mağazaya sor', 'Ask the shop on WhatsApp'],
-  askAboutSize: [
+} satisfies Texts;
+
+const ask = {
+  button: ['WhatsApp’tan mağazaya sor', 'Ask the shop on WhatsApp'],
+  soldOut: ['Ölçünüz tükendiyse mağazaya sorun:', 'Sold out in your size? Ask the shop:'],
+  aboutProduct: [
+    'Merhaba, “{{name}}” hakkında bilgi almak istiyorum.',
+    'Hello, I would like to ask about “{{name}}”.',
+  ],
+  aboutSize: [
     'Merhaba, “{{name}}” için {{size}} ölçüsü hakkında bilgi almak istiyorum.',
     'Hello, I would like to ask about “{{name}}” in size {{size}}.',
   ],
-  askForHelp: [
+  forHelp: [
     'Merhaba, “{{name}}” için ölçü seçerken yardımınızı rica ediyorum.',
     'Hello, I would like help choosing a size of “{{name}}”.',
+  ],
+} satisfies Texts;
+
+const changed = {
+  title: ['Bu ürün değişti', 'This product has changed'],
+  body: [
+    'Siz sepete ekledikten sonra mağaza güncelledi: {{name}}',
+    'The shop edited it after you added it: {{name}}',
+  ],
+  name: ['Ürün adı', 'Name'],
+  purityMilli: ['Ayar', 'Carat'],
+  grams: ['Ağırlık', 'Weight'],
+  laborFeeTry: ['İşçilik', 'Labour fee'],
+  was: ['Önceki: {{was}}', 'Was {{was}}'],
+  accept: ['Değişikliği onayla', 'Accept the change'],
+  acceptFirst: [
+    'Devam etmek için üründeki değişikliği onaylayın.',
+    'Accept the changed product to continue.',
   ],
 } satisfies Texts;
 
@@ -122,7 +148,7 @@ const cart = {
     'Your cart is empty. Pick something from the catalogue.',
   ],
   checkout: ['Ödemeye geç', 'Checkout'],
-  each: ['Adedi {{price}}', '{{price}} each'],
+  each: ['Birim fiyat {{price}}', '{{price}} each'],
   removed: ['{{name}} sepetten çıkarıldı', '{{name}} is out of your cart'],
   changeSize: ['Ölçüyü değiştir', 'Change size'],
   changeTo: ['{{size}} ile değiştir', 'Change to {{size}}'],
@@ -150,7 +176,7 @@ const cart = {
   fixFlagged: ['Devam etmek için işaretli ürünleri düzeltin.', 'Sort out the flagged lines to continue.'],
   unchecked: ['Stok ve fiyatlar henüz doğrulanamadı.', 'Stock and prices could not be checked yet.'],
   flaggedLeftOut: ['İşaretliler hariç', 'Without flagged lines'],
-  allIncluded: ['Vergi ve kargo dâhil', 'Tax and shipping included'],
+  allIncluded: ['Vergi ve kargo dahil', 'Tax and shipping included'],
 } satisfies Texts;
 
 export const catalogue = {
@@ -161,7 +187,7 @@ export const catalogue = {
     jewellery: ['Takı', 'Jewellery'],
   },
   eyebrow: ['Vitrin', 'The shop window'],
-  search: ['Ürün adıyla ara', 'Search by name'],
+  search: ['Ürün adı ya da kodu ara', 'Search by name or code'],
   clearSearch: ['Aramayı temizle', 'Clear the search'],
   category: ['Kategori', 'Category'],
   all: ['Tümü', 'All'],
@@ -170,11 +196,26 @@ export const catalogue = {
   noProducts: ['Katalogda henüz ürün yok. Yakında yine bakın.', 'No products yet. Look in again soon.'],
   noMatch: ['Aramanıza uyan ürün bulunamadı.', 'No product matches that.'],
   noneInSize: ['{{size}} ölçüsünde stokta bilezik yok.', 'No bracelet is in stock in {{size}}.'],
+  noneFits: ['Stokta ölçünüze uygun bilezik yok.', 'No bracelet is in stock in your size.'],
+  total: ['{{total}} ürün', 'Products: {{total}}'],
+  sort: ['Sırala', 'Sort'],
+  sorts: {
+    newest: ['En yeniler', 'Newest first'],
+    price_asc: ['En düşük fiyat', 'Lowest price'],
+    price_desc: ['En yüksek fiyat', 'Highest price'],
+    weight_asc: ['En düşük gramaj', 'Lightest first'],
+    weight_desc: ['En yüksek gramaj', 'Heaviest first'],
+  },
+  refreshFailed: [
+    'Ürün bilgileri yenilenemedi; stok ve fiyat değişmiş olabilir.',
+    'Could not refresh. Stock and prices may have changed.',
+  ],
+  unorderable: ['Şu an sipariş edilemiyor', 'Cannot be ordered now'],
   showAll: ['Tüm ürünleri göster', 'Show all products'],
   showMore: ['Daha fazla göster', 'Show more'],
   browse: ['Kataloğa göz at', 'Browse the catalogue'],
   undo: ['Geri al', 'Undo'],
-  from: ['en az', 'from'],
+  from: ['{{price}}’den başlayan', 'from {{price}}'],
   fromPrice: ['Başlangıç fiyatı', 'From'],
   noPrice: ['Fiyat bekleniyor', 'No price yet'],
   pieces: ['{{qty}} adet', 'Qty {{qty}}'],
@@ -197,6 +238,8 @@ export const catalogue = {
     breakdown: ['Fiyat dökümü', 'Price breakdown'],
     gold: ['Altın ({{grams}} × {{purity}})', 'Gold ({{grams}} × {{purity}})'],
     gramSell: ['Gram satış {{price}}', 'Gram gold sells at {{price}}'],
+    rowSell: ['{{name}} satış {{price}}', '{{name}} sells at {{price}}'],
+    code: ['Stok kodu', 'Stock code'],
     labour: ['İşçilik', 'Labour fee'],
     unitPrice: ['Birim fiyat', 'Unit price'],
     lightestSize: ['En hafif ölçü için', 'For the lightest size'],
@@ -205,6 +248,10 @@ export const catalogue = {
     viewCart: ['Sepete git', 'View cart'],
     inCart: ['Sepetinizde {{qty}} adet var', '{{qty}} already in your cart'],
     allInCart: ['Stoktakilerin tamamı zaten sepetinizde.', 'Your cart already holds all there is in stock.'],
+    quantityLimit: [
+      'Adedi düzeltin: en çok {{available}} adet ekleyebilirsiniz.',
+      'Check the quantity: you can add up to {{available}}.',
+    ],
     cartFull: [
       'Sepete en çok {{limit}} çeşit ürün sığar. Önce birini çıkarın.',
       'A cart takes at most {{limit}} lines. Remove one first.',
@@ -216,6 +263,7 @@ export const catalogue = {
     add: ['Favorilere ekle', 'Add to favourites'],
     remove: ['Favorilerden çıkar', 'Remove from favourites'],
     added: ['Favorilere eklendi', 'Added to your favourites'],
+    unknown: ['Favorileriniz yüklenemedi.', 'Your favourites could not be loaded.'],
     removed: ['Favorilerden çıkarıldı', 'Removed from your favourites'],
     empty: [
       'Henüz favoriniz yok. Beğendiğiniz üründeki kalbe dokunun.',
@@ -224,5 +272,7 @@ export const catalogue = {
   },
   sizes,
   guide,
+  ask,
+  changed,
   cart,
 } satisfies Texts;

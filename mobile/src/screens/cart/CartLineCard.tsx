@@ -1,13 +1,17 @@
-import { caratOf, gramsOf, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
+import { gramsOf, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
+import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { GoodsChange } from '../../components/product/ChangedGoods';
 import { ProductImage } from '../../components/product/ProductImage';
-import { gramsText, mmText, sizeText } from '../../components/product/productWords';
+import { caratText, gramsText, lineName, sizeText } from '../../components/product/productWords';
+import { usePieceStop } from '../../components/product/usePieceStop';
 import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
+import { Tag } from '../../components/ui/Marks';
 import { Panel } from '../../components/ui/Panel';
 import { Column, Row } from '../../components/ui/Stack';
 import { Stepper } from '../../components/ui/Stepper';
@@ -38,8 +42,7 @@ function ProductLink({ entry: { line, product, check, unitPrice } }: { entry: Ch
         {product && unitPrice !== undefined && (
           <>
             <Txt variant="note" tone="secondary">
-              {gramsText(words, gramsOf(product, check?.size))} ·{' '}
-              {t('common.carat', { carat: caratOf(product.purityMilli) })}
+              {gramsText(words, gramsOf(product, check?.size))} · {caratText(words, product.purityMilli)}
             </Txt>
             <Txt variant="note" tone="secondary">
               {t('catalogue.cart.each', { price: format.lira(unitPrice) })}
@@ -76,8 +79,24 @@ function SizeRow({ mm, subject, onChange }: SizeRowProps): ReactElement {
   );
 }
 
-export function CartLineCard({ entry, index }: { entry: CheckedLine; index: number }): ReactElement {
-  const { line, product, check, unitPrice } = entry;
+function StopTag({ product, grams }: { product: Product; grams: number }): ReactNode {
+  const { t } = useWords();
+  return (
+    usePieceStop(product, [grams]) && (
+      <Tag mood="caution" icon="pause-circle-outline" label={t('catalogue.unorderable')} />
+    )
+  );
+}
+
+interface CartLineCardProps {
+  entry: CheckedLine;
+  index: number;
+  /** Told when the quantity field starts or stops holding text that was refused. */
+  onRefused(refused: boolean): void;
+}
+
+export function CartLineCard({ entry, index, onRefused }: CartLineCardProps): ReactElement {
+  const { line, product, check, offered, unitPrice } = entry;
   const words = useWords();
   const { t, format } = words;
   const { toast } = usePrompts();
@@ -86,7 +105,7 @@ export function CartLineCard({ entry, index }: { entry: CheckedLine; index: numb
   const [sheet, setSheet] = useState<{ sizeId: string | null }>();
   const name = product?.name ?? line.name;
   const mm = check?.size?.innerDiameterMm ?? line.innerDiameterMm;
-  const subject = mm === null ? name : `${name}, ${mmText(words, mm)}`;
+  const subject = lineName(words, name, mm);
   const hasSizes = Boolean(product?.sizes.length);
   // Until the stock is known, the quantity can only go down.
   const most = check?.stock ?? line.qty;
@@ -115,16 +134,21 @@ export function CartLineCard({ entry, index }: { entry: CheckedLine; index: numb
         <SizeRow mm={mm} subject={subject} onChange={hasSizes ? () => setSheet(line) : undefined} />
       )}
       <FlagBanner entry={entry} onQuantity={setQuantity} onAlternative={(sizeId) => setSheet({ sizeId })} />
+      {offered && <GoodsChange line={line} offered={offered} />}
+      {product && offered && <StopTag product={product} grams={gramsOf(product, check?.size)} />}
       {most > 0 && (
-        <Row wrap justify="space-between">
+        <Row wrap align="flex-start" justify="space-between">
           <Stepper
             label={`${t('common.quantity')}: ${subject}`}
             value={line.qty}
             max={most}
             onChange={setQuantity}
+            onRefused={onRefused}
           />
           {unitPrice !== undefined && (
-            <Txt variant="lead">{format.lira(totalOfLines([{ unitPrice, qty: line.qty }]))}</Txt>
+            <Txt variant="lead" style={styles.total}>
+              {format.lira(totalOfLines([{ unitPrice, qty: line.qty }]))}
+            </Txt>
           )}
         </Row>
       )}
@@ -142,6 +166,7 @@ export function CartLineCard({ entry, index }: { entry: CheckedLine; index: numb
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md },
+  total: { marginTop: SPACE.md },
   grow: { flexGrow: 1 },
   product: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   image: { width: 68, height: 68, borderRadius: RADIUS.control },

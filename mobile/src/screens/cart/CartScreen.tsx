@@ -1,12 +1,13 @@
 import { countPieces } from '@gold-shop/core/orders/cartRules';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FailureBanner } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
-import { useCheckoutBlock } from '../../components/notice/useCheckoutBlock';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
 import { Screen } from '../../components/Screen';
+import { SalesStopBanner } from '../../components/shop/SalesStopBanner';
+import { useSalesStop } from '../../components/shop/useSalesStop';
 import { Button } from '../../components/ui/Button';
 import { ValueRow } from '../../components/ui/LedgerRows';
 import { Ledger } from '../../components/ui/Panel';
@@ -22,13 +23,21 @@ import { refreshPrices } from '../../store/prices';
 import { CartLineCard } from './CartLineCard';
 import { useCheckedCart, type CheckedCart } from './useCheckedCart';
 
-function CheckoutBar({ cart }: { cart: CheckedCart }): ReactElement {
+interface CheckoutBarProps {
+  cart: CheckedCart;
+  /** Why the shop would refuse the order. */
+  stop?: string;
+  quantityRefused: boolean;
+}
+
+function CheckoutBar({ cart, stop, quantityRefused }: CheckoutBarProps): ReactElement {
   const { t, format } = useWords();
   const navigation = useNavigation();
   const signInFirst = useSignInFirst();
-  const flagged = cart.flagged ? t('catalogue.cart.fixFlagged') : undefined;
+  const flagged = cart.flagged || quantityRefused ? t('catalogue.cart.fixFlagged') : undefined;
+  const changed = cart.changed ? t('catalogue.changed.acceptFirst') : undefined;
   const unchecked = !cart.checked && cart.error ? t('catalogue.cart.unchecked') : undefined;
-  const block = useCheckoutBlock() ?? flagged ?? unchecked;
+  const block = stop ?? flagged ?? changed ?? unchecked;
   return (
     <PinnedBar
       label={t('common.total')}
@@ -73,6 +82,12 @@ export function CartScreen(): ReactElement {
   const restored = useRestored('cart');
   const offline = useFreshness() === 'offline';
   const cart = useCheckedCart();
+  const stop = useSalesStop(
+    cart.lines.flatMap(({ line, product, check }) =>
+      product && !check?.flag ? { product, size: check?.size, qty: line.qty } : [],
+    ),
+  );
+  const [refusedQuantities, setRefusedQuantities] = useState(0);
   const frame = { eyebrow: t('catalogue.cart.eyebrow'), title: t('common.cart'), measure: 'wide' } as const;
 
   if (!restored || cart.lines.length === 0) {
@@ -89,10 +104,11 @@ export function CartScreen(): ReactElement {
   return (
     <Screen
       {...frame}
-      footer={<CheckoutBar cart={cart} />}
+      footer={<CheckoutBar cart={cart} stop={stop?.text} quantityRefused={refusedQuantities > 0} />}
       onRefresh={() => Promise.all([cart.refetch(), dispatch(refreshPrices())])}
     >
       <FreshnessBanner />
+      <SalesStopBanner stop={stop} />
       {/* Offline, the banner above says the same, and its retry brings the products back too. */}
       {!offline && <FailureBanner error={cart.error} onRetry={cart.refetch} />}
       <TwoColumns
@@ -103,6 +119,7 @@ export function CartScreen(): ReactElement {
                 key={`${entry.line.productId} ${entry.line.sizeId}`}
                 entry={entry}
                 index={index}
+                onRefused={(refused) => setRefusedQuantities((count) => count + (refused ? 1 : -1))}
               />
             ))}
           </Column>

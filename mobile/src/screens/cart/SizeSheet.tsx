@@ -1,4 +1,4 @@
-import { piecePrice } from '@gold-shop/core/catalogue/productPrice';
+import { gramsOf, piecePrice, weightsDiffer } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { piecesLike } from '@gold-shop/core/orders/cartRules';
 import { useState, type ReactElement } from 'react';
@@ -40,14 +40,32 @@ export function SizeSheet({ line, product, sizeId, onClose }: SizeSheetProps): R
   const change = (): void => {
     if (!next) return;
     onClose();
+    // The customer has accepted a new weight only if the tiles showed it.
+    const weight = weightsDiffer(product) && { grams: gramsOf(product, next) };
     dispatch(
-      sizeChanged({ from: line, sizeId: next.id, innerDiameterMm: next.innerDiameterMm, stock: next.stock }),
+      sizeChanged({
+        from: line,
+        sizeId: next.id,
+        innerDiameterMm: next.innerDiameterMm,
+        stock: next.stock,
+        ...weight,
+      }),
     );
     toast(t('catalogue.cart.sizeChanged', { size }));
   };
 
   return (
-    <Sheet title={t('catalogue.sizes.title')} onClose={onClose}>
+    <Sheet
+      title={t('catalogue.sizes.title')}
+      onClose={onClose}
+      actions={
+        <Button
+          label={t(next ? 'catalogue.cart.changeTo' : 'catalogue.cart.changeSize', { size })}
+          disabled={!next}
+          onPress={change}
+        />
+      }
+    >
       <Row wrap justify="space-between">
         <Txt tone="secondary" style={{ flexShrink: 1 }}>
           {product.name}
@@ -63,11 +81,6 @@ export function SizeSheet({ line, product, sizeId, onClose }: SizeSheetProps): R
       {next && wanted > next.stock && (
         <SpokenBanner mood="caution" message={t('catalogue.cart.capped', { stock: next.stock, wanted })} />
       )}
-      <Button
-        label={t(next ? 'catalogue.cart.changeTo' : 'catalogue.cart.changeSize', { size })}
-        disabled={!next}
-        onPress={change}
-      />
     </Sheet>
   );
 }

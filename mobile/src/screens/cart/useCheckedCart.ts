@@ -1,17 +1,22 @@
+import { changedFacts, goodsOf, type KnownGoods } from '@gold-shop/core/catalogue/goods';
 import { piecePrice, priceRowOf, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { checkLine, withOwnHold, type LineCheck } from '@gold-shop/core/orders/cartRules';
+import { useEffect } from 'react';
 import { productsApi } from '../../api/products';
 import { useOwnHold } from '../../components/product/useOwnHold';
+import { usePriceRows } from '../../components/product/usePriceRow';
 import { useStockRefresh } from '../../components/product/useStockRefresh';
-import type { CartLine } from '../../store/cart';
-import { useAppSelector } from '../../store/hooks';
+import { goodsAccepted, type CartLine } from '../../store/cart';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 /** A saved line with what the shop says of it now. Until the shop has answered there is only the line. */
 export interface CheckedLine {
   line: CartLine;
   product?: Product | null;
   check?: LineCheck;
+  /** The goods as the shop now lists them, for a line of which something can be ordered. */
+  offered?: KnownGoods;
   /** Only for a line of which something can be ordered. */
   unitPrice?: number;
 }
@@ -21,6 +26,8 @@ export interface CheckedCart {
   /** Of the lines that are not flagged; undefined while one of them has no price, or there are none. */
   total?: number;
   flagged: boolean;
+  /** Staff have changed a product, and the customer has yet to accept it. */
+  changed: boolean;
   checked: boolean;
   error: unknown;
   refetch(): PromiseLike<unknown>;
@@ -36,7 +43,8 @@ function totalOf(lines: readonly CheckedLine[]): number | undefined {
 
 export function useCheckedCart(): CheckedCart {
   const saved = useAppSelector((state) => state.cart.lines);
-  const items = useAppSelector((state) => state.prices.board?.items);
+  const dispatch = useAppDispatch();
+  const items = usePriceRows();
   const ownHold = useOwnHold();
   const ids = [...new Set(saved.map((line) => line.productId))].sort();
   const query = productsApi.useProductsByIdQuery(ids, { skip: ids.length === 0 });
@@ -48,14 +56,25 @@ export function useCheckedCart(): CheckedCart {
     if (listed === undefined) return { line };
     const product = listed && withOwnHold(listed, ownHold.lines);
     const check = checkLine(line, product);
-    const row = product && check.stock > 0 && priceRowOf(items ?? [], product);
-    return { line, product, check, unitPrice: row ? piecePrice(row, product, check.size) : undefined };
+    if (!product || check.stock === 0) return { line, product, check };
+    const row = priceRowOf(items, product);
+    const unitPrice = row && piecePrice(row, product, check.size);
+    return { line, product, check, offered: goodsOf(product, check.size), unitPrice };
+  });
+
+  // A line saved without its figures takes those that the cart first shows.
+  useEffect(() => {
+    for (const { line, offered } of lines) {
+      if (offered && !line.purityMilli)
+        dispatch(goodsAccepted({ key: line, goods: { ...offered, name: line.name } }));
+    }
   });
 
   return {
     lines,
     total: totalOf(lines),
     flagged: lines.some(({ check }) => check?.flag),
+    changed: lines.some(({ line, offered }) => offered && changedFacts(line, offered).length > 0),
     checked: lines.every(({ check }) => check),
     error: query.isFetching ? undefined : query.error,
     refetch: query.refetch,

@@ -2,29 +2,37 @@ import { CATEGORIES, hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import type { ReactElement } from 'react';
 import { productsApi, type CatalogueFilter } from '../../api/products';
 import { mmText } from '../../components/product/productWords';
-import { useMySize } from '../../components/product/useMySize';
+import { useLeastSize, useMySize } from '../../components/product/useMySize';
+import { useStockRefresh } from '../../components/product/useStockRefresh';
 import { ChipRail } from '../../components/ui/ChipRail';
-import type { ChoiceProps } from '../../components/ui/Choices';
+import type { Option } from '../../components/ui/Choices';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 
-export type ChipFilter = Omit<CatalogueFilter, 'q'>;
+export type ChipFilter = Omit<CatalogueFilter, 'q' | 'sort'>;
 
-function SizeFilter({
-  value,
-  onChange,
-}: Pick<ChoiceProps<number | undefined>, 'value' | 'onChange'>): ReactElement {
+interface CatalogueFiltersProps {
+  filter: ChipFilter;
+  onChange(filter: ChipFilter): void;
+}
+
+function SizeChips({ filter: { category, size, fits }, onChange }: CatalogueFiltersProps): ReactElement {
   const words = useWords();
   const { t } = words;
-  const mySizeMm = useMySize();
-  const { data: inStock = [] } = productsApi.useDiametersInStockQuery();
-  // The customer's own size comes first, and the chosen one keeps its chip after its last piece is sold.
-  const diameters = [...new Set([mySizeMm, ...inStock, value].flatMap((mm) => mm ?? []))];
-  const options = diameters.map((mm) => {
-    const size = mmText(words, mm);
-    return { value: mm, label: mm === mySizeMm ? t('catalogue.sizes.mineIs', { size }) : size };
-  });
+  // A chosen chip stays after its last piece is sold, or the saved size is cleared.
+  const leastMm = useLeastSize() ?? fits;
+  const mySizeMm = useMySize() ?? fits;
+  const query = productsApi.useDiametersInStockQuery();
+  useStockRefresh(query);
+  const diameters = new Set([...(query.data ?? []), ...(size ? [size] : [])]);
+  const options: Option<number | 'mine' | undefined>[] = [
+    { value: undefined, label: t('catalogue.allSizes') },
+    ...(mySizeMm
+      ? [{ value: 'mine' as const, label: t('catalogue.sizes.mineIs', { size: mmText(words, mySizeMm) }) }]
+      : []),
+    ...[...diameters].map((mm) => ({ value: mm, label: mmText(words, mm) })),
+  ];
 
   return (
     <Column gap="xs">
@@ -33,17 +41,14 @@ function SizeFilter({
       </Txt>
       <ChipRail
         label={t('catalogue.sizeInStock')}
-        options={[{ value: undefined, label: t('catalogue.allSizes') }, ...options]}
-        value={value}
-        onChange={onChange}
+        options={options}
+        value={fits ? 'mine' : size}
+        onChange={(choice) =>
+          onChange(choice === 'mine' ? { category, fits: leastMm } : { category, size: choice })
+        }
       />
     </Column>
   );
-}
-
-interface CatalogueFiltersProps {
-  filter: ChipFilter;
-  onChange(filter: ChipFilter): void;
 }
 
 export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps): ReactElement {
@@ -57,9 +62,7 @@ export function CatalogueFilters({ filter, onChange }: CatalogueFiltersProps): R
         value={filter.category}
         onChange={(category) => onChange({ category })}
       />
-      {hasSizes(filter.category) && (
-        <SizeFilter value={filter.size} onChange={(size) => onChange({ ...filter, size })} />
-      )}
+      {hasSizes(filter.category) && <SizeChips filter={filter} onChange={onChange} />}
     </Column>
   );
 }

@@ -1,11 +1,12 @@
-import { caratOf, listPrice, weightRange } from '@gold-shop/core/catalogue/productPrice';
+import { listPrice, weightRange } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { productsApi } from '../../api/products';
 import { ProductImage } from '../../components/product/ProductImage';
-import { gramsText, mmText } from '../../components/product/productWords';
+import { caratText, gramsText, mmText } from '../../components/product/productWords';
+import { usePieceStop } from '../../components/product/usePieceStop';
 import { usePriceRow } from '../../components/product/usePriceRow';
 import { Icon } from '../../components/ui/Icon';
 import { Tag } from '../../components/ui/Marks';
@@ -21,17 +22,36 @@ import { Heart } from './Heart';
 
 const unbreakable = (text: string): string => text.replace(/ /g, '\u00a0');
 
-/** Worked out here from gram gold, so a refresh redraws this line and fetches no product. */
+/** Worked out here from the board, so a tick redraws this line and fetches no product. */
 function LivePrice({ product, size }: { product: Product; size?: ProductSize }): ReactElement {
   const { t, format } = useWords();
   const row = usePriceRow(product);
+  const [grams] = weightRange(product, size);
+  const stop = usePieceStop(product, [grams]);
   if (!row) return <Txt tone="secondary">{t('catalogue.noPrice')}</Txt>;
   const { price, varies } = listPrice(row, product, size);
+  const figure = format.lira(price);
+  // English says "from" before the figure and Turkish after it.
+  const [before, after] = varies ? t('catalogue.from', { price: figure }).split(figure) : [];
+  const small = (text?: string): ReactNode =>
+    text ? (
+      <Txt variant="note" tone="secondary">
+        {text}
+      </Txt>
+    ) : null;
   return (
-    <Txt variant="lead">
-      {varies && <Txt variant="note" tone="secondary">{`${t('catalogue.from')} `}</Txt>}
-      {format.lira(price)}
-    </Txt>
+    <Column>
+      {stop && product.stock > 0 && (
+        <Txt variant="label" tone="caution">
+          {t('catalogue.unorderable')}
+        </Txt>
+      )}
+      <Txt variant="lead">
+        {small(before)}
+        {figure}
+        {small(after)}
+      </Txt>
+    </Column>
   );
 }
 
@@ -52,27 +72,23 @@ function SizeSpan({ sizes }: Pick<Product, 'sizes'>): ReactNode {
 interface ProductCardProps {
   product: Product;
   /** The size being filtered by: weight and price are then that size's own. */
-  sizeMm?: number;
+  size?: ProductSize;
 }
 
-export const ProductCard = memo(function ProductCard({ product, sizeMm }: ProductCardProps): ReactElement {
+export const ProductCard = memo(function ProductCard({ product, size }: ProductCardProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const { card } = usePalette();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const size = product.sizes.find(({ innerDiameterMm }) => innerDiameterMm === sizeMm);
-  const facts = [
-    gramsText(words, ...weightRange(product, size)),
-    t('common.carat', { carat: caratOf(product.purityMilli) }),
-  ];
+  const facts = [gramsText(words, ...weightRange(product, size)), caratText(words, product.purityMilli)];
 
   const open = (): void => {
     // The product's screen draws this copy at once, while it asks for a fresh one.
     dispatch(
       productsApi.util.upsertQueryEntries([{ endpointName: 'product', arg: product.id, value: product }]),
     );
-    navigation.navigate('Product', { productId: product.id });
+    navigation.navigate('Product', { productId: product.id, ...(size && { sizeId: size.id }) });
   };
 
   return (

@@ -1,10 +1,12 @@
 import type { Product } from '@gold-shop/core/catalogue/schemas';
+import { wantedSize, type SizeFilter } from '@gold-shop/core/catalogue/sizes';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ListScreen } from '../../components/ListScreen';
 import { FailureBanner } from '../../components/Loaded';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
+import { RefreshFailure } from '../../components/product/RefreshFailure';
 import type { FrameProps } from '../../components/ScreenFrame';
 import { Button } from '../../components/ui/Button';
 import { Panel } from '../../components/ui/Panel';
@@ -49,10 +51,10 @@ function CardBones({ rows, columns }: { rows: number; columns: number }): ReactE
 }
 
 interface ProductGridProps extends FrameProps {
-  query: { error?: unknown; isFetching: boolean; refetch(): unknown };
+  query: { error?: unknown; isFetching: boolean; isFetchNextPageError?: boolean; refetch(): unknown };
   /** Undefined until the first answer. */
   products: readonly Product[] | undefined;
-  sizeMm?: number;
+  sizeFilter?: SizeFilter;
   filters?: ReactNode;
   empty: ReactNode;
   /** Set while there are further pages. */
@@ -63,7 +65,7 @@ interface ProductGridProps extends FrameProps {
 export function ProductGrid({
   query,
   products,
-  sizeMm,
+  sizeFilter = {},
   filters,
   empty,
   loadMore,
@@ -74,6 +76,8 @@ export function ProductGrid({
   const columns = useColumns();
   const error = query.isFetching ? undefined : query.error;
   const hasProducts = Boolean(products?.length);
+  // A failed refresh is told above the cards, and a failed next page below them.
+  const failsAbove = hasProducts && !query.isFetchNextPageError;
 
   return (
     <ListScreen
@@ -82,21 +86,22 @@ export function ProductGrid({
       columns={columns}
       items={products ?? []}
       keyOf={(product) => product.id}
-      renderItem={(product) => <ProductCard product={product} sizeMm={sizeMm} />}
+      renderItem={(product) => <ProductCard product={product} size={wantedSize(product.sizes, sizeFilter)} />}
       onRefresh={() => Promise.all([query.refetch(), dispatch(refreshPrices())])}
       onEndReached={query.isFetching || error ? undefined : () => void loadMore?.()}
       before={
         <>
           {filters}
           {hasProducts && <FreshnessBanner />}
+          {failsAbove && <RefreshFailure query={query} />}
         </>
       }
       after={
         <>
-          <FailureBanner error={error} onRetry={loadMore ?? query.refetch} />
+          {!failsAbove && <FailureBanner error={error} onRetry={loadMore ?? query.refetch} />}
           {!products && !error && <CardBones rows={2} columns={columns} />}
           {products?.length === 0 && empty}
-          {loadMore && !error && (
+          {loadMore && failsAbove && (
             <Button
               small
               kind="outline"
@@ -105,7 +110,7 @@ export function ProductGrid({
               onPress={() => void loadMore()}
             />
           )}
-          {hasProducts && <PriceNotice />}
+          <PriceNotice />
         </>
       }
     />

@@ -1,19 +1,21 @@
 import { hasSizes } from '@gold-shop/core/catalogue/catalogue';
-import { caratOf, weightRange } from '@gold-shop/core/catalogue/productPrice';
+import { weightRange } from '@gold-shop/core/catalogue/productPrice';
 import type { Product } from '@gold-shop/core/catalogue/schemas';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { CartButton } from '../../components/CartButton';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
-import { gramsText } from '../../components/product/productWords';
+import { caratText, gramsText } from '../../components/product/productWords';
 import { Screen } from '../../components/Screen';
 import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { TwoColumns, useTwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../routes';
-import { Heart } from './Heart';
+import { AskTheShop } from './AskTheShop';
+import { FavouritesFailure, Heart } from './Heart';
 import { Gallery } from './product/Gallery';
+import { OrderingStop } from './product/OrderingStop';
 import { PriceBreakdown, ProductFacts } from './product/ProductLedgers';
 import { PurchaseBar, QuantityRow } from './product/PurchaseControls';
 import { SizePicker } from './product/SizePicker';
@@ -28,9 +30,10 @@ interface ProductDetailProps {
   product: Product;
   sizeId: string | undefined;
   onChooseSize(sizeId: string): void;
+  failure: ReactElement;
 }
 
-function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): ReactElement {
+function ProductDetail({ product, sizeId, onChooseSize, failure }: ProductDetailProps): ReactElement {
   const words = useWords();
   const { t } = words;
   const { measure, columnWidth } = useTwoColumns();
@@ -64,7 +67,7 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
       measure={measure}
       eyebrow={[
         t(`catalogue.categories.${product.category}`),
-        t('common.carat', { carat: caratOf(product.purityMilli) }),
+        caratText(words, product.purityMilli),
         gramsText(words, ...weightRange(product, size)),
       ].join(' · ')}
       title={product.name}
@@ -77,6 +80,9 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
       footer={<PurchaseBar product={product} size={size} purchase={purchase} onAdd={addToCart} />}
     >
       <FreshnessBanner />
+      {failure}
+      <FavouritesFailure />
+      {product.stock > 0 && <OrderingStop product={product} size={size} qty={purchase.qty} />}
       <TwoColumns
         first={
           <>
@@ -102,6 +108,7 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
               </View>
             )}
             {product.stock > 0 && <QuantityRow purchase={purchase} />}
+            {product.stock <= 0 && !isSized && <AskTheShop product={product} />}
             <PriceBreakdown product={product} size={size} />
             <PriceNotice />
             {!wide && facts}
@@ -116,10 +123,11 @@ function ProductDetail({ product, sizeId, onChooseSize }: ProductDetailProps): R
 export function ProductScreen({ route: { params }, navigation }: RouteProps<'Product'>): ReactElement {
   return (
     <WithProduct productId={params.productId} title={useWords().t('catalogue.product.title')}>
-      {(product) => (
+      {(product, failure) => (
         <ProductDetail
           key={product.id}
           product={product}
+          failure={failure}
           sizeId={params.sizeId}
           onChooseSize={(sizeId) => navigation.setParams({ sizeId })}
         />

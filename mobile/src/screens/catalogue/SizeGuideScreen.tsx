@@ -15,9 +15,9 @@ import { useSettled } from '../../components/useSettled';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../routes';
 import { TYPE } from '../../theme/metrics';
+import { AskTheShop } from './AskTheShop';
 import { Implausible, NothingFits, Recommendation } from './guide/Advice';
 import { adviceSummary } from './guide/adviceSummary';
-import { AskTheShop } from './guide/AskTheShop';
 import { HowToMeasure } from './guide/HowToMeasure';
 import { MySize } from './MySize';
 import { WithProduct } from './WithProduct';
@@ -115,8 +115,11 @@ function SizeGuide({
             )}
             {shown?.kind === 'nothing_fits' && <NothingFits advice={shown} />}
             {shown?.kind === 'recommended' && <Recommendation advice={shown} />}
-            <MySize candidateMm={ownMm} />
-            <AskTheShop name={product.name} sizeMm={ownMm ?? mySizeMm} />
+            <MySize
+              candidateMm={ownMm}
+              neededMm={advice.kind === 'implausible' ? undefined : advice.neededMm}
+            />
+            <AskTheShop product={product} sizeMm={ownMm ?? mySizeMm ?? undefined} />
           </Column>
         }
       />

@@ -5,6 +5,7 @@ import { toFailure } from '../../api/failure';
 import { productsApi } from '../../api/products';
 import { FailureBanner } from '../../components/Loaded';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
+import { RefreshFailure } from '../../components/product/RefreshFailure';
 import { useOwnHold } from '../../components/product/useOwnHold';
 import { useStockRefresh } from '../../components/product/useStockRefresh';
 import { Screen } from '../../components/Screen';
@@ -15,7 +16,8 @@ interface WithProductProps {
   productId: string;
   /** Of the screen that stands in until the product is there. */
   title: string;
-  children(product: Product): ReactElement;
+  /** `failure` is a banner, empty unless a refresh has failed. */
+  children(product: Product, failure: ReactElement): ReactElement;
 }
 
 /** Keeps one product current for a screen, and stands in while it loads, fails or is off sale. */
@@ -34,7 +36,8 @@ export function WithProduct({ productId, title, children }: WithProductProps): R
       </Screen>
     );
   }
-  if (query.currentData) return children(withOwnHold(query.currentData, ownHold.lines));
+  if (query.currentData)
+    return children(withOwnHold(query.currentData, ownHold.lines), <RefreshFailure query={query} />);
   return (
     <Screen title={title}>
       {query.error && !query.isFetching ? (

@@ -160,7 +160,7 @@ describe('the catalogue', () => {
     reconnect();
     await press('Try again');
     await see('Çeyrek Altın');
-    await type('Search by name', '%');
+    await type('Search by name or code', '%');
     await press('Show all products');
     await see('Çeyrek Altın');
   });

@@ -1,11 +1,13 @@
-import { caratOf, goldPartOf, listPrice, weightRange } from '@gold-shop/core/catalogue/productPrice';
+import { listPrice, weightRange } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
-import { gramsText, mmText, stockText } from '../../../components/product/productWords';
+import { GoldPartRow } from '../../../components/product/GoldPartRow';
+import { feeText, gramsText, mmText, purityText, stockText } from '../../../components/product/productWords';
 import { usePriceRow } from '../../../components/product/usePriceRow';
 import { ValueRow } from '../../../components/ui/LedgerRows';
 import { Ledger } from '../../../components/ui/Panel';
 import { Section } from '../../../components/ui/Section';
+import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 
 interface Choice {
@@ -17,24 +19,22 @@ export function ProductFacts({ product, size }: Choice): ReactElement {
   const words = useWords();
   const { t } = words;
   const [lightest, heaviest] = weightRange(product, size);
-  const carat = t('common.carat', { carat: caratOf(product.purityMilli) });
   return (
     <Section eyebrow={t('catalogue.product.details')}>
+      {product.description ? <Txt selectable>{product.description}</Txt> : null}
       <Ledger>
         <ValueRow
           label={t('catalogue.product.weight')}
           note={heaviest > lightest ? t('catalogue.product.weightBySize') : undefined}
           value={gramsText(words, lightest, heaviest)}
         />
-        <ValueRow
-          label={t('catalogue.product.carat')}
-          value={`${carat} · ${t('catalogue.product.purity', { purity: product.purityMilli })}`}
-        />
+        <ValueRow label={t('catalogue.product.carat')} value={purityText(words, product.purityMilli)} />
         <ValueRow
           label={t('catalogue.product.stock')}
           note={size && mmText(words, size.innerDiameterMm)}
           value={stockText(words, (size ?? product).stock)}
         />
+        {product.code ? <ValueRow label={t('catalogue.product.code')} value={product.code} /> : null}
       </Ledger>
     </Section>
   );
@@ -45,28 +45,15 @@ export function PriceBreakdown({ product, size }: Choice): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const row = usePriceRow(product);
-  const offer = row && { gramSell: row.sell, ...listPrice(row, product, size) };
+  const offer = row && listPrice(row, product, size);
   const [grams] = weightRange(product, size);
-  const places = Number.isInteger(product.laborFeeTry) ? 0 : 2;
   const lightestNote = offer?.varies ? t('catalogue.product.lightestSize') : undefined;
 
   return (
     <Section eyebrow={t('catalogue.product.breakdown')}>
       <Ledger>
-        {offer && (
-          <ValueRow
-            label={t('catalogue.product.gold', {
-              grams: gramsText(words, grams),
-              purity: format.number(product.purityMilli / 1000, 3),
-            })}
-            note={t('catalogue.product.gramSell', { price: format.price(offer.gramSell, 'gram') })}
-            value={format.money(goldPartOf(offer.price, product), { places })}
-          />
-        )}
-        <ValueRow
-          label={t('catalogue.product.labour')}
-          value={format.money(product.laborFeeTry, { places })}
-        />
+        {row && <GoldPartRow row={row} piece={{ ...product, grams }} />}
+        <ValueRow label={t('catalogue.product.labour')} value={feeText(words, product.laborFeeTry)} />
         <ValueRow
           total
           label={t('catalogue.product.unitPrice')}

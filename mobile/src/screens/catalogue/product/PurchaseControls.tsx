@@ -1,7 +1,8 @@
-import { listPrice, totalOfLines } from '@gold-shop/core/catalogue/productPrice';
+import { listPrice, totalOfLines, weightRange } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import type { ReactElement } from 'react';
 import { mmText } from '../../../components/product/productWords';
+import { usePieceStop } from '../../../components/product/usePieceStop';
 import { usePriceRow } from '../../../components/product/usePriceRow';
 import { Button } from '../../../components/ui/Button';
 import { PinnedBar } from '../../../components/ui/PinnedBar';
@@ -10,13 +11,14 @@ import { Stepper } from '../../../components/ui/Stepper';
 import { Txt } from '../../../components/ui/Txt';
 import { useWords } from '../../../i18n/useWords';
 import { useRestored } from '../../../store/hooks';
+import { TOUCH_TARGET } from '../../../theme/metrics';
 import type { Purchase } from './usePurchase';
 
 export function QuantityRow({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useWords();
   return (
-    <Row>
-      <Column grow>
+    <Row align="flex-start">
+      <Column grow justify="center" style={{ minHeight: TOUCH_TARGET }}>
         <Txt variant="strong">{t('common.quantity')}</Txt>
         {purchase.inCart > 0 && (
           <Txt variant="note" tone="secondary">
@@ -25,10 +27,13 @@ export function QuantityRow({ purchase }: { purchase: Purchase }): ReactElement 
         )}
       </Column>
       <Stepper
+        // Starts afresh once its pieces are in the cart.
+        key={purchase.timesAdded}
         label={t('common.quantity')}
         value={purchase.qty}
         max={purchase.available}
         onChange={purchase.setQty}
+        onRefused={purchase.setTextRefused}
       />
     </Row>
   );
@@ -44,7 +49,7 @@ interface PurchaseBarProps {
 export function PurchaseBar({
   product,
   size,
-  purchase: { qty, available },
+  purchase: { qty, available, refused },
   onAdd,
 }: PurchaseBarProps): ReactElement {
   const words = useWords();
@@ -55,18 +60,29 @@ export function PurchaseBar({
   const soldOut = product.stock <= 0;
   const pieces = t('catalogue.pieces', { qty });
   const choice = size ? `${mmText(words, size.innerDiameterMm)} · ${pieces}` : pieces;
+  const [grams] = weightRange(product, size);
+  const stop = usePieceStop(product, [grams]);
+
+  const obstacle = (): string | undefined => {
+    if (stop) return t('catalogue.unorderable');
+    if (available === 0) return t('catalogue.product.allInCart');
+    return refused
+      ? t('catalogue.product.quantityLimit', { available: format.number(available) })
+      : undefined;
+  };
+  const note = soldOut ? undefined : obstacle();
 
   return (
     <PinnedBar
       label={offer?.varies ? t('catalogue.fromPrice') : choice}
       figure={offer && format.lira(totalOfLines([{ unitPrice: offer.price, qty }]))}
-      note={available === 0 && !soldOut ? t('catalogue.product.allInCart') : undefined}
+      note={note}
     >
       <Button
         kind="foil"
         label={t(soldOut ? 'catalogue.stockLevels.sold_out' : 'catalogue.product.addToCart')}
         busy={!restored}
-        disabled={available === 0}
+        disabled={soldOut || note !== undefined}
         onPress={onAdd}
       />
     </PinnedBar>

@@ -1,24 +1,25 @@
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
-import { adviseSize, orderableMatch } from '@gold-shop/core/catalogue/sizes';
+import { adviseSize, fitsHand, orderableMatch, wantedSize } from '@gold-shop/core/catalogue/sizes';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { mmText } from '../../../components/product/productWords';
 import { SizeTiles } from '../../../components/product/SizeTiles';
-import { useMySize } from '../../../components/product/useMySize';
+import { useLeastSize } from '../../../components/product/useMySize';
 import { Button } from '../../../components/ui/Button';
 import { Banner } from '../../../components/ui/Marks';
 import { Section } from '../../../components/ui/Section';
 import { useWords } from '../../../i18n/useWords';
 import { SPACE } from '../../../theme/metrics';
+import { AskForSoldOut } from '../AskTheShop';
 import { MySize } from '../MySize';
 
 /** Says so when the customer's own size cannot be had in this bracelet, and which one would go on. */
-function OwnSizeMissing({ sizes, mySizeMm }: Pick<Product, 'sizes'> & { mySizeMm: number }): ReactNode {
+function OwnSizeMissing({ sizes, leastMm }: Pick<Product, 'sizes'> & { leastMm: number }): ReactNode {
   const words = useWords();
   const { t } = words;
-  const own = sizes.find((size) => size.innerDiameterMm === mySizeMm);
-  if (own && own.stock > 0) return null;
-  const nextUp = orderableMatch(adviseSize({ method: 'bangle', value: mySizeMm, unit: 'mm' }, sizes));
+  if (wantedSize(sizes, { fits: leastMm })) return null;
+  const own = sizes.some((size) => fitsHand(size.innerDiameterMm, leastMm));
+  const nextUp = orderableMatch(adviseSize({ method: 'bangle', value: leastMm, unit: 'mm' }, sizes));
   const lack = t(own ? 'catalogue.sizes.mineSoldOut' : 'catalogue.sizes.mineNotOffered');
   const offer = nextUp && t('catalogue.sizes.nextUp', { size: mmText(words, nextUp.size.innerDiameterMm) });
   return <Banner title={lack} message={offer} />;
@@ -36,7 +37,7 @@ export function SizePicker({ problem, ...tiles }: SizePickerProps): ReactElement
   const { product, chosen } = tiles;
   const { t } = useWords();
   const navigation = useNavigation();
-  const mySizeMm = useMySize();
+  const leastMm = useLeastSize();
   return (
     <Section
       eyebrow={t('catalogue.sizes.eyebrow')}
@@ -53,9 +54,10 @@ export function SizePicker({ problem, ...tiles }: SizePickerProps): ReactElement
     >
       {problem}
       <SizeTiles {...tiles} />
-      {mySizeMm !== null && !chosen && <OwnSizeMissing sizes={product.sizes} mySizeMm={mySizeMm} />}
+      {leastMm !== null && !chosen && <OwnSizeMissing sizes={product.sizes} leastMm={leastMm} />}
+      <AskForSoldOut product={product} />
       {/* Another size is most often a gift, so a saved one is replaced only from the guide. */}
-      <MySize candidateMm={mySizeMm === null ? chosen?.innerDiameterMm : undefined} />
+      <MySize candidateMm={leastMm === null ? chosen?.innerDiameterMm : undefined} />
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { MAX_CART_LINES } from '@gold-shop/core/catalogue/catalogue';
+import { goodsOf } from '@gold-shop/core/catalogue/goods';
 import type { Product, ProductSize } from '@gold-shop/core/catalogue/schemas';
 import { piecesLike } from '@gold-shop/core/orders/cartRules';
 import { useNavigation } from '@react-navigation/native';
@@ -15,6 +16,10 @@ export interface Purchase {
   inCart: number;
   /** The stock, less what the cart holds of it. */
   available: number;
+  /** The quantity field holds more than is available, or no whole number. */
+  refused: boolean;
+  setTextRefused(refused: boolean): void;
+  timesAdded: number;
   add(): void;
 }
 
@@ -25,27 +30,44 @@ export function usePurchase(product: Product, size: ProductSize | undefined): Pu
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const lines = useAppSelector((state) => state.cart.lines);
-  const [wanted, setQty] = useState(1);
+  const [qty, setQty] = useState(1);
+  const [textRefused, setTextRefused] = useState(false);
+  const [timesAdded, setTimesAdded] = useState(0);
 
   const key = { productId: product.id, sizeId: size?.id ?? null };
   const { stock } = size ?? product;
   const inCart = piecesLike(key, lines);
   const available = Math.max(0, stock - inCart);
-  const qty = Math.max(1, Math.min(wanted, available));
 
   const add = (): void => {
     if (!hasRoomFor(lines, key)) {
       return toast(t('catalogue.product.cartFull', { limit: MAX_CART_LINES }), { failed: true });
     }
     dispatch(
-      addedToCart({ ...key, qty, stock, name: product.name, innerDiameterMm: size?.innerDiameterMm ?? null }),
+      addedToCart({
+        ...key,
+        qty,
+        stock,
+        ...goodsOf(product, size),
+        innerDiameterMm: size?.innerDiameterMm ?? null,
+      }),
     );
     setQty(1);
+    setTimesAdded(timesAdded + 1);
     tick();
     toast(t('catalogue.product.added'), {
       action: { label: t('catalogue.product.viewCart'), onPress: () => navigation.navigate('Cart') },
     });
   };
 
-  return { qty, setQty, inCart, available, add };
+  return {
+    qty,
+    setQty,
+    inCart,
+    available,
+    refused: textRefused || qty > available,
+    setTextRefused,
+    timesAdded,
+    add,
+  };
 }
