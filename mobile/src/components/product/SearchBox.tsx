@@ -1,16 +1,23 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useWords } from '../../i18n/useWords';
 import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { Input } from '../ui/Input';
 import { Row } from '../ui/Stack';
 
 // The longest search that the API takes.
 const MAX_LENGTH = 100;
 
-export function SearchBox({ text, onChange }: { text: string; onChange(text: string): void }): ReactElement {
+interface SearchBoxProps {
+  label?: string;
+  text: string;
+  onChange(text: string): void;
+}
+
+export function SearchBox({ label, text, onChange }: SearchBoxProps): ReactElement {
   const { t } = useWords();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -22,9 +29,9 @@ export function SearchBox({ text, onChange }: { text: string; onChange(text: str
       ]}
     >
       <Icon name="search-outline" tone="secondary" />
-      <TextInput
-        aria-label={t('catalogue.search')}
-        placeholder={t('catalogue.search')}
+      <Input
+        aria-label={label ?? t('catalogue.search')}
+        placeholder={label ?? t('catalogue.search')}
         placeholderTextColor={palette.secondary}
         cursorColor={palette.link}
         enterKeyHint="search"

@@ -12,6 +12,8 @@ import { useWords } from '../../i18n/useWords';
 
 export type ChipFilter = Omit<CatalogueFilter, 'q' | 'sort'>;
 
+type SizeChoice = number | 'mine' | undefined;
+
 interface CatalogueFiltersProps {
   filter: ChipFilter;
   onChange(filter: ChipFilter): void;
@@ -26,7 +28,7 @@ function SizeChips({ filter: { category, size, fits }, onChange }: CatalogueFilt
   const query = productsApi.useDiametersInStockQuery();
   useStockRefresh(query);
   const diameters = new Set([...(query.data ?? []), ...(size ? [size] : [])]);
-  const options: Option<number | 'mine' | undefined>[] = [
+  const options: Option<SizeChoice>[] = [
     { value: undefined, label: t('catalogue.allSizes') },
     ...(mySizeMm
       ? [{ value: 'mine' as const, label: t('catalogue.sizes.mineIs', { size: mmText(words, mySizeMm) }) }]
@@ -39,7 +41,7 @@ function SizeChips({ filter: { category, size, fits }, onChange }: CatalogueFilt
       <Txt variant="eyebrow" tone="link" aria-hidden>
         {t('catalogue.sizeInStock')}
       </Txt>
-      <ChipRail
+      <ChipRail<SizeChoice>
         label={t('catalogue.sizeInStock')}
         options={options}
         value={fits ? 'mine' : size}
