@@ -53,12 +53,6 @@ export function piecePrice(row: RowPrice, piece: Piece, size?: SizeWeight | null
   return roundTo(goldValue(row, piece, size).plus(piece.laborFeeTry), 0);
 }
 
-/** By the gram gold formula only. */
-export function unitPrice(gramSell: number, piece: Piece, size?: SizeWeight | null): number {
-  const gram = { id: 'gram', group: 'gold', unitGrams: 1, purityMilli: 995, buy: 0, sell: gramSell } as const;
-  return piecePrice(gram, { ...piece, priceItemId: null }, size);
-}
-
 /** The gold's part of a unit price. It takes the rounding, so that it and the labour fee add up to that price. */
 export function goldPartOf(price: number, piece: Pick<Piece, 'laborFeeTry'>): number {
   return difference(price, piece.laborFeeTry);

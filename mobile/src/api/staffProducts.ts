@@ -1,4 +1,6 @@
+import type { StaffFilter } from '@gold-shop/core/catalogue/catalogue';
 import type {
+  CounterSale,
   NewProduct,
   ProductChange,
   StaffProduct,
@@ -7,17 +9,19 @@ import type {
 } from '@gold-shop/core/catalogue/schemas';
 import { pagedByOffset, shopApi } from './shopApi';
 
+export type CounterSaleCall = CounterSale & { id: string; idempotencyKey: string; undo?: boolean };
+
 const PRODUCTS_PER_PAGE = 30;
 // Past the two minutes in which the server waits for a body; the usual ten seconds would cut a photo short.
 const UPLOAD_TIMEOUT_MS = 150_000;
 
 export const staffProductsApi = shopApi.injectEndpoints({
   endpoints: (build) => ({
-    staffProducts: build.infiniteQuery<StaffProductPage, string, number>({
+    staffProducts: build.infiniteQuery<StaffProductPage, { q: string; only?: StaffFilter }, number>({
       infiniteQueryOptions: pagedByOffset(PRODUCTS_PER_PAGE),
-      query: ({ queryArg: q, pageParam: offset }) => ({
+      query: ({ queryArg, pageParam: offset }) => ({
         url: '/staff/products',
-        params: { q, offset, limit: PRODUCTS_PER_PAGE },
+        params: { ...queryArg, offset, limit: PRODUCTS_PER_PAGE },
       }),
       providesTags: ['StaffProducts'],
     }),
@@ -33,6 +37,15 @@ export const staffProductsApi = shopApi.injectEndpoints({
     }),
     changeProduct: build.mutation<StaffProduct, ProductChange & { id: string }>({
       query: ({ id, ...data }) => ({ method: 'PATCH', url: `/staff/products/${id}`, data }),
+      invalidatesTags: ['StaffProducts', 'Products', 'Favourites'],
+    }),
+    counterSale: build.mutation<StaffProduct, CounterSaleCall>({
+      query: ({ id, undo, idempotencyKey, ...data }) => ({
+        method: 'POST',
+        url: `/staff/products/${id}/${undo ? 'sold/undo' : 'sold'}`,
+        data,
+        idempotencyKey,
+      }),
       invalidatesTags: ['StaffProducts', 'Products', 'Favourites'],
     }),
     uploadImage: build.mutation<UploadedImage, { bytes: ArrayBuffer; onProgress(sent: number): void }>({

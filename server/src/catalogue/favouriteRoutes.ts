@@ -7,11 +7,10 @@ import { callerOf } from '../http/access';
 import type { Api } from '../http/api';
 import { found } from '../http/refusal';
 import type { Services } from '../services';
-import type { ReadCatalogue } from './pricedCatalogue';
 
 const params = z.object({ productId: idField });
 
-export function registerFavourites(app: Api, { db, now }: Services, readCatalogue: ReadCatalogue): void {
+export function registerFavourites(app: Api, { db, now, catalogue: readCatalogue }: Services): void {
   app.get(
     '/favourites',
     {

@@ -12,7 +12,7 @@ import { found } from '../http/refusal';
 import type { Services } from '../services';
 import { registerFavourites } from './favouriteRoutes';
 import { registerImages } from './imageRoutes';
-import { watchCatalogue, type ReadCatalogue } from './pricedCatalogue';
+import type { ReadCatalogue } from './pricedCatalogue';
 import { pageOf } from './productCache';
 import { registerProductEditing } from './staffRoutes';
 
@@ -72,9 +72,8 @@ function registerBrowsing(app: Api, readCatalogue: ReadCatalogue): void {
 }
 
 export async function registerCatalogue(app: Api, services: Services): Promise<void> {
-  const readCatalogue = watchCatalogue(services, services.board);
-  registerBrowsing(app, readCatalogue);
-  registerProductEditing(app, services, readCatalogue);
-  registerFavourites(app, services, readCatalogue);
+  registerBrowsing(app, services.catalogue);
+  registerProductEditing(app, services);
+  registerFavourites(app, services);
   await registerImages(app, services);
 }

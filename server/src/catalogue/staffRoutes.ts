@@ -12,7 +12,6 @@ import { found, Refusal } from '../http/refusal';
 import type { Services } from '../services';
 import { sellAtCounter } from './counterSales';
 import { changeProduct, createProduct, lockProduct, readProduct } from './editing';
-import type { ReadCatalogue } from './pricedCatalogue';
 import { pageOf } from './productCache';
 import { staffView } from './records';
 import { staffFilter } from './staffFilters';
@@ -22,8 +21,7 @@ const response = { 200: staffProductSchema };
 
 export function registerProductEditing(
   app: Api,
-  { db, transact, now }: Services,
-  readCatalogue: ReadCatalogue,
+  { db, transact, now, catalogue: readCatalogue }: Services,
 ): void {
   app.get(
     '/staff/products',

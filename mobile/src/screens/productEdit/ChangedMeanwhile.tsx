@@ -5,15 +5,16 @@ import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords, type Words } from '../../i18n/useWords';
+import { useRowNames } from '../../store/priceHooks';
 import { SPACE } from '../../theme/metrics';
 import type { ProductDraft, TypedNumber } from './productDraft';
 
 /** Each filled field's label, and its value in words. */
-function describeDraft(words: Words, draft: ProductDraft): Partial<Record<string, string>> {
+function describeDraft(words: Words, draft: ProductDraft, nameOf: (rowId: string) => string): Partial<Record<string, string>> {
   const { t, format } = words;
   const figure = (value: TypedNumber): string | undefined =>
     value === null || Number.isNaN(value) ? undefined : format.number(value);
-  const figures = (['grams', 'purityMilli', 'laborFeeTry', 'stock'] as const).map((name) => [
+  const figures = (['grams', 'purityMilli', 'laborFeeTry', 'priceItemQty', 'stock'] as const).map((name) => [
     t(`productEdit.fields.${name}`),
     figure(draft[name]),
   ]);
@@ -27,6 +28,9 @@ function describeDraft(words: Words, draft: ProductDraft): Partial<Record<string
   return {
     [t('productEdit.fields.category')]: t(`catalogue.categories.${draft.category}`),
     [t('productEdit.fields.name')]: draft.name,
+    [t('productEdit.fields.code')]: draft.code || undefined,
+    [t('productEdit.fields.description')]: draft.description || undefined,
+    [t('productEdit.fields.priceItemId')]: draft.priceItemId ? nameOf(draft.priceItemId) : t('productEdit.row.formula'),
     [t('productEdit.fields.visible')]: t(draft.visible ? 'productEdit.shown' : 'productEdit.hidden'),
     [t('productEdit.fields.images')]: figure(draft.images.length),
     ...Object.fromEntries([...figures, ...sizes]),
@@ -36,8 +40,9 @@ function describeDraft(words: Words, draft: ProductDraft): Partial<Record<string
 export function ChangedMeanwhile({ conflict }: { conflict: Conflict<ProductDraft> }): ReactElement {
   const words = useWords();
   const { t } = words;
+  const nameOf = useRowNames();
   const drafts = [conflict.base, conflict.current, conflict.typed, conflict.merged];
-  const described = drafts.map((draft) => describeDraft(words, draft));
+  const described = drafts.map((draft) => describeDraft(words, draft, nameOf));
   const labels = [...new Set(described.flatMap(Object.keys))];
 
   return (

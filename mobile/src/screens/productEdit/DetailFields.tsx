@@ -3,6 +3,7 @@ import { caratOf } from '@gold-shop/core/catalogue/productPrice';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { FormNumber, FormText } from '../../components/form/FormFields';
+import { caratText } from '../../components/product/productWords';
 import { Segments, Tile } from '../../components/ui/Choices';
 import { SwitchRow } from '../../components/ui/LedgerRows';
 import { Ledger, Panel } from '../../components/ui/Panel';
@@ -11,10 +12,12 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { FieldPair } from './FieldPair';
+import { PriceRowFields } from './PriceRowFields';
 import type { ProductForm } from './useProductForm';
 
 export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: number }): ReactElement {
-  const { t } = useWords();
+  const words = useWords();
+  const { t } = words;
   const { control } = form;
   // Whether a size is needed follows from these two.
   const { field: category } = useController({ control, name: 'category', rules: { deps: 'sizes' } });
@@ -23,7 +26,7 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
   const carats = USUAL_PURITIES.map((value) => ({
     value,
     label: String(caratOf(value)),
-    spokenLabel: t('common.carat', { carat: caratOf(value) }),
+    spokenLabel: caratText(words, value),
   }));
   const number = (
     name: 'grams' | 'laborFeeTry' | 'purityMilli',
@@ -57,6 +60,7 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
       </Row>
       <Panel>
         <FormText control={control} name="name" label={t('productEdit.fields.name')} autoCapitalize="words" />
+        <FormText control={control} name="code" label={t('productEdit.fields.code')} hint={t('productEdit.codeHint')} autoCapitalize="characters" autoCorrect={false} />
         <FieldPair>
           {number('grams', 4, t('productEdit.gramUnit'))}
           {number('laborFeeTry', 2, '₺')}
@@ -86,6 +90,8 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
             />
           )}
         </FieldPair>
+        <PriceRowFields form={form} />
+        <FormText control={control} name="description" label={t('productEdit.fields.description')} hint={t('productEdit.descriptionHint')} multiline />
       </Panel>
       <Ledger>
         <SwitchRow

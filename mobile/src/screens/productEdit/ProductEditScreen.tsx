@@ -11,11 +11,15 @@ import { ProductEditor } from './ProductEditor';
 export function ProductEditScreen({ route }: RouteProps<'ProductEdit'>): ReactElement {
   const { t } = useWords();
   const { measure } = useTwoColumns();
-  const productId = route.params?.productId;
-  const query = staffProductsApi.useStaffProductQuery(productId || skipToken);
-  if (!productId || query.currentData) return <ProductEditor key={productId} product={query.currentData} />;
+  const { productId, copyOf } = route.params ?? {};
+  const id = productId || copyOf;
+  const query = staffProductsApi.useStaffProductQuery(id || skipToken);
+  if (!id) return <ProductEditor />;
+  if (query.currentData) {
+    return productId ? <ProductEditor key={id} product={query.currentData} /> : <ProductEditor key={`copy of ${id}`} original={query.currentData} />;
+  }
   return (
-    <Screen title={t('productEdit.editTitle')} eyebrow={t('common.staff')} measure={measure}>
+    <Screen title={t(productId ? 'productEdit.editTitle' : 'productEdit.newTitle')} eyebrow={t('common.staff')} measure={measure}>
       <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 import { useLeaveGuard } from '../../components/form/useLeaveGuard';
 import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
+import { Banner } from '../../components/ui/Marks';
 import { TwoColumns, useTwoColumns } from '../../components/ui/TwoColumns';
 import { useWords } from '../../i18n/useWords';
 import { ChangedMeanwhile } from './ChangedMeanwhile';
@@ -13,16 +14,24 @@ import { DetailFields } from './DetailFields';
 import { ImageFields } from './ImageFields';
 import { PricePreview } from './PricePreview';
 import { SaveBar } from './SaveBar';
+import { lostSizesDoubt, oneQuestion, weightDoubt, type Doubt } from './saveDoubts';
 import { SizeFields } from './SizeFields';
 import { useImageUploads } from './useImageUploads';
 import { useProductForm } from './useProductForm';
 
-/** `product` follows the server, which keeps the held pieces current; the form starts from its first value. */
-export function ProductEditor({ product }: { product?: StaffProduct }): ReactElement {
-  const { t } = useWords();
+interface ProductEditorProps {
+  /** It follows the server, which keeps the held pieces current; the form starts from its first value. */
+  product?: StaffProduct;
+  /** For a new product: the one that it is a copy of. */
+  original?: StaffProduct;
+}
+
+export function ProductEditor({ product, original }: ProductEditorProps): ReactElement {
+  const words = useWords();
+  const { t } = words;
   const { confirm, toast } = usePrompts();
   const { measure, columnWidth } = useTwoColumns();
-  const { form, record, failure, conflict, scrollRef, send } = useProductForm(product);
+  const { form, record, failure, conflict, scrollRef, send } = useProductForm(product, original);
   const uploads = useImageUploads(form);
   const isSized = hasSizes(useWatch({ control: form.control, name: 'category' }));
   const [sizeTyped, setSizeTyped] = useState(false);
@@ -30,27 +39,12 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
   const uploading = uploads.underWay.length > 0;
   const leave = useLeaveGuard(form.formState.isDirty || uploading || sizeUnadded);
 
-  const mayDropSize = (): Promise<boolean> =>
-    confirm({
-      title: t('productEdit.sizes.unadded.title'),
-      body: t('productEdit.sizes.unadded.body'),
-      confirmLabel: t('productEdit.sizes.unadded.confirm'),
-    });
-  const maySellDespite = (warning: string): Promise<boolean> =>
-    confirm({
-      title: warning,
-      body:
-        t('productEdit.preview.saleStarts') +
-        (sizeUnadded ? ` ${t('productEdit.sizes.unadded.title')}.` : ''),
-      confirmLabel: t('productEdit.preview.sellAnyway'),
-      destructive: true,
-    });
-
-  const save = async (input: ProductInput, warning?: string): Promise<void> => {
+  const save = async (input: ProductInput, priceDoubt?: Doubt): Promise<void> => {
     Keyboard.dismiss();
-    // One question at most: iOS may refuse a sheet while another is closing.
-    const agreed = await (warning && input.visible ? maySellDespite(warning) : !sizeUnadded || mayDropSize());
-    if (!agreed || !(await send(input))) return;
+    const doubts = [lostSizesDoubt(words, input, record), weightDoubt(words, input, record), input.visible ? priceDoubt : undefined];
+    const question = oneQuestion(words, doubts, sizeUnadded);
+    if (question && !(await confirm({ ...question, destructive: doubts.some(Boolean) }))) return;
+    if (!(await send(input))) return;
     toast(t('common.saved'));
     leave();
   };
@@ -66,11 +60,12 @@ export function ProductEditor({ product }: { product?: StaffProduct }): ReactEle
           form={form}
           failure={failure}
           uploading={uploading}
-          onSave={(warning) => void form.handleSubmit((input) => save(input, warning))()}
+          onSave={(doubt) => void form.handleSubmit((input) => save(input, doubt))()}
         />
       }
     >
       {conflict && <ChangedMeanwhile conflict={conflict} />}
+      {original && <Banner message={t('productEdit.copyNote', { name: original.name })} />}
       <TwoColumns
         first={
           <>

@@ -1,8 +1,14 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { STAFF_FILTERS, type StaffFilter } from '@gold-shop/core/catalogue/catalogue';
+import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
+import { useState, type ReactElement } from 'react';
 import { staffProductsApi } from '../../api/staffProducts';
 import { ListScreen } from '../../components/ListScreen';
-import { Loaded } from '../../components/Loaded';
+import { FailureBanner, Loaded } from '../../components/Loaded';
+import { PriceNotice } from '../../components/notice/PriceNotice';
 import { SearchBox } from '../../components/product/SearchBox';
+import { useProductPages } from '../../components/product/useProductPages';
+import { useStockRefresh } from '../../components/product/useStockRefresh';
+import { ChipRail } from '../../components/ui/ChipRail';
 import { Empty } from '../../components/ui/Empty';
 import { IconButton } from '../../components/ui/IconButton';
 import { LedgerBones } from '../../components/ui/Skeleton';
@@ -11,25 +17,27 @@ import { useSettled } from '../../components/useSettled';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../routes';
 import { useLayout } from '../../theme/layout';
+import { CounterSaleSheet } from './CounterSaleSheet';
 import { StaffProductCard } from './StaffProductCard';
 
 const TYPING_PAUSE_MS = 250;
 
-export function StaffProductsScreen({ navigation }: RouteProps<'StaffProducts'>): ReactElement {
+export function StaffProductsScreen({ navigation, route }: RouteProps<'StaffProducts'>): ReactElement {
   const { t, format } = useWords();
   const { wide } = useLayout();
   const [typed, setTyped] = useState('');
   const search = useSettled(typed.trim(), TYPING_PAUSE_MS);
-  const query = staffProductsApi.useStaffProductsInfiniteQuery(search);
+  const only = STAFF_FILTERS.find((filter) => filter === route.params?.only);
+  const query = staffProductsApi.useStaffProductsInfiniteQuery({ q: search, only });
+  useStockRefresh(query);
   const pages = query.currentData?.pages;
-  // A product added between two pages pushes one of the first onto the second.
-  const products = useMemo(
-    () => [...new Map(pages?.flatMap((page) => page.items).map((product) => [product.id, product])).values()],
-    [pages],
-  );
+  const products = useProductPages(pages) ?? [];
+  const [selling, setSelling] = useState<StaffProduct>();
+  // A failed refresh is told above the cards, and a failed next page below them.
+  const failsAbove = products.length > 0 && query.isError && !query.isFetchNextPageError;
 
   const add = { label: t('productEdit.newTitle'), onPress: () => navigation.navigate('ProductEdit') };
-  const empty = search ? (
+  const empty = search || only ? (
     <Empty icon="search-outline" message={t('productEdit.list.noMatch')} />
   ) : (
     <Empty icon="diamond-outline" message={t('productEdit.list.empty')} action={add} />
@@ -44,24 +52,39 @@ export function StaffProductsScreen({ navigation }: RouteProps<'StaffProducts'>)
       actions={<IconButton icon="add" {...add} />}
       band={<SearchBox text={typed} onChange={setTyped} />}
       before={
-        products.length > 0 && (
-          <Txt variant="eyebrow" tone="link">
-            {t('productEdit.list.total', { total: format.number(pages?.[0]?.total ?? 0) })}
-          </Txt>
-        )
+        <>
+          <ChipRail<StaffFilter | undefined>
+            label={t('productEdit.list.filter')}
+            options={[
+              { value: undefined, label: t('catalogue.all') },
+              ...STAFF_FILTERS.map((value) => ({ value, label: t(`productEdit.list.filters.${value}`) })),
+            ]}
+            value={only}
+            onChange={(filter) => navigation.setParams({ only: filter })}
+          />
+          {failsAbove && <FailureBanner error={query.error} onRetry={query.refetch} />}
+          {products.length > 0 && (
+            <Txt variant="eyebrow" tone="link">
+              {t('catalogue.total', { total: format.number(pages?.[0]?.total ?? 0) })}
+            </Txt>
+          )}
+          {selling && (
+            <CounterSaleSheet product={products.find(({ id }) => id === selling.id) ?? selling} onClose={() => setSelling(undefined)} />
+          )}
+        </>
       }
       items={products}
       keyOf={(product) => product.id}
-      renderItem={(product) => (
-        <StaffProductCard
-          product={product}
-          onPress={() => navigation.navigate('ProductEdit', { productId: product.id })}
-        />
-      )}
+      renderItem={(product) => <StaffProductCard product={product} onSell={setSelling} />}
       after={
-        <Loaded query={query}>
-          {() => (products.length === 0 ? empty : query.hasNextPage && <LedgerBones rows={1} />)}
-        </Loaded>
+        <>
+          {!failsAbove && (
+            <Loaded query={query}>
+              {() => (products.length === 0 ? empty : query.hasNextPage && <LedgerBones rows={1} />)}
+            </Loaded>
+          )}
+          <PriceNotice />
+        </>
       }
       onRefresh={query.refetch}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}

@@ -1,6 +1,4 @@
-import { buyBackAbovePrice } from '@gold-shop/core/catalogue/buyBack';
-import { hasSizes, MAX_SIZES, USUAL_PURITIES, type Category } from '@gold-shop/core/catalogue/catalogue';
-import { goldPartOf, unitPrice } from '@gold-shop/core/catalogue/productPrice';
+import { hasSizes, MAX_SIZES, type Category } from '@gold-shop/core/catalogue/catalogue';
 import type { StaffProduct } from '@gold-shop/core/catalogue/schemas';
 
 /** Null while its field is empty, NaN while the text cannot be read. */
@@ -16,25 +14,36 @@ export interface SizeDraft {
 export interface ProductDraft {
   category: Category;
   name: string;
+  code: string;
+  description: string;
   grams: TypedNumber;
   purityMilli: TypedNumber;
   laborFeeTry: TypedNumber;
+  priceItemId: string | null;
+  priceItemQty: TypedNumber;
   stock: TypedNumber;
   visible: boolean;
   images: string[];
   sizes: SizeDraft[];
+  /** The server's sales counters, by diameter; null is the product's own. They are merged, never edited. */
+  sales: { mm: number | null; sold: number }[];
 }
 
 export const BLANK_DRAFT: ProductDraft = {
   category: 'bracelet',
   name: '',
+  code: '',
+  description: '',
   grams: null,
   purityMilli: 916,
   laborFeeTry: null,
+  priceItemId: null,
+  priceItemQty: 1,
   stock: null,
   visible: true,
   images: [],
   sizes: [],
+  sales: [],
 };
 
 export const sizeDraftOf = ({ innerDiameterMm, stock, grams }: SizeDraft): SizeDraft => ({
@@ -43,18 +52,40 @@ export const sizeDraftOf = ({ innerDiameterMm, stock, grams }: SizeDraft): SizeD
   grams,
 });
 
+export const offeredSizes = (product: StaffProduct): StaffProduct['sizes'] => product.sizes.filter((size) => !size.retired);
+
 export function draftOf(product: StaffProduct): ProductDraft {
-  const { category, name, grams, purityMilli, laborFeeTry, visible, images } = product;
-  const stock = hasSizes(category) ? null : product.stock;
-  const sizes = product.sizes.filter((size) => !size.retired).map(sizeDraftOf);
-  return { category, name, grams, purityMilli, laborFeeTry, stock, visible, images: [...images], sizes };
+  const { category, name, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, visible } = product;
+  return {
+    category,
+    name,
+    code: product.code ?? '',
+    description: product.description ?? '',
+    grams,
+    purityMilli,
+    laborFeeTry,
+    priceItemId,
+    priceItemQty,
+    stock: hasSizes(category) ? null : product.stock,
+    visible,
+    images: [...product.images],
+    sizes: offeredSizes(product).map(sizeDraftOf),
+    sales: [{ mm: null, sold: product.sold }, ...product.sizes.map(({ innerDiameterMm: mm, sold }) => ({ mm, sold }))],
+  };
+}
+
+/** A new product like this one. Its stock code and its pieces are the original's alone, so they are left empty. */
+export function copyOf(product: StaffProduct): ProductDraft {
+  const draft = draftOf(product);
+  return { ...draft, code: '', stock: null, sizes: draft.sizes.map((size) => ({ ...size, stock: null })), sales: [] };
 }
 
 /** What is checked and sent: sizes for a bracelet, plain stock for the rest. */
-export function inputOf(draft: ProductDraft): Omit<ProductDraft, 'stock'> & { stock?: TypedNumber } {
-  const { category, grams, purityMilli, laborFeeTry, stock, visible, images, sizes } = draft;
-  const pieces = hasSizes(category) ? { sizes: sizes.map(sizeDraftOf) } : { stock, sizes: [] };
-  return { category, name: draft.name.trim(), grams, purityMilli, laborFeeTry, visible, images, ...pieces };
+export function inputOf(draft: ProductDraft): Omit<ProductDraft, 'stock' | 'sales'> & { stock?: TypedNumber } {
+  const { category, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, stock, visible, images } = draft;
+  const texts = { name: draft.name.trim(), code: draft.code.trim(), description: draft.description.trim() };
+  const pieces = hasSizes(category) ? { sizes: draft.sizes.map(sizeDraftOf) } : { stock, sizes: [] };
+  return { category, ...texts, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, visible, images, ...pieces };
 }
 
 export function savesAlike(a: ProductDraft, b: ProductDraft): boolean {
@@ -77,55 +108,5 @@ export function addSizes(listed: readonly SizeDraft[], wanted: readonly SizeDraf
   return {
     sizes: [...listed, ...fresh].sort((a, b) => a.innerDiameterMm - b.innerDiameterMm),
     skipped: wanted.filter((size) => !fresh.includes(size)).map((size) => size.innerDiameterMm),
-  };
-}
-
-export interface DraftPrices {
-  gramSell: number;
-  /** Of the product's own weight. */
-  gold: number;
-  labour: number;
-  price: number;
-  /** The sizes that have a weight of their own. */
-  sizes: { mm: number; price: number }[];
-  /** Where the shop would lose most by buying the piece back; no `mm` means at the product's own weight. */
-  loss?: { mm?: number; price: number; buyBack: number };
-  /** Below any gold that shops sell: probably a carat figure typed as fineness. */
-  oddPurity: boolean;
-}
-
-const isPositive = (value: TypedNumber): value is number => value !== null && value > 0;
-
-/** Undefined until gram gold is published and the draft has a weight and a fineness. */
-export function priceDraft(
-  board: Parameters<typeof buyBackAbovePrice>[0],
-  draft: ProductDraft,
-): DraftPrices | undefined {
-  const { category, grams, purityMilli, laborFeeTry, sizes } = inputOf(draft);
-  const gramSell = board.find((row) => row.id === 'gram')?.sell;
-  if (gramSell === undefined || !isPositive(grams) || !isPositive(purityMilli)) return undefined;
-
-  const piece = { category, grams, purityMilli, laborFeeTry: isPositive(laborFeeTry) ? laborFeeTry : 0 };
-  const priced = (weight: number): { price: number; buyBack: number } => ({
-    price: unitPrice(gramSell, piece, { grams: weight }),
-    buyBack: buyBackAbovePrice(board, piece, { grams: weight }) ?? 0,
-  });
-  const own = priced(grams);
-  const weighed = sizes.flatMap((size) =>
-    isPositive(size.grams) ? { mm: size.innerDiameterMm, ...priced(size.grams) } : [],
-  );
-  const onSale = sizes.length > 0 && weighed.length === sizes.length ? weighed : [own, ...weighed];
-  const [loss] = onSale
-    .filter(({ buyBack }) => buyBack > 0)
-    .sort((a, b) => b.buyBack - b.price - (a.buyBack - a.price));
-
-  return {
-    gramSell,
-    gold: goldPartOf(own.price, piece),
-    labour: piece.laborFeeTry,
-    price: own.price,
-    sizes: weighed,
-    loss,
-    oddPurity: purityMilli < Math.min(...USUAL_PURITIES),
   };
 }

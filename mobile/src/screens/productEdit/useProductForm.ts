@@ -6,7 +6,7 @@ import { staffProductsApi } from '../../api/staffProducts';
 import { useEditConflict, type ConflictState } from '../../components/form/useEditConflict';
 import { showRefusedFields, useSchemaForm } from '../../components/form/useSchemaForm';
 import { randomId } from '../../platform/randomId';
-import { BLANK_DRAFT, draftOf, inputOf, savesAlike, type ProductDraft } from './productDraft';
+import { BLANK_DRAFT, copyOf, draftOf, inputOf, savesAlike, type ProductDraft } from './productDraft';
 import { mergeDraft } from './productMerge';
 
 export type ProductForm = UseFormReturn<ProductDraft, unknown, ProductInput>;
@@ -20,15 +20,16 @@ interface ProductEditing extends ConflictState<ProductDraft> {
   send(input: ProductInput): Promise<boolean>;
 }
 
-const UNANSWERED: (Failure['code'] | undefined)[] = ['timeout', 'offline', 'unavailable'];
-
-export function useProductForm(opened: StaffProduct | undefined): ProductEditing {
+/** Edits `opened`, or else makes a new product, starting from a copy of `original` if there is one. */
+export function useProductForm(opened?: StaffProduct, original?: StaffProduct): ProductEditing {
   const [record, setRecord] = useState(opened);
   const [newId] = useState(randomId);
   const [failure, setFailure] = useState<Failure>();
   const [create] = staffProductsApi.useCreateProductMutation();
   const [change] = staffProductsApi.useChangeProductMutation();
-  const form = useSchemaForm(productInputSchema, record ? draftOf(record) : BLANK_DRAFT, inputOf);
+  const fresh = original ? copyOf(original) : BLANK_DRAFT;
+  const base = record ? draftOf(record) : fresh;
+  const form = useSchemaForm(productInputSchema, base, inputOf);
   const { conflict, scrollRef, mergeWith } = useEditConflict(form, mergeDraft);
 
   const send = async (input: ProductInput): Promise<boolean> => {
@@ -40,11 +41,11 @@ export function useProductForm(opened: StaffProduct | undefined): ProductEditing
 
     const refusal = toFailure(error);
     const latest = refusal.current as StaffProduct | undefined;
-    // The previous attempt was saved, and only its reply was lost.
-    if (latest && UNANSWERED.includes(failure?.code) && savesAlike(draftOf(latest), form.getValues()))
-      return true;
     if (latest) {
-      mergeWith(draftOf(latest));
+      const [typed, current] = [form.getValues(), draftOf(latest)];
+      // An attempt whose reply was lost, or a colleague, has saved just this.
+      if (savesAlike(typed, current) && savesAlike(mergeDraft({ base, typed, current }), current)) return true;
+      mergeWith(current);
       setRecord(latest);
     } else showRefusedFields(form, error);
     setFailure(refusal);
