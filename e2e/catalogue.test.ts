@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { ok } from '../server/test/client';
-import { addBracelet, addProduct } from '../server/test/ordering';
+import { addBracelet, addProduct, lineOf } from '../server/test/ordering';
 import { control, press, see, shown, signIn, type } from './support/actions';
 import { test } from './support/fixtures';
 
@@ -89,11 +89,11 @@ test('search ignores case and Turkish letters, and % finds nothing', async ({ sh
   await see(page, 'No product matches that.');
 });
 
-test('a long catalogue comes in pages, and its prices follow a refresh with no product fetched again', async ({
+test('a long catalogue comes in pages, follows prices without fetching a product, and keeps its place when products change', async ({
   shop,
   open,
 }) => {
-  await addProduct(shop.staff, { name: 'Oldest', grams: 10, laborFeeTry: 0 });
+  const oldest = await addProduct(shop.staff, { name: 'Oldest', grams: 10, laborFeeTry: 0 });
   shop.clock.advance(1000);
   for (let number = 0; number < 70; number++) await addProduct(shop.staff, { name: `Bar ${number}` });
   shop.clock.advance(1000);
@@ -115,4 +115,33 @@ test('a long catalogue comes in pages, and its prices follow a refresh with no p
   await ok(shop.staff.post('/staff/prices', { overrides: { gram: { buy: 2950, sell: 3000 } } }));
   await see(page, '₺29,850');
   expect(offsets).toEqual(['0', '60']);
+
+  const top = async () => (await shown(page, /^Oldest/).boundingBox()).y;
+  const before = await top();
+  await ok(shop.staff.patch(`/staff/products/${oldest.id}`, { version: oldest.version, name: 'Oldest bar' }));
+  await see(page, 'Oldest bar');
+  expect(await top()).toBe(before);
+
+  // A new product moves the others on by one place, which is at most one row.
+  shop.clock.advance(1000);
+  await addProduct(shop.staff, { name: 'Newer still' });
+  await see(page, 'Products: 73');
+  await page.waitForTimeout(500);
+  expect(Math.abs((await top()) - before)).toBeLessThan(350);
+});
+
+test('a double tap adds one bracelet, and removes one cart line', async ({ shop, open }) => {
+  const bracelet = await addBracelet(shop.staff, SIZES);
+  const lines = [];
+  for (const name of ['First', 'Second']) {
+    lines.push({ ...lineOf(await addProduct(shop.staff, { name })), name, innerDiameterMm: null });
+  }
+  const page = await open({ at: `products/${bracelet.id}`, saved: { cart: { lines } } });
+  await press(page, /^62 mm/, 'radio');
+  await control(page, 'Add to cart').dblclick();
+  await press(page, 'Cart, 3');
+  await see(page, '₺3,054 each');
+  await control(page, 'Remove: First').dblclick();
+  await see(page, 'First is out of your cart');
+  expect(await page.getByRole('button', { name: /^Remove: / }).count()).toBe(2);
 });

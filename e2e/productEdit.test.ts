@@ -52,7 +52,7 @@ test('a new product takes photos of up to 10 MB, in the order chosen and without
   await see(page, 'The image is over the limit of 10 MB.');
   await see(page, 'The image could not be read.');
   await press(page, 'Move image 3 earlier');
-  await press(page, 'Remove image 1');
+  await control(page, 'Remove image 1').dblclick();
   await press(page, 'Save');
   await see(page, 'Stock 3');
 
@@ -117,7 +117,7 @@ test('a price below the buy-back value is warned of, and asked about before it g
   const page = await open(editorOf(shop, await addProduct(shop.staff)));
   await see(page, 'It sells for ₺3,054, and you would pay ₺3,184 to buy it back.');
   await press(page, 'Save');
-  await see(page, 'Customers can buy at this price as soon as you save.');
+  await see(page, 'Customers cannot order it while its price is under the buy-back value.');
   await press(page, 'Cancel');
   await type(page, 'Labour fee', '230');
   await gone(page, 'The price is below the buy-back value');

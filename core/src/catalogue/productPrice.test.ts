@@ -112,3 +112,29 @@ test('weight and price follow the chosen size, and the sizes in stock until then
 test('the gold and a labour fee with kuruş add up to the unit price', () => {
   expect(goldPartOf(3085, { laborFeeTry: 99.9 })).toBe(2985.1);
 });
+
+describe('a product that follows a board row', () => {
+  const newQuarter = withFacts({ id: 'ceyrek', buy: 10_761, sell: 10_829 });
+  const oldQuarter = { ...newQuarter, id: 'old', buy: 10_550, sell: 10_637 };
+  const carat22 = withFacts({ id: 'ayar22', buy: 6005.77, sell: 6206.56 });
+  const board = [withFacts({ id: 'has', buy: 6601.95, sell: 6624.01 }), carat22, newQuarter, oldQuarter];
+  const coin = { category: 'adornment', grams: 1.754, purityMilli: 916, laborFeeTry: 0 };
+
+  test('costs the coins in its pack, or its grams, with no second factor for fineness', () => {
+    expect(piecePrice(newQuarter, { ...coin, priceItemId: 'ceyrek', priceItemQty: 3, laborFeeTry: 13 })).toBe(
+      32_500,
+    );
+    expect(piecePrice(carat22, { ...BANGLE, priceItemId: 'ayar22' }, { grams: 10 })).toBe(63_566);
+    expect(piecePrice({ ...carat22, unitGrams: 5, sell: 31_000 }, { ...BANGLE, priceItemId: 'ayar22' })).toBe(
+      125_500,
+    );
+  });
+
+  test('is bought back as that coin, not as a dearer one of the same weight', () => {
+    expect(buyBackAbovePrice(board, { ...coin, priceItemId: 'old' })).toBeNull();
+  });
+
+  test('is under buy-back when its pack holds more gold than is paid for', () => {
+    expect(buyBackAbovePrice(board, { ...coin, grams: 8.77, priceItemId: 'ceyrek' })).toBe(53_036);
+  });
+});

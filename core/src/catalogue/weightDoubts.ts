@@ -25,18 +25,19 @@ function weightAt(product: Weighed, mm: number): number | undefined {
   return size && gramsOf(product, { grams: size.grams ?? null });
 }
 
-/** Against the median of the other sizes, allowing for a wider bangle being heavier. */
+/** Against the median size, allowing for a wider bangle being heavier. */
 function neighbourDoubt(product: Weighed, mm: number, grams: number): WeightDoubt[] {
-  const others = (product.sizes ?? [])
-    .filter((size) => size.innerDiameterMm !== mm)
-    .map((size) => ({ grams: size.grams ?? product.grams, mm: size.innerDiameterMm }));
+  const sizes = (product.sizes ?? []).map((size) => ({
+    grams: size.grams ?? product.grams,
+    mm: size.innerDiameterMm,
+  }));
   // The product's own weight breaks a tie, and stands in where there is no other size.
-  if (others.length % 2 === 0) others.push({ grams: product.grams, mm });
-  const median = others.sort((a, b) => a.grams / a.mm - b.grams / b.mm)[(others.length - 1) / 2];
-  const far = median && isFar(grams, median.grams) && isFar(grams / mm, median.grams / median.mm);
-  return far && isFar(grams, product.grams)
-    ? [{ mm, grams, expected: median.grams, against: 'neighbours' }]
-    : [];
+  const own = { grams: product.grams, mm };
+  if (sizes.length % 2 === 0) sizes.push(own);
+  sizes.sort((a, b) => a.grams / a.mm - b.grams / b.mm);
+  const median = (sizes.length > 1 && sizes[(sizes.length - 1) / 2]) || own;
+  const far = isFar(grams, median.grams) && isFar(grams / mm, median.grams / median.mm);
+  return far ? [{ mm, grams, expected: median.grams, against: 'neighbours' }] : [];
 }
 
 /** The weights on sale that are new or changed, and far from what they were or from the other sizes'. */
@@ -51,7 +52,7 @@ export function weightDoubts(product: Weighed, previous?: Weighed): WeightDoubt[
   for (const { innerDiameterMm: mm, grams } of sizes) {
     const was = previous && weightAt(previous, mm);
     const now = grams ?? own;
-    if (now === was || (!grams && was === previous?.grams)) continue;
+    if (now === was || (!grams && previous && was === previous.grams)) continue;
     if (was !== undefined && isFar(now, was))
       doubts.push({ mm, grams: now, expected: was, against: 'previous' });
     else doubts.push(...neighbourDoubt(product, mm, now));

@@ -148,3 +148,31 @@ test('creating under the same id twice makes one product, and the refusal carrie
   });
   expect((await ok(shop.staff.get('/staff/products'))).items).toEqual([product]);
 });
+
+test('a size that is removed and added again is the one that a cart holds', async ({ shop }) => {
+  const bracelet = await addBracelet(shop.staff, [size(62), size(64)]);
+  const buyer = await shop.buyer();
+  expect((await ok(edit(shop, bracelet, { sizes: [size(64)] }))).sizes).toHaveLength(1);
+  expect((await buyer.quote(lineOf(bracelet))).body.code).toBe('size_unavailable');
+  await ok(edit(shop, bracelet, { sizes: [size(62), size(64)] }));
+  expect((await ok(buyer.quote(lineOf(bracelet)))).lines).toMatchObject([{ innerDiameterMm: 62 }]);
+});
+
+test('no two products share a stock code, in any case, and an empty one is none', async ({ shop }) => {
+  const first = await addProduct(shop.staff, { name: 'First', code: ' bil-1 ', description: 'Two\nlines' });
+  expect(first).toMatchObject({ code: 'bil-1', description: 'Two\nlines' });
+  const second = await addProduct(shop.staff, { code: '' });
+  for (const code of ['BİL-1', 'BIL-1']) {
+    expect(await edit(shop, second, { code })).toMatchObject({
+      status: 409,
+      body: { code: 'stock_code_taken', name: 'First' },
+    });
+  }
+  expect((await ok(edit(shop, first, { name: 'Renamed' }))).code).toBe('bil-1');
+  expect(await ok(edit(shop, first, { code: '', description: null }))).toMatchObject({
+    code: null,
+    description: null,
+  });
+  const replies = await Promise.all([first, second].map((product) => edit(shop, product, { code: 'X' })));
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
+});

@@ -112,6 +112,22 @@ test('the size filter and its choices follow the stock', async ({ shop }) => {
   expect(await namesAt(shop.visitor, '/products?size=62')).toEqual([bracelet.name]);
 });
 
+test('a hand is offered every size that goes on with under 2 mm to spare', async ({ shop }) => {
+  for (const mm of [60, 61, 62, 63])
+    await addBracelet(shop.staff, [{ innerDiameterMm: mm, stock: 1 }], { name: `${mm}` });
+  expect((await namesAt(shop.visitor, '/products?fits=60.5')).sort()).toEqual(['61', '62']);
+});
+
+test('staff filter by sold out and hidden, together with a search by code', async ({ shop }) => {
+  await addProduct(shop.staff, { name: 'On sale', code: 'A-1' });
+  await addProduct(shop.staff, { name: 'Gone', code: 'A-2', stock: 0 });
+  await addBracelet(shop.staff, undefined, { name: 'Hidden', visible: false });
+  expect(await namesAt(shop.staff, '/staff/products?only=sold_out')).toEqual(['Gone']);
+  expect(await namesAt(shop.staff, '/staff/products?only=hidden')).toEqual(['Hidden']);
+  expect(await namesAt(shop.staff, '/staff/products?only=sold_out&q=a1')).toEqual([]);
+  expect(await search(shop, 'a1')).toEqual(['On sale']);
+});
+
 test("favourites are each customer's own, latest first, and safe to repeat", async ({ shop }) => {
   const [first, second] = [
     await addProduct(shop.staff, { name: 'First' }),

@@ -56,9 +56,9 @@ function wordsOf(text: string): string[] {
 }
 
 export function searchTextOf(record: ProductRecord): SearchText {
-  const { category, purityMilli } = record;
-  const name = `${record.name} ${record.code ?? ''}`;
-  const words = wordsOf(name);
+  const { name, category, purityMilli } = record;
+  const code = record.code ?? '';
+  const words = [name, code].flatMap(wordsOf);
   const sizes = offeredSizes(record);
   const weights = sizes.length > 0 ? sizes.map((size) => gramsOf(record, size)) : [record.grams];
   // A quarter coin of 1.754 g is known as 1.75 g.
@@ -73,7 +73,7 @@ export function searchTextOf(record: ProductRecord): SearchText {
   return {
     name: ` ${words.join(' ')} ${fold(name).replace(/\P{L}+/gu, ' ')} `,
     facts: ` ${[...new Set(facts)].join(' ')} `,
-    code: squeeze(record.code ?? ''),
+    code: squeeze(code),
   };
 }
 

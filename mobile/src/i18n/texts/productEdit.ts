@@ -63,7 +63,10 @@ export const productEdit = {
   },
   weight: {
     title: ['Ağırlık doğru mu?', 'Is the weight right?'],
-    previous: ['{{subject}}: {{grams}} yazdınız; önceden {{expected}} idi.', '{{subject}}: you typed {{grams}}; it was {{expected}}.'],
+    previous: [
+      '{{subject}}: {{grams}} yazdınız; önceden {{expected}} idi.',
+      '{{subject}}: you typed {{grams}}; it was {{expected}}.',
+    ],
     neighbours: [
       '{{subject}}: {{grams}} yazdınız; diğerleri {{expected}} civarında.',
       '{{subject}}: you typed {{grams}}; the others are about {{expected}}.',
@@ -165,7 +168,10 @@ export const productEdit = {
       'Fiyatı görmek için ağırlığı ve milyemi yazın.',
       'Enter the weight and fineness to see the price.',
     ],
-    unpublished: ['Fiyat kaynağı yayımlanınca fiyat burada görünür.', 'The price shows once its board row is published.'],
+    unpublished: [
+      'Fiyat kaynağı yayımlanınca fiyat burada görünür.',
+      'The price shows once its board row is published.',
+    ],
     price: ['Fiyat', 'Price'],
     loss: ['Fiyat, geri alış değerinin altında', 'The price is below the buy-back value'],
     lossNote: [

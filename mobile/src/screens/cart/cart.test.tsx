@@ -28,6 +28,9 @@ test('prices follow gram gold, quantities stop at the stock, and a visitor signs
   await openCart([lineOf(bracelet, 1, 62), lineOf(coin, 2)]);
   await see('₺66,460');
   await type('Quantity: Burma Bilezik, 62 mm', '7');
+  await see('At most 2');
+  await checkout({ disabled: true });
+  await type('Quantity: Burma Bilezik, 62 mm', '2');
   await see('₺122,920');
   await sellGramAt(shop, 3100);
   await leaveAndReturn();
@@ -113,6 +116,8 @@ test('offline, the lines show and can shrink but not grow, and prices return wit
   await openCart([lineOf(bracelet, 3, 64)]);
   await press('Decrease: Quantity: Burma Bilezik, 64 mm');
   await type('Quantity: Burma Bilezik, 64 mm', '4');
+  await see('At most 2');
+  await press('Decrease: Quantity: Burma Bilezik, 64 mm');
   expect(quantities()).toEqual(['Quantity: Burma Bilezik, 64 mm × 2']);
   await see('Offline');
   await checkout({ disabled: true });

@@ -32,10 +32,10 @@ describe('a product', () => {
     await launchApp({ at: `products/${bracelet.id}`, language: 'tr' });
     await see('₺50.964');
     expect(screen.getAllByRole('radio').map((tile) => tile.props.accessibilityLabel)).toEqual([
-      '58 mm, 5,8 cm, 18 gr, Stokta',
-      '60 mm, 6,0 cm, 19 gr, Tükendi',
-      '62 mm, 6,2 cm, 20 gr, Son 2 adet',
-      '64 mm, 6,4 cm, 21 gr, Stokta',
+      '58 mm, 5,8 cm, 18 gr, ₺50.964, Stokta',
+      '60 mm, 6,0 cm, 19 gr, ₺53.712, Tükendi',
+      '62 mm, 6,2 cm, 20 gr, ₺56.460, Son 2 adet',
+      '64 mm, 6,4 cm, 21 gr, ₺59.208, Stokta',
     ]);
     expect(await control(/^60 mm/, {}, 'radio')).toBeDisabled();
     await press(/^62 mm/, 'radio');
@@ -48,13 +48,36 @@ describe('a product', () => {
     await press(/^64 mm/, 'radio');
     await press('Add to cart');
     await see('1 already in your cart');
-    await type('Quantity', '9');
-    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('3');
+    for (const [typed, refusal] of [
+      ['10', 'At most 3'],
+      ['0', /at least 1/i],
+      ['2,5', /whole number/],
+    ]) {
+      await type('Quantity', typed);
+      await see(refusal);
+      expect(screen.getByLabelText('Quantity')).toHaveDisplayValue(typed);
+      await control('Add to cart', { disabled: true });
+    }
+    await type('Quantity', '3');
+    await press(/^62 mm/, 'radio');
+    await see('Check the quantity: you can add up to 2.');
+    await press(/^64 mm/, 'radio');
     await press('Add to cart');
     await control('Cart, 4');
     await control('Add to cart', { disabled: true });
     await press(/^62 mm/, 'radio');
     await control('Add to cart', { disabled: false });
+  });
+
+  test('shows its description and code, and offers to ask the shop for a sold-out size', async () => {
+    const { shop, bracelet } = await openStockedShop();
+    await editProduct(shop, bracelet, { code: 'B-14', description: 'Hand twisted.' });
+    await shop.staff.patch('/staff/store', { whatsapp: '0532 000 00 00' });
+    await launchApp({ at: `products/${bracelet.id}` });
+    for (const text of ['B-14', 'Hand twisted.']) await see(text);
+    await press('Ask the shop on WhatsApp: 60 mm');
+    const question = 'Hello, I would like to ask about “Burma Bilezik (B-14)” in size 60 mm (6.0).';
+    expect(openURL).toHaveBeenCalledWith(`https://wa.me/905320000000?text=${encodeURIComponent(question)}`);
   });
 
   test('says so when the chosen size sells out, and when it is itself hidden', async () => {
@@ -148,8 +171,44 @@ describe('the catalogue', () => {
 
     await press('64 mm', 'radio');
     await press('Burma Bilezik');
+    await control(/^64 mm/, { checked: true }, 'radio');
+    await press('Back');
+    await press('All sizes', 'radio');
+    await press('Burma Bilezik');
     await see('This bracelet is sold out in your size.');
     await see('The next size up in stock is 62 mm.');
+  });
+
+  test('my size includes a 61 mm bracelet that fits the measured hand exactly', async () => {
+    const { shop } = await openStockedShop();
+    await addBracelet(shop, { 60: 1, 61: 1 }, 'Ara Ölçü');
+    await launchApp({ at: 'catalogue' });
+    await press('Burma Bilezik');
+    await press('Find my size');
+    await press('From my hand', 'radio');
+    await type('Round the hand', '19');
+    await press('Save 62 mm as my size');
+    await press('Choose 62 mm');
+    await control('Add to cart');
+    await press('Back');
+    await press('Bracelet', 'radio');
+    await press('My size: 62 mm', 'radio');
+    await see('₺55,086');
+    await press('Ara Ölçü');
+    await control(/^61 mm.*₺55,086.*My size$/, { checked: true }, 'radio');
+    expect(screen.queryByText(/smaller than your size/)).toBeNull();
+  });
+
+  test('sorts by price and by weight', async () => {
+    await openStockedShop();
+    await launchApp({ at: 'catalogue' });
+    const names = async () => (await see(/^(Burma Bilezik|Çeyrek Altın)$/)).map(({ props }) => props.children);
+    await press('Sort: Newest first');
+    await press('Lowest price', 'radio');
+    expect(await names()).toEqual(['Çeyrek Altın', 'Burma Bilezik']);
+    await press('Sort: Lowest price');
+    await press('Heaviest first', 'radio');
+    expect(await names()).toEqual(['Burma Bilezik', 'Çeyrek Altın']);
   });
 
   test('offers a retry when it cannot load, and a way out of a search that finds nothing', async () => {

@@ -10,7 +10,11 @@ import { SPACE } from '../../theme/metrics';
 import type { ProductDraft, TypedNumber } from './productDraft';
 
 /** Each filled field's label, and its value in words. */
-function describeDraft(words: Words, draft: ProductDraft, nameOf: (rowId: string) => string): Partial<Record<string, string>> {
+function describeDraft(
+  words: Words,
+  draft: ProductDraft,
+  nameOf: (rowId: string) => string,
+): Partial<Record<string, string>> {
   const { t, format } = words;
   const figure = (value: TypedNumber): string | undefined =>
     value === null || Number.isNaN(value) ? undefined : format.number(value);
@@ -30,7 +34,9 @@ function describeDraft(words: Words, draft: ProductDraft, nameOf: (rowId: string
     [t('productEdit.fields.name')]: draft.name,
     [t('productEdit.fields.code')]: draft.code || undefined,
     [t('productEdit.fields.description')]: draft.description || undefined,
-    [t('productEdit.fields.priceItemId')]: draft.priceItemId ? nameOf(draft.priceItemId) : t('productEdit.row.formula'),
+    [t('productEdit.fields.priceItemId')]: draft.priceItemId
+      ? nameOf(draft.priceItemId)
+      : t('productEdit.row.formula'),
     [t('productEdit.fields.visible')]: t(draft.visible ? 'productEdit.shown' : 'productEdit.hidden'),
     [t('productEdit.fields.images')]: figure(draft.images.length),
     ...Object.fromEntries([...figures, ...sizes]),

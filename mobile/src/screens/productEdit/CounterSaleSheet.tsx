@@ -18,7 +18,13 @@ import { offeredSizes } from './productDraft';
 type Size = StaffProduct['sizes'][number];
 
 /** One tap on a size takes a piece of it out of stock. */
-export function CounterSaleSheet({ product, onClose }: { product: StaffProduct; onClose(): void }): ReactElement {
+export function CounterSaleSheet({
+  product,
+  onClose,
+}: {
+  product: StaffProduct;
+  onClose(): void;
+}): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const { toast } = usePrompts();
@@ -74,7 +80,11 @@ export function CounterSaleSheet({ product, onClose }: { product: StaffProduct; 
   };
 
   return (
-    <Sheet title={t('productEdit.counter.title')} onClose={onClose} actions={error && <FailureBanner error={error} />}>
+    <Sheet
+      title={t('productEdit.counter.title')}
+      onClose={onClose}
+      actions={error && <FailureBanner error={error} />}
+    >
       <Txt tone="secondary">{[product.name, product.code].filter(Boolean).join(' · ')}</Txt>
       <Ledger>{sizes.length > 0 ? sizes.map(row) : row()}</Ledger>
     </Sheet>

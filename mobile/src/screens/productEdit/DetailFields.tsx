@@ -60,7 +60,14 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
       </Row>
       <Panel>
         <FormText control={control} name="name" label={t('productEdit.fields.name')} autoCapitalize="words" />
-        <FormText control={control} name="code" label={t('productEdit.fields.code')} hint={t('productEdit.codeHint')} autoCapitalize="characters" autoCorrect={false} />
+        <FormText
+          control={control}
+          name="code"
+          label={t('productEdit.fields.code')}
+          hint={t('productEdit.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
         <FieldPair>
           {number('grams', 4, t('productEdit.gramUnit'))}
           {number('laborFeeTry', 2, '₺')}
@@ -91,7 +98,13 @@ export function DetailFields({ form, held = 0 }: { form: ProductForm; held?: num
           )}
         </FieldPair>
         <PriceRowFields form={form} />
-        <FormText control={control} name="description" label={t('productEdit.fields.description')} hint={t('productEdit.descriptionHint')} multiline />
+        <FormText
+          control={control}
+          name="description"
+          label={t('productEdit.fields.description')}
+          hint={t('productEdit.descriptionHint')}
+          multiline
+        />
       </Panel>
       <Ledger>
         <SwitchRow

@@ -44,7 +44,11 @@ function PriceLedger({ row, piece, offers }: DraftPrices): ReactElement {
       />
       {varies &&
         offers.map(({ mm = 0, grams, price }) => (
-          <ValueRow key={mm} label={`${mmText(words, mm)} · ${gramsText(words, grams)}`} value={format.lira(price)} />
+          <ValueRow
+            key={mm}
+            label={`${mmText(words, mm)} · ${gramsText(words, grams)}`}
+            value={format.lira(price)}
+          />
         ))}
     </Ledger>
   );
@@ -60,7 +64,12 @@ export function PricePreview({ form }: { form: ProductForm }): ReactElement {
       {(['oddPurity', 'oddRow'] as const).map(
         (odd) =>
           prices?.[odd] && (
-            <Banner key={odd} mood="caution" title={t(`productEdit.preview.${odd}`)} message={t(`productEdit.preview.${odd}Note`)} />
+            <Banner
+              key={odd}
+              mood="caution"
+              title={t(`productEdit.preview.${odd}`)}
+              message={t(`productEdit.preview.${odd}Note`)}
+            />
           ),
       )}
       {prices?.loss && <LossWarning {...prices.loss} />}

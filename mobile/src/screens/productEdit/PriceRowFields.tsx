@@ -65,7 +65,12 @@ export function PriceRowFields({ form }: { form: ProductForm }): ReactElement {
         hint={t(`productEdit.row.hints.${isCoin ? 'coin' : followed ? 'perGram' : 'formula'}`)}
       />
       {isCoin && (
-        <FormNumber control={form.control} name="priceItemQty" label={t('productEdit.fields.priceItemQty')} places={0} />
+        <FormNumber
+          control={form.control}
+          name="priceItemQty"
+          label={t('productEdit.fields.priceItemQty')}
+          places={0}
+        />
       )}
       <CoinProposal form={form} onFollow={follow} />
     </>

@@ -16,10 +16,18 @@ export function ProductEditScreen({ route }: RouteProps<'ProductEdit'>): ReactEl
   const query = staffProductsApi.useStaffProductQuery(id || skipToken);
   if (!id) return <ProductEditor />;
   if (query.currentData) {
-    return productId ? <ProductEditor key={id} product={query.currentData} /> : <ProductEditor key={`copy of ${id}`} original={query.currentData} />;
+    return productId ? (
+      <ProductEditor key={id} product={query.currentData} />
+    ) : (
+      <ProductEditor key={`copy of ${id}`} original={query.currentData} />
+    );
   }
   return (
-    <Screen title={t(productId ? 'productEdit.editTitle' : 'productEdit.newTitle')} eyebrow={t('common.staff')} measure={measure}>
+    <Screen
+      title={t(productId ? 'productEdit.editTitle' : 'productEdit.newTitle')}
+      eyebrow={t('common.staff')}
+      measure={measure}
+    >
       <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );

@@ -41,7 +41,11 @@ export function ProductEditor({ product, original }: ProductEditorProps): ReactE
 
   const save = async (input: ProductInput, priceDoubt?: Doubt): Promise<void> => {
     Keyboard.dismiss();
-    const doubts = [lostSizesDoubt(words, input, record), weightDoubt(words, input, record), input.visible ? priceDoubt : undefined];
+    const doubts = [
+      lostSizesDoubt(words, input, record),
+      weightDoubt(words, input, record),
+      input.visible ? priceDoubt : undefined,
+    ];
     const question = oneQuestion(words, doubts, sizeUnadded);
     if (question && !(await confirm({ ...question, destructive: doubts.some(Boolean) }))) return;
     if (!(await send(input))) return;

@@ -45,7 +45,13 @@ export function SaveBar({ form, failure, uploading, onSave }: SaveBarProps): Rea
   return (
     <PinnedBar
       label={t('productEdit.preview.price')}
-      figure={prices && priceRangeText(words, prices.offers.map(({ price }) => price))}
+      figure={
+        prices &&
+        priceRangeText(
+          words,
+          prices.offers.map(({ price }) => price),
+        )
+      }
       note={note()}
     >
       <Button

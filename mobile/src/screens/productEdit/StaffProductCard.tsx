@@ -37,7 +37,10 @@ interface StaffProductCardProps {
   onSell(product: StaffProduct): void;
 }
 
-export const StaffProductCard = memo(function StaffProductCard({ product, onSell }: StaffProductCardProps): ReactElement {
+export const StaffProductCard = memo(function StaffProductCard({
+  product,
+  onSell,
+}: StaffProductCardProps): ReactElement {
   const words = useWords();
   const { t, format } = words;
   const navigation = useNavigation();
@@ -57,7 +60,10 @@ export const StaffProductCard = memo(function StaffProductCard({ product, onSell
 
   return (
     <Panel flush style={styles.fill}>
-      <Touch onPress={() => navigation.navigate('ProductEdit', { productId: id })} style={[styles.fill, styles.card]}>
+      <Touch
+        onPress={() => navigation.navigate('ProductEdit', { productId: id })}
+        style={[styles.fill, styles.card]}
+      >
         <ProductImage thumbnail path={product.images[0]} style={[styles.image, !visible && styles.faded]} />
         <Column grow gap="xs">
           <Txt variant="strong" numberOfLines={2}>

@@ -37,11 +37,12 @@ export function StaffProductsScreen({ navigation, route }: RouteProps<'StaffProd
   const failsAbove = products.length > 0 && query.isError && !query.isFetchNextPageError;
 
   const add = { label: t('productEdit.newTitle'), onPress: () => navigation.navigate('ProductEdit') };
-  const empty = search || only ? (
-    <Empty icon="search-outline" message={t('productEdit.list.noMatch')} />
-  ) : (
-    <Empty icon="diamond-outline" message={t('productEdit.list.empty')} action={add} />
-  );
+  const empty =
+    search || only ? (
+      <Empty icon="search-outline" message={t('productEdit.list.noMatch')} />
+    ) : (
+      <Empty icon="diamond-outline" message={t('productEdit.list.empty')} action={add} />
+    );
 
   return (
     <ListScreen
@@ -69,7 +70,10 @@ export function StaffProductsScreen({ navigation, route }: RouteProps<'StaffProd
             </Txt>
           )}
           {selling && (
-            <CounterSaleSheet product={products.find(({ id }) => id === selling.id) ?? selling} onClose={() => setSelling(undefined)} />
+            <CounterSaleSheet
+              product={products.find(({ id }) => id === selling.id) ?? selling}
+              onClose={() => setSelling(undefined)}
+            />
           )}
         </>
       }

@@ -69,5 +69,7 @@ export function proposedRows(rows: readonly BoardRow[], draft: ProductDraft): Bo
 
 /** How many of this row's coins the draft's weight makes; 1 for any other row. */
 export function coinsIn(row: BoardRow | undefined, { grams }: ProductDraft): number {
-  return (row?.group === 'coin' && row.unitGrams && isPositive(grams) && Math.round(grams / row.unitGrams)) || 1;
+  return (
+    (row?.group === 'coin' && row.unitGrams && isPositive(grams) && Math.round(grams / row.unitGrams)) || 1
+  );
 }

@@ -52,7 +52,8 @@ export const sizeDraftOf = ({ innerDiameterMm, stock, grams }: SizeDraft): SizeD
   grams,
 });
 
-export const offeredSizes = (product: StaffProduct): StaffProduct['sizes'] => product.sizes.filter((size) => !size.retired);
+export const offeredSizes = (product: StaffProduct): StaffProduct['sizes'] =>
+  product.sizes.filter((size) => !size.retired);
 
 export function draftOf(product: StaffProduct): ProductDraft {
   const { category, name, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, visible } = product;
@@ -70,22 +71,45 @@ export function draftOf(product: StaffProduct): ProductDraft {
     visible,
     images: [...product.images],
     sizes: offeredSizes(product).map(sizeDraftOf),
-    sales: [{ mm: null, sold: product.sold }, ...product.sizes.map(({ innerDiameterMm: mm, sold }) => ({ mm, sold }))],
+    sales: [
+      { mm: null, sold: product.sold },
+      ...product.sizes.map(({ innerDiameterMm: mm, sold }) => ({ mm, sold })),
+    ],
   };
 }
 
 /** A new product like this one. Its stock code and its pieces are the original's alone, so they are left empty. */
 export function copyOf(product: StaffProduct): ProductDraft {
   const draft = draftOf(product);
-  return { ...draft, code: '', stock: null, sizes: draft.sizes.map((size) => ({ ...size, stock: null })), sales: [] };
+  return {
+    ...draft,
+    code: '',
+    stock: null,
+    sizes: draft.sizes.map((size) => ({ ...size, stock: null })),
+    sales: [],
+  };
 }
 
 /** What is checked and sent: sizes for a bracelet, plain stock for the rest. */
-export function inputOf(draft: ProductDraft): Omit<ProductDraft, 'stock' | 'sales'> & { stock?: TypedNumber } {
-  const { category, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, stock, visible, images } = draft;
+export function inputOf(
+  draft: ProductDraft,
+): Omit<ProductDraft, 'stock' | 'sales'> & { stock?: TypedNumber } {
+  const { category, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, stock, visible, images } =
+    draft;
   const texts = { name: draft.name.trim(), code: draft.code.trim(), description: draft.description.trim() };
   const pieces = hasSizes(category) ? { sizes: draft.sizes.map(sizeDraftOf) } : { stock, sizes: [] };
-  return { category, ...texts, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty, visible, images, ...pieces };
+  return {
+    category,
+    ...texts,
+    grams,
+    purityMilli,
+    laborFeeTry,
+    priceItemId,
+    priceItemQty,
+    visible,
+    images,
+    ...pieces,
+  };
 }
 
 export function savesAlike(a: ProductDraft, b: ProductDraft): boolean {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { withFacts } from '../../../../core/test/rows';
-import { addSizes, BLANK_DRAFT, inputOf, priceDraft } from './productDraft';
+import { priceDraft } from './draftPrices';
+import { addSizes, BLANK_DRAFT, inputOf } from './productDraft';
 
 const size = (innerDiameterMm, stock = 1, grams = null) => ({ innerDiameterMm, stock, grams });
 const draft = (fields) => ({ ...BLANK_DRAFT, grams: 10, purityMilli: 1000, laborFeeTry: 500, ...fields });
@@ -32,7 +33,7 @@ test('there is no price without gram gold, a weight and a fineness', () => {
     expect(priceDraft(board(2900), draft(fields))).toBeUndefined();
   }
   expect(priceDraft(board(2900), draft({ laborFeeTry: NaN }))).toMatchObject({
-    price: 30_000,
+    offers: [{ price: 30_000 }],
     loss: undefined,
   });
 });

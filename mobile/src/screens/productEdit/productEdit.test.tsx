@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { gone, launchApp, press, type } from '../../../test/app';
+import { editProduct, loseNextReply, ONE_PIXEL, sizesOf } from '../../../test/products';
 import { goOffline, openShop } from '../../../test/shop';
 import { httpClient } from '../../api/httpClient';
 
@@ -10,11 +11,6 @@ jest.mock('expo-image-picker', () => ({
     assets: [{ uri: 'file:///dot.gif', fileName: 'dot.gif' }],
   })),
 }));
-
-const ONE_PIXEL = Buffer.from(
-  '47494638396101000100800000ffd7000000002c00000000010001000002024401003b',
-  'hex',
-);
 
 afterEach(() => jest.spyOn(globalThis, 'fetch').mockRestore());
 
@@ -129,4 +125,78 @@ test('a doubtful price and a size that was not added share one question', async 
   await screen.findByText(/as soon as you save\. The size you typed is not added\./);
   await press('Sell it anyway');
   expect(await screen.findByText('Saved')).toBeOnTheScreen();
+});
+
+const BRACELET = { ...RING, category: 'bracelet', grams: 25, purityMilli: 916, sizes: sizesOf({ 60: 1, 62: 2, 64: 1 }) };
+
+test("the bar shows the sizes' real prices, and a weight far from what it was is questioned", async () => {
+  const { save } = await openEditor(BRACELET);
+  await screen.findByText('₺52,578–₺58,018');
+  await type('Weight, 62 mm', '2,04');
+  await screen.findByText('₺6,449–₺58,018');
+  await press('Save');
+  await screen.findByText('62 mm: you typed 2.04 g; it was 20 g.');
+  await press('Cancel');
+  await type('Weight, 62 mm', '20,4');
+  expect((await save()).sizes[1].grams).toBe(20.4);
+});
+
+test('saving a bracelet under another category asks before its sizes go', async () => {
+  const { shop, record } = await openEditor(BRACELET);
+  const sizesNow = async () => (await shop.staff.get(`/staff/products/${record.id}`)).sizes;
+  await press('Jewellery', 'radio');
+  await type('Stock', '1');
+  await press('Save');
+  await screen.findByText(/Sizes 60 · 62 · 64 mm will go, with their weights and their stock of 4/);
+  await press('Cancel');
+  expect(await sizesNow()).toEqual(record.sizes);
+  await press('Save');
+  await press('Delete the sizes and save');
+  await screen.findByText('Saved');
+  expect(await sizesNow()).toEqual([]);
+});
+
+describe('a stock correction', () => {
+  test('is stored as typed when its reply is lost and the form is saved again with another change', async () => {
+    const { save } = await openEditor({ ...RING, stock: 7 });
+    await type('Stock', '4');
+    loseNextReply('patch');
+    await press('Save');
+    await screen.findByText(/did not answer/);
+    await type('Name', 'Tektaş');
+    await press('Save');
+    await screen.findByText('The form keeps yours: 4');
+    expect(await save()).toMatchObject({ name: 'Tektaş', stock: 4 });
+  });
+
+  test('that a colleague made too is made once', async () => {
+    const { shop, record, save } = await openEditor({ ...RING, stock: 9 });
+    await type('Stock', '7');
+    await editProduct(shop, record, { stock: 7 });
+    expect((await save()).stock).toBe(7);
+  });
+
+  test('loses a piece that was sold at the counter meanwhile', async () => {
+    const { shop, record, save } = await openEditor({ ...RING, stock: 9 });
+    await type('Stock', '7');
+    await shop.staff.post(`/staff/products/${record.id}/sold`, { qty: 1 });
+    await press('Save');
+    await screen.findByText('You typed 7; the form now has 6');
+    expect((await save()).stock).toBe(6);
+  });
+});
+
+test("a coin's weight and carat bring a proposal to follow its row, which gives the board's price", async () => {
+  const { shop, save } = await openEditor();
+  await press('Adornment', 'radio');
+  const fields = { Name: 'Çeyrek', 'Stock code': 'Z-1', Weight: '1,75', 'Labour fee': '0', Stock: '3' };
+  for (const [label, text] of Object.entries(fields)) await type(label, text);
+  await press('Follow Quarter');
+  await gone('This looks like a coin');
+  await type('Coins in the pack', '5');
+  await screen.findAllByText('The product does not match its board row');
+  await type('Coins in the pack', '1');
+
+  const { sell } = (await shop.visitor.get('/prices')).items.find(({ id }) => id === 'ceyrek');
+  expect(await save()).toMatchObject({ code: 'Z-1', priceItemId: 'ceyrek', price: Math.round(sell) });
 });

@@ -17,7 +17,10 @@ function mergeSize(mm: number, sizes: Versions<SizeDraft[]>, sold: number): Size
   const { base, typed, current } = size;
   if (!typed) return current && !base ? [current] : [];
   if (!current && base?.stock === typed.stock && base.grams === typed.grams) return [];
-  const stock = mergeStock(mapVersions(size, (version) => version?.stock ?? null), sold);
+  const stock = mergeStock(
+    mapVersions(size, (version) => version?.stock ?? null),
+    sold,
+  );
   const grams = current ? mergeValue(mapVersions(size, (version) => version?.grams ?? null)) : typed.grams;
   return [{ innerDiameterMm: mm, stock, grams }];
 }
@@ -36,7 +39,10 @@ function mergeImages({ base, typed, current }: Versions<string[]>): string[] {
 /** Applies an edit to a product that was sold or edited meanwhile. */
 export function mergeDraft(drafts: Versions<ProductDraft>): ProductDraft {
   const soldSince: SoldSince = (mm) => {
-    const { base, current } = mapVersions(drafts, ({ sales }) => sales.find((count) => count.mm === mm)?.sold ?? 0);
+    const { base, current } = mapVersions(
+      drafts,
+      ({ sales }) => sales.find((count) => count.mm === mm)?.sold ?? 0,
+    );
     return Math.max(0, current - base);
   };
   return mergeFields(drafts, {

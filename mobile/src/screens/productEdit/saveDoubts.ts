@@ -34,7 +34,11 @@ export function weightDoubt(words: Words, input: ProductInput, saved?: StaffProd
     }),
   );
   if (lines.length === 0) return undefined;
-  return { title: t('productEdit.weight.title'), body: lines.join('\n'), confirmLabel: t('productEdit.weight.confirm') };
+  return {
+    title: t('productEdit.weight.title'),
+    body: lines.join('\n'),
+    confirmLabel: t('productEdit.weight.confirm'),
+  };
 }
 
 /** What speaks most against the price, if anything does. */
@@ -50,11 +54,18 @@ export function priceDoubt({ t }: Words, prices: DraftPrices | undefined): Doubt
 }
 
 /** All the doubts as one question. A size that was typed but not added needs no more than its title. */
-export function oneQuestion({ t }: Words, doubts: (Doubt | undefined)[], sizeUnadded: boolean): Doubt | undefined {
+export function oneQuestion(
+  { t }: Words,
+  doubts: (Doubt | undefined)[],
+  sizeUnadded: boolean,
+): Doubt | undefined {
   const [first, ...others] = doubts.filter((doubt) => doubt !== undefined);
   const unadded = t('productEdit.sizes.unadded.title');
   if (!first) {
-    const texts = { body: t('productEdit.sizes.unadded.body'), confirmLabel: t('productEdit.sizes.unadded.confirm') };
+    const texts = {
+      body: t('productEdit.sizes.unadded.body'),
+      confirmLabel: t('productEdit.sizes.unadded.confirm'),
+    };
     return sizeUnadded ? { title: unadded, ...texts } : undefined;
   }
   const body = [first.body, ...others.map((other) => `${other.title}\n${other.body}`)].join('\n\n');

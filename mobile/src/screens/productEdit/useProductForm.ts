@@ -44,7 +44,8 @@ export function useProductForm(opened?: StaffProduct, original?: StaffProduct): 
     if (latest) {
       const [typed, current] = [form.getValues(), draftOf(latest)];
       // An attempt whose reply was lost, or a colleague, has saved just this.
-      if (savesAlike(typed, current) && savesAlike(mergeDraft({ base, typed, current }), current)) return true;
+      if (savesAlike(typed, current) && savesAlike(mergeDraft({ base, typed, current }), current))
+        return true;
       mergeWith(current);
       setRecord(latest);
     } else showRefusedFields(form, error);
