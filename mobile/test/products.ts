@@ -36,7 +36,10 @@ export async function openStockedShop(stocks = { 58: 5, 60: 0, 62: 2, 64: 4 }, s
   return { shop, coin: await addCoin(shop), bracelet: await addBracelet(shop, stocks) };
 }
 
-export const ONE_PIXEL = Buffer.from('47494638396101000100800000ffd7000000002c00000000010001000002024401003b', 'hex');
+export const ONE_PIXEL = Buffer.from(
+  '47494638396101000100800000ffd7000000002c00000000010001000002024401003b',
+  'hex',
+);
 
 export async function uploadPhoto({ url, staff }) {
   const headers = { authorization: `Bearer ${staff.token}`, 'content-type': 'application/octet-stream' };
@@ -47,7 +50,9 @@ export async function uploadPhoto({ url, staff }) {
 export function failRequests(paths) {
   const real = httpClient.defaults.adapter;
   httpClient.defaults.adapter = (config) =>
-    paths.test(config.url) ? Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED, config)) : getAdapter(real)(config);
+    paths.test(config.url)
+      ? Promise.reject(new AxiosError('timeout', AxiosError.ECONNABORTED, config))
+      : getAdapter(real)(config);
   return () => void (httpClient.defaults.adapter = real);
 }
 

@@ -73,7 +73,9 @@ test('a coin under buy-back is marked in the grid, on its page and in the cart; 
   const { shop, coin } = await openStockedShop();
   await shop.publish({ overrides: { ceyrek: { buy: 5010, sell: 5040 } }, confirm: true });
   await addCoin(shop, { name: 'Yeni Çeyrek', priceItemId: 'ceyrek', laborFeeTry: 0 });
-  await saveSlice('cart', { lines: [{ productId: coin.id, sizeId: null, innerDiameterMm: null, name: coin.name, qty: 1 }] });
+  await saveSlice('cart', {
+    lines: [{ productId: coin.id, sizeId: null, innerDiameterMm: null, name: coin.name, qty: 1 }],
+  });
   await launchApp({ at: 'catalogue' });
   await see('₺5,040');
   expect(await see('Cannot be ordered now')).toHaveLength(1);

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { productsApi, type CatalogueFilter } from '../../api/products';
 import { CartButton } from '../../components/CartButton';
+import { OpenOrders } from '../../components/order/OpenOrders';
 import { mmText } from '../../components/product/productWords';
 import { SearchBox } from '../../components/product/SearchBox';
 import { useLeastSize } from '../../components/product/useMySize';
@@ -81,6 +82,7 @@ export function CatalogueScreen(): ReactElement {
       sizeFilter={filter}
       filters={
         <>
+          <OpenOrders />
           <Column gap="xs" style={{ marginBottom: -SPACE.md }}>
             <CatalogueFilters filter={chips} onChange={setChips} />
             {total !== 0 && (

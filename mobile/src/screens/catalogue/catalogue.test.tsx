@@ -202,7 +202,8 @@ describe('the catalogue', () => {
   test('sorts by price and by weight', async () => {
     await openStockedShop();
     await launchApp({ at: 'catalogue' });
-    const names = async () => (await see(/^(Burma Bilezik|Çeyrek Altın)$/)).map(({ props }) => props.children);
+    const names = async () =>
+      (await see(/^(Burma Bilezik|Çeyrek Altın)$/)).map(({ props }) => props.children);
     await press('Sort: Newest first');
     await press('Lowest price', 'radio');
     expect(await names()).toEqual(['Çeyrek Altın', 'Burma Bilezik']);

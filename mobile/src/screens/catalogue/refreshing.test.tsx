@@ -2,7 +2,14 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { gone, launchApp, press, signInOnScreen } from '../../../test/app';
 import { leaveAndReturn } from '../../../test/phone';
-import { addCoin, editProduct, failRequests, openStockedShop, sellGramAt, uploadPhoto } from '../../../test/products';
+import {
+  addCoin,
+  editProduct,
+  failRequests,
+  openStockedShop,
+  sellGramAt,
+  uploadPhoto,
+} from '../../../test/products';
 import { raiseSignal } from '../../api/liveSignals';
 import * as heart from './Heart';
 
@@ -86,7 +93,7 @@ test('a heart tapped after the session has ended is saved after signing in', asy
   await user.put(`/favourites/${bracelet.id}`, {});
   await launchApp({ at: 'catalogue', user });
   await button('Remove from favourites: Burma Bilezik');
-  await user.delete('/auth/session');
+  await user.post('/auth/sign-out', {});
   await press('Add to favourites: Çeyrek Altın');
   await signInOnScreen(shop);
   await see('Added to your favourites');

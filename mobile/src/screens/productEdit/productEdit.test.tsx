@@ -127,7 +127,13 @@ test('a doubtful price and a size that was not added share one question', async 
   expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
-const BRACELET = { ...RING, category: 'bracelet', grams: 25, purityMilli: 916, sizes: sizesOf({ 60: 1, 62: 2, 64: 1 }) };
+const BRACELET = {
+  ...RING,
+  category: 'bracelet',
+  grams: 25,
+  purityMilli: 916,
+  sizes: sizesOf({ 60: 1, 62: 2, 64: 1 }),
+};
 
 test("the bar shows the sizes' real prices, and a weight far from what it was is questioned", async () => {
   const { save } = await openEditor(BRACELET);

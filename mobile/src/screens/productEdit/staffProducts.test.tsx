@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { gone, launchApp, press, type } from '../../../test/app';
+import { launchApp, press, type } from '../../../test/app';
 import { readyToBuy } from '../../../test/checkout';
 import { addCoin, editProduct, loseNextReply, openStockedShop } from '../../../test/products';
 
 const see = (text) => screen.findAllByText(text);
 const openList = (shop) => launchApp({ at: 'staff/products', user: shop.staff });
-const stocksOf = async (shop, { id }) => (await shop.staff.get(`/staff/products/${id}`)).sizes.map(({ stock }) => stock);
+const stocksOf = async (shop, { id }) =>
+  (await shop.staff.get(`/staff/products/${id}`)).sizes.map(({ stock }) => stock);
 
 test('the list shows the real price range; two taps sell a piece of a size, and one undoes it', async () => {
   const { shop, bracelet } = await openStockedShop();
