@@ -14,6 +14,7 @@ import { registerFavourites } from './favouriteRoutes';
 import { registerImages } from './imageRoutes';
 import type { ReadCatalogue } from './pricedCatalogue';
 import { pageOf } from './productCache';
+import { registerProductSpreadsheet } from './spreadsheetRoutes';
 import { registerProductEditing } from './staffRoutes';
 
 const config = { access: 'public' } as const;
@@ -75,5 +76,6 @@ export async function registerCatalogue(app: Api, services: Services): Promise<v
   registerBrowsing(app, services.catalogue);
   registerProductEditing(app, services);
   registerFavourites(app, services);
+  await registerProductSpreadsheet(app, services);
   await registerImages(app, services);
 }

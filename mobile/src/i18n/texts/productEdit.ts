@@ -16,7 +16,7 @@ export const productEdit = {
     duplicate: ['Kopyala', 'Duplicate'],
     stock: ['Stok {{stock}}', 'Stock {{stock}}'],
     soldOut: ['Tükendi', 'Sold out'],
-    held: ['{{held}} ayrıldı', '{{held}} held'],
+    held: ['{{held}} adet ayrıldı', '{{held}} held'],
   },
   counter: {
     title: ['Tezgâhta satıldı', 'Sold at the counter'],
@@ -51,12 +51,12 @@ export const productEdit = {
     formula: ['Gram altın ve milyem', 'Gram gold and fineness'],
     hints: {
       formula: ['Gram satış × ağırlık × milyem + işçilik', 'Gram sell × weight × fineness + labour'],
-      perGram: ['Panodaki satış × ağırlık + işçilik', 'The board’s sell × weight + labour'],
-      coin: ['Panodaki satış × adet + işçilik', 'The board’s sell × coins + labour'],
+      perGram: ['Liste satış fiyatı × ağırlık + işçilik', 'The board’s sell × weight + labour'],
+      coin: ['Liste satış fiyatı × adet + işçilik', 'The board’s sell × coins + labour'],
     },
     proposal: ['Bu ürün sarrafiye gibi görünüyor', 'This looks like a coin'],
     proposalNote: [
-      'Panoya bağlarsanız katalogda da panodaki fiyatından satılır.',
+      'Fiyat listesine bağlarsanız katalogda da listedeki fiyatından satılır.',
       'If it follows the board, it costs the same in the catalogue as there.',
     ],
     follow: ['{{name}} fiyatına bağla', 'Follow {{name}}'],
@@ -126,7 +126,7 @@ export const productEdit = {
     size: ['Ölçü', 'Size'],
     from: ['İlk ölçü', 'First size'],
     to: ['Son ölçü', 'Last size'],
-    step: ['Adım', 'Step'],
+    step: ['Artış', 'Step'],
     pieces: ['Adet', 'Pieces'],
     piecesEach: ['Her ölçüden', 'Pieces of each'],
     example: ['62 ya da 6,2', '62 or 6.2'],
@@ -175,7 +175,7 @@ export const productEdit = {
     price: ['Fiyat', 'Price'],
     loss: ['Fiyat, geri alış değerinin altında', 'The price is below the buy-back value'],
     lossNote: [
-      '{{price}} fiyatla satılan bu parçayı geri alırken {{buyBack}} ödersiniz. İşçiliği en az {{gap}} artırın.',
+      '{{price}} fiyatla satılan bu ürünü geri alırken {{buyBack}} ödersiniz. İşçiliği en az {{gap}} artırın.',
       'It sells for {{price}}, and you would pay {{buyBack}} to buy it back. Raise the labour fee by {{gap}} or more.',
     ],
     saleStarts: [
@@ -189,7 +189,7 @@ export const productEdit = {
     saveAnyway: ['Yine de kaydet', 'Save it anyway'],
     oddRow: ['Ürün, fiyat kaynağına uymuyor', 'The product does not match its board row'],
     oddRowNote: [
-      'Ayarı ya da ağırlığı seçtiğiniz pano satırından farklı. Fiyat kaynağını ve adedi kontrol edin.',
+      'Ayarı ya da ağırlığı fiyat listesindekinden farklı. Fiyat kaynağını ve adedi kontrol edin.',
       'Its carat or weight differs from the row’s. Check what it is priced by, and the number of coins.',
     ],
     sellAnyway: ['Yine de satışa koy', 'Sell it anyway'],
@@ -206,7 +206,7 @@ export const productEdit = {
       'This product was sold or edited in the meantime',
     ],
     body: [
-      'Yazdıklarınız duruyor; satılan parçalar stoktan düşüldü. Kontrol edip yeniden kaydedin.',
+      'Yazdıklarınız duruyor; satılan ürünler stoktan düşüldü. Kontrol edip yeniden kaydedin.',
       'What you typed is kept, less any pieces that were sold. Check it and save again.',
     ],
     short: ['Kaydedilmedi: ürün bu arada değişti.', 'Not saved: the product changed in the meantime.'],

@@ -24,14 +24,14 @@ const unbreakable = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** Worked out here from the board, so a tick redraws this line and fetches no product. */
 function LivePrice({ product, size }: { product: Product; size?: ProductSize }): ReactElement {
-  const { t, format } = useWords();
+  const { t, format, language } = useWords();
   const row = usePriceRow(product);
   const [grams] = weightRange(product, size);
   const stop = usePieceStop(product, [grams]);
   if (!row) return <Txt tone="secondary">{t('catalogue.noPrice')}</Txt>;
   const { price, varies } = listPrice(row, product, size);
-  const figure = format.lira(price);
-  // English says "from" before the figure and Turkish after it.
+  // English puts "from" before the price. Turkish puts it after, on "TL", which replaces the sign.
+  const figure = varies && language === 'tr' ? format.number(price, 0) : format.lira(price);
   const [before, after] = varies ? t('catalogue.from', { price: figure }).split(figure) : [];
   const small = (text?: string): ReactNode =>
     text ? (

@@ -50,7 +50,16 @@ export function StaffProductsScreen({ navigation, route }: RouteProps<'StaffProd
       eyebrow={t('common.staff')}
       measure={wide ? 'wide' : 'narrow'}
       columns={wide ? 2 : 1}
-      actions={<IconButton icon="add" {...add} />}
+      actions={
+        <>
+          <IconButton
+            icon="grid-outline"
+            label={t('files.products.title')}
+            onPress={() => navigation.navigate('ProductSheet')}
+          />
+          <IconButton icon="add" {...add} />
+        </>
+      }
       band={<SearchBox text={typed} onChange={setTyped} />}
       before={
         <>
