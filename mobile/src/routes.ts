@@ -47,7 +47,7 @@ export type StackRoutes = {
   ProductSheet: undefined;
   StaffOrders: { queue?: string } | undefined;
   StaffOrder: { orderId: string };
-  ShopEdit: undefined;
+  ShopEdit: { focus?: 'saleTerms' } | undefined;
 };
 
 export type PushedRoute = Exclude<keyof StackRoutes, 'Tabs'>;
