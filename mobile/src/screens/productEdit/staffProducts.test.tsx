@@ -58,7 +58,7 @@ test('the list is filtered by sold out, hidden and cannot be ordered', async () 
     ['Cannot be ordered', 'Çeyrek Altın'],
   ]) {
     await press(filter, 'radio');
-    await see('Products: 1');
+    await see('PRODUCTS: 1');
     await see(name);
   }
   await see('Under buy-back');
