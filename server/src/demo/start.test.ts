@@ -70,7 +70,11 @@ test('its catalogue has every category and stock level, and two drawn pictures o
   expect(new Set(products.map(({ category }) => category))).toEqual(new Set(CATEGORIES));
   expect(new Set(products.flatMap(({ sizes }) => sizes.map(({ stock }) => stockLevel(stock)))).size).toBe(3);
 
+  const { dailyLimitTry } = await ok(visitor.get('/store'));
   for (const product of products) {
+    expect(product.price * product.stock).toBeLessThan(dailyLimitTry);
+    if (product.category === 'adornment')
+      expect(product.price).toBe(Math.round(board.find(({ id }) => id === product.priceItemId).sell));
     expect(buyBackAbovePrice(board, product)).toBeNull();
     expect(product.images).toHaveLength(2);
     for (const path of product.images) {
