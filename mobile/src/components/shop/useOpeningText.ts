@@ -7,7 +7,7 @@ import { useShopInfo } from '../../store/shopInfo';
 const MINUTE_MS = 60_000;
 
 /** Whether the shop is open, and when that changes, in words. Null while that is not known. */
-export function useOpeningText(_hours?: unknown): { open: boolean; next: string } | null {
+export function useOpeningText(): { open: boolean; next: string } | null {
   const { t, format } = useWords();
   const info = useShopInfo();
   const minute = useServerClock((now) => now - (now % MINUTE_MS));

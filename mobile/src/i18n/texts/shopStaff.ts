@@ -1,8 +1,9 @@
 import type { Texts } from '../pairs';
+import { rows } from './boardRows';
 
 export const shopStaff = {
-  selling: ['Mağaza satışta', 'The shop is selling'],
-  notSelling: ['Mağaza satış yapmıyor', 'The shop is not selling'],
+  selling: ['Satış açık', 'The shop is selling'],
+  notSelling: ['Satış kapalı', 'The shop is not selling'],
   pause: ['Satışa ara ver', 'Pause sales'],
   resume: ['Satışı yeniden aç', 'Resume sales'],
   stops: {
@@ -67,11 +68,14 @@ export const shopStaff = {
     title: ['Sizi bekleyenler', 'Waiting for you'],
     waiting: ['Gönderilecek siparişler', 'Orders to send'],
     review: ['İncelenecek siparişler', 'Orders to review'],
-    stuckRefunds: ['Bir saati geçen iadeler', 'Refunds due for over an hour'],
-    underBuyBack: ['Geri alışın altında kalan, satılamayan ürünler', 'Products under buy-back, not on sale'],
+    stuckRefunds: ['Bir saatten uzun süredir bekleyen iadeler', 'Refunds due for over an hour'],
+    underBuyBack: [
+      'Geri alış fiyatının altında kaldığı için satılamayan ürünler',
+      'Products under buy-back, not on sale',
+    ],
   },
   setup: {
-    title: ['Kurulumda kalanlar', 'Left to set up'],
+    title: ['Kalan kurulum adımları', 'Left to set up'],
     progress: ['{{done}} / {{all}} tamam', '{{done}} of {{all}} done'],
     details: {
       title: ['Mağaza bilgilerini girin', "Enter the shop's details"],
@@ -91,7 +95,7 @@ export const shopStaff = {
     feed: {
       title: ['Fiyat akışını bağlayın', 'Connect a price feed'],
       note: [
-        'Elle yayımlanan fiyatla iki dakika satış yapılır',
+        'Elle yayımlanan fiyat yalnızca iki dakika geçerlidir',
         'A price published by hand sells for two minutes',
       ],
     },
@@ -106,11 +110,11 @@ export const shopStaff = {
   },
   server: {
     feed: [
-      'Bu, sunucuda bir kez yapılır. Ayar dosyasına (.env) uzun, rastgele bir PUBLISH_KEY yazın ve sunucuyu yeniden başlatın. Sonra fiyat kaynağınızın adresi ve alan adlarıyla şu komutu sürekli çalıştırın:',
+      'Bu, sunucuda bir kez yapılır. Ayar dosyasına (.env) uzun, rastgele bir PUBLISH_KEY yazın ve sunucuyu yeniden başlatın. Sonra fiyat kaynağınızın adresi ve veri alanlarıyla şu komutu sürekli çalıştırın:',
       "This is done once, on the server. Put a long, random PUBLISH_KEY in its settings file (.env) and restart it. Then keep this command running, with your price source's address and field names:",
     ],
     bank: [
-      'Bankanızdan 3D Secure’lü bir NestPay sanal POS isteyin. Bankanın verdiği bilgileri sunucunun ayar dosyasına (.env) şu adlarla yazın ve sunucuyu yeniden başlatın:',
+      'Bankanızdan 3D Secure destekli bir NestPay sanal POS isteyin. Bankanın verdiği bilgileri sunucunun ayar dosyasına (.env) şu adlarla yazın ve sunucuyu yeniden başlatın:',
       "Ask your bank for a NestPay virtual POS with 3D Secure. Put the details that it gives you in the server's settings file (.env) under these names, and restart the server:",
     ],
     copy: ['Kopyala', 'Copy'],
@@ -119,7 +123,7 @@ export const shopStaff = {
     title: ['Yönetim', 'Manage'],
     StaffOrders: {
       title: ['Sipariş yönetimi', 'Order admin'],
-      note: ['Arama, kargo, iptal ve iade', 'Find, ship, cancel and return'],
+      note: ['Sipariş arama, kargo, iptal ve iade', 'Find, ship, cancel and return'],
     },
     PricePublish: {
       title: ['Fiyat yayını', 'Publish prices'],
@@ -132,21 +136,18 @@ export const shopStaff = {
     ShopEdit: {
       title: ['Mağaza bilgileri', 'Store details'],
       note: [
-        'İletişim, saatler, satış sınırı ve yasal metinler',
+        'İletişim, saatler, günlük limit ve yasal metinler',
         'Contact, hours, order limit and legal texts',
       ],
     },
-    BoardRows: {
-      title: ['Fiyat listesi', 'Price board'],
-      note: ['Satır ekleyin, sıralayın ya da gizleyin', 'Add, order or hide its rows'],
-    },
+    BoardRows: { title: rows.title, note: rows.note },
     ShopWindow: {
       title: ['Vitrin ekranı', 'Shop window'],
       note: ['Televizyon ya da tezgâhtaki tablet için', 'For a TV or a tablet on the counter'],
     },
     HistoryImport: {
       title: ['Geçmiş fiyatlar', 'Import history'],
-      note: ['Grafikleri CSV dosyasından doldurun', 'Fill the charts from a CSV file'],
+      note: ['Grafikleri Excel ya da CSV dosyasından doldurun', 'Fill the charts from an Excel or CSV file'],
     },
   },
   prices: {

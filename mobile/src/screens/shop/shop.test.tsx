@@ -88,7 +88,7 @@ describe('the Store tab', () => {
 
     reconnect();
     await press('Tekrar dene');
-    await screen.findByText("IBAN'ı kopyala");
+    await screen.findByText('IBAN’ı kopyala');
   });
 
   test('shows the details offline without ever having been opened, and newer ones when the network returns', async () => {
@@ -282,7 +282,7 @@ describe('Store Info Edit', () => {
     await gone('Price notice');
     // Sooner than the next regular refresh would bring it.
     await screen.findByText('<b>Ask in store</b>', {}, { timeout: 8000 });
-    expect(screen.getByText(/Yeni Kuyumcu/i)).toBeVisible();
+    expect(screen.getByText('YENİ KUYUMCU')).toBeVisible();
     expect((await shop.visitor.get('/prices')).notice.tr).toBe(BUILT_IN_NOTICE.tr);
   });
 

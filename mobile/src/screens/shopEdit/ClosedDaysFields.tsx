@@ -38,7 +38,10 @@ export function ClosedDaysFields({ form: { control } }: { form: ShopForm }): Rea
       {spans.length > 0 && (
         <Ledger>
           {spans.map((span) => (
-            <Row key={span.from} style={{ paddingLeft: SPACE.lg, padding: SPACE.xs }}>
+            <Row
+              key={span.from}
+              style={{ paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingVertical: SPACE.xs }}
+            >
               <Txt variant="value" style={{ flex: 1 }}>
                 {spanText(words, span)}
               </Txt>

@@ -39,7 +39,7 @@ function DayFields({ form, weekday }: { form: ShopForm; weekday: Weekday }): Rea
         onChange={setOpen}
       />
       {isOpen && (
-        <Row gap="gutter" align="flex-start" style={{ paddingHorizontal: SPACE.lg }}>
+        <Row gap="gutter" align="flex-start" style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs }}>
           {(['open', 'close'] as const).map((end) => (
             <Column key={end} grow>
               <FormText

@@ -9,6 +9,7 @@ import { PinnedBar } from '../../components/ui/PinnedBar';
 import { Section } from '../../components/ui/Section';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
+import type { RouteProps } from '../../routes';
 import { ClosedDaysFields } from './ClosedDaysFields';
 import { ContactFields } from './ContactFields';
 import { HoursFields } from './HoursFields';
@@ -18,7 +19,15 @@ import { SalesFields } from './SalesFields';
 import { SellerFields } from './SellerFields';
 import { useShopForm } from './useShopForm';
 
-function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; title: string }): ReactElement {
+interface EditorProps {
+  info: ShopInfo;
+  /** The field that the form opens at. */
+  focus?: 'saleTerms';
+  eyebrow: string;
+  title: string;
+}
+
+function ShopEditor({ info, focus, ...titles }: EditorProps): ReactElement {
   const { t } = useWords();
   const { form, save, saving, error, conflict, scrollRef } = useShopForm(info);
 
@@ -49,6 +58,7 @@ function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; titl
             label={t(`shop.fields.${name}`)}
             placeholder={t('shop.edit.pasteLegal')}
             multiline
+            autoFocus={name === focus}
             style={{ minHeight: 184 }}
           />
         ))}
@@ -57,11 +67,12 @@ function ShopEditor({ info, ...titles }: { info: ShopInfo; eyebrow: string; titl
   );
 }
 
-export function ShopEditScreen(): ReactElement {
+export function ShopEditScreen({ route }: RouteProps<'ShopEdit'>): ReactElement {
   const { t } = useWords();
   const query = shopInfoApi.useShopInfoQuery();
   const titles = { eyebrow: t('common.staff'), title: t('shop.edit.title') };
-  if (query.currentData) return <ShopEditor info={query.currentData} {...titles} />;
+  if (query.currentData)
+    return <ShopEditor info={query.currentData} focus={route.params?.focus} {...titles} />;
   return (
     <Screen {...titles}>
       <Loaded query={query}>{() => null}</Loaded>

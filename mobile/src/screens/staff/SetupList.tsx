@@ -8,15 +8,6 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import type { ServerStep } from './ServerSetupSheet';
 
-const SCREENS = {
-  details: 'ShopEdit',
-  terms: 'ShopEdit',
-  prices: 'PricePublish',
-  product: 'ProductEdit',
-} as const;
-
-export const isDoneInApp = (step: SetupStep): step is keyof typeof SCREENS => step in SCREENS;
-
 interface SetupListProps {
   left: readonly SetupStep[];
   onExplain(step: ServerStep): void;
@@ -27,6 +18,14 @@ export function SetupList({ left, onExplain }: SetupListProps): ReactNode {
   const navigation = useNavigation();
   if (left.length === 0) return null;
   const all = SETUP_STEPS.length;
+  const actions: Record<SetupStep, () => void> = {
+    details: () => navigation.navigate('ShopEdit'),
+    terms: () => navigation.navigate('ShopEdit', { focus: 'saleTerms' }),
+    prices: () => navigation.navigate('PricePublish'),
+    feed: () => onExplain('feed'),
+    bank: () => onExplain('bank'),
+    product: () => navigation.navigate('ProductEdit'),
+  };
   return (
     <Section
       eyebrow={t('shop.staff.setup.title')}
@@ -43,7 +42,7 @@ export function SetupList({ left, onExplain }: SetupListProps): ReactNode {
             icon="ellipse-outline"
             label={t(`shop.staff.setup.${step}.title`)}
             note={t(`shop.staff.setup.${step}.note`)}
-            onPress={() => (isDoneInApp(step) ? navigation.navigate(SCREENS[step]) : onExplain(step))}
+            onPress={actions[step]}
           />
         ))}
       </Ledger>

@@ -17,7 +17,7 @@ import { DemoFeedSwitch } from './DemoFeedSwitch';
 import { PricingSummary } from './PricingSummary';
 import { SalesBand } from './SalesBand';
 import { ServerSetupSheet, type ServerStep } from './ServerSetupSheet';
-import { isDoneInApp, SetupList } from './SetupList';
+import { SetupList } from './SetupList';
 import { StopBanner } from './StopBanner';
 import { Tasks } from './Tasks';
 import { useStaffStops } from './useStaffStops';
@@ -43,7 +43,7 @@ export function StaffScreen(): ReactElement {
   const setupLeft = overview?.setupLeft ?? [];
   const setup = <SetupList left={setupLeft} onExplain={explain} />;
   // A shop may do without a feed or a bank for good, so those alone do not head the screen.
-  const isNewShop = setupLeft.some(isDoneInApp);
+  const isNewShop = setupLeft.some((step) => step !== 'feed' && step !== 'bank');
 
   return (
     <Screen

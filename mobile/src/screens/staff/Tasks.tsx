@@ -8,6 +8,7 @@ import { useWords } from '../../i18n/useWords';
 const TASKS = [
   ['StaffOrders', 'receipt-outline'],
   ['PricePublish', 'megaphone-outline'],
+  ['BoardRows', 'list-outline'],
   ['StaffProducts', 'diamond-outline'],
   ['ShopEdit', 'storefront-outline'],
   ['ShopWindow', 'tv-outline'],
