@@ -123,7 +123,8 @@ test('a first launch with no network has the built-in notice, and an empty shop 
   await openShop();
   const reconnect = goOffline();
   await launchApp({ language: 'tr' });
-  await screen.findByText('Çevrim dışı');
+  await screen.findByRole('button', { name: 'Tekrar dene' });
+  expect(screen.getAllByText('Bağlantı yok')).toHaveLength(2);
   expect(screen.getByText(BUILT_IN_NOTICE.tr)).toBeVisible();
   reconnect();
   await press('Tekrar dene');

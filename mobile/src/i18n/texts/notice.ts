@@ -21,9 +21,9 @@ export const notice = {
       ],
     },
     derived: {
-      title: ['Fiyatlar nasıl oluşur', 'How prices are set'],
+      title: ['Fiyatlar nasıl belirlenir?', 'How prices are set'],
       body: [
-        'Ons ve döviz kurlarından, ağırlık ve ayara göre hesaplanır; mağaza payı eklenir. Mağaza bir fiyatı elle de belirleyebilir.',
+        'Ons ve döviz kurlarından, ağırlık ve ayara göre hesaplanır; mağaza marjı eklenir. Mağaza bir fiyatı elle de belirleyebilir.',
         "They come from the ounce and exchange rates, by weight and purity, with the shop's margin. The shop may also set a price by hand.",
       ],
     },
@@ -43,15 +43,15 @@ export const notice = {
     },
   },
   delayed: ['Fiyatlar gecikmeli', 'Prices delayed'],
-  offline: ['Çevrim dışı', 'Offline'],
-  offlineAndDelayed: ['Çevrim dışı · Fiyatlar gecikmeli', 'Offline · Prices delayed'],
+  offline: ['Bağlantı yok', 'Offline'],
+  offlineAndDelayed: ['Bağlantı yok · Fiyatlar gecikmeli', 'Offline · Prices delayed'],
   unpublished: ['Henüz fiyat yayımlanmadı', 'No prices published yet'],
   comingSoon: [
     'Mağaza yayımladığında burada görünecek.',
     'They appear here as soon as the shop publishes them.',
   ],
   lastUpdate: ['Son güncelleme: {{moment}}', 'Last updated {{moment}}'],
-  istanbulTime: ['{{time}} (İstanbul saati)', '{{time}} (Istanbul time)'],
+  istanbulTime: ['{{time}} (Türkiye saati)', '{{time}} (Istanbul time)'],
   shopClosed: ['Mağaza şu an kapalı. {{next}}.', 'The shop is closed now. {{next}}.'],
   checkoutOff: {
     delayed: [

@@ -9,6 +9,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Column, Row } from '../../../components/ui/Stack';
 import { useWords } from '../../../i18n/useWords';
+import { useShopFacts } from '../../../store/priceHooks';
 import { useBoardStatus } from '../useBoardState';
 import { WindowText } from './WindowText';
 
@@ -37,6 +38,7 @@ export function WindowHeader({ unit }: Sized): ReactElement {
   // Opened by its address it stands unattended, and offers no way into the rest of the app.
   const fromStaffHome = useNavigationState(({ routes }) => routes.at(-2)?.name === 'Staff');
   const { shopName, live, status } = useBoardStatus();
+  const demo = useShopFacts()?.demo;
   return (
     <Row align="flex-start" style={{ gap: unit }}>
       {fromStaffHome && (
@@ -49,7 +51,7 @@ export function WindowHeader({ unit }: Sized): ReactElement {
         <Row style={{ gap: unit / 3 }}>
           <Icon name="ellipse" size={0.7 * unit} tone={live ? 'up' : 'caution'} />
           <WindowText size={unit} style={{ flexShrink: 1 }}>
-            {status}
+            {demo ? `${status} · ${t('common.demo')}` : status}
           </WindowText>
         </Row>
       </Column>

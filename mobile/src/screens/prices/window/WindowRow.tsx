@@ -10,7 +10,7 @@ import { usePalette } from '../../../theme/PaletteContext';
 import { columnPrice, figuresByCurrency } from '../boardFigures';
 import { Flash } from '../flash/Flash';
 import { useRowTitle } from '../useRowTitle';
-import { EMS } from './windowLayout';
+import { EMS, LETTER_EMS, type WindowLayout } from './windowLayout';
 import { SMALLEST_TEXT, WindowText } from './WindowText';
 
 function DayChange({ percent, size }: { percent: number; size: number }): ReactElement {
@@ -26,16 +26,13 @@ function DayChange({ percent, size }: { percent: number; size: number }): ReactE
   );
 }
 
-interface WindowRowProps {
-  id: ItemId;
-  fontSize: number;
-  figureWidth: number;
-}
+type WindowRowProps = { id: ItemId } & Omit<WindowLayout, 'rowsPerColumn'>;
 
 export const WindowRow = memo(function WindowRow({
   id,
   fontSize,
   figureWidth,
+  nameWidth,
 }: WindowRowProps): ReactElement {
   const { t, format } = useWords();
   const { rule, cautionWash } = usePalette();
@@ -43,6 +40,8 @@ export const WindowRow = memo(function WindowRow({
   const { late } = useAge(item?.updatedAt);
   const lateAlone = useLateAlone(item?.updatedAt);
   const [currency, figures] = item ? figuresByCurrency(item)[0] : [];
+  const title = useRowTitle(id);
+  const nameSize = Math.min(fontSize * EMS.name, nameWidth / (title.length * LETTER_EMS));
   const noteSize = fontSize * EMS.note;
   const hasSecondLine = fontSize * EMS.row >= 2.6 * SMALLEST_TEXT;
 
@@ -56,8 +55,8 @@ export const WindowRow = memo(function WindowRow({
       ]}
     >
       <Column grow>
-        <WindowText variant="strong" size={fontSize * EMS.name} numberOfLines={1}>
-          {useRowTitle(id)}
+        <WindowText variant="strong" size={nameSize} numberOfLines={1}>
+          {title}
         </WindowText>
         {hasSecondLine && lateAlone && (
           <WindowText variant="strong" size={noteSize} tone="caution">
@@ -66,7 +65,7 @@ export const WindowRow = memo(function WindowRow({
         )}
         {hasSecondLine && !lateAlone && figures && <DayChange percent={figures.changePct} size={noteSize} />}
       </Column>
-      {lateAlone && <Icon name="time-outline" size={fontSize * EMS.name} tone="caution" />}
+      {lateAlone && !hasSecondLine && <Icon name="time-outline" size={fontSize * EMS.name} tone="caution" />}
       {currency && figures ? (
         SIDES.map((side) => (
           <Column key={side} align="flex-end" style={{ minWidth: figureWidth }}>

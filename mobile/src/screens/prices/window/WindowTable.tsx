@@ -1,4 +1,4 @@
-import { ITEM_GROUPS, SIDES } from '@gold-shop/core/prices/items';
+import { ITEM_GROUPS, rowName, SIDES } from '@gold-shop/core/prices/items';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Panel } from '../../../components/ui/Panel';
@@ -13,6 +13,7 @@ import { WindowRow } from './WindowRow';
 import { WindowText } from './WindowText';
 
 const SHORTEST_PRICE = '0.000,00'.length;
+const SHORTEST_NAME = 11;
 
 function useLongestPrice(): number {
   const { format } = useWords();
@@ -27,11 +28,16 @@ function useLongestPrice(): number {
 }
 
 function Columns(room: Parameters<typeof windowLayout>[0]): ReactElement[] {
-  const { t } = useWords();
+  const { t, language } = useWords();
   const { page } = usePalette();
   const rows = useRows().filter((row) => row.visible);
   const ids = ITEM_GROUPS.flatMap((group) => rows.filter((row) => row.group === group).map(({ id }) => id));
-  const { rowsPerColumn, ...sizes } = windowLayout(room, { rows: ids.length, characters: useLongestPrice() });
+  const longestName = Math.max(SHORTEST_NAME, ...rows.map((row) => rowName(row, language).length));
+  const { rowsPerColumn, ...sizes } = windowLayout(room, {
+    rows: ids.length,
+    longestPrice: useLongestPrice(),
+    longestName,
+  });
   const { fontSize, figureWidth } = sizes;
 
   return Array.from({ length: Math.ceil(ids.length / rowsPerColumn) }, (_, column) => {
