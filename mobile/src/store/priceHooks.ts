@@ -45,11 +45,6 @@ export function usePrice(id: ItemId): PriceItem | undefined {
   return useAppSelector((state) => selectPrice(state, id));
 }
 
-/** What product prices are computed from. */
-export function useGramSell(): number | undefined {
-  return useAppSelector((state) => selectPrice(state, 'gram')?.sell);
-}
-
 export function useShopFacts(): PriceBoard['shop'] | undefined {
   return useAppSelector((state) => state.prices.board?.shop);
 }

@@ -53,15 +53,4 @@ export const notice = {
   lastUpdate: ['Son güncelleme: {{moment}}', 'Last updated {{moment}}'],
   istanbulTime: ['{{time}} (Türkiye saati)', '{{time}} (Istanbul time)'],
   shopClosed: ['Mağaza şu an kapalı. {{next}}.', 'The shop is closed now. {{next}}.'],
-  checkoutOff: {
-    delayed: [
-      'Fiyatlar güncellenene kadar sipariş verilemez.',
-      'Ordering is paused until prices are live again.',
-    ],
-    offline: ['Sipariş vermek için bağlantı gerekir.', 'Ordering needs a connection to the shop.'],
-    unpublished: [
-      'Fiyatlar yayımlanınca sipariş verebilirsiniz.',
-      'Ordering opens once prices are published.',
-    ],
-  },
 } satisfies Texts;
