@@ -101,7 +101,7 @@ export function MarginFields(props: MarginFieldsProps): ReactElement {
         </Column>
       </Row>
       {row && formulaValue(row, references) && (
-        <Column gap="sm">
+        <Column gap="md">
           <Txt variant="note" tone="secondary">
             {t('publish.margin.wantedHelp')}
           </Txt>

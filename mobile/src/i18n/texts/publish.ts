@@ -9,7 +9,7 @@ export const publish = {
     delayedIn: ['Fiyatların geçerlilik süresi', 'Delayed in'],
     checkoutOff: ['Sipariş alınmıyor', 'Checkout is off'],
     delayed: ['Gecikmeli', 'Delayed'],
-    tickRefused: ['Onay bekliyor', 'Tick refused'],
+    tickRefused: ['Veri reddedildi', 'Tick refused'],
     unpublished: ['Henüz fiyat yok', 'No prices yet'],
     gramAgeing: [
       'Sipariş alabilmek için gram altının manuel fiyatını teyit edin ya da kaldırın.',
@@ -97,7 +97,10 @@ export const publish = {
     buyTry: ['Alış TL farkı', 'Lira on buy'],
     sellTry: ['Satış TL farkı', 'Lira on sell'],
     roundTo: ['Yuvarlama', 'Round to'],
-    roundToHelp: ['Alış aşağı, satış yukarı yuvarlanır. Örnek: 5', 'Buy rounds down and sell up. Example: 5'],
+    roundToHelp: [
+      'Alış aşağı, satış yukarı bu tutarın katına yuvarlanır.',
+      'Buy rounds down and sell up, to a multiple of this.',
+    ],
     wantedHelp: [
       'Ya da istediğiniz fiyatı yazın: marj buna göre hesaplanır, fiyat piyasayı izlemeyi sürdürür.',
       'Or type the price you want: the margin is worked out, and the price keeps following the market.',

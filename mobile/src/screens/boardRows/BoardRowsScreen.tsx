@@ -58,7 +58,9 @@ function RowEntry({ row, onChange, ...neighbours }: RowEntryProps): ReactElement
         <Column style={styles.title}>
           <RowTitle row={row} />
         </Column>
-        <Tag mood="link" label={t('publish.rows.fixed')} />
+        <Column>
+          <Tag mood="link" label={t('publish.rows.fixed')} />
+        </Column>
       </Row>
     );
   }

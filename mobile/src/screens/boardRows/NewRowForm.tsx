@@ -89,34 +89,37 @@ export function NewRowForm({ frame, pricing }: { frame: FrameProps; pricing: Pri
         </Section>
       )}
       <Section eyebrow={t('publish.rows.row')}>
-        <Segments
-          label={t('publish.rows.group')}
-          options={OWN_ROW_GROUPS.map((value) => ({ value, label: t(`common.groups.${value}`) }))}
-          value={group}
-          onChange={(value) => form.setValue('group', value, asTyping)}
-        />
-        <RowNameFields control={control} />
-        <Row gap="lg" align="flex-start">
-          <Column grow>
-            <FormNumber
-              control={control}
-              name="unitGrams"
-              label={t('publish.rows.unitGrams')}
-              hint={t(`publish.rows.unitGramsHint.${group}`)}
-              places={UNIT_GRAMS_PLACES}
-              suffix="g"
-            />
-          </Column>
-          <Column grow>
-            <FormNumber
-              control={control}
-              name="purityMilli"
-              label={t('publish.rows.purityMilli')}
-              hint={t('publish.rows.purityHint')}
-              places={0}
-            />
-          </Column>
-        </Row>
+        <Column gap="lg">
+          {' '}
+          <Segments
+            label={t('publish.rows.group')}
+            options={OWN_ROW_GROUPS.map((value) => ({ value, label: t(`common.groups.${value}`) }))}
+            value={group}
+            onChange={(value) => form.setValue('group', value, asTyping)}
+          />
+          <RowNameFields control={control} />
+          <Row gap="lg" align="flex-start">
+            <Column grow>
+              <FormNumber
+                control={control}
+                name="unitGrams"
+                label={t('publish.rows.unitGrams')}
+                hint={t(`publish.rows.unitGramsHint.${group}`)}
+                places={UNIT_GRAMS_PLACES}
+                suffix="g"
+              />
+            </Column>
+            <Column grow>
+              <FormNumber
+                control={control}
+                name="purityMilli"
+                label={t('publish.rows.purityMilli')}
+                hint={t('publish.rows.purityHint')}
+                places={0}
+              />
+            </Column>
+          </Row>
+        </Column>
       </Section>
       <Section eyebrow={t('publish.rows.price')}>
         <MarginFields

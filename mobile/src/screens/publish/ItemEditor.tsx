@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { FollowingField } from '../../components/pricing/FollowingField';
 import { MarginFields } from '../../components/pricing/MarginFields';
 import { Button } from '../../components/ui/Button';
+import { Rule } from '../../components/ui/Panel';
 import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { useRowNames } from '../../store/priceHooks';
+import { SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { ROW_PADDING } from './PreviewRow';
 import type { PublishForm } from './usePublishForm';
@@ -34,7 +36,8 @@ export function ItemEditor({ id, form }: { id: ItemId; form: PublishForm }): Rea
         onChange={(field, value) => form.editItem(id, { margin: { ...margin, [field]: value } })}
         errorAt={(field) => form.errorAt(`margins.${id}.${field}`)}
       />
-      <Column gap="xs">
+      <Rule />
+      <Column gap="xs" style={{ paddingVertical: SPACE.sm }}>
         <Txt variant="eyebrow" tone="secondary">
           {t('publish.item.manual')}
         </Txt>
