@@ -59,12 +59,16 @@ export async function furnish(staff, buyer, bracelet) {
     staff: [
       'staff',
       'staff/prices',
+      'staff/prices/log',
+      'staff/rows',
+      'staff/rows/edit',
       'staff/history',
       'staff/products',
       `staff/products/edit?productId=${bracelet.id}`,
       'staff/products/spreadsheet',
       'staff/orders',
       `staff/orders/${order.id}`,
+      'staff/orders/export',
       'staff/store',
     ],
   };
