@@ -4,6 +4,7 @@ import type { Api } from '../http/api';
 import type { Services } from '../services';
 import { registerCustomerOrders } from './customerRoutes';
 import { sweepBuyerKeys } from './dailyLimit';
+import { registerOrderExport } from './exportRoutes';
 import { registerPackingSlip } from './packingSlip';
 import { registerPayPages } from './pay/routes';
 import { sweepOldQuotes } from './quotes';
@@ -21,6 +22,7 @@ export async function registerOrders(app: Api, services: Services): Promise<void
   registerCustomerOrders(app, services, updates, settlement);
   registerStaffOrders(app, services, updates, settlement);
   registerPackingSlip(app, services);
+  registerOrderExport(app, services);
   if (gateway) await registerPayPages(app, services, gateway, settlement);
   watchOrders(services, updates, settlement);
   sweepOldQuotes(services);
