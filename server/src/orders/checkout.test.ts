@@ -48,7 +48,7 @@ test('a checkout holds the pieces, charges the quoted total and then takes them 
   expect(await shop.stockOf(bracelet)).toEqual({ stock: 1, held: 0 });
 
   expect(await shop.subjectsFor(buyer.email)).toEqual(['payment received']);
-  expect(await shop.subjectsFor(STAFF_EMAIL)).toEqual(['yeni ödenmiş sipariş']);
+  expect(await shop.subjectsFor(STAFF_EMAIL)).toEqual(['yeni sipariş, ödemesi alındı']);
   const [{ text }] = shop.mailbox.to(buyer.email);
   expect(text).toMatch(/Burma Bilezik \(size 6.2 · 62 mm · 21.5 g · 22 carat\): 1 × ₺59,978\nTotal: ₺66,086/);
   expect(text).not.toContain(BUILT_IN_NOTICE.en);

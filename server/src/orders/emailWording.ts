@@ -106,8 +106,8 @@ export const WORDING: Record<Language, Wording> = {
         'Banka, ödemenizin iadesini onayladı. Ekstrenize yansıması birkaç iş günü sürebilir.',
       ],
       staffPaid: [
-        'yeni ödenmiş sipariş',
-        'Bir siparişin ödemesi alındı; hazırlanabilir. Adres uygulamadadır.',
+        'yeni sipariş, ödemesi alındı',
+        'Bir siparişin ödemesi alındı; hazırlanabilir. Adresi uygulamada görebilirsiniz.',
       ],
       staffReview: [
         'ödendi, inceleme bekliyor',
@@ -119,7 +119,7 @@ export const WORDING: Record<Language, Wording> = {
       ],
       staffReversal: [
         'çekim iade ediliyor',
-        'Bu siparişi göndermeyin. Çekilen tutar bankada iade ediliyor; banka onaylayana kadar uygulamada "iade bekliyor" görünür.',
+        'Bu siparişi göndermeyin. Çekilen tutar bankada iade ediliyor; banka onaylayana kadar uygulamada “İade bekliyor” görünür.',
       ],
     },
     reasons: {
@@ -148,8 +148,7 @@ export const WORDING: Record<Language, Wording> = {
     review:
       'Banka tam 3D Secure doğrulamasını teyit etmedi. Göndermeden önce bu ödemeyi bankayla kontrol edin.',
     refundMade: 'İadenin ekstrenize yansıması birkaç iş günü sürebilir.',
-    lateCharge:
-      'Ödeme, fiyat sabitlendikten sonraki 5 dakika içinde gelmedi. Eski fiyattan gönderin ya da iptal edip iade edin.',
+    lateCharge: 'Ödeme 5 dakikadan fazla gecikti. Eski fiyattan gönderin ya da iptal edip iade edin.',
     pricesDelayed: 'fiyatlar geciktiği için bilinmiyor',
     copy: 'Satış bilgileriniz aşağıdadır; uygulamada siparişinizle birlikte de saklanır.',
   },

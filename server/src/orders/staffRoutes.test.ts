@@ -66,7 +66,7 @@ test('cancelling a paid order returns the stock once and voids the charge', asyn
   expect(shop.bank.ledger.get(order.id).state).toBe('voided');
   expect(await shop.stockOf(product)).toEqual({ stock: 5, held: 0 });
   expect((await shop.subjectsFor(STAFF_EMAIL)).sort()).toEqual([
-    'yeni ödenmiş sipariş',
+    'yeni sipariş, ödemesi alındı',
     'çekim iade ediliyor',
   ]);
   expect(await shop.subjectsFor(buyer.email)).toContain('iptal edildi');

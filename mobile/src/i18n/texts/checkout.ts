@@ -19,11 +19,10 @@ export const checkout = {
   obliges: ['Bu sipariş ödeme yükümlülüğü doğurur.', 'Placing this order obliges you to pay.'],
   acceptsTerms: ['Satış koşullarını kabul etmiş olursunuz.', 'You accept the sale terms.'],
   addressNeeded: ['Ödemek için bir teslimat adresi ekleyin.', 'Add a delivery address to pay.'],
-  goodsChanged: [
-    'Ödemeden önce üründeki değişikliği onaylayın.',
-    'Accept the change to your items before you pay.',
+  stopped: [
+    'Şu an sipariş verilemiyor. Yukarıdaki açıklamaya bakın.',
+    'You cannot order just now; the reason is above.',
   ],
-  stopped: ['Şu an sipariş verilemiyor; nedeni yukarıda.', 'You cannot order just now; the reason is above.'],
   addressGone: [
     'Seçtiğiniz adres silinmiş. Teslimat adresini kontrol edip tekrar deneyin.',
     'The address you chose has been deleted. Check the delivery address and try again.',
@@ -101,7 +100,7 @@ export const checkout = {
   cancel: {
     title: ['Ödemeden vazgeçilsin mi?', 'Cancel this payment?'],
     body: [
-      'Önce bankaya sorarız. Ödeme gerçekleştiyse siparişiniz geçerli kalır; gerçekleşmediyse iptal edilir ve sepetiniz korunur.',
+      'Önce ödemeyi bankadan sorgularız. Ödeme gerçekleştiyse siparişiniz geçerli kalır; gerçekleşmediyse iptal edilir ve sepetiniz korunur.',
       'We ask the bank first. If the payment went through, your order stands. If not, the order is cancelled and your cart stays as it is.',
     ],
     open: ['Ödemeden vazgeç', 'Cancel the payment'],
@@ -119,11 +118,11 @@ export const checkout = {
       cancelled: ['Sipariş iptal edildi', 'Order cancelled'],
     },
     checking: [
-      'Banka henüz bir ödeme bildirmedi. Onayladıysanız yeniden ödemeyin; sonuç burada görünecek.',
+      'Banka henüz bir ödeme bildirmedi. Onayladıysanız tekrar ödeme yapmayın; sonuç burada görünecek.',
       'The bank has not reported a payment yet. If you approved it, do not pay again: the result will appear here.',
     ],
     unknown: [
-      'Ödemenin sonucu henüz bilinmiyor. Yeniden ödemeyin; kontrol etmeyi sürdürüyoruz.',
+      'Ödemenin sonucu henüz bilinmiyor. Tekrar ödeme yapmayın; kontrol etmeyi sürdürüyoruz.',
       'The result is not known yet. Do not pay again: we keep checking.',
     ],
     unopened: [
@@ -131,14 +130,14 @@ export const checkout = {
       "The bank's page never opened, so nothing was charged.",
     ],
     awaitingBank: [
-      'Bankaya ulaşılamadığı için ödemenin gerçekleşip gerçekleşmediğini henüz bilmiyoruz. Yeniden ödemeyin.',
+      'Bankaya ulaşılamadığı için ödemenin gerçekleşip gerçekleşmediğini henüz bilmiyoruz. Tekrar ödeme yapmayın.',
       'The bank cannot be reached, so we do not know yet whether you were charged. Do not pay again.',
     ],
     heldForBank: [
       'Ürünleriniz, banka yanıt verene kadar size ayrıldı. Ödeme alındıysa siparişiniz geçerli olur; alınmadıysa iptal edilir. Beklemek istemezseniz mağaza siparişi iptal edebilir.',
       'Your pieces are held until the bank answers. If you were charged, the order stands; if not, it is cancelled. The shop can cancel it sooner if you ask.',
     ],
-    payAgain: ['Ödemedim, yeniden dene', 'I did not pay, try again'],
+    payAgain: ['Ödeme yapmadım, tekrar dene', 'I did not pay, try again'],
     heldUntil: [
       'Ürünleriniz size ayrıldı. Ödeme gelmezse siparişin iptal saati: {{time}}',
       'Your pieces are held. Without a payment, the order is cancelled at {{time}}.',
@@ -149,11 +148,11 @@ export const checkout = {
       'You can follow it under My orders. We will write when it ships.',
     ],
     notCharged: [
-      'Kartınızdan para çekilmedi. Banka sonradan çekerse tutar kendiliğinden iade edilir.',
+      'Kartınızdan para çekilmedi. Banka sonradan çekerse tutar otomatik olarak iade edilir.',
       'Nothing was charged. Should the bank charge you late, the money is returned automatically.',
     ],
     cartKept: ['Sepetiniz olduğu gibi duruyor.', 'Your cart is kept.'],
-    toBank: ['Bankaya devam et', 'Continue to the bank'],
+    toBank: ['Banka sayfasına geç', 'Continue to the bank'],
     viewOrder: ['Siparişi görüntüle', 'View order'],
     view: ['Göster', 'View'],
   },

@@ -79,7 +79,7 @@ export const orders = {
     'The bank has not confirmed a payment yet. Your pieces are set aside for you.',
   ],
   awaitingBank: [
-    'Bankaya ulaşılamıyor. Ödemenin sonucu belli olana kadar ürünleriniz sizin için ayrıldı; yeniden ödemeyin.',
+    'Bankaya ulaşılamıyor. Ödemenin sonucu belli olana kadar ürünleriniz sizin için ayrıldı; tekrar ödeme yapmayın.',
     'The bank cannot be reached. Your pieces are set aside until the result is known, so do not pay again.',
   ],
   checkPayment: ['Ödeme durumunu gör', 'See the payment'],
@@ -108,7 +108,7 @@ export const orders = {
     filter: ['Duruma göre filtrele', 'Filter by status'],
     all: ['Tümü', 'All'],
     empty: ['Henüz sipariş yok. Yenileri burada görünür.', 'No orders yet. New ones appear here.'],
-    emptyFilter: ['Bu durumda sipariş yok.', 'No orders have this status.'],
+    emptyFilter: ['Bu filtreye uyan sipariş yok.', 'No orders have this status.'],
     search: ['Sipariş no, ad, telefon…', 'Order no., name, phone…'],
     noMatch: [
       'Sipariş bulunamadı. Sipariş numarası, ad, e-posta, telefon ya da takip numarasıyla arayın.',
@@ -145,8 +145,8 @@ export const orders = {
     ],
     steps: {
       preparing: ['Hazırlamaya başla', 'Start preparing'],
-      shipped: ['Kargoya verildi olarak işaretle', 'Mark as shipped'],
-      delivered: ['Teslim edildi olarak işaretle', 'Mark as delivered'],
+      shipped: ['“Kargoya verildi” olarak işaretle', 'Mark as shipped'],
+      delivered: ['“Teslim edildi” olarak işaretle', 'Mark as delivered'],
     },
     usualCarriers: ['Sık kullanılan kargo firmaları', 'Usual carriers'],
     shipNote: [
@@ -200,11 +200,11 @@ export const orders = {
       ],
       action: ['Bankadan kontrol ettim', 'I checked with the bank'],
       lateRise: [
-        'Ödeme, fiyat sabitlendikten sonraki 5 dakika içinde gelmedi ve bu arada altın yükseldi. Çekilen tutarı kabul edin ya da siparişi iptal edin.',
+        'Ödeme 5 dakikadan fazla gecikti ve bu arada altın yükseldi. Çekilen tutarı kabul edin ya da siparişi iptal edin.',
         'The payment came over 5 minutes after its price was fixed, and gold had risen. Accept what was charged, or cancel the order.',
       ],
       lateDelayed: [
-        'Ödeme, fiyat sabitlendikten sonraki 5 dakika içinde gelmedi ve o sırada fiyatlar güncel değildi. Çekilen tutarı kabul edin ya da siparişi iptal edin.',
+        'Ödeme 5 dakikadan fazla gecikti ve o sırada fiyatlar güncel değildi. Çekilen tutarı kabul edin ya da siparişi iptal edin.',
         'The payment came over 5 minutes after its price was fixed, while prices were delayed. Accept what was charged, or cancel the order.',
       ],
       charged: ['Çekilen tutar', 'Charged'],
@@ -261,7 +261,7 @@ export const orders = {
       ],
       refundNotes: {
         due: [
-          'Ödeme önceki sanal POS ile alındığı için iade kendiliğinden yapılmaz. O bankanın panelinden iade edin, sonra aşağıdan işaretleyin.',
+          'Ödeme önceki sanal POS ile alındığı için iade otomatik olarak yapılmaz. O bankanın panelinden iade edin, sonra aşağıdan işaretleyin.',
           "It was paid through a former bank, so no refund is sent from here. Refund it in that bank's panel, then say so below.",
         ],
         done: ['Tutar müşterinin kartına iade edildi.', "The charge went back to the customer's card."],
@@ -278,7 +278,7 @@ export const orders = {
     },
     refundNotes: {
       due: [
-        'Banka iadeyi henüz onaylamadı. Kendiliğinden yeniden denenir. Bir kısmını banka panelinden iade ettiyseniz kalanını da oradan iade edin.',
+        'Banka iadeyi henüz onaylamadı. Otomatik olarak yeniden denenir. Bir kısmını banka panelinden iade ettiyseniz kalanını da oradan iade edin.',
         "The bank has not confirmed the refund yet, so it is being retried. If you refunded a part in the bank's panel, return the rest there too.",
       ],
       done: [

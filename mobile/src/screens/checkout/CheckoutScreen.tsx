@@ -8,6 +8,7 @@ import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { SaleCopySheet } from '../../components/order/SaleCopySheet';
 import { SoldLines } from '../../components/order/SoldLines';
 import { BrowsePrompt } from '../../components/product/BrowsePrompt';
+import { ChangedGoods, useGoodsChanged } from '../../components/product/ChangedGoods';
 import { Screen } from '../../components/Screen';
 import { LegalLinks } from '../../components/shop/LegalLinks';
 import { SalesStopBanner } from '../../components/shop/SalesStopBanner';
@@ -36,6 +37,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
   const wanted = lines.map(({ productId, sizeId, qty }) => ({ productId, sizeId, qty }));
   const { quote, oldTotal, termsChanged, stop, failure, busy, lock, pay, closeRenewal } = useOrdering(wanted);
   const terms = useTerms(quote?.termsId);
+  const goodsChanged = useGoodsChanged(quote?.lines);
   const [reading, setReading] = useState(false);
   const customerEmail = useUser()?.email ?? null;
   const expired = useServerClock((now) => quote !== undefined && hasExpired(quote, now));
@@ -48,16 +50,21 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
   const upToDate = !addresses.isFetching && !addresses.error && terms.currentData !== undefined;
   const payButton = {
     busy,
-    disabled: !quote || !address || !upToDate || stop !== undefined,
+    disabled: !quote || !address || !upToDate || stop !== undefined || goodsChanged,
     onPress: () => address && pay(address),
   };
   const unread = addresses.error ?? (terms.currentData ? undefined : terms.error);
   const noAddress = addresses.currentData && !address ? t('checkout.addressNeeded') : undefined;
-  const whyOff = stop ? t('checkout.stopped') : unread ? failureText(words, unread) : noAddress;
+  const whyOff = [
+    stop && t('checkout.stopped'),
+    goodsChanged && t('catalogue.changed.acceptFirst'),
+    Boolean(unread) && failureText(words, unread),
+    noAddress,
+  ].find(Boolean);
   const accepts = terms.currentData?.saleTerms ? ` ${t('checkout.acceptsTerms')}` : '';
   const note = (
     <Txt variant="note" tone={whyOff ? 'caution' : 'secondary'}>
-      {whyOff ?? t('checkout.obliges') + accepts}
+      {whyOff || t('checkout.obliges') + accepts}
     </Txt>
   );
   const refusal = failure && (
@@ -105,6 +112,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
     >
       <FreshnessBanner />
       <SalesStopBanner stop={stop} />
+      <ChangedGoods lines={quote?.lines} />
       <UnfinishedPayment />
       {!quote && refusal}
       <Section eyebrow={t('checkout.delivery')}>
@@ -134,7 +142,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
       {quote && oldTotal !== undefined && termsChanged && (
         <TermsChangeSheet termsId={quote.termsId} onClose={closeRenewal} />
       )}
-      {quote && oldTotal !== undefined && !termsChanged && (
+      {quote && oldTotal !== undefined && !termsChanged && !goodsChanged && (
         <RenewalSheet quote={quote} oldTotal={oldTotal} onClose={closeRenewal}>
           {note}
           <Button kind="foil" icon="lock-closed" label={t('checkout.renewal.confirm')} {...payButton} />
