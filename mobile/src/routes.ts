@@ -47,6 +47,7 @@ export type StackRoutes = {
   ProductSheet: undefined;
   StaffOrders: { queue?: string } | undefined;
   StaffOrder: { orderId: string };
+  OrderExport: undefined;
   ShopEdit: { focus?: 'saleTerms' } | undefined;
 };
 

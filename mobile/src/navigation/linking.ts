@@ -45,6 +45,7 @@ const PUSHED_PATHS = {
   ProductSheet: 'staff/products/spreadsheet',
   StaffOrders: 'staff/orders',
   StaffOrder: { path: 'staff/orders/:orderId', parse },
+  OrderExport: 'staff/orders/export',
   ShopEdit: 'staff/store',
 } satisfies Required<Omit<PathConfigMap<StackRoutes>, 'Tabs'>>;
 

@@ -17,6 +17,7 @@ import { PaymentResultScreen } from '../screens/checkout/PaymentResultScreen';
 import { PaymentScreen } from '../screens/checkout/PaymentScreen';
 import { StaffOrderScreen } from '../screens/orderAdmin/StaffOrderScreen';
 import { StaffOrdersScreen } from '../screens/orderAdmin/StaffOrdersScreen';
+import { OrderExportScreen } from '../screens/orderExport/OrderExportScreen';
 import { OrderScreen } from '../screens/orders/OrderScreen';
 import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { PriceDetailScreen } from '../screens/prices/PriceDetailScreen';
@@ -65,6 +66,7 @@ const PUSHED: { [Name in PushedRoute]: ComponentType<RouteProps<Name>> } = {
   ProductSheet: guarded('staff', ProductSheetScreen),
   StaffOrders: guarded('staff', StaffOrdersScreen),
   StaffOrder: guarded('staff', StaffOrderScreen),
+  OrderExport: guarded('staff', OrderExportScreen),
   ShopEdit: guarded('staff', ShopEditScreen),
 };
 
