@@ -118,6 +118,7 @@ test('one table gives the same products however people save it', async ({ shop }
       'Vitrin listesi;;;',
       '',
       'Sıra;STOK KODU;Ürün Adı;Cinsi;Ağırlık (gr);AYAR;İŞÇİLİK ₺;Ölçü;Adet;',
+      ';;;;(gr);;TL;mm;adet;',
       '1; B1 ;Ajda;BİLEZİK;20,25 gr;22 ayar;1.500,00 TL;6,0;2;',
       '2;B1;Ajda;bilezik;20,875;0,916;1.500;62 mm;3,0;',
       ';;;;;;;;;',
@@ -125,7 +126,7 @@ test('one table gives the same products however people save it', async ({ shop }
       'Toplam;;;;;;;;1.205;',
       'Fiyatlara KDV dahildir',
     ].join('\r\n'),
-    '"Qty","SKU","Product name","Weight","Karat","Labor fee","Size"\n2,B1,Ajda,20.249999999999996,22,"1,500.00",6\n3,B1,Ajda,20.875,916.6,"1,500",6.2\n"1,200",Z1,Çeyrek,1.754,22,0',
+    '"Qty","SKU","Product name","Weight","Karat","Labor fee","Size"\n2,B1,Ajda,20.249999999999996,22,"1,500.00",6\n3,B1,Ajda,20.875,916.6,"1,500",6.2\n"1,200",Z1,Çeyrek,1.754E+00,22,0',
     await workbookOf({
       Ürünler: [
         ['Stok kodu', 'Ürün adı', 'Kategori', 'Gram', 'Ayar', 'İşçilik', 'Ölçü', 'Stok'],
@@ -141,7 +142,7 @@ test('one table gives the same products however people save it', async ({ shop }
 test('the preview lists each change and writes nothing; the import then does just that', async ({ shop }) => {
   const bracelet = await addBracelet(shop.staff, SIZES, { code: 'B1', description: 'El işi' });
   const bar = await addProduct(shop.staff, { code: 'G1', purityMilli: 999 });
-  const file = 'Kod;Ölçü;Stok;Gram;Ayar;İşçilik (TL/gr)\nB1;6,2;1;2,06;22;90\nB1;6,4;4;;22;90\nG1;;;;24;5';
+  const file = 'Kod;Ölçü;Stok;Gram;Ayar;İşçilik (TL/gr)\nB1;6,2;1;2,06;22;90\nB1;6,4;4;20;22;90\nG1;;;;24;5';
 
   const preview = await ok(send(shop, file, 'dryRun=true'));
   expect(preview).toMatchObject({ added: 0, changed: 1, unchanged: 1, ignoredColumns: ['İşçilik (TL/gr)'] });
@@ -192,6 +193,7 @@ test('every bad line is named, and the good ones are not written either', async 
     'A6;Short;jewellery;2,5;300;;1',
     'A7;Long; name;jewellery;2,5;14;300;;1',
     'B9;;jewellery;;;;;',
+    '007;;;;;;64;1',
   ];
   const refusal = await send(shop, lines.join('\n'));
   expect([refusal.status, refusal.body.code]).toEqual([400, 'lines_invalid']);
@@ -217,6 +219,7 @@ test('every bad line is named, and the good ones are not written either', async 
     [14, undefined, 'shifted'],
     [15, undefined, 'shifted'],
     [16, 'innerDiameterMm', 'size_not_allowed'],
+    [17, 'grams', 'required'],
   ]);
   expect(await everything(shop)).toEqual(before);
 });

@@ -9,7 +9,7 @@ import { problemOf } from '@gold-shop/core/common/problems';
 import { readTypedNumber } from '@gold-shop/core/common/typedNumber';
 import type { BadLine, ProductColumn } from '@gold-shop/core/files/productSheet';
 import type { BoardRow } from '@gold-shop/core/prices/items';
-import { withoutBinaryNoise } from '../spreadsheet/numbers';
+import { plainFigure } from '../spreadsheet/numbers';
 import { keyOf } from './spreadsheetHeadings';
 
 export interface SheetValues {
@@ -83,7 +83,7 @@ function valueOr<Value>(value: Value | undefined, problem: BadLine['problem']): 
 
 function numberWith(places: number): (cell: string, context: CellContext) => CellReading<number> {
   return (cell, { numbers }) => {
-    const { value, problem } = readTypedNumber(withoutBinaryNoise(cell), places, numbers);
+    const { value, problem } = readTypedNumber(plainFigure(cell), places, numbers);
     return { value, problem, limit: problem === 'too_many_decimals' ? places : undefined };
   };
 }

@@ -37,15 +37,17 @@ const ROWS_PER_BATCH = 250;
 const MAX_TITLE_ROWS = 50;
 const FIGURE_COLUMNS = ['grams', 'purityMilli', 'laborFeeTry', 'stock'] as const;
 const TEXT_COLUMNS: readonly ProductColumn[] = ['code', 'name', 'description'];
+const UNIT = /^[([]?(?:|-|gr?|gram|mm|cm|tl|try|₺|adet|pcs|milyem)[)\]]?$/i;
 const TOTAL = /^(?:(?:genel|ara)?toplam|(?:grand|sub)?total)$/;
 
 const cellOf = (row: Row, { indexes }: Headings, column: ProductColumn): string =>
   cellAt(row, indexes[column] ?? -1);
 
-/** A total, a sentence on a line of its own, or the headings again. */
+/** A total, a sentence on a line of its own, a row of units, or the headings again. */
 function isNoProduct(row: Row, headings: Headings): boolean {
   const [first = '', ...others] = row.cells.filter(Boolean);
   if (TOTAL.test(keyOf(first)) && others.every((cell) => readWrittenNumber(cell))) return true;
+  if (row.cells.every((cell) => UNIT.test(cell))) return true;
   if (others.length === 0 && first === row.cells[0] && first.includes(' ')) return true;
   return cellOf(row, headings, 'code') === cellOf(headings.row, headings, 'code') && isHeadingRow(row);
 }

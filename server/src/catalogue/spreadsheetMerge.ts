@@ -93,6 +93,19 @@ function weightsAndSizes(
   return { grams: [...weights][0], sizes: [...sizes.values()].map((size) => ({ ...size, grams: null })) };
 }
 
+/** A new size may leave its weight blank only where the sizes before it all weigh the same. */
+function unweighedSizes(lines: SheetLine[], current: ProductRecord | undefined): BadLine[] {
+  const weights = new Map<number | undefined, number>(
+    current && offeredSizes(current).map((size) => [size.innerDiameterMm, gramsOf(current, size)]),
+  );
+  if (current && weights.size === 0) weights.set(undefined, current.grams);
+  return lines.flatMap(({ line, values: { innerDiameterMm: mm, grams } }) => {
+    if (grams !== undefined) weights.set(mm, grams);
+    const isKnown = !mm || weights.has(mm) || new Set(weights.values()).size === 1;
+    return isKnown ? [] : { line, column: 'grams', problem: 'required' };
+  });
+}
+
 function faultOf(issue: z.core.$ZodIssue, { lines }: LineGroup, sizes: Size[]): BadLine {
   const [field, index, sizeField] = issue.path;
   const column = PRODUCT_COLUMNS.find((name) => name === (sizeField ?? field)) ?? 'innerDiameterMm';
@@ -112,7 +125,7 @@ export function mergeLines(
   current: ProductRecord | undefined,
   { indexes }: Headings,
 ): { input?: ProductInput; faults: BadLine[] } {
-  const faults: BadLine[] = [];
+  const faults = unweighedSizes(group.lines, current);
   const shared = sharedValues(group.lines, current, faults);
   const bySize = linesBySize(group.lines, faults);
   const { grams, sizes } = weightsAndSizes(bySize, current);

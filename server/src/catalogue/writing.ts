@@ -1,6 +1,8 @@
 import { codeKey, hasSizes } from '@gold-shop/core/catalogue/catalogue';
 import type { ProductInput } from '@gold-shop/core/catalogue/schemas';
-import { eq, inArray, notExists, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, notExists, sql, type SQL, type SQLChunk } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
 import { orderLines } from '../db/schema/orders';
@@ -41,22 +43,31 @@ function rowOf({ id, input, current }: ProductWrite, now: Date): typeof products
   };
 }
 
-const EDITED_COLUMNS = {
-  category: sql`excluded.category`,
-  name: sql`excluded.name`,
-  grams: sql`excluded.grams`,
-  purityMilli: sql`excluded.purity_milli`,
-  laborFeeTry: sql`excluded.labor_fee_try`,
-  visible: sql`excluded.visible`,
-  images: sql`excluded.images`,
-  code: sql`excluded.code`,
-  codeKey: sql`excluded.code_key`,
-  description: sql`excluded.description`,
-  priceItemId: sql`excluded.price_item_id`,
-  priceItemQty: sql`excluded.price_item_qty`,
-  stock: sql`excluded.stock`,
-  version: sql`excluded.version`,
-};
+/**
+ * Inserts rows that all have the same keys, or updates all but `createdAt` where `target` is taken. They travel
+ * as one JSON parameter, since a parameter for each value makes a large import slow.
+ */
+function upsert<Table extends PgTable>(
+  tx: Queryable,
+  table: Table,
+  target: (keyof Table['$inferInsert'] & string)[],
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  const given = Object.entries(getTableColumns(table)).filter(([key]) => key in (rows[0] ?? {}));
+  const keys = given.map(([key]) => key);
+  const list = (parts: SQLChunk[]): SQL => sql.join(parts, sql`, `);
+  const column = (key: string): SQLChunk => sql.identifier(toSnakeCase(key));
+  const typed = given.map(([key, type]) => sql`${sql.identifier(key)} ${sql.raw(type.getSQLType())}`);
+  const updates = keys
+    .filter((key) => key !== 'createdAt')
+    .map((key) => sql`${column(key)} = excluded.${column(key)}`);
+  return inBatches(rows, ROWS_PER_STATEMENT, (batch) =>
+    tx.execute(sql`
+      insert into ${table} (${list(keys.map(column))})
+      select * from jsonb_to_recordset(${JSON.stringify(batch)}::text::jsonb) as (${list(typed)})
+      on conflict (${list(target.map(column))}) do update set ${list(updates)}`),
+  );
+}
 
 function droppedSizeIds({ input, current }: ProductWrite): string[] {
   const kept = new Set(input.sizes?.map((size) => size.innerDiameterMm));
@@ -74,28 +85,27 @@ async function writeSizes(tx: Queryable, writes: ProductWrite[]): Promise<void> 
       .set({ retired: true, removed: neverOrdered })
       .where(inArray(productSizes.id, ids)),
   );
-  const offered = writes.flatMap(
-    ({ id, input }) => input.sizes?.map((size) => ({ ...size, productId: id })) ?? [],
+  const offered = writes.flatMap(({ id: productId, input: { sizes = [] } }) =>
+    sizes.map(({ innerDiameterMm, stock, grams = null }) => ({
+      productId,
+      innerDiameterMm,
+      stock,
+      grams,
+      retired: false,
+      removed: false,
+    })),
   );
-  await inBatches(offered, ROWS_PER_STATEMENT, (sizes) =>
-    tx
-      .insert(productSizes)
-      .values(sizes)
-      .onConflictDoUpdate({
-        target: [productSizes.productId, productSizes.innerDiameterMm],
-        set: { stock: sql`excluded.stock`, grams: sql`excluded.grams`, retired: false, removed: false },
-      }),
-  );
+  await upsert(tx, productSizes, ['productId', 'innerDiameterMm'], offered);
 }
 
 /** Stores any number of products with their sizes. The caller has checked them, as `editing.ts` does. */
 export async function writeProducts(tx: Transaction, writes: ProductWrite[], now: Date): Promise<void> {
   if (writes.length === 0) return;
-  await inBatches(writes, ROWS_PER_STATEMENT, (batch) =>
-    tx
-      .insert(products)
-      .values(batch.map((write) => rowOf(write, now)))
-      .onConflictDoUpdate({ target: products.id, set: EDITED_COLUMNS }),
+  await upsert(
+    tx,
+    products,
+    ['id'],
+    writes.map((write) => rowOf(write, now)),
   );
   await writeSizes(tx, writes);
   tx.announce(

@@ -39,7 +39,10 @@ const unreadable = (lack: string): Refusal =>
 
 /** Names the first cell that stands where a date should, if the file has a table at all. */
 function noDatesIn(rows: readonly Row[]): Refusal {
-  const headedAt = rows.map(({ cells }) => cells.findIndex(isDateHeading)).findLast((index) => index >= 0);
+  const headedAt = rows
+    .filter(({ cells }) => !cells.some(readWrittenNumber))
+    .map(({ cells }) => cells.findIndex(isDateHeading))
+    .findLast((index) => index >= 0);
   for (const row of rows) {
     const dateIndex = headedAt ?? row.cells.findIndex(Boolean);
     const value = excerptOf(cellAt(row, dateIndex));

@@ -21,7 +21,7 @@ export interface ExportedLine
 }
 
 // By number and not by matches, so that no statement scans far for a short period's few orders.
-const NUMBERS_PER_STATEMENT = 250;
+const NUMBERS_PER_STATEMENT = 100;
 
 function inPeriod(instant: SQLWrapper, { from, to }: OrderExportQuery): SQL<boolean> {
   const start = from ? startOfIstanbulDay(from).toISOString() : '-infinity';
@@ -66,7 +66,7 @@ function readLines(db: Queryable, firstNumber: number, period: OrderExportQuery)
     .orderBy(number, position);
 }
 
-/** The lines of the orders charged or refunded in a period, oldest order first, a few hundred at a time. */
+/** The lines of the orders charged or refunded in a period, oldest order first, a hundred orders at a time. */
 export async function* chargedLines(db: Queryable, period: OrderExportQuery): AsyncGenerator<ExportedLine[]> {
   const [numbers] = await db.select({ first: min(orders.number), last: max(orders.number) }).from(orders);
   for (let next = numbers?.first ?? 1; next <= (numbers?.last ?? 0); next += NUMBERS_PER_STATEMENT) {

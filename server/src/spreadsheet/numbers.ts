@@ -12,12 +12,18 @@ const KEPT_PLACES = 6;
 const READ_PLACES = 8;
 const MAX_LENGTH = 40;
 const EXPONENT = /^\d+(?:[.,]\d+)?e[+-]?\d\d?$/i;
+// Nearly every cell is this plain, and the full parser is much slower.
+const PLAIN = /^\d{1,9}(?:[.,](?:\d{1,2}|\d{4,6}))?$/;
 const BLANK = /^(?:|[-–—.]+|nd|n\/?a|#n\/a|#yok|null|nan|none)$/i;
 
 export const isBlank = (cell: string): boolean => BLANK.test(cell);
 
-/** Programs export figures such as 22.249999999999996 for 22.25. */
-export function withoutBinaryNoise(cell: string): string {
+/** Programs export figures such as 22.249999999999996 or 2.225E+01 for 22.25. */
+export function plainFigure(cell: string): string {
+  if (EXPONENT.test(cell)) {
+    const figure = Number(cell.replace(',', '.')).toFixed(READ_PLACES);
+    return cell.includes(',') ? figure.replace('.', ',') : figure;
+  }
   return cell.replace(
     /(?<!\d)(\d{1,7})([.,])(\d{9,})/,
     (_noisy, whole: string, mark: string, fraction: string) => {
@@ -36,12 +42,12 @@ function markProvedBy(text: string): DecimalMark | undefined {
 }
 
 export function readWrittenNumber(cell: string): WrittenNumber | undefined {
-  if (cell.length > MAX_LENGTH || cell.includes('%')) return undefined;
-  if (EXPONENT.test(cell)) {
-    const value = roundTo(Number(cell.replace(',', '.')), KEPT_PLACES);
-    return { comma: value, point: value };
+  if (PLAIN.test(cell)) {
+    const value = Number(cell.replace(',', '.'));
+    return { comma: value, point: value, proves: markProvedBy(cell) };
   }
-  const text = withoutBinaryNoise(cell);
+  if (cell.length > MAX_LENGTH || cell.includes('%')) return undefined;
+  const text = plainFigure(cell);
   // Read in the language that would take this cell's mark for grouping, so that any doubt shows.
   const hasComma = text.includes(',');
   const reading = readTypedNumber(text, READ_PLACES, hasComma ? 'en' : 'tr');

@@ -89,7 +89,8 @@ async function* chunksOf(text: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
-export const plainText = (text: string): string => visibleText(text).replace(/\r\n?/g, '\n').trim();
+export const plainText = (text: string): string =>
+  visibleText(text).replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').trim();
 
 /** A leading apostrophe is a spreadsheet's mark for "keep this as text", and no part of the value. */
 const valueOf = (cell: string): string => plainText(cell.replace(/^'/, ''));

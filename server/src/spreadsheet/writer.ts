@@ -11,15 +11,15 @@ export type Cell = string | number | boolean | Date | null | undefined;
 // Excel shows a longer one as 1,23457E+11, and saves what it shows.
 const SAFE_INTEGER = /^(?:0|[1-9]\d{0,10})$/;
 const WORDS_IN_NUMBERS = new Set(['e', 'tl', 'am', 'pm']);
-const TRUTH_WORD = /^(?:true|false|dogru|yanlis)$/;
+const TRUTH_WORD = /^(?:true|false|doğru|yanl[ıi]ş)$/i;
 const LONGEST_CONVERTED = 40;
 
 /** Whether Excel would turn this text into a number or a date, as it does with 00123, 1E5, 3-12 and MAR-22. */
 function excelConverts(text: string): boolean {
   if (text.length > LONGEST_CONVERTED || SAFE_INTEGER.test(text)) return false;
-  const folded = foldForSearch(text);
-  if (!/\d/.test(folded)) return TRUTH_WORD.test(folded);
-  return (folded.match(/[a-z]+/g) ?? []).every((word) => WORDS_IN_NUMBERS.has(word) || monthNamed(word));
+  if (!/\d/.test(text)) return TRUTH_WORD.test(text);
+  const words = foldForSearch(text).match(/[a-z]+/g) ?? [];
+  return words.every((word) => WORDS_IN_NUMBERS.has(word) || monthNamed(word));
 }
 
 /** What Turkish Excel opens with a double click: semicolons, decimal commas, and UTF-8 with a BOM. */
@@ -27,15 +27,13 @@ const DIALECT: Options = {
   delimiter: ';',
   record_delimiter: '\r\n',
   escape_formulas: true,
+  // Some programs split at commas and tabs too, and could start a cell with a formula there.
+  quoted_match: /[\t\r\n]|,\D/,
   cast: {
     boolean: String,
     number: (value) => String(value).replace('.', ','),
     date: (value) => istanbulWallClock(value).toISOString().slice(0, 19).replace('T', ' '),
-    string: (text) => ({
-      value: text.startsWith("'") || excelConverts(text) ? `'${text}` : text,
-      // Some programs split at commas and tabs too, and could start a cell with a formula there.
-      quoted: /[,\t\r\n]/.test(text),
-    }),
+    string: (text) => (text.startsWith("'") || excelConverts(text) ? `'${text}` : text),
   },
 };
 
