@@ -3,7 +3,7 @@ import type { Texts } from '../pairs';
 
 const problems = {
   ambiguous: [
-    'İşaret ondalık mı, binlik mi belli değil. Binlik ayırmadan ya da dört ondalıkla yazın: 1754 ya da 1,7540',
+    'Ayırıcı ondalık mı, binlik mi belli değil. Binlik ayırmadan ya da dört ondalıkla yazın: 1754 ya da 1,7540',
     'The mark may be for decimals or thousands. Write it without grouping, or with four decimals: 1754 or 1.7540',
   ],
   not_a_category: [
@@ -43,8 +43,8 @@ export const files = {
   ],
   copyAddress: ['Adresi kopyala', 'Copy the address'],
   openBrowser: ['Tarayıcıda aç', 'Open in the browser'],
-  chooseFile: ['Dosya seçin', 'Choose a file'],
-  chooseAnother: ['Başka bir dosya seçin', 'Choose another file'],
+  chooseFile: ['Dosya seç', 'Choose a file'],
+  chooseAnother: ['Başka dosya seç', 'Choose another file'],
   whichSheet: ['Hangi sayfa okunsun?', 'Which sheet should be read?'],
   brokenAt: [
     'Dosya {{line}}. satırdan itibaren okunamıyor. Tırnak işaretlerini kontrol edin ya da dosyayı CSV UTF-8 veya .xlsx olarak kaydedin.',
@@ -101,10 +101,10 @@ export const files = {
       skip: ['Bunlar olmadan devam et', 'Go on without them'],
     },
     weights: {
-      title: ['Gramı kontrol edin', 'Check these weights'],
-      question: ['Gramlar doğru mu?', 'Are the weights right?'],
+      title: ['Gramajı kontrol edin', 'Check these weights'],
+      question: ['Gramajlar doğru mu?', 'Are the weights right?'],
       far: [
-        '{{grams}} g yazıyor; beklenen yaklaşık {{expected}} g.',
+        '{{grams}} gr yazıyor; beklenen yaklaşık {{expected}} gr.',
         'It says {{grams}} g, where about {{expected}} g was expected.',
       ],
     },
@@ -154,13 +154,13 @@ export const files = {
     },
     from: ['İlk gün', 'First day'],
     to: ['Son gün', 'Last day'],
-    contents: ['Dökümde neler var', 'What it holds'],
+    contents: ['Dökümde neler var?', 'What it holds'],
     columns: [
       'Her sipariş kalemi bir satırdır: tarih, sipariş no, alıcı, ürün, gram, ayar, altın bedeli, işçilik, tutar, banka referansı ve iade.',
       'One row for each order line: dates, order, buyer, product, grams, carat, gold part, labour fee, total, bank reference and refund.',
     ],
     rule: [
-      'Satış ödendiği, iade yapıldığı döneme yazılır. Ödenmemiş siparişler yer almaz.',
+      'Satışlar ödeme tarihine, iadeler iade tarihine göre listelenir. Ödenmemiş siparişler yer almaz.',
       'A sale counts in the period it was paid in, and a refund in the period it was made in. Unpaid orders are left out.',
     ],
     personal: [

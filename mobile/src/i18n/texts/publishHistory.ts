@@ -45,7 +45,7 @@ export const history = {
     dateOrder: ['Tarihlerde önce gün mü, ay mı?', 'Does the day or the month come first?'],
     dmy: ['Önce gün: 31/12', 'Day first: 31/12'],
     mdy: ['Önce ay: 12/31', 'Month first: 12/31'],
-    decimalMark: ['Ondalık işareti hangisi?', 'Which is the decimal mark?'],
+    decimalMark: ['Ondalık ayırıcı hangisi?', 'Which is the decimal mark?'],
     comma: ['Virgül: 1.234,56', 'Comma: 1.234,56'],
     point: ['Nokta: 1,234.56', 'Point: 1,234.56'],
     example: [
@@ -59,7 +59,7 @@ export const history = {
   days: {
     imported: ['Yeni ya da değişen gün', 'New or changed days'],
     unchanged: ['Daha önce aktarılmış gün', 'Days imported before'],
-    published: ['Kendi fiyatınızın kalacağı gün', 'Days that keep your own price'],
+    published: ['Sizin yayımladığınız (değişmeyen) gün', 'Days that keep your own price'],
   },
   first: ['İlk gün, {{date}}', 'First, {{date}}'],
   last: ['Son gün, {{date}}', 'Last, {{date}}'],
@@ -94,7 +94,7 @@ export const history = {
     bad_date: ['tarih okunamadı', 'the date cannot be read'],
     bad_number: ['fiyat geçerli değil', 'the price is not valid'],
     not_past: ['geçmiş bir gün değil', 'not a past day'],
-    outlier: ['fiyat, komşu günlerden çok farklı', 'the price is far from the days around it'],
+    outlier: ['fiyat, önceki ve sonraki günlerden çok farklı', 'the price is far from the days around it'],
     repeated_day: ['aynı gün başka satırda da var', 'another line has the same day'],
   },
   promise: [
