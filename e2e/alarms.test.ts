@@ -107,3 +107,22 @@ test('a tab follows when another tab signs someone else in', async ({ shop, open
   await leaveAndReturn(page);
   await see(page, 'next@example.test');
 });
+
+test.for(['en', 'tr'])(
+  'at 360×640 the ounce editor opens with its target in view (%s)',
+  async (language, { shop, open }) => {
+    const user = await shop.signedIn(EMAIL);
+    const page = await open({
+      at: 'alarms/edit?itemId=ons',
+      user,
+      language,
+      size: { width: 360, height: 640 },
+    });
+    await see(page, /\$2.600.26/);
+    const isUncovered = (field) => {
+      const { left, top, bottom } = field.getBoundingClientRect();
+      return [top + 1, bottom - 1].every((y) => field.ownerDocument.elementFromPoint(left + 1, y) === field);
+    };
+    expect(await page.getByRole('textbox').evaluate(isUncovered)).toBe(true);
+  },
+);

@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { gone, press, signIn } from './support/actions';
+import { gone, press, see, signIn, type } from './support/actions';
 import { test } from './support/fixtures';
 
 test('a visitor signs in by e-mail code and lands back where they were', async ({ shop, open }) => {
@@ -8,4 +8,16 @@ test('a visitor signs in by e-mail code and lands back where they were', async (
   await signIn(page, shop);
   await gone(page, 'Sign in to see this.');
   await expect.poll(() => page.url()).toBe(`${shop.url}/app/orders`);
+});
+
+test('the code step survives a reload', async ({ shop, open }) => {
+  const page = await open({ at: 'sign-in' });
+  await type(page, 'E-mail', 'customer@example.test');
+  await press(page, 'Send code');
+  await see(page, 'We sent the code to customer@example.test');
+  await page.reload();
+  await type(page, '6-digit code', shop.mailbox.codeFor('customer@example.test'));
+  await press(page, 'Continue');
+  await gone(page, '6-digit code');
+  expect(await page.evaluate("localStorage.getItem('session-token')")).toMatch(/^\S{40,}$/);
 });

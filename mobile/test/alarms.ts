@@ -24,6 +24,9 @@ export async function inboxOf(shop, token = phone.keychain.get('device-token')) 
 
 export const deviceBound = (shop) => waitFor(() => inboxOf(shop));
 
+/** The app's requests for `url` reach the shop, and their replies are lost. Returns the way to stop. */
+export const loseReplies = (url) => intercept(url, (send, fail) => send().then(fail));
+
 /** Passes the app's requests for `url` through `relay(send, fail)`. Returns the way to stop. */
 export function intercept(url, relay) {
   const { adapter } = httpClient.defaults;

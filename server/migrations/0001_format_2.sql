@@ -102,6 +102,8 @@ CREATE INDEX "orders_buyer" ON "orders" USING btree ("buyer_key") WHERE "orders"
 CREATE INDEX "orders_to_review" ON "orders" USING btree ("number") WHERE "orders"."needs_review" or "orders"."needs_price_review";--> statement-breakpoint
 CREATE INDEX "orders_bank_silent" ON "orders" USING btree ("bank_silent_since") WHERE "orders"."bank_silent_since" is not null;--> statement-breakpoint
 CREATE INDEX "orders_search" ON "orders" USING gin (array_to_tsvector(array_remove(array_remove(string_to_array(lower(translate("address_snapshot" ->> 'fullName', 'IıİşŞçÇğĞüÜöÖâÂîÎûÛéÉäÄ.,-/''’̧́̂̆̇̈', 'iiissccgguuooaaiiuueeaa    ')), ' ') || array["customer_email", replace(lower(translate("address_snapshot" ->> 'fullName', 'IıİşŞçÇğĞüÜöÖâÂîÎûÛéÉäÄ.,-/''’̧́̂̆̇̈', 'iiissccgguuooaaiiuueeaa    ')), ' ', ''), replace(lower(translate("tracking_no", 'IıİşŞçÇğĞüÜöÖâÂîÎûÛéÉäÄ.,-/''’̧́̂̆̇̈', 'iiissccgguuooaaiiuueeaa    ')), ' ', ''), right("address_snapshot" ->> 'phone', 10), right("address_snapshot" ->> 'phone', 7), right("address_snapshot" ->> 'phone', 4)], null), ''))) WITH (gin_pending_list_limit=64);--> statement-breakpoint
+UPDATE "alarms" SET "fired" = 'seen' WHERE NOT "active" AND "last_fired_at" IS NOT NULL;
+--> statement-breakpoint
 UPDATE "orders" SET
 	"customer_email" = (SELECT "email" FROM "users" WHERE "users"."id" = "orders"."user_id"),
 	"refunded_at" = (SELECT max(("event"->>'at')::timestamptz) FROM jsonb_array_elements("events") AS "event" WHERE "event"->>'status' = 'refunded');

@@ -1,6 +1,6 @@
 import { difference, percentChange, raisedByPercent, roundTo } from '../common/decimal';
 import { pricePlaces, type ItemId } from '../prices/items';
-import type { AlarmCondition, Direction } from './schemas';
+import { MAX_ACTIVE_ALARMS, type AlarmCondition, type Direction } from './schemas';
 
 interface Threshold {
   direction: Direction;
@@ -21,6 +21,10 @@ export function conditionOf({ itemId, side, direction, currency, target }: Alarm
 
 export function isSameCondition(a: AlarmCondition, b: AlarmCondition): boolean {
   return JSON.stringify(conditionOf(a)) === JSON.stringify(conditionOf(b));
+}
+
+export function isAtAlarmLimit(alarms: readonly { active: boolean }[]): boolean {
+  return alarms.filter(({ active }) => active).length >= MAX_ACTIVE_ALARMS;
 }
 
 /** Such an alarm waits until the price has come back and crosses again. A price on the target is not past it. */

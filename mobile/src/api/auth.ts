@@ -11,18 +11,14 @@ import { shopApi } from './shopApi';
 export const authApi = shopApi.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<CodeReply, CodeRequest>({
-      query: (data) => ({ method: 'POST', url: '/auth/code', data }),
+      // After a minute, the user who asks again needs a new e-mail.
+      query: (data) => ({ method: 'POST', url: '/auth/code', data, retryWindowMs: 60_000 }),
     }),
     verifyCode: build.mutation<SignIn, VerifyRequest>({
       query: (data) => ({ method: 'POST', url: '/auth/verify', data }),
     }),
-    revokeSession: build.mutation<void, string>({
-      query: (token) => ({
-        method: 'POST',
-        url: '/auth/sign-out',
-        data: {},
-        headers: { Authorization: `Bearer ${token}` },
-      }),
+    signOutEverywhere: build.mutation<void, void>({
+      query: () => ({ method: 'POST', url: '/auth/sign-out-everywhere', data: {} }),
     }),
     profile: build.query<Profile, void>({ query: () => '/account', providesTags: ['Profile'] }),
     changeProfile: build.mutation<Profile, ProfileChange>({

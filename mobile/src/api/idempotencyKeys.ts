@@ -1,11 +1,13 @@
 import { IDEMPOTENCY_KEY_LIFE_MS } from '@gold-shop/core/api/headers';
 import { randomId } from '../platform/randomId';
 
-interface Write {
+export interface Write {
   method?: string;
   url: string;
   params?: unknown;
   data?: unknown;
+  /** How long the same request counts as a retry. */
+  retryWindowMs?: number;
 }
 
 interface UnconfirmedWrite extends Write {
@@ -25,7 +27,7 @@ export function idempotencyKeyFor(write: Write): string {
   // A different write to the same record may undo the earlier one: after off, on, off the third must be done anew.
   unconfirmed = unconfirmed.filter(
     (earlier) =>
-      Date.now() - earlier.sentAtMs < IDEMPOTENCY_KEY_LIFE_MS &&
+      Date.now() - earlier.sentAtMs < (earlier.retryWindowMs ?? IDEMPOTENCY_KEY_LIFE_MS) &&
       (isSame(earlier, write) || !(contains(earlier, write) || contains(write, earlier))),
   );
   const repeated = unconfirmed.find((earlier) => isSame(earlier, write));

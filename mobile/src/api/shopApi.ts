@@ -3,11 +3,11 @@ import { createApi, type BaseQueryFn, type InfiniteQueryConfigOptions } from '@r
 import type { AxiosRequestConfig } from 'axios';
 import { toFailure, type Failure } from './failure';
 import { httpClient } from './httpClient';
-import { confirmWrite, idempotencyKeyFor } from './idempotencyKeys';
+import { confirmWrite, idempotencyKeyFor, type Write } from './idempotencyKeys';
 import { sessionExpired } from './sessionExpired';
 import { sessionToken } from './sessionToken';
 
-interface Request extends AxiosRequestConfig {
+interface Request extends AxiosRequestConfig, Pick<Write, 'retryWindowMs'> {
   url: string;
   /** In place of the key that a mutation gets by itself. Null where a repeat is harmless and needs a fresh reply. */
   idempotencyKey?: string | null;

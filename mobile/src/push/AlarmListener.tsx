@@ -19,7 +19,7 @@ function Receiver({ openPrice }: { openPrice(link: PriceLink): void }): null {
   const { t, language } = useWords();
   const { toast } = usePrompts();
   const inFront = useForeground();
-  useInboxDrain(inFront);
+  useInboxDrain();
 
   useEffect(() => {
     if (!inFront) return;

@@ -6,7 +6,7 @@ import { ABOVE_3000, deviceBound, inboxOf, intercept, shopWithAlarms } from '../
 import { launchApp, press, signInOnScreen, type } from '../../test/app';
 import { runBackgroundTasks, system, tapNotification, TASK_RESULT } from '../../test/notifications';
 import { leaveAndReturn, phone, saveSlice, setAppState } from '../../test/phone';
-import { goOffline } from '../../test/shop';
+import { goOffline, openShop } from '../../test/shop';
 
 const ROSE = 'Gram gold rose above ₺3,000.00';
 const titles = () => system.raised.map(({ content }) => content.title);
@@ -54,7 +54,27 @@ test('acceptance check 3: with the app closed, the background task notifies and 
   expect(titles()).toEqual([ROSE]);
 });
 
-test('the open app notifies with its next price refresh, and the list shows the firing', async () => {
+test('while the socket is up, the inbox is read only when the server says that it has something', async () => {
+  const shop = await openShop({ live: true });
+  await shop.publish();
+  const user = await shop.customer();
+  await user.post('/alarms', ABOVE_3000);
+  const read = jest.fn((send) => send());
+  intercept('/inbox', read);
+  system.permission = 'granted';
+  await launchApp({ at: 'alarms', user });
+  await waitFor(() => expect(read).toHaveBeenCalledTimes(1));
+
+  for (const sell of [2980, 2990]) {
+    await shop.publish({ overrides: { gram: { buy: 2800, sell } } });
+    await screen.findByText(new RegExp(`^Now ₺2,${sell - 2000}`));
+  }
+  expect(read).toHaveBeenCalledTimes(1);
+  await shop.publish({ overrides: { gram: { buy: 2800, sell: 3010 } } });
+  await waitFor(() => expect(titles()).toEqual([ROSE]));
+});
+
+test('without the socket the open app notifies with its next price refresh, and the list shows the firing', async () => {
   const { shop, sellGramAt } = await launchWithAlarm();
   await screen.findByRole('switch', { name: /Gram gold/, checked: true });
   await sellGramAt(3010);
@@ -148,7 +168,7 @@ test('signing out revokes the session, unbinds the device and clears its notific
   expect([system.tray.length, system.scheduledTasks.size]).toEqual([0, 0]);
 });
 
-test('nothing arrives after an offline sign-out, not even a message already on its way', async () => {
+test('an offline sign-out is sent later, and nothing arrives meanwhile, not even a message on its way', async () => {
   const { shop, sellGramAt, deviceToken } = await launchWithAlarm({ at: 'account' });
   await runBackgroundTasks();
   let release;
@@ -167,10 +187,14 @@ test('nothing arrives after an offline sign-out, not even a message already on i
   reconnect();
   release();
   await task;
-  await keychainEmptied();
-  await leaveAndReturn();
+  await waitFor(() => expect([...phone.keychain.keys()]).toEqual(['signed-out-tokens']));
   expect(await inboxOf(shop, deviceToken)).toHaveLength(1);
   expect(await runBackgroundTasks()).toEqual([]);
+
+  screen.unmount();
+  await launchApp();
+  await keychainEmptied();
+  await expect(inboxOf(shop, deviceToken)).rejects.toThrow('401');
   expect(titles()).toEqual([]);
 });
 
@@ -178,7 +202,7 @@ test('deleting the account asks first, reports a failure, and leaves nothing on 
   const { shop, user, deviceToken } = await launchWithAlarm({ at: 'account' });
   await press('Delete account');
   await screen.findByText(
-    /An order still on its way keeps its delivery address until it is delivered or cancelled/,
+    /An order still on its way keeps your name, phone and address until it is delivered or cancelled/,
   );
   const restore = intercept('/account', (_send, fail) => fail());
   await press('Delete for good');

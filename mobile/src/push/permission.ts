@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { notifier } from '../platform/notifier';
 import type { PushPermission } from '../platform/notifierTypes';
 import { useForeground } from '../platform/useForeground';
-import { useAppSelector } from '../store/hooks';
 
+const RECHECK_MS = 15_000;
 const answerListeners = new Set<() => void>();
 
 /** Puts the system's question, unless it was answered before. */
@@ -13,18 +13,21 @@ export async function askPermissionOnce(): Promise<PushPermission> {
   return notifier.permission();
 }
 
-/** Read again after the question, on return from the settings, and with each price refresh. */
+/** Read again after the question and on return from the settings. A browser's settings open in place, hence the timer. */
 export function usePushPermission(): PushPermission | undefined {
   const [permission, setPermission] = useState<PushPermission>();
   const inFront = useForeground();
-  const refreshedAt = useAppSelector((state) => state.prices.answeredAt);
 
   useEffect(() => {
     const read = (): void => void notifier.permission().then(setPermission, () => setPermission(undefined));
     read();
     answerListeners.add(read);
-    return () => void answerListeners.delete(read);
-  }, [inFront, refreshedAt]);
+    const timer = setInterval(read, RECHECK_MS);
+    return () => {
+      answerListeners.delete(read);
+      clearInterval(timer);
+    };
+  }, [inFront]);
 
   return permission;
 }

@@ -1,11 +1,16 @@
+import { CODE_LIFE_MINUTES } from '@gold-shop/core/accounts/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { authApi } from '../api/auth';
+import { serverNow } from '../api/serverClock';
 import { sessionToken } from '../api/sessionToken';
 import { useWords } from '../i18n/useWords';
+import { useUntilDone } from '../push/useUntilDone';
 import { useAppDispatch, useAppSelector, useRestored, useUser } from '../store/hooks';
-import { roleChanged } from '../store/session';
+import { pendingCodeChanged, roleChanged } from '../store/session';
 import { becomeUser } from './sessionActions';
+import { sendQueuedSignOuts } from './signOutQueue';
+import { useAccountDeletion } from './useAccountDeletion';
 
 /** Keeps the keychain, the role and the server's copy of the preferences in step with the session. */
 export function SessionKeeper(): null {
@@ -13,7 +18,7 @@ export function SessionKeeper(): null {
   const navigation = useNavigation();
   const { language } = useWords();
   const theme = useAppSelector((state) => state.preferences.theme);
-  const expired = useAppSelector((state) => state.session.expired);
+  const { expired, deleting, pendingCode } = useAppSelector((state) => state.session);
   const userId = useUser()?.userId;
   const isVisitor = userId === undefined;
   const restored = useRestored('session');
@@ -24,9 +29,24 @@ export function SessionKeeper(): null {
     if (restored && isVisitor) sessionToken.remove().catch(() => {});
   }, [restored, isVisitor]);
 
+  useUntilDone(sendQueuedSignOuts);
+
+  const resumeSignIn = useEffectEvent(() => {
+    if (!pendingCode) return;
+    if (serverNow() - pendingCode.askedAtMs < CODE_LIFE_MINUTES * 60_000) navigation.navigate('SignIn');
+    else dispatch(pendingCodeChanged(null));
+  });
   useEffect(() => {
-    if (expired) navigation.navigate('SignIn');
-  }, [expired, navigation]);
+    if (restored) resumeSignIn();
+  }, [restored]);
+
+  // A deletion whose reply was lost shows as an ended session. Repeating it fetches that reply.
+  const repeatDeletion = useEffectEvent(useAccountDeletion());
+  useEffect(() => {
+    if (!expired) return;
+    if (deleting) repeatDeletion().catch(() => {});
+    else navigation.navigate('SignIn');
+  }, [expired, deleting, navigation]);
 
   useEffect(() => {
     if (!profile || !userId) return;

@@ -21,7 +21,7 @@ import { shopInfoSlice } from './shopInfo';
 
 const reducer = combineReducers({
   preferences: keptOnDevice(preferencesSlice, { newestWins: true }),
-  session: keptOnDevice(sessionSlice, { only: ['user'], newestWins: true }),
+  session: keptOnDevice(sessionSlice, { only: ['user', 'pendingCode', 'deleting'], newestWins: true }),
   prices: keptOnDevice(pricesSlice, {
     only: ['board', 'clockOffsetMs'],
     newestWins: true,

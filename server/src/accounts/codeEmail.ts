@@ -9,7 +9,7 @@ const WORDING = {
     unlock:
       'Bu adres için çok sayıda yanlış kod denendi. Kodu siz istediyseniz, yazmadan önce şu bağlantıdan onaylayın:',
     life: `Kod ${CODE_LIFE_MINUTES} dakika geçerlidir ve bir kez kullanılır. Kimseyle paylaşmayın; mağaza bu kodu asla sormaz.`,
-    ignore: 'Kodu siz istemediyseniz bu e-postayı yok sayabilirsiniz.',
+    ignore: 'Kodu siz istemediyseniz bu e-postayı dikkate almayın.',
   },
   en: {
     subject: 'is your sign-in code',

@@ -1,4 +1,4 @@
-import { isSameCondition } from '@gold-shop/core/alarms/alarmRules';
+import { isAtAlarmLimit, isSameCondition } from '@gold-shop/core/alarms/alarmRules';
 import {
   alarmInputSchema,
   MAX_ACTIVE_ALARMS,
@@ -52,7 +52,7 @@ async function checkAlarm(tx: Queryable, others: readonly Alarm[], wanted: Alarm
       current: twin,
     });
   }
-  if (wanted.active && others.filter(({ active }) => active).length >= MAX_ACTIVE_ALARMS) {
+  if (wanted.active && isAtAlarmLimit(others)) {
     throw new Refusal(
       'alarm_limit',
       `The limit is ${MAX_ACTIVE_ALARMS} active alarms. Turn one off or delete one first.`,

@@ -7,7 +7,7 @@ import { expect } from 'vitest';
 import { ABOVE_3000, publishGramSell, registerDevice } from '../../test/alarms';
 import { clientFor, ok } from '../../test/client';
 import { tableNames } from '../../test/database';
-import { addProduct, ADDRESS, lineOf, pendingOrder, test } from '../../test/ordering';
+import { addProduct, ADDRESS, lineOf, PARCEL, pendingOrder, test } from '../../test/ordering';
 import { pay } from '../../test/payer';
 import { REFERENCES } from '../../test/shop';
 import { selectRows } from '../db/database';
@@ -60,6 +60,16 @@ const WRITES = {
   'PATCH /staff/store': () => ({ body: { name: 'Örnek Kuyumcu' } }),
   'POST /staff/prices': () => ({ body: { references: { ...REFERENCES, xauUsd: 2610 } } }),
   'POST /staff/history': () => ({ query: '?series=xauUsd', body: OLD_CLOSES, headers: CSV }),
+  'DELETE /staff/history': () => ({ query: '?series=usdTry' }),
+  'POST /staff/items': () => ({
+    body: { name: 'Reşat', group: 'coin', unitGrams: 7.216, purityMilli: 916, buyPct: -1, sellPct: 3 },
+  }),
+  'PATCH /staff/items/:id': () => ({ id: 'tam', body: { visible: false } }),
+  async 'POST /staff/prices/edits/:id/withdraw'(shop) {
+    await shop.publish({ references: { ...REFERENCES, xauUsd: 2610 } });
+    const { items } = await ok(shop.staff.get('/staff/prices/edits'));
+    return { id: items.find(({ replacedAt }) => replacedAt).id };
+  },
 
   'POST /alarms': () => ({ body: ABOVE_3000 }),
   'PATCH /alarms/:id': async (shop) => ({ id: (await addAlarm(shop)).id, body: { target: 3200 } }),
@@ -96,6 +106,10 @@ const WRITES = {
   },
   'POST /staff/products/:id/sold': onePiece,
   'POST /staff/products/:id/sold/undo': onePiece,
+  'POST /staff/products.csv': () => ({
+    body: Buffer.from('code;name;category;grams;purityMilli;laborFeeTry\nK1;Kolye;jewellery;2;585;300'),
+    headers: CSV,
+  }),
   'POST /staff/images': async () => ({
     body: await sharp({ create: { width: 8, height: 8, channels: 3, background: 'gold' } })
       .png()
@@ -127,6 +141,13 @@ const WRITES = {
     await shop.wait();
     return order;
   },
+  async 'POST /staff/orders/:id/return'(shop) {
+    const order = await paidOrder(shop);
+    await ok(shop.step(order, 'preparing'));
+    await ok(shop.step(order, 'shipped', PARCEL));
+    return { id: order.id, body: { restock: true } };
+  },
+  'POST /staff/orders/:id/unblock': paidOrder,
   'POST /pay/return': bankResult,
   'POST /pay/return/web': bankResult,
   'POST /pay/callback': bankResult,

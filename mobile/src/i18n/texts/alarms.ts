@@ -3,7 +3,7 @@ import type { Texts } from '../pairs';
 export const alarms = {
   title: ['Alarmlar', 'Alarms'],
   channelName: ['Fiyat alarmları', 'Price alarms'],
-  activeOfLimit: ['{{active}} / {{limit}} etkin', '{{active}} of {{limit}} active'],
+  activeOfLimit: ['{{active}} / {{limit}} aktif', '{{active}} of {{limit}} active'],
   empty: ['Henüz alarm yok. Bir fiyatı açıp alarm kurun.', 'No alarms yet. Set one from a price.'],
   toPrices: ['Fiyatlara git', 'Go to prices'],
   add: ['Yeni alarm', 'New alarm'],
@@ -16,8 +16,10 @@ export const alarms = {
   pastTarget: ['Hedef zaten geçilmiş', 'Already past the target'],
   unpublished: ['Bu fiyat henüz yayımlanmadı', 'This price is not published yet'],
   inactive: ['Kapalı', 'Inactive'],
-  fired: ['Çaldı: {{when}} · {{price}}', 'Fired {{when}} at {{price}}'],
-  severalFired: ['{{fired}} alarmınız çaldı.', '{{fired}} of your alarms fired.'],
+  fired: ['Gerçekleşti: {{when}} · {{price}}', 'Fired {{when}} at {{price}}'],
+  severalFired: ['{{fired}} alarmınız gerçekleşti.', '{{fired}} of your alarms fired.'],
+  newFiring: ['Yeni', 'New'],
+  setAgain: ['Yeniden kur: {{target}}', 'Set again at {{target}}'],
   view: ['Göster', 'View'],
 
   edit: {
@@ -60,13 +62,15 @@ export const alarms = {
       below: ['Altına inince haber ver', 'Tell me when it falls below'],
     },
     firesOnce: [
-      'Alarm bir kez çalar ve kapanır. Listeden yeniden açabilirsiniz.',
+      'Alarm gerçekleşince kapanır. Listeden yeniden kurabilirsiniz.',
       'An alarm fires once and then turns off. You can turn it on again in the list.',
     ],
     saveAndEnable: ['Kaydet ve aç', 'Save and turn on'],
     saved: ['Alarm kaydedildi', 'Alarm saved'],
     openTwin: ['O alarma git', 'Open that alarm'],
-    retargetTwin: ['Hedefini güncelle', 'Give it this target'],
+    replaceTwin: ['Hedefini değiştir', 'Give it this target'],
+    replaces: ['Yeni hedef şunun yerini alır: {{alarm}}', 'This would replace: {{alarm}}'],
+    checkAndSave: ['Kontrol edip yeniden kaydedin.', 'Check it and save again.'],
     seeAll: ['Alarmlarımı göster', 'See my alarms'],
     delete: ['Alarmı sil', 'Delete alarm'],
     deleteQuestion: ['Alarm silinsin mi?', 'Delete this alarm?'],
@@ -96,10 +100,10 @@ export const alarms = {
   },
 
   delivery: {
-    title: ['Nasıl haber veririz', 'How you are told'],
+    title: ['Nasıl haber veririz?', 'How you are told'],
     email: ['Alarm e-postaları', 'Alarm e-mails'],
     emailNote: [
-      'Alarm çalınca hemen gönderilir. Uygulama kapalıyken en hızlı yoldur.',
+      'Alarm gerçekleşince hemen gönderilir. Uygulama kapalıyken en hızlı yoldur.',
       'Sent as soon as an alarm fires. The quickest way while the app is closed.',
     ],
     test: ['Deneme bildirimi gönder', 'Send a test notification'],
@@ -112,16 +116,16 @@ export const alarms = {
     testFailed: ['Bu cihaz bildirimi gösteremedi.', 'This device could not show the notification.'],
     timing: {
       ios: [
-        'Uygulama açıkken bildirim yaklaşık 15 saniye içinde gelir. Kapalıyken zamanını iOS belirler ve saatler sürebilir. Uygulamayı kaydırıp kapatırsanız yeniden açana kadar gelmez.',
-        'While the app is open, a notification comes within about 15 seconds. While it is closed, iOS chooses when, which can take hours. If you swipe the app away, none comes until you open it again.',
+        'Uygulama açıkken bildirim hemen gelir. Kapalıyken zamanını iOS belirler ve saatler sürebilir. Uygulamayı kaydırıp kapatırsanız yeniden açana kadar gelmez.',
+        'While the app is open, a notification comes at once. While it is closed, iOS chooses when, which can take hours. If you swipe the app away, none comes until you open it again.',
       ],
       android: [
-        'Uygulama açıkken bildirim yaklaşık 15 saniye içinde gelir. Kapalıyken Android en sık 15 dakikada bir bakar; pil tasarrufunda saatler sürebilir. Uygulama durmaya zorlanırsa yeniden açana kadar gelmez.',
-        'While the app is open, a notification comes within about 15 seconds. While it is closed, Android checks every 15 minutes at best, and battery saving can make that hours. After a force stop, none comes until you open the app again.',
+        'Uygulama açıkken bildirim hemen gelir. Kapalıyken Android en erken 15 dakikada bir kontrol eder; pil tasarrufunda saatler sürebilir. Uygulama durmaya zorlanırsa yeniden açana kadar gelmez.',
+        'While the app is open, a notification comes at once. While it is closed, Android checks every 15 minutes at best, and battery saving can make that hours. After a force stop, none comes until you open the app again.',
       ],
       web: [
-        'Bu sayfa ekrandayken bildirim yaklaşık 15 saniye içinde gelir. Sekme arka plandayken bir dakika ya da daha uzun sürebilir. Sekmeyi kapatırsanız yeniden açana kadar gelmez.',
-        'While this page is on screen, a notification comes within about 15 seconds. In a background tab it can take a minute or more. If you close the tab, none comes until you open it again.',
+        'Bu sayfa ekrandayken bildirim hemen gelir. Sekme arka plandayken bir dakika ya da daha uzun sürebilir. Sekmeyi kapatırsanız yeniden açana kadar gelmez.',
+        'While this page is on screen, a notification comes at once. In a background tab it can take a minute or more. If you close the tab, none comes until you open it again.',
       ],
     },
   },

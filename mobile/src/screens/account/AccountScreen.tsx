@@ -1,42 +1,52 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { authApi } from '../../api/auth';
 import { AlarmEmailSwitch } from '../../components/alarm/AlarmEmailSwitch';
 import { FailureBanner } from '../../components/Loaded';
+import { AddressBook } from '../../components/order/AddressBook';
 import { usePrompts } from '../../components/Prompts';
 import { Screen } from '../../components/Screen';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
-import type { RouteProps } from '../../routes';
 import { endSession, forgetSession } from '../../session/sessionActions';
+import { useAccountDeletion, useFarewell } from '../../session/useAccountDeletion';
 import { useAppDispatch, useUser } from '../../store/hooks';
 
-export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactElement {
+type Ending = 'everywhere' | 'deletion';
+
+export function AccountScreen(): ReactElement {
   const { t } = useWords();
   const dispatch = useAppDispatch();
-  const { confirm, toast } = usePrompts();
+  const { confirm } = usePrompts();
   const user = useUser();
-  const [deleteAccount, deletion] = authApi.useDeleteAccountMutation();
+  const farewell = useFarewell();
+  const deleteAccount = useAccountDeletion();
+  const [endAllSessions] = authApi.useSignOutEverywhereMutation();
+  const [underWay, setUnderWay] = useState<Ending>();
+  const [errors, setErrors] = useState<Partial<Record<Ending, unknown>>>({});
 
-  const leave = (farewell: string): void => {
-    if (navigation.isFocused()) navigation.popToTop();
-    toast(farewell);
-  };
   const signOut = async (): Promise<void> => {
     await dispatch(endSession());
-    leave(t('account.signedOut'));
+    farewell(t('account.signedOut'));
   };
-  const askAndDelete = async (): Promise<void> => {
+  const signOutEverywhere = async (): Promise<void> => {
+    await endAllSessions().unwrap();
+    dispatch(forgetSession());
+    farewell(t('account.everywhere.done'));
+  };
+  const askThen = async (ending: Ending, action: () => Promise<void>): Promise<void> => {
     const agreed = await confirm({
-      title: t('account.deletion.question'),
-      body: t('account.deletion.consequences'),
-      confirmLabel: t('account.deletion.confirm'),
+      title: t(`account.${ending}.question`),
+      body: t(`account.${ending}.consequences`),
+      confirmLabel: t(`account.${ending}.confirm`),
       destructive: true,
     });
-    if (!agreed || (await deleteAccount()).error) return;
-    dispatch(forgetSession());
-    leave(t('account.deletion.done'));
+    if (!agreed) return;
+    setErrors({});
+    setUnderWay(ending);
+    await action().catch((error: unknown) => setErrors({ [ending]: error }));
+    setUnderWay(undefined);
   };
 
   return (
@@ -46,26 +56,34 @@ export function AccountScreen({ navigation }: RouteProps<'Account'>): ReactEleme
       band={<Txt variant="lead">{user?.email}</Txt>}
     >
       <AlarmEmailSwitch />
+      <AddressBook />
       <Column gap="sm">
         <Button
           kind="outline"
           icon="log-out-outline"
           label={t('account.signOut')}
-          disabled={deletion.isLoading}
+          disabled={underWay !== undefined}
           onPress={signOut}
         />
         <Txt variant="note" tone="secondary" align="center">
           {t('account.signOutNote')}
         </Txt>
+        <FailureBanner error={errors.everywhere} />
+        <Button
+          kind="link"
+          label={t('account.everywhere.action')}
+          busy={underWay === 'everywhere'}
+          onPress={() => askThen('everywhere', signOutEverywhere)}
+        />
       </Column>
       <Column gap="sm">
-        <FailureBanner error={deletion.error} />
+        <FailureBanner error={errors.deletion} />
         <Button
           kind="danger"
           icon="trash-outline"
           label={t('account.deletion.action')}
-          busy={deletion.isLoading}
-          onPress={askAndDelete}
+          busy={underWay === 'deletion'}
+          onPress={() => askThen('deletion', deleteAccount)}
         />
         <Txt variant="note" tone="secondary" align="center">
           {t('account.deletion.note')}

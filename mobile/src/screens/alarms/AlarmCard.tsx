@@ -1,7 +1,9 @@
-import type { Alarm } from '@gold-shop/core/alarms/schemas';
+import { conditionOf, nextTarget } from '@gold-shop/core/alarms/alarmRules';
+import type { Alarm, AlarmChange } from '@gold-shop/core/alarms/schemas';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FailureBanner } from '../../components/Loaded';
+import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { Toggle } from '../../components/ui/LedgerRows';
 import { Tag } from '../../components/ui/Marks';
@@ -13,25 +15,26 @@ import { useWords } from '../../i18n/useWords';
 import { useRowNames } from '../../store/priceHooks';
 import { SPACE, TOUCH_TARGET } from '../../theme/metrics';
 import { useWatchedPrice } from './useWatchedPrice';
-import { priceNowText, standingText, watchedText } from './wording';
+import { alarmName, priceNowText, standingText, thresholdText, watchedText } from './wording';
 
 interface AlarmCardProps {
   alarm: Alarm;
+  /** The user had not seen its firing before. */
+  isNew: boolean;
   /** Why its switch moved back. */
   error: unknown;
   onOpen(): void;
-  onSwitch(active: boolean): void;
+  onChange(change: AlarmChange): void;
 }
 
-export function AlarmCard({ alarm, error, onOpen, onSwitch }: AlarmCardProps): ReactElement {
+export function AlarmCard({ alarm, isNew, error, onOpen, onChange }: AlarmCardProps): ReactElement {
   const words = useWords();
-  const nameOf = useRowNames();
+  const name = useRowNames()(alarm.itemId);
   const { t, format } = words;
   const price = useWatchedPrice(alarm);
   const { active, direction, lastFiredAt, lastFiredPrice } = alarm;
   const money = (value: number): string => format.price(value, alarm.itemId, alarm.currency);
-  const watched = watchedText(words, alarm, nameOf(alarm.itemId));
-  const threshold = t(`alarms.threshold.${direction}`, { target: money(alarm.target) });
+  const hasFired = !active && alarm.fired !== null;
   const way = direction === 'above' ? 'up' : 'down';
 
   return (
@@ -39,12 +42,12 @@ export function AlarmCard({ alarm, error, onOpen, onSwitch }: AlarmCardProps): R
       <Touch onPress={onOpen} style={styles.summary}>
         <Column style={styles.besideSwitch}>
           <Txt variant="value" tone="secondary">
-            {watched}
+            {watchedText(words, alarm, name)}
           </Txt>
           <Row>
             <Icon name={`trending-${way}`} tone={active ? way : 'secondary'} />
             <Txt variant="lead" tone={active ? 'text' : 'secondary'} style={styles.shrink}>
-              {threshold}
+              {thresholdText(words, alarm)}
             </Txt>
           </Row>
         </Column>
@@ -53,18 +56,38 @@ export function AlarmCard({ alarm, error, onOpen, onSwitch }: AlarmCardProps): R
             ? standingText(words, alarm, price)
             : `${priceNowText(words, alarm, price)} · ${t('alarms.inactive')}`}
         </Txt>
-        {lastFiredAt !== null && lastFiredPrice !== null && (
-          <Tag
-            icon="notifications"
-            label={t('alarms.fired', { when: format.dateTime(lastFiredAt), price: money(lastFiredPrice) })}
-          />
+        {hasFired && lastFiredAt !== null && lastFiredPrice !== null && (
+          <Row wrap gap="xs">
+            {isNew && <Tag mood="up" label={t('alarms.newFiring')} />}
+            <Tag
+              icon="notifications"
+              label={t('alarms.fired', { when: format.dateTime(lastFiredAt), price: money(lastFiredPrice) })}
+            />
+          </Row>
         )}
       </Touch>
       <View style={styles.corner}>
-        <Toggle label={`${watched}, ${threshold}`} value={active} onChange={onSwitch} />
+        <Toggle
+          label={alarmName(words, alarm, name)}
+          value={active}
+          onChange={(on) => onChange({ active: on })}
+        />
       </View>
+      {hasFired && price !== undefined && (
+        <View style={styles.below}>
+          <Button
+            small
+            kind="outline"
+            icon="refresh"
+            label={t('alarms.setAgain', { target: money(nextTarget(alarm, price)) })}
+            onPress={() =>
+              onChange({ active: true, target: nextTarget(alarm, price), from: conditionOf(alarm) })
+            }
+          />
+        </View>
+      )}
       {error ? (
-        <View style={styles.refusal}>
+        <View style={styles.below}>
           <FailureBanner error={error} />
         </View>
       ) : null}
@@ -78,5 +101,5 @@ const styles = StyleSheet.create({
   besideSwitch: { paddingRight: TOUCH_TARGET + SPACE.md },
   shrink: { flexShrink: 1 },
   corner: { position: 'absolute', top: SPACE.md, right: SPACE.lg },
-  refusal: { padding: SPACE.sm, paddingTop: 0 },
+  below: { padding: SPACE.lg, paddingTop: 0 },
 });

@@ -1,3 +1,4 @@
+import { conditionOf } from '@gold-shop/core/alarms/alarmRules';
 import type { Alarm } from '@gold-shop/core/alarms/schemas';
 import { currenciesOf } from '@gold-shop/core/prices/items';
 import { useState, type ReactElement } from 'react';
@@ -18,7 +19,7 @@ function SavedAlarm({ id }: { id: string }): ReactElement {
   const [alarm, setAlarm] = useState<Alarm>();
   if (listed && listed !== alarm) setAlarm(listed);
 
-  if (alarm) return <AlarmEditor initial={alarm} existing={alarm} />;
+  if (alarm) return <AlarmEditor initial={conditionOf(alarm)} existing={alarm} />;
   return (
     <Screen title={t('alarms.edit.title')}>
       <Loaded query={query}>

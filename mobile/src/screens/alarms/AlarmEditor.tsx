@@ -1,9 +1,11 @@
-import type { Alarm } from '@gold-shop/core/alarms/schemas';
+import { conditionOf } from '@gold-shop/core/alarms/alarmRules';
+import type { Alarm, AlarmCondition } from '@gold-shop/core/alarms/schemas';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { alarmsApi } from '../../api/alarms';
-import { useLeaveGuard } from '../../components/form/useLeaveGuard';
+import { alarmsApi, conflictingAlarm } from '../../api/alarms';
+import { raiseSignal } from '../../api/liveSignals';
+import { useLeaveGuard, useLeaveQuestion } from '../../components/form/useLeaveGuard';
 import { FreshnessBanner } from '../../components/notice/FreshnessBanner';
 import { PriceNotice } from '../../components/notice/PriceNotice';
 import { usePrompts } from '../../components/Prompts';
@@ -17,14 +19,14 @@ import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { askPermissionOnce } from '../../push/permission';
 import type { RouteProps } from '../../routes';
-import { useAppDispatch } from '../../store/hooks';
 import { useRowNames } from '../../store/priceHooks';
-import { refreshPrices } from '../../store/prices';
 import { LivePrice } from './LivePrice';
 import { RefusalBanner } from './RefusalBanner';
+import { SideField } from './SideField';
 import { Standing } from './Standing';
 import { TargetFields } from './TargetFields';
 import { useAlarmForm, type AlarmDraft } from './useAlarmForm';
+import { useStandingRefusal } from './useStandingRefusal';
 import { WatchedFields } from './WatchedFields';
 import { sentenceText } from './wording';
 
@@ -33,14 +35,15 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
   const nameOf = useRowNames();
   const { t } = words;
   const navigation = useNavigation<RouteProps<'AlarmEdit'>['navigation']>();
-  const dispatch = useAppDispatch();
+  const askToLeave = useLeaveQuestion();
   const { confirm, toast } = usePrompts();
   const alarmForm = useAlarmForm(initial);
-  const { form, draft, complete } = alarmForm;
+  const { form, draft, complete, mergeWith } = alarmForm;
   const [createAlarm] = alarmsApi.useCreateAlarmMutation();
   const [changeAlarm] = alarmsApi.useChangeAlarmMutation();
   const [deleteAlarm, deletion] = alarmsApi.useDeleteAlarmMutation();
-  const [error, setError] = useState<unknown>();
+  const [lastError, setError] = useState<unknown>();
+  const error = useStandingRefusal(lastError);
   const [finished, setFinished] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
   const busy = isSubmitting || deletion.isLoading || finished;
@@ -62,15 +65,17 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
     toast(done);
     setFinished(true);
   };
-  const saveAs = (id: string | undefined): Promise<void> =>
+  const save = (over?: { id: string; from: AlarmCondition }): Promise<void> =>
     form.handleSubmit(async (condition) => {
       Keyboard.dismiss();
       const alarm = { ...condition, active: true };
-      const reply = await (id ? changeAlarm({ id, ...alarm }) : createAlarm(alarm));
+      const reply = await (over ? changeAlarm({ ...over, ...alarm }) : createAlarm(alarm));
+      const current = conflictingAlarm(reply.error);
+      if (current && current.id === existing?.id) mergeWith(conditionOf(current));
       settle(reply.error, t('alarms.edit.saved'));
       if (reply.error) return;
-      // A refresh also binds a device that was offline at launch, before the user closes the app.
-      void dispatch(refreshPrices());
+      // Binds a device that was offline at launch, before the user closes the app.
+      raiseSignal('inbox');
       // The alarm is saved whatever the answer, and the list's banner offers the question again.
       askPermissionOnce().catch(() => {});
     })();
@@ -83,9 +88,13 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
     });
     if (agreed) settle((await deleteAlarm(alarm.id)).error, t('alarms.edit.deleted'));
   };
+  const openTwin = async ({ id }: Alarm): Promise<void> => {
+    if (await askToLeave()) navigation.setParams({ alarmId: id });
+  };
+  const replaceTwin = (twin: Alarm): Promise<void> => save({ id: twin.id, from: conditionOf(twin) });
 
   const note = error ? (
-    <RefusalBanner error={error} onRetarget={existing ? undefined : saveAs} />
+    <RefusalBanner error={error} onOpenTwin={openTwin} onReplaceTwin={existing ? undefined : replaceTwin} />
   ) : (
     <Standing {...alarmForm} />
   );
@@ -108,7 +117,9 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
           <Button
             label={t(existing?.active === false ? 'alarms.edit.saveAndEnable' : 'common.save')}
             busy={busy}
-            onPress={() => saveAs(existing?.id)}
+            onPress={() =>
+              save(existing && { id: existing.id, from: form.formState.defaultValues as AlarmCondition })
+            }
           />
         </PinnedBar>
       }
@@ -117,6 +128,7 @@ export function AlarmEditor({ initial, existing }: { initial: AlarmDraft; existi
       <Column gap="md">
         <WatchedFields {...alarmForm} />
         <TargetFields {...alarmForm} />
+        <SideField {...alarmForm} />
         <Panel>
           {complete && <Txt variant="strong">{sentenceText(words, complete, nameOf(complete.itemId))}</Txt>}
           <Txt variant="note" tone="secondary">

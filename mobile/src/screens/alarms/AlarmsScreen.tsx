@@ -1,4 +1,4 @@
-import { MAX_ACTIVE_ALARMS } from '@gold-shop/core/alarms/schemas';
+import { MAX_ACTIVE_ALARMS, type Alarm, type AlarmChange } from '@gold-shop/core/alarms/schemas';
 import { useState, type ReactElement } from 'react';
 import { alarmsApi } from '../../api/alarms';
 import { ListScreen } from '../../components/ListScreen';
@@ -16,6 +16,8 @@ import { useLayout } from '../../theme/layout';
 import { AlarmCard } from './AlarmCard';
 import { DeliverySection } from './DeliverySection';
 import { PermissionBanner } from './PermissionBanner';
+import { useNewFirings } from './useNewFirings';
+import { useStandingRefusal } from './useStandingRefusal';
 
 export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactElement {
   const { t } = useWords();
@@ -23,18 +25,23 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactElement
   const { wide } = useLayout();
   const query = alarmsApi.useAlarmsQuery();
   const [changeAlarm] = alarmsApi.useChangeAlarmMutation();
-  const [refusal, setRefusal] = useState<{ id: string; error: unknown }>();
+  const [refusal, setRefusal] = useState<{ id: string; active?: boolean; error: unknown }>();
   const alarms = query.currentData ?? [];
   const active = alarms.filter((alarm) => alarm.active).length;
+  // If only the reply was lost, the reloaded list shows the change and the error goes.
+  const isUnchanged = alarms.some((alarm) => alarm.id === refusal?.id && alarm.active !== refusal.active);
+  const error = useStandingRefusal(refusal?.error, isUnchanged);
+  const newIds = useNewFirings(query.currentData);
+  const isNew = ({ id }: Alarm): boolean => newIds.includes(id);
 
   const openEditor = (alarmId?: string): void => {
     setRefusal(undefined);
     navigation.navigate('AlarmEdit', alarmId ? { alarmId } : undefined);
   };
-  const switchAlarm = async (id: string, on: boolean): Promise<void> => {
+  const save = async (id: string, change: AlarmChange): Promise<void> => {
     setRefusal(undefined);
-    const { error } = await changeAlarm({ id, active: on });
-    if (error) setRefusal({ id, error });
+    const reply = await changeAlarm({ id, ...change });
+    if (reply.error) setRefusal({ id, active: change.active, error: reply.error });
   };
   const toPrices = {
     label: t('alarms.toPrices'),
@@ -64,15 +71,16 @@ export function AlarmsScreen({ navigation }: RouteProps<'Alarms'>): ReactElement
           }
         </Loaded>
       }
-      items={alarms}
+      items={[...alarms.filter(isNew), ...alarms.filter((alarm) => !isNew(alarm))]}
       columns={wide ? 2 : 1}
       keyOf={({ id }) => id}
       renderItem={(alarm) => (
         <AlarmCard
           alarm={alarm}
-          error={refusal?.id === alarm.id ? refusal.error : undefined}
+          isNew={isNew(alarm)}
+          error={refusal?.id === alarm.id ? error : undefined}
           onOpen={() => openEditor(alarm.id)}
-          onSwitch={(on) => switchAlarm(alarm.id, on)}
+          onChange={(change) => save(alarm.id, change)}
         />
       )}
       after={

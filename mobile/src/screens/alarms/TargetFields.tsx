@@ -18,12 +18,6 @@ export function TargetFields({ form, draft, price, isPast, change }: AlarmForm):
 
   return (
     <Column gap="lg">
-      <Segments
-        label={t('alarms.edit.direction')}
-        options={DIRECTIONS.map((value) => ({ value, label: t(`alarms.edit.directions.${value}`) }))}
-        value={draft.direction}
-        onChange={(direction) => change({ direction })}
-      />
       <Column gap="sm">
         <FormNumber
           control={form.control}
@@ -52,6 +46,12 @@ export function TargetFields({ form, draft, price, isPast, change }: AlarmForm):
           </Row>
         )}
       </Column>
+      <Segments
+        label={t('alarms.edit.direction')}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`alarms.edit.directions.${value}`) }))}
+        value={draft.direction}
+        onChange={(direction) => change({ direction })}
+      />
       {isPast && (
         <Banner
           mood="caution"

@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { ITEM_IDS } from '../../../../core/test/rows';
-import { ABOVE_3000, shopWithAlarms } from '../../../test/alarms';
+import { ABOVE_3000, intercept, loseReplies, shopWithAlarms } from '../../../test/alarms';
 import { gone, launchApp, press, type } from '../../../test/app';
 import { system } from '../../../test/notifications';
 import { leaveAndReturn } from '../../../test/phone';
@@ -87,16 +87,21 @@ test('acceptance check 4: an eleventh active alarm is refused with the limit mes
   await waitFor(async () => expect((await alarmsOf(user)).filter(({ active }) => active)).toHaveLength(9));
   await press('Back');
   await expectTarget('3000');
+  await gone(LIMIT);
   await press('Save');
   await screen.findByRole('switch', { name: GRAM_SWITCH, checked: true });
 });
 
-test('the limit also stops an alarm from being turned on again', async () => {
+test('the limit also stops an alarm from being turned on again, until a slot is free', async () => {
   const { user } = await shopWithAlarms(...TEN, { ...ABOVE_3000, active: false });
   await launchApp({ at: 'alarms', user });
   await press(GRAM_SWITCH, 'switch');
   await screen.findByText(LIMIT);
   await screen.findByRole('switch', { name: GRAM_SWITCH, checked: false });
+
+  await user.delete(`/alarms/${(await alarmsOf(user)).at(-1).id}`);
+  await leaveAndReturn();
+  await gone(LIMIT);
 });
 
 test('a twin is refused, and the alarm that exists can be opened or given the new target', async () => {
@@ -106,6 +111,10 @@ test('a twin is refused, and the alarm that exists can be opened or given the ne
   await saveTarget('3100');
   await screen.findByText(TWIN);
   await press('Open that alarm');
+  await press('Cancel');
+  await expectTarget('3100');
+  await press('Open that alarm');
+  await press('Leave without saving');
   await screen.findByRole('button', { name: 'Save and turn on' });
   await expectTarget('3000');
 
@@ -202,4 +211,95 @@ test('the e-mail switch is saved, and moves back when it cannot be', async () =>
   await press(/Alarm e-mails/, 'switch');
   await screen.findByText(OFFLINE);
   await screen.findByRole('switch', { checked: false });
+});
+
+test('a twin in another currency is named before it is replaced', async () => {
+  const { user } = await shopWithAlarms({ ...ABOVE_3000, itemId: 'ons', currency: 'USD', target: 2700 });
+  await launchApp({ at: 'alarms/edit?itemId=ons&currency=TRY', user });
+  await saveTarget('95000');
+  await screen.findByText('This would replace: Gold ounce · Sell, Above $2,700.00');
+  await press('Give it this target');
+  await screen.findByText('Above ₺95,000.00');
+});
+
+test('while the list is slow to reload, it and the editor already have the saved target', async () => {
+  const { user } = await shopWithAlarms(ABOVE_3000);
+  await launchApp({ at: 'alarms', user });
+  await screen.findByText('Above ₺3,000.00');
+  intercept('/alarms', () => new Promise(() => {}));
+  await press(/Above ₺3,000.00/);
+  await saveTarget('3200');
+  await press(/Above ₺3,200.00/);
+  await expectTarget('3200');
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Alarms' });
+  expect(await alarmsOf(user)).toMatchObject([{ target: 3200 }]);
+});
+
+test("another device's new target is never saved over", async () => {
+  const { user } = await shopWithAlarms(ABOVE_3000);
+  const [{ id }] = await alarmsOf(user);
+  await launchApp({ at: `alarms/edit?alarmId=${id}`, user });
+  await expectTarget('3000');
+  await user.patch(`/alarms/${id}`, { target: 3100 });
+  await leaveAndReturn();
+  await expectTarget('3100');
+
+  await press(/What the shop pays you/, 'radio');
+  await user.patch(`/alarms/${id}`, { target: 3200 });
+  await press('Save');
+  await screen.findByText('Gram gold · Sell, Above ₺3,200.00');
+  await expectTarget('3200');
+  await press('Save');
+  await screen.findByRole('heading', { name: 'Alarms' });
+  expect(await alarmsOf(user)).toMatchObject([{ target: 3200, side: 'buy' }]);
+});
+
+test('a save and a delete whose replies were lost both succeed when pressed again', async () => {
+  const { user } = await shopWithAlarms();
+  await launchApp({ at: 'alarms/edit', user });
+  let restore = loseReplies('/alarms');
+  await saveTarget('3000');
+  await screen.findByText(OFFLINE);
+  restore();
+  await press('Save');
+  await press(/Above ₺3,000.00/);
+
+  restore = loseReplies(`/alarms/${(await alarmsOf(user))[0].id}`);
+  await press('Delete alarm');
+  await press('Delete');
+  await screen.findByText(OFFLINE);
+  restore();
+  await press('Delete alarm');
+  await press('Delete');
+  await screen.findByText('No alarms yet. Set one from a price.');
+});
+
+test('a fired alarm stays marked until the list has shown it, and one tap sets it again', async () => {
+  const { user, sellGramAt } = await shopWithAlarms(ABOVE_3000, TEN[0]);
+  await sellGramAt(3010);
+  await launchApp({ user });
+  await press('Alarms, 1');
+  await screen.findByText('New');
+  expect(screen.getAllByRole('switch')[0]).toHaveAccessibleName(GRAM_SWITCH);
+  await waitFor(async () => expect((await alarmsOf(user))[1].fired).toBe('seen'));
+  await press('Back');
+  await press('Alarms');
+  await screen.findByText(/^Fired .* at ₺3,010\.00$/);
+  expect(screen.queryByText('New')).toBeNull();
+
+  await press('Set again at ₺3,040.10');
+  await screen.findByRole('switch', { name: 'Gram gold · Sell, Above ₺3,040.10', checked: true });
+  await gone(/^Fired/);
+});
+
+test('a fired alarm that is edited no longer says that it fired', async () => {
+  const { user, sellGramAt } = await shopWithAlarms(ABOVE_3000);
+  await sellGramAt(3010);
+  await launchApp({ at: 'alarms', user });
+  await press(/Above ₺3,000.00/);
+  await type('Target price', '3200');
+  await press('Save and turn on');
+  await screen.findByText('Above ₺3,200.00');
+  expect(screen.queryByText(/^Fired/)).toBeNull();
 });

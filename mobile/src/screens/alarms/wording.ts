@@ -7,6 +7,16 @@ export function watchedText({ t }: Words, { side }: Watched, name: string): stri
   return `${name} · ${t(`common.sides.${side}`)}`;
 }
 
+export function thresholdText({ t, format }: Words, alarm: AlarmCondition): string {
+  return t(`alarms.threshold.${alarm.direction}`, {
+    target: format.price(alarm.target, alarm.itemId, alarm.currency),
+  });
+}
+
+export function alarmName(words: Words, alarm: AlarmCondition, name: string): string {
+  return `${watchedText(words, alarm, name)}, ${thresholdText(words, alarm)}`;
+}
+
 export function sentenceText({ t, format }: Words, alarm: AlarmCondition, name: string): string {
   return t(`alarms.edit.sentence.${alarm.direction}`, {
     subject: t(`alarms.edit.subjects.${alarm.side}`, { item: name }),

@@ -2,55 +2,56 @@ import { verifyRequestSchema, type SignIn } from '@gold-shop/core/accounts/schem
 import { useState, type ReactElement } from 'react';
 import { authApi } from '../../api/auth';
 import { demoApi } from '../../api/demo';
+import { toFailure } from '../../api/failure';
 import { FormText } from '../../components/form/FormFields';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { FailureBanner } from '../../components/Loaded';
 import { usePrompts } from '../../components/Prompts';
 import { Button } from '../../components/ui/Button';
 import { Banner } from '../../components/ui/Marks';
+import { SpokenBanner } from '../../components/ui/SpokenBanner';
 import { Column, Row } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { useShopFacts } from '../../store/priceHooks';
-
-export interface SentCode {
-  email: string;
-  challenge: string;
-}
+import type { PendingCode } from '../../store/session';
+import { ResendButton } from './ResendButton';
+import type { AskForCode } from './useCodeRequest';
 
 interface CodeStepProps {
-  sent: SentCode;
-  onResent(code: SentCode): void;
+  sent: PendingCode;
+  askForCode: AskForCode;
   onVerified(session: SignIn): Promise<void>;
   onOtherEmail(): void;
 }
 
-export function CodeStep({ sent, onResent, onVerified, onOtherEmail }: CodeStepProps): ReactElement {
-  const { t, language } = useWords();
+export function CodeStep({ sent, askForCode, onVerified, onOtherEmail }: CodeStepProps): ReactElement {
+  const { email, challenge } = sent;
+  const { t } = useWords();
   const { toast } = usePrompts();
   const form = useSchemaForm(verifyRequestSchema.pick({ code: true }), { code: '' });
   const [error, setError] = useState<unknown>();
   const [verifyCode] = authApi.useVerifyCodeMutation();
-  const [requestCode, resending] = authApi.useRequestCodeMutation();
   const { data: demoMail } = demoApi.useDemoMailQuery(undefined, {
     skip: !useShopFacts()?.demo,
     pollingInterval: 2000,
   });
-  const demoEmail = demoMail?.find((mail) => mail.to === sent.email);
+  const demoEmail = demoMail?.find((mail) => mail.to === email);
 
   const submit = form.handleSubmit(({ code }) => {
     setError(undefined);
-    return verifyCode({ ...sent, code })
-      .unwrap()
-      .then(onVerified)
-      .catch(setError);
+    return verifyCode({ email, challenge, code }).unwrap().then(onVerified).catch(setError);
   });
-  const resend = async (): Promise<void> => {
-    const reply = await requestCode({ ...sent, language });
-    setError(reply.error);
-    if (!reply.data) return;
+  const resend = async (): Promise<boolean> => {
+    setError(undefined);
+    try {
+      await askForCode(email);
+    } catch (failure) {
+      setError(failure);
+      return false;
+    }
     form.reset();
-    onResent({ ...sent, ...reply.data });
     toast(t('signIn.resent'));
+    return true;
   };
 
   return (
@@ -65,10 +66,14 @@ export function CodeStep({ sent, onResent, onVerified, onOtherEmail }: CodeStepP
         onSubmitEditing={() => void submit()}
         style={{ fontSize: 28, letterSpacing: 8 }}
       />
-      <FailureBanner error={error} />
+      {toFailure(error).triesLeft === 0 ? (
+        <SpokenBanner mood="down" message={t('signIn.codeSpent')} />
+      ) : (
+        <FailureBanner error={error} />
+      )}
       <Button label={t('signIn.verify')} busy={form.formState.isSubmitting} onPress={submit} />
       <Row wrap justify="space-between">
-        <Button kind="link" label={t('signIn.resend')} busy={resending.isLoading} onPress={resend} />
+        <ResendButton onResend={resend} />
         <Button kind="link" label={t('signIn.otherEmail')} onPress={onOtherEmail} />
       </Row>
       {demoEmail && (

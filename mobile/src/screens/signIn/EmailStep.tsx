@@ -1,26 +1,35 @@
 import { codeRequestSchema } from '@gold-shop/core/accounts/schemas';
-import type { ReactElement } from 'react';
-import { authApi } from '../../api/auth';
+import { useState, type ReactElement } from 'react';
 import { demoApi } from '../../api/demo';
+import { isUnanswered, toFailure } from '../../api/failure';
 import { FormText } from '../../components/form/FormFields';
-import { useSchemaForm } from '../../components/form/useSchemaForm';
+import { showRefusedFields, useSchemaForm } from '../../components/form/useSchemaForm';
 import { FailureBanner } from '../../components/Loaded';
 import { Button } from '../../components/ui/Button';
 import { Banner } from '../../components/ui/Marks';
 import { Column } from '../../components/ui/Stack';
 import { useWords } from '../../i18n/useWords';
 import { useShopFacts } from '../../store/priceHooks';
-import type { SentCode } from './CodeStep';
+import type { AskForCode } from './useCodeRequest';
 
-export function EmailStep({ email, onSent }: { email: string; onSent(code: SentCode): void }): ReactElement {
-  const { t, language } = useWords();
+interface EmailStepProps {
+  email: string;
+  askForCode: AskForCode;
+  /** The reply was lost, but the e-mail came. */
+  onHasCode(): void;
+}
+
+export function EmailStep({ email, askForCode, onHasCode }: EmailStepProps): ReactElement {
+  const { t } = useWords();
   const form = useSchemaForm(codeRequestSchema, { email });
-  const [requestCode, { error, isLoading }] = authApi.useRequestCodeMutation();
+  const [error, setError] = useState<unknown>();
   const { data: demo } = demoApi.useDemoStatusQuery(undefined, { skip: !useShopFacts()?.demo });
 
   const submit = form.handleSubmit(async (request) => {
-    const { data } = await requestCode({ ...request, language });
-    if (data) onSent({ email: request.email, challenge: data.challenge });
+    setError(undefined);
+    await askForCode(request.email).catch((failure: unknown) =>
+      toFailure(failure).fields ? showRefusedFields(form, failure) : setError(failure),
+    );
   });
 
   return (
@@ -38,7 +47,8 @@ export function EmailStep({ email, onSent }: { email: string; onSent(code: SentC
         onSubmitEditing={() => void submit()}
       />
       <FailureBanner error={error} />
-      <Button label={t('signIn.sendCode')} busy={isLoading} onPress={submit} />
+      <Button label={t('signIn.sendCode')} busy={form.formState.isSubmitting} onPress={submit} />
+      {isUnanswered(error) && <Button kind="link" label={t('signIn.haveCode')} onPress={onHasCode} />}
       {demo && <Banner message={t('signIn.demoStaff', { email: demo.staffEmail })} />}
     </Column>
   );

@@ -6,17 +6,20 @@ import { BandGradient } from '../../components/ui/BandGradient';
 import { IconButton } from '../../components/ui/IconButton';
 import { Column } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
+import { useGoBack } from '../../components/useGoBack';
 import { useWords } from '../../i18n/useWords';
 import { KeyboardScroll } from '../../platform/keyboard';
 import type { RouteProps } from '../../routes';
 import { beginSession, forgetSession } from '../../session/sessionActions';
 import { takeWaitingAction } from '../../session/useSignInFirst';
 import type { RootState } from '../../store/createAppStore';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { pendingCodeChanged } from '../../store/session';
 import { useLayout } from '../../theme/layout';
 import { SPACE } from '../../theme/metrics';
-import { CodeStep, type SentCode } from './CodeStep';
+import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
+import { useCodeRequest } from './useCodeRequest';
 
 // Keeps the button under the field above the keyboard as well.
 const FIELD_CLEARANCE = 110;
@@ -27,30 +30,48 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
   const store = useStore<RootState>();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
-  const [expiredUser] = useState(() => store.getState().session.user);
-  const [email, setEmail] = useState(expiredUser?.email ?? '');
-  const [sent, setSent] = useState<SentCode>();
+  const goBack = useGoBack();
+  const askForCode = useCodeRequest();
+  const current = useAppSelector((state) => state.session);
+  // The screen keeps its last state while it slides away.
+  const [frozen, setFrozen] = useState<typeof current>();
+  const { user, expired, pendingCode } = frozen ?? current;
+  const [onEmailStep, setOnEmailStep] = useState(false);
+  const sent = onEmailStep ? null : pendingCode;
 
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
+        const { session } = store.getState();
+        setFrozen((earlier) => earlier ?? session);
         takeWaitingAction();
-        if (store.getState().session.expired) dispatch(forgetSession());
+        dispatch(pendingCodeChanged(null));
+        if (session.expired) dispatch(forgetSession());
       }),
     [navigation, store, dispatch],
   );
 
   const finish = async (session: SignIn): Promise<void> => {
-    await dispatch(beginSession(session));
+    setFrozen(current);
+    await dispatch(beginSession(session)).catch((error: unknown) => {
+      setFrozen(undefined);
+      throw error;
+    });
     // Left while the code was being checked: going back now would close another screen.
     if (!navigation.isFocused()) return;
     const waiting = takeWaitingAction();
-    navigation.goBack();
+    goBack();
     waiting?.();
   };
-  const remember = (code: SentCode): void => {
-    setEmail(code.email);
-    setSent(code);
+  const sendFirstCode = async (email: string): Promise<void> => {
+    setOnEmailStep(true);
+    await askForCode(email);
+    setOnEmailStep(false);
+  };
+  const lead = (): string => {
+    if (sent) return t(sent.mailed ? 'signIn.sentTo' : 'signIn.delayed', { email: sent.email });
+    if (expired) return t('signIn.expired');
+    return user ? t('signIn.already', { email: user.email }) : t('signIn.intro');
   };
 
   return (
@@ -66,7 +87,7 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
           paddingBottom: insets.bottom + SPACE.xl,
         }}
       >
-        <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
         <Column gap="xl" justify="center" style={{ flexGrow: 1, paddingBottom: SPACE.section }}>
           <Column gap="xs">
             <Txt variant="eyebrow" tone="secondary">
@@ -75,19 +96,21 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
             <Txt variant="figure" role="heading">
               {t('signIn.title')}
             </Txt>
-            <Txt tone="secondary">
-              {sent ? t('signIn.sentTo', { email }) : t(expiredUser ? 'signIn.expired' : 'signIn.intro')}
-            </Txt>
+            <Txt tone="secondary">{lead()}</Txt>
           </Column>
           {sent ? (
             <CodeStep
               sent={sent}
-              onResent={remember}
+              askForCode={askForCode}
               onVerified={finish}
-              onOtherEmail={() => setSent(undefined)}
+              onOtherEmail={() => setOnEmailStep(true)}
             />
           ) : (
-            <EmailStep email={email} onSent={remember} />
+            <EmailStep
+              email={(pendingCode ?? (expired ? user : null))?.email ?? ''}
+              askForCode={sendFirstCode}
+              onHasCode={() => setOnEmailStep(false)}
+            />
           )}
         </Column>
       </KeyboardScroll>
