@@ -13,6 +13,7 @@ interface Entry {
   text: SearchText;
   sizesInStock: AvailableSize[];
   lightest: number;
+  createdMs: number;
 }
 
 /** The whole catalogue in memory, newest product first. */
@@ -36,18 +37,25 @@ const MAX_CACHED_MATCHES = 200_000;
 
 function toEntry(record: ProductRecord): Entry {
   const sizesInStock = availableSizes(record).filter((size) => size.stock > 0);
-  return { record, text: searchTextOf(record), sizesInStock, lightest: weightsOnSale(record)[0] };
+  return {
+    record,
+    text: searchTextOf(record),
+    sizesInStock,
+    lightest: weightsOnSale(record)[0],
+    createdMs: record.createdAt.getTime(),
+  };
 }
 
 /** Everything that a filter or a sort reads. */
 function listedAs({ record, text, sizesInStock, lightest }: Entry): string {
-  const { visible, grams, laborFeeTry, priceItemId, priceItemQty } = record;
+  const { visible, category, grams, purityMilli, laborFeeTry, priceItemId, priceItemQty } = record;
   const sizes = sizesInStock.map((size) => [size.innerDiameterMm, size.grams]);
-  return JSON.stringify([text, sizes, lightest, visible, grams, laborFeeTry, priceItemId, priceItemQty]);
+  const pricing = [grams, purityMilli, laborFeeTry, priceItemId, priceItemQty];
+  return JSON.stringify([text, sizes, lightest, visible, category, pricing]);
 }
 
-function newestFirst({ record: a }: Entry, { record: b }: Entry): number {
-  return b.createdAt.getTime() - a.createdAt.getTime() || (a.id < b.id ? -1 : 1);
+function newestFirst(a: Entry, b: Entry): number {
+  return b.createdMs - a.createdMs || (a.record.id < b.record.id ? -1 : 1);
 }
 
 function select(
@@ -73,7 +81,7 @@ function select(
 
 export function createProductCache(): ProductCache {
   const byId = new Map<string, Entry>();
-  const ordered: Entry[] = [];
+  let sorted: Entry[] | undefined;
   const results = new LRUCache<string, ReturnType<typeof select>>({
     max: 500,
     maxSize: MAX_CACHED_MATCHES,
@@ -81,11 +89,11 @@ export function createProductCache(): ProductCache {
   });
   let diameters: number[] | undefined;
 
+  const ordered = (): Entry[] => (sorted ??= [...byId.values()].sort(newestFirst));
   const entryOf = (id: string): Entry | undefined => byId.get(id.trim().toLowerCase());
 
   return {
     put(records) {
-      const countBefore = ordered.length;
       let listsChanged = false;
       for (const entry of records.map(toEntry)) {
         const known = byId.get(entry.record.id);
@@ -94,15 +102,14 @@ export function createProductCache(): ProductCache {
         if (known) Object.assign(known, entry);
         else {
           byId.set(entry.record.id, entry);
-          ordered.push(entry);
+          sorted = undefined;
         }
       }
-      if (ordered.length > countBefore) ordered.sort(newestFirst);
       if (!listsChanged) return;
       results.clear();
       diameters = undefined;
     },
-    all: () => ordered.map((entry) => entry.record),
+    all: () => ordered().map((entry) => entry.record),
     visibleProduct(id) {
       const record = entryOf(id)?.record;
       return record?.visible ? record : undefined;
@@ -114,13 +121,13 @@ export function createProductCache(): ProductCache {
       }
       const key = [audience, query.category, query.size, query.fits, query.sort, query.q].join('|');
       let result = results.get(key);
-      if (!result) results.set(key, (result = select(ordered, audience, query)));
+      if (!result) results.set(key, (result = select(ordered(), audience, query)));
       return result.inOrder(items);
     },
     diametersOnOffer() {
       const onOffer = ({ record, sizesInStock }: Entry): number[] =>
         record.visible ? sizesInStock.map((size) => size.innerDiameterMm) : [];
-      return (diameters ??= [...new Set(ordered.flatMap(onOffer))].sort((a, b) => a - b));
+      return (diameters ??= [...new Set(ordered().flatMap(onOffer))].sort((a, b) => a - b));
     },
   };
 }

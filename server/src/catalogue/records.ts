@@ -7,7 +7,7 @@ import {
   type RowPrice,
 } from '@gold-shop/core/catalogue/productPrice';
 import type { Product, StaffProduct } from '@gold-shop/core/catalogue/schemas';
-import { and, desc, eq, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { products, productSizes } from '../db/schema/catalogue';
 
@@ -34,7 +34,7 @@ export async function readProducts(db: Queryable, ids?: readonly string[]): Prom
 }
 
 export async function readProductIds(db: Queryable): Promise<string[]> {
-  const rows = await db.select({ id: products.id }).from(products).orderBy(desc(products.createdAt));
+  const rows = await db.select({ id: products.id }).from(products);
   return rows.map(({ id }) => id);
 }
 

@@ -18,8 +18,15 @@ function factText(words: Words, fact: keyof Goods, goods: KnownGoods): string {
   return { purityMilli: purityText, grams: gramsText, laborFeeTry: feeText }[fact](words, goods[fact] ?? 0);
 }
 
+interface GoodsChangeProps {
+  line: CartLine;
+  offered: KnownGoods;
+  /** Where it stands apart from its line. */
+  named?: boolean;
+}
+
 /** What staff have changed in a cart line's product, and the way to accept it. Nothing if it is the same. */
-export function GoodsChange({ line, offered }: { line: CartLine; offered: KnownGoods }): ReactNode {
+export function GoodsChange({ line, offered, named }: GoodsChangeProps): ReactNode {
   const words = useWords();
   const { t } = words;
   const dispatch = useAppDispatch();
@@ -28,11 +35,7 @@ export function GoodsChange({ line, offered }: { line: CartLine; offered: KnownG
   const name = lineName(words, offered.name, line.innerDiameterMm);
   const accept = t('catalogue.changed.accept');
   return (
-    <SpokenBanner
-      mood="caution"
-      title={t('catalogue.changed.title')}
-      message={t('catalogue.changed.body', { name })}
-    >
+    <SpokenBanner mood="caution" title={t('catalogue.changed.title')} message={named ? name : undefined}>
       {facts.map((fact) => (
         <Column key={fact} accessible style={{ marginTop: SPACE.sm, alignSelf: 'stretch' }}>
           <Txt variant="strong">{`${t(`catalogue.changed.${fact}`)}: ${factText(words, fact, offered)}`}</Txt>
@@ -66,6 +69,6 @@ export function useGoodsChanged(quoted: readonly Offered[] | undefined): boolean
 
 export function ChangedGoods({ lines }: { lines: readonly Offered[] | undefined }): ReactNode {
   return useChanges(lines).map((change) => (
-    <GoodsChange key={`${change.line.productId} ${change.line.sizeId}`} {...change} />
+    <GoodsChange key={`${change.line.productId} ${change.line.sizeId}`} named {...change} />
   ));
 }

@@ -45,3 +45,8 @@ export function feeText({ format }: Words, amount: number): string {
 export function priceRangeText({ format }: Words, prices: readonly number[]): string {
   return [...new Set([Math.min(...prices), Math.max(...prices)])].map(format.lira).join('–');
 }
+
+/** A line of facts that breaks only between them. */
+export function factsText(facts: readonly (string | null)[]): string {
+  return facts.flatMap((fact) => fact?.replace(/ /g, '\u00a0') ?? []).join(' · ');
+}

@@ -9,8 +9,11 @@ interface Refreshable {
   refetch(): unknown;
 }
 
-/** Asks again when the shop's products change. A screen that is out of sight waits until it is back. */
-export function useStockRefresh(query: Refreshable): void {
+/**
+ * Asks again when the shop's products change. A screen that is out of sight waits until it is back.
+ * It then asks in any case, unless `onlyIfChanged`, which spares a list of many pages.
+ */
+export function useStockRefresh(query: Refreshable, { onlyIfChanged = false } = {}): void {
   const focused = useIsFocused();
   // A request under way may have been answered before the change, and cannot be asked again until it ends.
   const ready = useForeground() && focused && !query.isUninitialized && !query.isFetching;
@@ -25,6 +28,9 @@ export function useStockRefresh(query: Refreshable): void {
     stale.current = true;
     refreshIfStale();
   });
+  useEffect(() => {
+    if (!focused && !onlyIfChanged) stale.current = true;
+  }, [focused, onlyIfChanged]);
   const catchUp = useEffectEvent(refreshIfStale);
   useEffect(() => catchUp(), [ready]);
 }

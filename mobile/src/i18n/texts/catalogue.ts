@@ -124,11 +124,7 @@ const ask = {
 } satisfies Texts;
 
 const changed = {
-  title: ['Bu ürün değişti', 'This product has changed'],
-  body: [
-    'Siz sepete ekledikten sonra mağaza güncelledi: {{name}}',
-    'The shop edited it after you added it: {{name}}',
-  ],
+  title: ['Siz sepete ekledikten sonra bu ürün değişti', 'This product has changed since you added it'],
   name: ['Ürün adı', 'Name'],
   purityMilli: ['Ayar', 'Carat'],
   grams: ['Ağırlık', 'Weight'],
@@ -215,7 +211,7 @@ export const catalogue = {
   showMore: ['Daha fazla göster', 'Show more'],
   browse: ['Kataloğa göz at', 'Browse the catalogue'],
   undo: ['Geri al', 'Undo'],
-  from: ['{{price}} TL’den başlayan', 'from {{price}}'],
+  from: ['{{price}} TL’den\u00a0başlayan', 'from {{price}}'],
   fromPrice: ['Başlangıç fiyatı', 'From'],
   noPrice: ['Fiyat bekleniyor', 'No price yet'],
   pieces: ['{{qty}} adet', 'Qty {{qty}}'],

@@ -30,7 +30,7 @@ test('a change of name, carat, weight and labour fee is shown, and Checkout wait
   await button('Checkout', true);
   await press('Accept the change: Kelepçe, 62 mm');
   await button('Checkout', false);
-  await gone('This product has changed');
+  await gone(/^This product has changed/);
 });
 
 test('a change between the cart and the quote must be accepted before paying', async () => {

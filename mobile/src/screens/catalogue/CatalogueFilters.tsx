@@ -26,7 +26,7 @@ function SizeChips({ filter: { category, size, fits }, onChange }: CatalogueFilt
   const leastMm = useLeastSize() ?? fits;
   const mySizeMm = useMySize() ?? fits;
   const query = productsApi.useDiametersInStockQuery();
-  useStockRefresh(query);
+  useStockRefresh(query, { onlyIfChanged: true });
   const diameters = new Set([...(query.data ?? []), ...(size ? [size] : [])]);
   const options: Option<SizeChoice>[] = [
     { value: undefined, label: t('catalogue.allSizes') },

@@ -53,7 +53,7 @@ export function CatalogueScreen(): ReactElement {
   // The "my size" chip follows a size that is measured again.
   const filter = { ...chips, fits: chips.fits && (leastMm ?? chips.fits), q, sort };
   const query = productsApi.useCatalogueInfiniteQuery(filter);
-  useStockRefresh(query);
+  useStockRefresh(query, { onlyIfChanged: true });
   const products = useProductPages(query.currentData?.pages);
   const total = query.currentData?.pages[0]?.total;
 

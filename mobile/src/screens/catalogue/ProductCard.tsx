@@ -5,7 +5,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { productsApi } from '../../api/products';
 import { ProductImage } from '../../components/product/ProductImage';
-import { caratText, gramsText, mmText } from '../../components/product/productWords';
+import { caratText, factsText, gramsText, mmText } from '../../components/product/productWords';
 import { usePieceStop } from '../../components/product/usePieceStop';
 import { usePriceRow } from '../../components/product/usePriceRow';
 import { Icon } from '../../components/ui/Icon';
@@ -19,8 +19,6 @@ import { useAppDispatch } from '../../store/hooks';
 import { RADIUS, SPACE } from '../../theme/metrics';
 import { usePalette } from '../../theme/PaletteContext';
 import { Heart } from './Heart';
-
-const unbreakable = (text: string): string => text.replace(/ /g, '\u00a0');
 
 /** Worked out here from the board, so a tick redraws this line and fetches no product. */
 function LivePrice({ product, size }: { product: Product; size?: ProductSize }): ReactElement {
@@ -105,7 +103,7 @@ export const ProductCard = memo(function ProductCard({ product, size }: ProductC
               {product.name}
             </Txt>
             <Txt variant="note" tone="secondary">
-              {facts.map(unbreakable).join(' · ')}
+              {factsText(facts)}
             </Txt>
             <SizeSpan sizes={product.sizes} />
           </Column>

@@ -4,7 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ProductImage } from '../../components/product/ProductImage';
-import { caratText, gramsText, mmText, priceRangeText } from '../../components/product/productWords';
+import {
+  caratText,
+  factsText,
+  gramsText,
+  mmText,
+  priceRangeText,
+} from '../../components/product/productWords';
 import { usePieceStop } from '../../components/product/usePieceStop';
 import { usePriceRow } from '../../components/product/usePriceRow';
 import { Button } from '../../components/ui/Button';
@@ -50,7 +56,6 @@ export const StaffProductCard = memo(function StaffProductCard({
   const weights = sizes.length > 0 ? sizes.map((size) => gramsOf(product, size)) : [product.grams];
   const [lightest, heaviest] = [Math.min(...weights), Math.max(...weights)];
   const facts = [
-    product.code,
     gramsText(words, lightest, heaviest),
     caratText(words, product.purityMilli),
     sizes.length > 0
@@ -70,9 +75,14 @@ export const StaffProductCard = memo(function StaffProductCard({
             {name}
           </Txt>
           <Txt variant="note" tone="secondary">
-            {facts.filter(Boolean).join(' · ')}
+            {factsText(facts)}
           </Txt>
-          <PriceRange product={product} weights={[lightest, heaviest]} />
+          <Row wrap justify="space-between" style={styles.tight}>
+            <PriceRange product={product} weights={[lightest, heaviest]} />
+            <Txt variant="note" tone="secondary" style={styles.shrink}>
+              {product.code}
+            </Txt>
+          </Row>
           <Row wrap gap="xs">
             {!visible && <Tag icon="eye-off-outline" label={t('productEdit.hidden')} />}
             {stock > 0 ? (
@@ -111,6 +121,8 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
   image: { width: 72, height: 72, borderRadius: RADIUS.control },
+  tight: { rowGap: 0 },
+  shrink: { flexShrink: 1 },
   faded: { opacity: 0.5 },
   actions: { paddingHorizontal: SPACE.lg, rowGap: 0 },
 });

@@ -29,7 +29,7 @@ export function StaffProductsScreen({ navigation, route }: RouteProps<'StaffProd
   const search = useSettled(typed.trim(), TYPING_PAUSE_MS);
   const only = STAFF_FILTERS.find((filter) => filter === route.params?.only);
   const query = staffProductsApi.useStaffProductsInfiniteQuery({ q: search, only });
-  useStockRefresh(query);
+  useStockRefresh(query, { onlyIfChanged: true });
   const pages = query.currentData?.pages;
   const products = useProductPages(pages) ?? [];
   const [selling, setSelling] = useState<StaffProduct>();
