@@ -6,8 +6,8 @@ import type { AddressFields } from './addressSchemas';
 import type { Quote, SoldLine } from './schemas';
 
 const LABELS = {
-  tr: { size: 'ölçü', carat: 'ayar', total: 'Toplam' },
-  en: { size: 'size', carat: 'carat', total: 'Total' },
+  tr: { size: 'ölçü', grams: 'gr', carat: 'ayar', total: 'Toplam' },
+  en: { size: 'size', grams: 'g', carat: 'carat', total: 'Total' },
 } satisfies Record<Language, object>;
 
 /** Size, weight and carat. */
@@ -18,7 +18,9 @@ export function pieceFacts(
   const format = formatterFor(language);
   const labels = LABELS[language];
   const size = mm === null ? [] : [`${labels.size} ${shopSize(mm, language)}`, `${format.number(mm)} mm`];
-  return [...size, `${format.number(grams)} g`, `${caratOf(purityMilli)} ${labels.carat}`].join(' · ');
+  return [...size, `${format.number(grams)} ${labels.grams}`, `${caratOf(purityMilli)} ${labels.carat}`].join(
+    ' · ',
+  );
 }
 
 export function receiptLines({ lines, total }: Pick<Quote, 'lines' | 'total'>, language: Language): string[] {

@@ -4,11 +4,9 @@ import type { Services } from '../services';
 import { queueForStaff } from '../shopInfo/staffMail';
 import { orderEmail } from './emailTexts';
 import type { Occasion } from './emailWording';
-import { findOrder, type OrderRow } from './records';
+import { awaitsReview, findOrder, type OrderRow } from './records';
 import { isSameShipment } from './staffSteps';
 import { readTerms } from './terms';
-
-const isFlagged = (order: OrderRow): boolean => order.needsReview || order.needsPriceReview;
 
 function customerOccasion(before: OrderRow, after: OrderRow): Occasion | undefined {
   const became = after.status === before.status ? undefined : after.status;
@@ -25,7 +23,7 @@ function customerOccasion(before: OrderRow, after: OrderRow): Occasion | undefin
 }
 
 function staffOccasion(before: OrderRow, after: OrderRow): Occasion | undefined {
-  if (isFlagged(after) && !isFlagged(before)) return 'staffReview';
+  if (awaitsReview(after) && !awaitsReview(before)) return 'staffReview';
   if (after.status === 'paid' && before.status !== 'paid') return 'staffPaid';
   if (after.unknownBankState && !before.unknownBankState) return 'staffUnknownState';
   const refundStarts = after.refund === 'due' && before.refund !== 'due';

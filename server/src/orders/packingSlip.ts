@@ -18,10 +18,6 @@ const LABELS = {
     order: 'Sipariş',
     sender: 'Gönderen',
     recipient: 'Alıcı',
-    qty: 'Adet',
-    product: 'Ürün',
-    facts: 'Özellikler',
-    code: 'Kod',
     pieces: 'Toplam adet',
     notInvoice: 'Bu fiş fatura ya da irsaliye yerine geçmez.',
   },
@@ -30,10 +26,6 @@ const LABELS = {
     order: 'Order',
     sender: 'From',
     recipient: 'To',
-    qty: 'Qty',
-    product: 'Item',
-    facts: 'Details',
-    code: 'Code',
     pieces: 'Pieces',
     notInvoice: 'This slip is not an invoice or a delivery note.',
   },
@@ -48,18 +40,20 @@ body{margin:0;color:#000;background:#fff;font:11pt/1.35 system-ui,sans-serif;ove
 header,section,footer{display:flex;justify-content:space-between;gap:2em}
 header{align-items:baseline;border-bottom:2px solid;padding-bottom:.4em}
 h1{margin:0;font-size:2em}
-h2,th{margin:0;font-size:.85em;color:#444;text-align:left}
+h2{margin:0;font-size:.85em;color:#444}
 section{margin:1.2em 0}
 section div{flex:1}
 p{margin:0;white-space:pre-line}
 section b{font-size:1.2em}
-table{width:100%;border-collapse:collapse;margin-bottom:1em}
-th,td{padding:.5em 1em .5em 0;border-bottom:1px solid #999;white-space:nowrap}
-.name{width:100%;white-space:normal;font-weight:600}
-.box{display:block;width:.8em;height:.8em;border:1px solid}
+ul{margin:0 0 1em;padding:0;border-top:1px solid #999}
+li{display:flex;align-items:baseline;gap:1em;padding:.5em 0;border-bottom:1px solid #999}
+li::before{content:'';flex:none;width:.8em;height:.8em;border:1px solid}
+li>b{flex:none;min-width:2.5em}
+li div{flex:1;display:grid}
 .dense{font-size:7.5pt;line-height:1.15}
-.dense td{padding-block:1pt}
-.dense .name{max-width:0;overflow:hidden;text-overflow:ellipsis;white-space:nowrap}`;
+.dense li{padding:1pt 0;white-space:nowrap}
+.dense li div{grid-template-columns:1fr auto;gap:1em}
+.dense li div *{overflow:hidden;text-overflow:ellipsis}`;
 
 // A street address may be typed over many lines.
 const onOneLine = (text: string): string => text.replace(/\s+/g, ' ');
@@ -88,18 +82,17 @@ function packingSlip(order: OrderRecord, shop: ShopInfo): Markup {
     onOneLine(shop.address),
     shop.phones.map(displayPhone).join(', '),
   );
-  const rows = lines.map(
-    (line) => markup`<tr><td><span class="box"></span></td><td><b>${format.number(line.qty)} ×</b></td>
-<td class="name">${line.name}</td><td>${pieceFacts(line, language)}</td><td>${line.code ?? ''}</td></tr>`,
-  );
-  const codeHeading = lines.some(({ code }) => code) ? labels.code : '';
+  const items = lines.map((line) => {
+    const facts = [line.code, pieceFacts(line, language)].filter(Boolean).join(' · ');
+    return markup`<li><b>${format.number(line.qty)} ×</b><div><b>${line.name}</b><span>${facts}</span></div></li>`;
+  });
 
   return markup`<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <title>${labels.title} ${String(order.number)}</title><style>${{ source: STYLE }}</style></head>
 <body class="${lines.length > ROOMY_LINES ? 'dense' : ''}">
 <header><h1>${heading}</h1><p>${labels.title} · ${format.dateTime(order.createdAt.toISOString())}</p></header>
 <section>${recipient}${sender}</section>
-<table><tr><th></th><th>${labels.qty}</th><th>${labels.product}</th><th>${labels.facts}</th><th>${codeHeading}</th></tr>${rows}</table>
+<ul>${items}</ul>
 <footer><p><b>${labels.pieces}: ${format.number(countPieces(lines))}</b>
 ${[order.carrier, order.trackingNo].filter(Boolean).join(' · ')}</p><p>${labels.notInvoice}</p></footer></body></html>`;
 }

@@ -19,6 +19,8 @@ export const AT_BANK = {
 };
 export type OrderAtBank = Pick<OrderRow, keyof typeof AT_BANK>;
 
+export const awaitsReview = (order: OrderRow): boolean => order.needsReview || order.needsPriceReview;
+
 export interface Page {
   limit: number;
   before?: number;

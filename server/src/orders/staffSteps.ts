@@ -1,7 +1,7 @@
 import { isReturnable, STAFF_STEPS } from '@gold-shop/core/orders/orderStatus';
 import type { OrderStep } from '@gold-shop/core/orders/schemas';
 import { Refusal } from '../http/refusal';
-import type { OrderRow } from './records';
+import { awaitsReview, type OrderRow } from './records';
 import type { OrderChange } from './verdict';
 
 type Shipment = Pick<OrderStep, 'carrier' | 'trackingNo'>;
@@ -35,7 +35,7 @@ export function staffChange(
   }
   const review = reviewed && { needsReview: false, needsPriceReview: false };
   if (status !== 'shipped') return { status, ...review };
-  if (!reviewed && (order.needsReview || order.needsPriceReview)) {
+  if (!reviewed && awaitsReview(order)) {
     const reason = order.needsReview
       ? 'The bank did not confirm full 3D Secure.'
       : 'The charge came late, when the same lines may have cost more.';

@@ -101,6 +101,7 @@ function Review({ lines }: { lines: CartLine[] }): ReactElement {
                   icon="document-text-outline"
                   label={t('checkout.legal.readCopy')}
                   onPress={() => setReading(true)}
+                  style={{ alignSelf: 'flex-start' }}
                 />
               )}
             </>

@@ -4,6 +4,7 @@ import { useLeaveQuestion } from '../../components/form/useLeaveGuard';
 import { OrderBrowser } from '../../components/order/OrderBrowser';
 import { SearchBox } from '../../components/product/SearchBox';
 import { Empty } from '../../components/ui/Empty';
+import { IconButton } from '../../components/ui/IconButton';
 import { useSettled } from '../../components/useSettled';
 import { useWords } from '../../i18n/useWords';
 import type { RouteProps } from '../../routes';
@@ -41,6 +42,13 @@ export function StaffOrdersScreen({ navigation, route }: RouteProps<'StaffOrders
       eyebrow={t('common.staff')}
       query={query}
       withRecipient
+      actions={
+        <IconButton
+          icon="download-outline"
+          label={t('files.orders.title')}
+          onPress={() => navigation.navigate('OrderExport')}
+        />
+      }
       band={<SearchBox label={t('orders.admin.search')} text={typed} onChange={search} />}
       filters={<QueueChips wrap={wide} value={queue} onChange={setQueue} />}
       empty={<Empty icon={q ? 'search-outline' : 'file-tray-outline'} {...empty} />}
