@@ -4,7 +4,7 @@ import { CURRENCIES } from '@gold-shop/core/prices/items';
 import { isSamePrice } from '@gold-shop/core/prices/pricing';
 import { figuresIn } from '@gold-shop/core/prices/publishConcerns';
 import type { PlannedPrice } from '@gold-shop/core/prices/publishPlan';
-import { and, desc, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/database';
 import { priceHistory, prices } from '../db/schema/prices';
 import type { StoredPrice } from './board';
@@ -83,24 +83,32 @@ function withDayContinued(old: StoredPrice, price: NewPrice, today: string): Sto
   return { ...old, ...price, dayLow: Math.min(old.dayLow, sell), dayHigh: Math.max(old.dayHigh, sell) };
 }
 
-const NEW_FIGURES = { buy: sql`excluded.buy`, sell: sql`excluded.sell` };
+/** One JSON parameter: building a parameter for each cell would be the slowest part of a tick. */
+const tableOf = (changed: readonly StoredPrice[]): SQL => sql`
+  jsonb_to_recordset(${JSON.stringify(changed)}::text::jsonb) as (
+    "itemId" text, currency text, buy numeric, sell numeric, day date,
+    "prevClose" numeric, "dayLow" numeric, "dayHigh" numeric, source text, "updatedAt" timestamptz)`;
 
-export async function writePrices(tx: Queryable, changed: StoredPrice[]): Promise<void> {
-  await tx
-    .insert(prices)
-    .values(changed)
-    .onConflictDoUpdate({
-      target: [prices.itemId, prices.currency],
-      set: {
-        ...NEW_FIGURES,
-        day: sql`excluded.day`,
-        prevClose: sql`excluded.prev_close`,
-        dayLow: sql`excluded.day_low`,
-        dayHigh: sql`excluded.day_high`,
-        source: sql`excluded.source`,
-        updatedAt: sql`excluded.updated_at`,
-      },
-    });
+export async function writePrices(tx: Queryable, changed: readonly StoredPrice[]): Promise<void> {
+  await tx.execute(sql`
+    insert into prices (item_id, currency, buy, sell, day, prev_close, day_low, day_high, source, updated_at)
+    select * from ${tableOf(changed)}
+    on conflict (item_id, currency) do update set
+      buy = excluded.buy, sell = excluded.sell, day = excluded.day, prev_close = excluded.prev_close,
+      day_low = excluded.day_low, day_high = excluded.day_high,
+      source = excluded.source, updated_at = excluded.updated_at`);
+}
+
+async function writeCloses(
+  tx: Queryable,
+  changed: readonly StoredPrice[],
+  base: number | null,
+): Promise<void> {
+  await tx.execute(sql`
+    insert into price_history (item_id, currency, date, buy, sell, origin, base)
+    select "itemId", currency, day, buy, sell, 'published', ${base}::numeric from ${tableOf(changed)}
+    on conflict (item_id, currency, date) do update set
+      buy = excluded.buy, sell = excluded.sell, origin = excluded.origin, base = excluded.base`);
 }
 
 /** Writes the prices that changed or were renewed, each also as its day's close, and returns them. */
@@ -131,12 +139,6 @@ export async function savePrices(
   if (changed.length === 0) return changed;
 
   await writePrices(tx, changed);
-  await tx
-    .insert(priceHistory)
-    .values(changed.map((price) => ({ ...price, date: price.day, base, origin: 'published' as const })))
-    .onConflictDoUpdate({
-      target: [priceHistory.itemId, priceHistory.currency, priceHistory.date],
-      set: { ...NEW_FIGURES, base, origin: 'published' },
-    });
+  await writeCloses(tx, changed, base);
   return changed;
 }
