@@ -24,7 +24,7 @@ export const publish = {
     xagUsd: ['Gümüş ($/ons)', 'Silver ($/oz)'],
     usdTry: ['Dolar (₺)', 'Dollar (₺)'],
     eurTry: ['Euro (₺)', 'Euro (₺)'],
-    hasTry: ['Has altın (₺/g)', 'Pure gold (₺/g)'],
+    hasTry: ['Has altın (₺/gr)', 'Pure gold (₺/g)'],
   },
   seriesNames: {
     xauUsd: ['altın', 'gold'],
@@ -63,7 +63,7 @@ export const publish = {
       "Your wholesaler's price. If given, gold and coins follow it.",
     ],
     hasTryUsed: [
-      'Altın ve sarrafiye buna göre hesaplanır. Onsa dönmek için silin.',
+      'Altın ve sarrafiye buna göre hesaplanır. Ons hesabına dönmek için silin.',
       'Gold and coins follow this. Empty it to follow the ounce again.',
     ],
     backToFormula: ['Ons hesabına dönülür', 'Back to the ounce'],
@@ -85,7 +85,7 @@ export const publish = {
     tags: {
       hidden: ['Gizli', 'Hidden'],
       manual: ['Manuel', 'Manual'],
-      ageing: ['Teyit gerek', 'Drifted'],
+      ageing: ['Teyit bekliyor', 'Drifted'],
       late: ['Gecikmeli', 'Delayed'],
       largeMove: ['Büyük fark', 'Big move'],
       faulty: ['Hatalı', 'Invalid'],
@@ -126,7 +126,7 @@ export const publish = {
       days: ['{{days}} gün önce girildi', 'Set {{days}} days ago'],
     },
     manual: ['Yayında', 'Published'],
-    formula: ['Marjla', 'By margin'],
+    formula: ['Marja göre', 'By margin'],
     drift: ['Girildiğinden beri piyasa', 'Market since it was set'],
     ageing: [
       'Yeni referanslar bu fiyatı artık güncel tutmuyor. Teyit edin ya da kaldırın.',
@@ -146,7 +146,7 @@ export const publish = {
       'Yayımlanmadı: aynı satırı az önce başka biri değiştirdi. Güncel fiyatları kontrol edin.',
       'Not published: a colleague has just changed the same row. Check the current prices.',
     ],
-    changes: ['{{changes}} fiyat değişir', 'Price changes: {{changes}}'],
+    changes: ['{{changes}} fiyat değişecek', 'Price changes: {{changes}}'],
     alsoRenews: ['{{names}} aynen teyit edilir', 'also reconfirms {{names}}'],
     noReferences: ['referanslar yenilenmez', 'references not renewed'],
   },
@@ -176,7 +176,7 @@ export const publish = {
   confirm: {
     title: ['Rakamlar doğru mu?', 'Are these right?'],
     askedAgain: [
-      'Siz bakarken fiyatlar değişti, yayın yapılmadı. Yeni rakamları kontrol edin.',
+      'Siz incelerken fiyatlar değişti, yayın yapılmadı. Yeni rakamları kontrol edin.',
       'Prices changed while you were looking, so nothing was published. Check the new figures.',
     ],
     moves: [
@@ -204,7 +204,7 @@ export const publish = {
       'Bu rakamlar artık eski. Güncel referansları kendiniz yazın.',
       'These figures are too old by now. Type the current references yourself.',
     ],
-    takeOver: ['Bu rakamları forma al', 'Use these figures'],
+    takeOver: ['Bu rakamları forma aktar', 'Use these figures'],
   },
   rows,
   edits,

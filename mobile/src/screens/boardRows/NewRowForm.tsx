@@ -106,7 +106,7 @@ export function NewRowForm({ frame, pricing }: { frame: FrameProps; pricing: Pri
                 label={t('publish.rows.unitGrams')}
                 hint={t(`publish.rows.unitGramsHint.${group}`)}
                 places={UNIT_GRAMS_PLACES}
-                suffix="g"
+                suffix={t('publish.rows.gramsUnit')}
               />
             </Column>
             <Column grow>

@@ -153,7 +153,7 @@ test('a large move is confirmed in Turkish, and asked again if it has become ano
     references: { ...REFERENCES, eurTry: 38 },
   });
   await press('Onayla ve yayımla');
-  await screen.findByText(/^Siz bakarken fiyatlar değişti/);
+  await screen.findByText(/^Siz incelerken fiyatlar değişti/);
   await screen.findByText('₺379,6000');
   expect((await shop.price('eur')).sell).toBe(39.52);
 
@@ -328,7 +328,7 @@ test("staff withdraw a corrected typo from the day's high", async () => {
   await shop.launch();
   await press(/^Publish log/);
   await press('Withdraw, Gold ($/oz) 6,200');
-  await press('Withdraw');
+  await press('Withdraw from the charts');
   await screen.findByText('Withdrawn');
   expect((await shop.price('gram')).dayHigh).toBe(2969.31);
 });
