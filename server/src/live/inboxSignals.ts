@@ -1,6 +1,8 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { and, gt, sql } from 'drizzle-orm';
 import { INBOX_LIFE_MS } from '../alarms/devices';
 import type { Context } from '../context';
+import type { Queryable } from '../db/database';
 import { inbox } from '../db/schema/alarms';
 import { hashSecret } from '../runtime/secrets';
 import { toFrame, type Client } from './client';
@@ -8,12 +10,29 @@ import { throttled } from './pacing';
 
 const CHECK_EVERY_MS = 250;
 const DEVICES_PER_QUERY = 2000;
-// Each signal brings a read and an acknowledgement, so a market shock's are spread out to leave room for checkout.
-const SIGNALS = { atOnce: 100, everyMs: 500 };
+const SIGNALS = { atOnce: 25, everyMs: 100 };
+// Each signal brings a read and an acknowledgement. In a market shock they must leave the database room for checkout,
+// so the next ones wait a multiple of the time that the database took to answer.
+const BACK_OFF = { factor: 10, longestMs: 5000 };
+/** For an app whose read failed. */
+const REPEAT_AFTER_MS = 15_000;
 
 export interface InboxSignals {
   /** Null stops watching. A token that is not bound has an empty inbox, so it needs no look-up. */
   watch(client: Client, deviceToken: string | null): void;
+}
+
+async function devicesWithUnread(db: Queryable, devices: string[], now: Date): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ device: inbox.tokenHash })
+    .from(inbox)
+    .where(
+      and(
+        sql`${inbox.tokenHash} = any (string_to_array(${devices.join()}, ','))`,
+        gt(inbox.firedAt, new Date(now.getTime() - INBOX_LIFE_MS)),
+      ),
+    );
+  return rows.map(({ device }) => device);
 }
 
 /** Tells a client when the inbox of its device has something. */
@@ -24,33 +43,27 @@ export function createInboxSignals({ db, now, onChange, log }: Context): InboxSi
   const unchecked = new Set<string>();
   const untold = new Set<string>();
 
-  const tellSome = throttled(SIGNALS.everyMs, log, async () => {
-    for (const device of take(untold, SIGNALS.atOnce))
-      watchers.get(device)?.forEach((client) => client.sendFrame(signal));
-    if (untold.size > 0) tellSome();
-  });
-  const tell = (devices: readonly string[]): void => {
-    for (const device of devices) if (watchers.has(device)) untold.add(device);
-    if (untold.size > 0) tellSome();
-  };
+  const withUnread = (devices: string[]): Promise<string[]> =>
+    devicesWithUnread(db, devices, now()).catch(() => {
+      // /health and every other route report an outage, so a failure here is only tried again.
+      checkLater(devices);
+      return [];
+    });
 
-  const withUnread = async (devices: string[]): Promise<string[]> => {
-    const rows = await db
-      .selectDistinct({ device: inbox.tokenHash })
-      .from(inbox)
-      .where(
-        and(
-          sql`${inbox.tokenHash} = any (string_to_array(${devices.join()}, ','))`,
-          gt(inbox.firedAt, new Date(now().getTime() - INBOX_LIFE_MS)),
-        ),
-      );
-    return rows.map(({ device }) => device);
-  };
+  const tellSome = throttled(SIGNALS.everyMs, log, async () => {
+    const askedAt = performance.now();
+    const devices = await withUnread(take(untold, SIGNALS.atOnce));
+    for (const device of devices) watchers.get(device)?.forEach((client) => client.sendFrame(signal));
+    checkLater(devices);
+    if (untold.size === 0) return;
+    const restMs = Math.min(BACK_OFF.factor * (performance.now() - askedAt), BACK_OFF.longestMs);
+    await sleep(restMs, undefined, { ref: false });
+    tellSome();
+  });
   const checkAll = throttled(CHECK_EVERY_MS, log, async () => {
     for (let left = unchecked.size; left > 0; left -= DEVICES_PER_QUERY) {
-      const devices = take(unchecked, DEVICES_PER_QUERY);
-      // /health and every other route report an outage, so a failure here is only tried again.
-      await withUnread(devices).then(tell, () => check(devices));
+      for (const device of await withUnread(take(unchecked, DEVICES_PER_QUERY))) untold.add(device);
+      if (untold.size > 0) tellSome();
     }
   });
   const check = (devices: Iterable<string>): void => {
@@ -58,7 +71,9 @@ export function createInboxSignals({ db, now, onChange, log }: Context): InboxSi
     if (unchecked.size > 0) checkAll();
   };
 
-  onChange('inbox', (devices) => (devices ? tell(devices) : check(watchers.keys())));
+  const checkLater = (devices: string[]): void => void setTimeout(check, REPEAT_AFTER_MS, devices).unref();
+
+  onChange('inbox', (devices) => check(devices ?? watchers.keys()));
 
   return {
     watch(client, deviceToken) {
