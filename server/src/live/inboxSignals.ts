@@ -6,6 +6,7 @@ import type { Queryable } from '../db/database';
 import { inbox } from '../db/schema/alarms';
 import { hashSecret } from '../runtime/secrets';
 import { toFrame, type Client } from './client';
+import { LIMITS } from './limits';
 import { throttled } from './pacing';
 
 const CHECK_EVERY_MS = 250;
@@ -14,8 +15,6 @@ const SIGNALS = { atOnce: 25, everyMs: 100 };
 // Each signal brings a read and an acknowledgement. In a market shock they must leave the database room for checkout,
 // so the next ones wait a multiple of the time that the database took to answer.
 const BACK_OFF = { factor: 10, longestMs: 5000 };
-/** For an app whose read failed. */
-const REPEAT_AFTER_MS = 15_000;
 
 export interface InboxSignals {
   /** Null stops watching. A token that is not bound has an empty inbox, so it needs no look-up. */
@@ -42,6 +41,7 @@ export function createInboxSignals({ db, now, onChange, log }: Context): InboxSi
   const watchers = new Map<string, Client[]>();
   const unchecked = new Set<string>();
   const untold = new Set<string>();
+  const unsettled = new Set<string>();
 
   const withUnread = (devices: string[]): Promise<string[]> =>
     devicesWithUnread(db, devices, now()).catch(() => {
@@ -71,7 +71,14 @@ export function createInboxSignals({ db, now, onChange, log }: Context): InboxSi
     if (unchecked.size > 0) checkAll();
   };
 
-  const checkLater = (devices: string[]): void => void setTimeout(check, REPEAT_AFTER_MS, devices).unref();
+  const repeat = throttled(0, log, async () => {
+    await sleep(LIMITS.signalRepeatMs, undefined, { ref: false });
+    check(take(unsettled, Infinity));
+  });
+  const checkLater = (devices: string[]): void => {
+    for (const device of devices) unsettled.add(device);
+    if (unsettled.size > 0) repeat();
+  };
 
   onChange('inbox', (devices) => check(devices ?? watchers.keys()));
 

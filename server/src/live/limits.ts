@@ -17,4 +17,6 @@ export const LIMITS = {
   /** A client that has not answered one ping by the next is dropped. */
   pingMs: 60_000,
   framesPerPing: 20,
+  /** An inbox that still has something is signalled again within this time, since the app's read may have failed. */
+  signalRepeatMs: 15_000,
 };

@@ -150,6 +150,14 @@ describe('the inbox signal', () => {
     expect(others.flatMap(({ signals }) => signals)).toEqual([]);
   });
 
+  test('is repeated while the inbox stays unread', async ({ shop }) => {
+    withLimits({ signalRepeatMs: 10 });
+    await shop.publish();
+    const client = await watch(shop, await userWithAlarm(shop, 'one@example.test'));
+    await publishGramSell(shop, 3010);
+    await expect.poll(() => client.signals.length, PATIENCE).toBeGreaterThan(3);
+  });
+
   test.runIf(onPostgres)('comes from another server, as prices do', async ({ shop, openShop }) => {
     await shop.publish();
     const client = await watch(await openShop(), await userWithAlarm(shop, 'one@example.test'));

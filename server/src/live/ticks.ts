@@ -15,7 +15,9 @@ export function startTicks(clients: Set<Client>, { board, now, onChange, log }: 
   const heartbeatDue = (): boolean => performance.now() - sentAt >= HEARTBEAT_MS - TICK_MS;
 
   const tick = throttled(TICK_MS, log, async () => {
-    const current = await board.get();
+    // /health reports an outage. Here it only silences the sockets, which sends the apps to GET /prices.
+    const current = await board.get().catch(() => undefined);
+    if (!current) return;
     const changed: LiveSignal[] | undefined = productsChanged ? ['products'] : undefined;
     const forEveryone = changed !== undefined || heartbeatDue();
     productsChanged = false;

@@ -6,7 +6,7 @@ import { useFreshness } from '../../store/priceHooks';
 
 const ISTANBUL_OFFSET_MINUTES = -istanbulWallClock(0).getTime() / 60_000;
 
-function useIsLate(updatedAt: string | undefined): boolean {
+export function useIsLate(updatedAt: string | undefined): boolean {
   return useServerClock((now) => updatedAt !== undefined && isDelayed(updatedAt, now));
 }
 

@@ -1,7 +1,7 @@
 import { SIDES, type ItemId } from '@gold-shop/core/prices/items';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAge, useLateAlone } from '../../../components/notice/useAge';
+import { useIsLate, useLateAlone } from '../../../components/notice/useAge';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
 import { useWords } from '../../../i18n/useWords';
@@ -37,7 +37,7 @@ export const WindowRow = memo(function WindowRow({
   const { t, format } = useWords();
   const { rule, cautionWash } = usePalette();
   const item = usePrice(id);
-  const { late } = useAge(item?.updatedAt);
+  const late = useIsLate(item?.updatedAt);
   const lateAlone = useLateAlone(item?.updatedAt);
   const [currency, figures] = item ? figuresByCurrency(item)[0] : [];
   const title = useRowTitle(id);
