@@ -53,7 +53,7 @@ test("a failed save's banner goes when the connection is back", async () => {
   await flipSwitch();
   await screen.findAllByText(english('errors.offline'));
   await leaveAndReturn();
-  await screen.findByRole('button', { name: 'Try again' });
+  await screen.findAllByRole('button', { name: 'Try again' });
   reconnect();
   await leaveAndReturn();
   await screen.findByRole('switch', { disabled: false });
