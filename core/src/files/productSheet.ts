@@ -28,7 +28,7 @@ export const PRODUCT_COLUMNS = Object.keys(PRODUCT_HEADINGS) as ProductColumn[];
 /** What can be wrong with a line, besides the problems of a form's fields. */
 export const SHEET_PROBLEM_TEXTS = {
   ambiguous:
-    'has a mark that may be for decimals or thousands; write it without the thousands mark, or with a fourth decimal',
+    'has a mark that may be for decimals or thousands; use the decimal mark of the other lines, and no thousands mark',
   not_a_category: 'must be bracelet, adornment, packaged_gram or jewellery',
   not_a_carat: 'must be a carat such as 22, or a purity such as 916',
   not_a_size: 'must be a size from 40 to 90 mm, such as 62 or 6,2',

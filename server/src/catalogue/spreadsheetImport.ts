@@ -27,7 +27,7 @@ interface Plan extends Pick<ProductImportReply, 'unchanged' | 'changes' | 'doubt
   outdated: SheetChange[];
 }
 
-const PRODUCTS_PER_STATEMENT = 200;
+const PRODUCTS_PER_STATEMENT = 100;
 const MAX_LISTED = 1000;
 const MAX_IN_MESSAGE = 20;
 
@@ -102,7 +102,7 @@ async function planImport(
 ): Promise<Plan> {
   const groups = (await groupLines(db, sheet.lines))
     .filter(({ lines }) => lines.every(({ faults }) => faults.length === 0))
-    // Orders lock products by id too, so neither can wait for the other in a circle.
+    // Orders lock products by id too, so the two cannot deadlock.
     .sort((one, other) => (one.id < other.id ? -1 : 1));
   const faults = sheet.lines.flatMap((line) => line.faults);
   const plan: Plan = { faults, writes: [], changes: [], outdated: [], doubtfulWeights: [], unchanged: 0 };

@@ -26,7 +26,7 @@ type Closes = Map<string, Reading & { disputed?: boolean }>;
 
 // A central bank's table may begin with decades of days that have no value.
 const LAYOUT_ROWS = 30_000;
-const ROWS_PER_BATCH = 1000;
+const ROWS_PER_BATCH = 500;
 const MAX_SKIPS_LISTED = 10_000;
 const MAX_OUTLIERS_LISTED = 1000;
 

@@ -1,7 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { ok } from '../../test/client';
-import { addBracelet, addProduct, ADDRESS, lineOf, pendingOrder, test } from '../../test/ordering';
+import {
+  addBracelet,
+  addProduct,
+  ADDRESS,
+  lineOf,
+  PARCEL,
+  pendingOrder,
+  preparedOrder,
+  test,
+} from '../../test/ordering';
 import { pay } from '../../test/payer';
 import { download } from '../../test/spreadsheets';
 import { orderLines } from '../db/schema/orders';
@@ -102,6 +111,14 @@ test("a customer's text stays text, and goes with their account though the parce
   expect(await exported(shop)).toMatchObject([
     { status: 'paid', buyer: '', email: '', phone: '', address: '' },
   ]);
+});
+
+test('a returned order is told from a cancelled one', async ({ shop }) => {
+  const { order } = await preparedOrder(shop);
+  await ok(shop.step(order, 'shipped', PARCEL));
+  await ok(shop.staff.post(`/staff/orders/${order.id}/return`, { restock: false }));
+  await shop.wait();
+  expect(await exported(shop)).toMatchObject([{ status: 'returned', refund: String(order.total) }]);
 });
 
 test('a shop without orders gets the headings, and a bad period is refused', async ({ shop }) => {

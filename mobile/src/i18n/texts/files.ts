@@ -3,8 +3,8 @@ import type { Texts } from '../pairs';
 
 const problems = {
   ambiguous: [
-    'Ayırıcı ondalık mı, binlik mi belli değil. Binlik ayırmadan ya da dört ondalıkla yazın: 1754 ya da 1,7540',
-    'The mark may be for decimals or thousands. Write it without grouping, or with four decimals: 1754 or 1.7540',
+    'Ayırıcı ondalık mı, binlik mi belli değil. Öteki satırlardaki ondalık ayırıcıyı kullanın, binlik ayırıcı koymayın',
+    'The mark may be for decimals or thousands. Use the decimal mark of the other lines, and no thousands mark',
   ],
   not_a_category: [
     'Bilezik, Ziynet, Paketli gram ya da Takı yazın',

@@ -67,8 +67,8 @@ export const history = {
   nothingRead: ['Dosyada aktarılabilecek gün yok.', 'The file has no day that can be imported.'],
   nothingNew: ['Dosyadaki bütün günler zaten kayıtlı.', 'Every day in this file is stored already.'],
   faults: [
-    'Hatalı olduğu için atlanan satır: {{lines}}. İlki {{line}}. satır; hepsi aşağıda.',
-    'Lines left out for a mistake: {{lines}}. The first is line {{line}}; all are listed below.',
+    '{{lines}} satır hatalı olduğu için atlandı. Nedenleri aşağıda.',
+    'Lines left out for a mistake: {{lines}}. They are listed below.',
   ],
   misfit: {
     levelTitle: ['Doğru fiyatı mı seçtiniz?', 'Is this the right series?'],

@@ -22,6 +22,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { Txt } from '../../components/ui/Txt';
 import { useWords } from '../../i18n/useWords';
 import { saveCsv } from '../../platform/fileSaver';
+import { SPACE } from '../../theme/metrics';
 
 const asTyped = (day: string): string => day.split('-').reverse().join('.');
 
@@ -65,7 +66,7 @@ function ExportForm({ frame }: { frame: FrameProps }): ReactElement {
             form.reset(fieldsOf(period));
           }}
         />
-        <Row gap="lg" align="flex-start">
+        <Row gap="lg" align="flex-start" style={{ marginTop: SPACE.md }}>
           {(['from', 'to'] as const).map((name) => (
             <Column key={name} grow>
               <FormText

@@ -56,10 +56,10 @@ export function ImportReport({
         />
       )}
       {misfit && <SpokenBanner mood="caution" {...misfitTexts(words, series, misfit)} />}
-      {faults[0] && (
+      {faults.length > 0 && (
         <SpokenBanner
           mood="caution"
-          message={t('publish.history.faults', { lines: format.number(faults.length), line: faults[0].line })}
+          message={t('publish.history.faults', { lines: format.number(faults.length) })}
         />
       )}
       <Section eyebrow={t('publish.history.read')}>
