@@ -46,6 +46,7 @@ test('an account can be deleted from the public page, without the app', async ({
   const page = await open();
   await page.goto(`${shop.url}/delete-account?language=en`);
   await press(page, 'Sign in to delete the account', 'link');
+  await press(page, 'Sign in');
   await signIn(page, shop);
   await press(page, /^Delete account/);
   await press(page, 'Delete for good');

@@ -6,7 +6,7 @@ import { isClosed } from '../shop/openingHours';
 
 /** What has gone wrong, as opposed to a pause or closing time. */
 export const SALES_FAULTS = ['payments_off', 'prices_unpublished', 'tick_refused', 'prices_delayed'] as const;
-export type SalesFault = (typeof SALES_FAULTS)[number];
+type SalesFault = (typeof SALES_FAULTS)[number];
 export type ShopStop = SalesFault | 'sales_paused' | 'shop_closed';
 
 /** `price_moved`: the piece is on sale, but its locked price is now under buy-back. */

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { gone, launchApp, press } from '../../../test/app';
 import { readyToBuy } from '../../../test/checkout';
@@ -62,10 +62,14 @@ describe('the staff home', () => {
     await placePaidOrder(scene);
     await scene.shop.publish({ margins: { ayar22: { buyPct: 8, sellPct: 9 } } });
     await launchApp({ at: 'store', user: scene.shop.staff });
-    await press(/^Staff area\W*1$/);
-    await screen.findByRole('button', { name: /^Orders to send\W*1$/ });
-    await press(/^Products under buy-back.*Burma/);
-    expect(await screen.findByRole('button', { name: /^Burma/ })).toBeVisible();
+    const row = async (name) => within(await screen.findByRole('button', { name }));
+    await waitFor(() => within(screen.getByRole('button', { name: 'Staff area' })).getByText('1'));
+    await press('Staff area');
+    expect((await row('Orders to send')).getByText('1')).toBeVisible();
+    expect((await row(/^Products under buy-back/)).getByText('Burma')).toBeVisible();
+    await press(/^Products under buy-back/);
+    await gone('Orders to send');
+    expect(await screen.findByText('Burma')).toBeVisible();
   });
 });
 
