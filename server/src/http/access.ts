@@ -1,8 +1,9 @@
 import type { Role } from '@gold-shop/core/accounts/schemas';
 import { DAY_MS } from '@gold-shop/core/common/istanbul';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import { sessions, users } from '../db/schema/accounts';
 import { hashSecret, sameSecret } from '../runtime/secrets';
 import type { Settings } from '../settings';
@@ -54,20 +55,23 @@ export function callerOf(request: FastifyRequest): Caller {
   return request.caller;
 }
 
-/** The user of a live session. Its use is recorded once an hour, so that most requests write nothing. */
-export async function findCaller({ db, settings, now }: Context, token: string): Promise<Caller | undefined> {
-  const sessionHash = hashSecret(token);
-  const isThisSession = eq(sessions.tokenHash, sessionHash);
-  const [row] = await db
+const selectSession = prepared('session', (db) =>
+  db
     .select({ user: users, lastUsedAt: sessions.lastUsedAt, forReview: sessions.forReview })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(isThisSession);
+    .where(eq(sessions.tokenHash, sql.placeholder('sessionHash'))),
+);
+
+/** The user of a live session. Its use is recorded once an hour, so that most requests write nothing. */
+async function findCaller({ db, settings, now }: Context, token: string): Promise<Caller | undefined> {
+  const sessionHash = hashSecret(token);
+  const [row] = await selectSession(db).execute({ sessionHash });
   if (!row || (row.forReview && row.user.email !== settings.reviewAccount?.email)) return undefined;
   const role = roleOf(row.user.email, settings);
   if (row.lastUsedAt <= idleCutoff(role, now())) return undefined;
   if (now().getTime() - row.lastUsedAt.getTime() >= LAST_USE_STEP_MS) {
-    await db.update(sessions).set({ lastUsedAt: now() }).where(isThisSession);
+    await db.update(sessions).set({ lastUsedAt: now() }).where(eq(sessions.tokenHash, sessionHash));
   }
   return { ...row.user, role, sessionHash };
 }

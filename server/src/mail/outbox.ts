@@ -1,5 +1,6 @@
 import type { Language } from '@gold-shop/core/common/language';
 import type { Context } from '../context';
+import { placeholders, prepared } from '../db/prepared';
 import { outbox } from '../db/schema/mail';
 import type { Transaction } from '../runtime/changes';
 import { deliverQueuedMail } from './delivery';
@@ -21,6 +22,10 @@ export interface Outbox {
   /** Ahead of the queue, and never stored. Rejects if the mail server does not take it. */
   sendNow(to: string, email: Email): Promise<void>;
 }
+
+const insertMail = prepared('queue mail', (db) =>
+  db.insert(outbox).values(placeholders('kind', 'payload', 'userId', 'address', 'queuedAt', 'dueAt')),
+);
 
 export function createOutbox(ctx: Context): Outbox {
   const writers = new Map<string, (payload: never, language: Language) => Promise<Email>>();
@@ -47,7 +52,8 @@ export function createOutbox(ctx: Context): Outbox {
       return {
         async queue(tx, recipient, payload) {
           const queuedAt = ctx.now();
-          await tx.insert(outbox).values({ kind, payload, ...recipient, queuedAt, dueAt: queuedAt });
+          const to = { userId: null, address: null, ...recipient };
+          await insertMail(tx).execute({ kind, payload, ...to, queuedAt, dueAt: queuedAt });
           tx.announce('outbox');
         },
       };
