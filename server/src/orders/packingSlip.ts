@@ -51,7 +51,7 @@ li::before{content:'';flex:none;width:.8em;height:.8em;border:1px solid}
 li>b{flex:none;min-width:2.5em}
 li div{flex:1;display:grid}
 .dense{font-size:7.5pt;line-height:1.15}
-.dense li{padding:1pt 0;white-space:nowrap}
+.dense li{align-items:center;padding:.5pt 0;white-space:nowrap}
 .dense li div{grid-template-columns:1fr auto;gap:1em}
 .dense li div *{overflow:hidden;text-overflow:ellipsis}`;
 
