@@ -2,13 +2,13 @@ import { PAYMENT_URL_LIFETIME_MS } from '@gold-shop/core/orders/orderStatus';
 import type { Order, StaffOrder } from '@gold-shop/core/orders/schemas';
 import type { Context } from '../context';
 import { usesCurrentGateway } from './gatewayId';
-import type { OrderRecord, OrderRow } from './records';
+import type { OrderAtBank, OrderRecord } from './records';
 
 export const PAYMENT_PAGE_PATH = '/pay/start';
 
 type Shop = Pick<Context, 'now' | 'settings'>;
 
-export function isPayable(order: OrderRow, { now, settings }: Shop): boolean {
+export function isPayable(order: OrderAtBank, { now, settings }: Shop): boolean {
   const isFresh = now().getTime() - order.createdAt.getTime() < PAYMENT_URL_LIFETIME_MS;
   return order.status === 'pending_payment' && isFresh && usesCurrentGateway(order, settings);
 }

@@ -19,6 +19,16 @@ export const AT_BANK = {
 };
 export type OrderAtBank = Pick<OrderRow, keyof typeof AT_BANK>;
 
+const PAYMENT = {
+  ...AT_BANK,
+  number: orders.number,
+  total: orders.total,
+  language: orders.language,
+  needsReview: orders.needsReview,
+};
+/** What the payment pages and the bank's results need of an order. A checkout reads it four times. */
+export type OrderPayment = Pick<OrderRow, keyof typeof PAYMENT>;
+
 export const awaitsReview = (order: OrderRow): boolean => order.needsReview || order.needsPriceReview;
 
 export interface Page {
@@ -39,6 +49,7 @@ const RECORD = { ...getTableColumns(orders), lines: sql<SoldLine[]>`(${linesAsJs
 
 const hasId = eq(orders.id, sql.placeholder('id'));
 const selectOrder = prepared('order', (db) => db.select(RECORD).from(orders).where(hasId));
+const selectPayment = prepared('order payment', (db) => db.select(PAYMENT).from(orders).where(hasId));
 const selectOrderLocked = prepared('order locked', (db) =>
   db.select(RECORD).from(orders).where(hasId).for('no key update'),
 );
@@ -48,6 +59,10 @@ export const isUsersPendingOrder = sql`${orders.userId} = ${users.id} and ${orde
 
 export async function findOrder(db: Queryable, id: string): Promise<OrderRecord | undefined> {
   return (await selectOrder(db).execute({ id }))[0];
+}
+
+export async function findPayment(db: Queryable, id: string): Promise<OrderPayment | undefined> {
+  return (await selectPayment(db).execute({ id }))[0];
 }
 
 /** Placing a customer's orders, and detaching them, happen one at a time. Accounts with one `buyerKey` take turns too. */

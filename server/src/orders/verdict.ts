@@ -112,7 +112,7 @@ export function judge(order: Judged, record: BankRecord | undefined, { posted, e
 }
 
 /** False where no answer from the bank could change the order, as with a repeated callback. */
-export function couldChange(order: Judged, posted: PostedResult): boolean {
+export function couldChange(order: Pick<OrderRow, 'status' | 'needsReview'>, posted: PostedResult): boolean {
   const unpaid = ['pending_payment', 'payment_failed', 'cancelled'].includes(order.status);
   return unpaid || order.needsReview || posted.security === 'partial';
 }

@@ -3,7 +3,7 @@ import type { Language } from '@gold-shop/core/common/language';
 import { PHONE_APP_ROOT } from '@gold-shop/core/orders/payment';
 import type { SignedForm } from '../../gateway/gateway';
 import { factList, mainLink, markup, selfPostingForm, type Markup, type Page } from '../../http/page';
-import type { OrderRow } from '../records';
+import type { OrderPayment } from '../records';
 
 const EN = {
   payment: 'Card payment',
@@ -49,27 +49,27 @@ function shopPage(shopName: string, language: Language, title: Title, body: Mark
   return { language, eyebrow: shopName || TEXTS[language].payment, title: TEXTS[language][title], body };
 }
 
-function receipt({ number, total, language }: OrderRow): Markup {
+function receipt({ number, total, language }: OrderPayment): Markup {
   return factList([
     [TEXTS[language].order, String(number)],
     [TEXTS[language].total, formatterFor(language).lira(total)],
   ]);
 }
 
-function titleFor({ status }: OrderRow): Title {
+function titleFor({ status }: OrderPayment): Title {
   if (status === 'pending_payment') return 'checking';
   if (status === 'payment_failed') return 'failed';
   return status === 'cancelled' ? 'cancelled' : 'paid';
 }
 
-export function paymentPage(shopName: string, order: OrderRow, form: SignedForm): Page {
+export function paymentPage(shopName: string, order: OrderPayment, form: SignedForm): Page {
   const { cardAtBank, proceed } = TEXTS[order.language];
   const body = markup`${receipt(order)}<p>${cardAtBank}</p>${selfPostingForm(form, proceed)}`;
   return shopPage(shopName, order.language, 'toBank', body);
 }
 
 /** The app's web view closes before this shows. A bank's own app may open it in the phone's browser instead. */
-export function resultPage(shopName: string, order: OrderRow, title = titleFor(order)): Page {
+export function resultPage(shopName: string, order: OrderPayment, title = titleFor(order)): Page {
   const { seeApp, backToApp } = TEXTS[order.language];
   const backLink = mainLink(PHONE_APP_ROOT + resultScreen(order.id), backToApp);
   return shopPage(shopName, order.language, title, markup`${receipt(order)}<p>${seeApp}</p>${backLink}`);

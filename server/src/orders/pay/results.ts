@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Queryable } from '../../db/database';
 import type { Gateway } from '../../gateway/gateway';
 import { Refusal } from '../../http/refusal';
-import { findOrder, type OrderRecord } from '../records';
+import { findPayment, type OrderPayment } from '../records';
 import type { Settlement } from '../settlement';
 import { couldChange, isForAmountOf } from '../verdict';
 
@@ -14,8 +14,8 @@ const MAX_RESULTS_A_MINUTE = 30;
 export async function findByUntrustedId(
   db: Queryable,
   id: string | undefined,
-): Promise<OrderRecord | undefined> {
-  return id && idField.safeParse(id).success ? findOrder(db, id) : undefined;
+): Promise<OrderPayment | undefined> {
+  return id && idField.safeParse(id).success ? findPayment(db, id) : undefined;
 }
 
 export type ResultHandler = (body: unknown) => Promise<{ orderId?: string; refusal?: Refusal }>;
