@@ -106,7 +106,7 @@ test('a long catalogue comes in pages, follows prices without fetching a product
     if (pathname === '/products') offsets.push(searchParams.get('offset'));
   });
   await press(page, 'Catalogue', 'tab');
-  await shown(page, 'Newest').hover();
+  await shown(page, /^Newest$/).hover();
   await expect
     .poll(() => page.mouse.wheel(0, 3000).then(() => shown(page, 'Oldest').count()), PATIENT)
     .toBe(1);

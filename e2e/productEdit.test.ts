@@ -27,7 +27,7 @@ async function startRing(shop, open) {
   for (const [label, text] of Object.entries({
     Name: 'Yüzük',
     Weight: '2,5',
-    'Labour fee': '1.200',
+    'Labour fee': '1,200',
     Stock: '3',
   }))
     await type(page, label, text);

@@ -11,7 +11,7 @@ export const productEdit = {
       hidden: ['Gizli', 'Hidden'],
       unorderable: ['Sipariş edilemeyen', 'Cannot be ordered'],
     },
-    underBuyBack: ['Alış fiyatının altında', 'Under buy-back'],
+    underBuyBack: ['Geri alış fiyatının altında', 'Under buy-back'],
     rowLate: ['Fiyatı güncel değil', 'Its price is late'],
     duplicate: ['Kopyala', 'Duplicate'],
     stock: ['Stok {{stock}}', 'Stock {{stock}}'],
@@ -150,7 +150,7 @@ export const productEdit = {
     lost: {
       title: ['Ölçüler silinecek', 'The sizes will be deleted'],
       body: [
-        'Yalnızca bileziklerin ölçüsü olur. {{sizes}} mm ölçüleri, ağırlıkları ve {{stock}} adet stokuyla birlikte silinir.',
+        'Yalnızca bileziklerin ölçüsü olur. {{sizes}} mm ölçüleri, ağırlıkları ve {{stock}} adet stoğuyla birlikte silinir.',
         'Only bracelets have sizes. Sizes {{sizes}} mm will go, with their weights and their stock of {{stock}}.',
       ],
       confirm: ['Ölçüleri sil ve kaydet', 'Delete the sizes and save'],
@@ -173,7 +173,7 @@ export const productEdit = {
       'The price shows once its board row is published.',
     ],
     price: ['Fiyat', 'Price'],
-    loss: ['Fiyat, geri alış değerinin altında', 'The price is below the buy-back value'],
+    loss: ['Satış fiyatı, geri alış fiyatının altında', 'The price is below the buy-back value'],
     lossNote: [
       '{{price}} fiyatla satılan bu ürünü geri alırken {{buyBack}} ödersiniz. İşçiliği en az {{gap}} artırın.',
       'It sells for {{price}}, and you would pay {{buyBack}} to buy it back. Raise the labour fee by {{gap}} or more.',
@@ -183,7 +183,7 @@ export const productEdit = {
       'Customers can buy at this price as soon as you save.',
     ],
     saleStops: [
-      'Fiyatı geri alış değerinin altında kaldığı sürece müşteriler bu ürünü sipariş edemez.',
+      'Geri alış fiyatının altında kaldığı sürece müşteriler bu ürünü sipariş edemez.',
       'Customers cannot order it while its price is under the buy-back value.',
     ],
     saveAnyway: ['Yine de kaydet', 'Save it anyway'],
