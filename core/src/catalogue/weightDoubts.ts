@@ -6,7 +6,7 @@ interface Weighed {
 }
 
 /** A weight that looks mistyped. */
-export interface WeightDoubt {
+interface WeightDoubt {
   /** Absent for the product's own weight. */
   mm?: number;
   grams: number;

@@ -10,7 +10,6 @@ export const downloadQuerySchema = z.object({
     .optional()
     .describe("Headings and words for people; without it, the API's names"),
 });
-export type DownloadQuery = z.infer<typeof downloadQuerySchema>;
 
 const periodDay = z
   .preprocess((text) => text || undefined, typedDayField.regex(/^(?:19|2\d)/, failsAs('day')).optional())

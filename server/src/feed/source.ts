@@ -1,7 +1,7 @@
 import { causeOf, FeedProblem } from './problem';
 
 /** Fetches the source's JSON, or throws a FeedProblem. */
-export type Source = () => Promise<unknown>;
+type Source = () => Promise<unknown>;
 
 const TIMEOUT_MS = 10_000;
 const MAX_REPLY_MB = 2;

@@ -1,5 +1,5 @@
 /** Finds the rate that the mail server allows, from its refusals. All times are in milliseconds. */
-export interface SendingRate {
+interface SendingRate {
   /** False until the server refuses for a limit, and again a minute after it last did. */
   isLimited(at: number): boolean;
   /** When the next e-mail may go. */

@@ -47,13 +47,7 @@ export async function readStock(db: Queryable, lines: readonly Wanted[], lock = 
   };
 }
 
-export function refuseLine(
-  code: ErrorCode,
-  problem: string,
-  line: number,
-  name?: string,
-  available = 0,
-): Refusal {
+function refuseLine(code: ErrorCode, problem: string, line: number, name?: string, available = 0): Refusal {
   const subject = name === undefined ? `Line ${line + 1}` : `Line ${line + 1} (${name})`;
   return new Refusal(code, `${subject} ${problem}.`, { line, name, available });
 }

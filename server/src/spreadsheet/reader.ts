@@ -13,7 +13,7 @@ export interface Row {
   cells: string[];
 }
 
-export interface Spreadsheet {
+interface Spreadsheet {
   delimiter: string;
   /** The rows that hold anything. They are parsed as they are asked for, between other requests. */
   rows: AsyncGenerator<Row>;
