@@ -47,7 +47,7 @@ test.for(['text/plain', 'application/x-www-form-urlencoded'])(
 test('a refusal says what the field takes', async ({ shop: { staff } }) => {
   const publish = (change) => staff.post('/staff/prices', { references: { ...REFERENCES, ...change } });
   for (const [call, message] of [
-    [staff.get('/prices/gram/history?range=2W'), 'range must be one of: 1W, 1M, 3M, 1Y.'],
+    [staff.get('/prices/gram/history?range=2W'), 'range must be one of: 1D, 1W, 1M, 3M, 1Y.'],
     [staff.get('/products/1'), 'id must be a UUID.'],
     [staff.post('/alarms'), 'The request must be a JSON object.'],
     [staff.post('/auth/verify', { code: 123456 }), 'email is required; code must be a string.'],

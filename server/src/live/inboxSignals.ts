@@ -16,7 +16,7 @@ const SIGNALS = { atOnce: 25, everyMs: 100 };
 // so the next ones wait a multiple of the time that the database took to answer.
 const BACK_OFF = { factor: 10, longestMs: 5000 };
 
-export interface InboxSignals {
+interface InboxSignals {
   /** Null stops watching. A token that is not bound has an empty inbox, so it needs no look-up. */
   watch(client: Client, deviceToken: string | null): void;
 }
