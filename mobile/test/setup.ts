@@ -37,6 +37,9 @@ jest.mock('expo-notifications', () => mockSystem.notificationsModule);
 jest.mock('expo-task-manager', () => mockSystem.taskManagerModule);
 jest.mock('expo-background-task', () => mockSystem.backgroundTaskModule);
 
+// React's development build records a stack for each element, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 const [wallClock, monotonicClock] = [Date.now, process.hrtime.bigint];
