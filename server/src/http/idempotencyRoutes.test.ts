@@ -169,9 +169,9 @@ async function loseReply(shop, send) {
   return Number(statusLine.split(' ')[1]);
 }
 
-/** Every row of every table and all mail, once the timers have run. */
-async function everything(shop) {
-  await shop.wait();
+/** Every row of every table and all mail, once both servers' timers have run. Either may be sending what the other queued. */
+async function everything(shop, other) {
+  for (const server of [shop, other, shop]) await server.wait();
   const state = { mail: [...shop.mailbox.messages] };
   for (const table of await tableNames(shop.db)) {
     state[table] = await selectRows(shop.db, sql`select t::text from ${sql.identifier(table)} t order by 1`);
@@ -195,8 +195,8 @@ test.for(Object.keys(WRITES))(
 
     const status = await loseReply(shop, send);
     expect(status).toBeLessThan(400);
-    const afterFirst = await everything(shop);
+    const afterFirst = await everything(shop, other);
     expect(await send(other.url)).toMatchObject({ status });
-    expect(await everything(shop)).toEqual(afterFirst);
+    expect(await everything(shop, other)).toEqual(afterFirst);
   },
 );
