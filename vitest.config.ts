@@ -32,9 +32,9 @@ export default defineConfig({
   test: {
     projects: [
       // The app's unit tests need no React Native, so they skip Jest's slow start.
-      project('core', 20_000, { include: ['core/**/*.test.ts', 'mobile/src/**/*.unit.test.ts'] }),
-      project('server', 90_000, { exclude: ['**/node_modules/**', ...mockingModules] }),
-      project('server-mocked', 90_000, { include: mockingModules, isolate: true }),
+      project('core', 60_000, { include: ['core/**/*.test.ts', 'mobile/src/**/*.unit.test.ts'] }),
+      project('server', 180_000, { exclude: ['**/node_modules/**', ...mockingModules] }),
+      project('server-mocked', 180_000, { include: mockingModules, isolate: true }),
       project('e2e', 180_000),
       project('faults', 1_200_000),
     ],

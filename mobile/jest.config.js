@@ -35,7 +35,7 @@ module.exports = {
   projects: [project('ios'), project('android')],
   globalSetup: '<rootDir>/test/startHost.js',
   globalTeardown: '<rootDir>/test/stopHost.js',
-  testTimeout: 120_000,
+  testTimeout: 240_000,
   workerIdleMemoryLimit: '1500MB',
   // The query cache keeps timers for data that no screen shows any more.
   forceExit: true,

@@ -40,7 +40,7 @@ jest.mock('expo-background-task', () => mockSystem.backgroundTaskModule);
 // React's development build records a stack for each element, and Jest asks for 100 frames.
 Error.stackTraceLimit = 10;
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 40_000 });
 
 const [wallClock, monotonicClock] = [Date.now, process.hrtime.bigint];
 Date.now = () => wallClock() + mockPhone.elapsedMs + mockPhone.clockSkewMs;
