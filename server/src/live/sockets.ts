@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { Client, toFrame } from './client';
 import { createInboxSignals } from './inboxSignals';
 import { LIMITS } from './limits';
-import { forEachInTurns } from './pacing';
+import { forEachInBatches } from './pacing';
 import { startTicks } from './ticks';
 
 const CLOSE_CODES = { goingAway: 1001, policy: 1008, tryLater: 1013 };
@@ -80,7 +80,7 @@ export function createSockets(services: Services): Sockets {
     client.framesSincePing = 0;
     client.ping();
   };
-  const pings = setInterval(() => void forEachInTurns(clients, pingOrDrop), LIMITS.pingMs).unref();
+  const pings = setInterval(() => void forEachInBatches(clients, pingOrDrop), LIMITS.pingMs).unref();
 
   return {
     accept: (request, connection, head) =>

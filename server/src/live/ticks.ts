@@ -3,7 +3,7 @@ import type { PriceBoard } from '@gold-shop/core/prices/schemas';
 import type { Services } from '../services';
 import { changeBetween } from './boardChange';
 import { toFrame, type Client } from './client';
-import { forEachInTurns, throttled } from './pacing';
+import { forEachInBatches, throttled } from './pacing';
 
 const TICK_MS = 1000;
 
@@ -20,16 +20,18 @@ export function startTicks(clients: Set<Client>, { board, now, onChange, log }: 
     if (!current) return;
     const changed: LiveSignal[] | undefined = productsChanged ? ['products'] : undefined;
     const forEveryone = changed !== undefined || heartbeatDue();
+    let hasNews = changed !== undefined;
     productsChanged = false;
 
     // A client that joined since the last tick started from a later board than the others.
     const frames = new Map<PriceBoard, Buffer | null>();
     const frameFrom = (known: PriceBoard): Buffer | null => {
       const change = changeBetween(known, current);
-      const worthSending = forEveryone || Object.keys(change).length > 0;
-      return worthSending ? toFrame({ time: now().getTime(), ...change, changed }) : null;
+      const isChanged = Object.keys(change).length > 0;
+      hasNews ||= isChanged;
+      return forEveryone || isChanged ? toFrame({ time: now().getTime(), ...change, changed }) : null;
     };
-    await forEachInTurns(clients, (client) => {
+    await forEachInBatches(clients, (client) => {
       if (!client.board) return;
       let frame = frames.get(client.board);
       if (frame === undefined) frames.set(client.board, (frame = frameFrom(client.board)));
@@ -38,6 +40,7 @@ export function startTicks(clients: Set<Client>, { board, now, onChange, log }: 
     });
     sent = current;
     if (![...frames.values()].includes(null)) sentAt = performance.now();
+    return hasNews ? undefined : 'idle';
   });
 
   const tickIfWatched = (): void => {
