@@ -25,7 +25,7 @@ import { useCheckedCart, type CheckedCart } from './useCheckedCart';
 
 interface CheckoutBarProps {
   cart: CheckedCart;
-  /** Why the shop would refuse the order. */
+  /** Shown while the shop would refuse the order. */
   stop?: string;
   quantityRefused: boolean;
 }
@@ -104,7 +104,13 @@ export function CartScreen(): ReactElement {
   return (
     <Screen
       {...frame}
-      footer={<CheckoutBar cart={cart} stop={stop?.text} quantityRefused={refusedQuantities > 0} />}
+      footer={
+        <CheckoutBar
+          cart={cart}
+          stop={stop && t('checkout.stopped')}
+          quantityRefused={refusedQuantities > 0}
+        />
+      }
       onRefresh={() => Promise.all([cart.refetch(), dispatch(refreshPrices())])}
     >
       <FreshnessBanner />
