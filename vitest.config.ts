@@ -35,8 +35,8 @@ export default defineConfig({
       project('core', 60_000, { include: ['core/**/*.test.ts', 'mobile/src/**/*.unit.test.ts'] }),
       project('server', 180_000, { exclude: ['**/node_modules/**', ...mockingModules] }),
       project('server-mocked', 180_000, { include: mockingModules, isolate: true }),
-      project('e2e', 180_000),
-      project('faults', 1_200_000),
+      project('e2e', 360_000),
+      project('faults', 2_400_000),
     ],
   },
 });

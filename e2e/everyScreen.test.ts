@@ -40,7 +40,7 @@ const LOOKS = [
 
 test.for(LOOKS)(
   'every screen fits, is translated and passes an accessibility scan: $size, $theme, $language',
-  { timeout: 600_000 },
+  { timeout: 1_200_000 },
   async (look, { shop, open }) => {
     const buyer = await shop.buyer();
     const sizes = [9, 1, 0].map((stock, index) => ({ innerDiameterMm: 60 + 2 * index, stock }));

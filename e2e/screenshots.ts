@@ -37,13 +37,19 @@ async function sideBySide(file, size, shots) {
 
 const { items } = await ok(clientFor(demo.url).get('/products?category=bracelet'));
 const chooseSize = (page) => press(page, /^62 mm/, 'radio').then(() => page.waitForTimeout(500));
+const untilCharted = (page) =>
+  page
+    .locator('svg path')
+    .last()
+    .waitFor({ state: 'attached' })
+    .then(() => page.waitForTimeout(3000));
 await sideBySide('phone.webp', 'phone', [
   { language: 'tr' },
-  { at: 'prices/ons', theme: 'dark' },
+  { at: 'prices/ons', theme: 'dark', act: untilCharted },
   { at: 'catalogue' },
   { at: `products/${items[0].id}`, language: 'tr', theme: 'dark', act: chooseSize },
 ]);
-await sideBySide('tablet.webp', 'landscape', [{}]);
+await sideBySide('tablet.webp', 'landscape', [{ act: untilCharted }]);
 
 await browser.close();
 await demo.close();
