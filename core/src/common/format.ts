@@ -1,4 +1,4 @@
-import { pricePlaces, type Currency, type ItemId } from '../prices/items';
+import { pricePlaces, type Currency } from './currencies';
 import { roundTo } from './decimal';
 import { istanbulDay, istanbulWallClock, type Instant } from './istanbul';
 import { DECIMAL_MARK, type Language } from './language';
@@ -24,7 +24,7 @@ export interface Formatter {
   money(value: number, style?: MoneyStyle): string;
   /** Whole lira, as products and orders are priced. */
   lira(value: number): string;
-  price(value: number, itemId: ItemId, currency?: Currency): string;
+  price(value: number, itemId: string, currency?: Currency): string;
   /** Signed, with two decimals. */
   percent(value: number): string;
   /** Without grouping, so that the number parser reads it back unchanged. */

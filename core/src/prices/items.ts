@@ -1,3 +1,4 @@
+import type { Currency } from '../common/currencies';
 import type { Language } from '../common/language';
 
 /** A board row's id. Only `gram`, `ons`, `gumus`, `usd` and `eur` have rules of their own. */
@@ -6,8 +7,7 @@ export const ITEM_ID_PATTERN = /^[\w-]{1,40}$/;
 
 export const ITEM_GROUPS = ['gold', 'coin', 'fx_metal'] as const;
 
-export const CURRENCIES = ['TRY', 'USD'] as const;
-export type Currency = (typeof CURRENCIES)[number];
+export { CURRENCIES, pricePlaces, type Currency } from '../common/currencies';
 
 export const SIDES = ['buy', 'sell'] as const;
 export type Side = (typeof SIDES)[number];
@@ -44,10 +44,6 @@ export function rowOf(rows: readonly BoardRow[], id: ItemId): BoardRow {
 
 export function rowName({ name, nameEn }: Pick<BoardRow, 'name' | 'nameEn'>, language: Language): string {
   return (language === 'en' && nameEn) || name;
-}
-
-export function pricePlaces(id: ItemId): number {
-  return id === 'usd' || id === 'eur' ? 4 : 2;
 }
 
 /** The currencies an item is quoted in, the leading one first. */
